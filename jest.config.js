@@ -1,0 +1,77 @@
+// React Native's own fetch can reach the emulators from Node; Expo's needs its native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const path = require('node:path');
+
+const IGNORED_DIRECTORIES = ['<rootDir>/functions/lib/', '<rootDir>/dev/.data/', '<rootDir>/dist/'];
+
+// Published only as ES modules, or as untranspiled React Native source.
+const NATIVE_SOURCE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'color',
+  'standard-navigation',
+];
+
+function resolvePackageFile(packageName, filePath) {
+  return path.join(__dirname, 'node_modules', packageName, filePath);
+}
+
+const FIREBASE_NODE_BUILDS = {
+  '^firebase/(app|auth|firestore|functions)$': resolvePackageFile(
+    'firebase',
+    '$1/dist/index.cjs.js',
+  ),
+  '^@firebase/(app|util|component|logger|functions)$': resolvePackageFile(
+    '@firebase',
+    '$1/dist/index.cjs.js',
+  ),
+  '^@firebase/firestore$': resolvePackageFile('@firebase/firestore', 'dist/index.node.cjs.js'),
+};
+
+function defineNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    modulePathIgnorePatterns: IGNORED_DIRECTORIES,
+    transform: { '\\.(ts|mjs|js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!.*(@borgar|numfmt|marked|htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities|nanoid)/)',
+    ],
+  };
+}
+
+function defineNativeProject(displayName, platform, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    preset: `jest-expo/${platform}`,
+    modulePathIgnorePatterns: IGNORED_DIRECTORIES,
+    moduleNameMapper: FIREBASE_NODE_BUILDS,
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNative.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${NATIVE_SOURCE_PACKAGES.join('|')})`],
+  };
+}
+
+const SCREEN_TESTS = ['<rootDir>/src/**/*.test.tsx'];
+const NATIVE_FLOW_TESTS = ['<rootDir>/tests/native/**/*.test.tsx'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    defineNodeProject('node', [
+      '<rootDir>/{src,functions/src,dev}/**/*.test.ts',
+      '<rootDir>/tests/{sync,config}/**/*.test.ts',
+    ]),
+    defineNodeProject('emulator', ['<rootDir>/tests/{rules,functions}/**/*.test.ts']),
+    defineNativeProject('ios', 'ios', SCREEN_TESTS),
+    defineNativeProject('android', 'android', SCREEN_TESTS),
+    defineNativeProject('ios-emulator', 'ios', NATIVE_FLOW_TESTS),
+    defineNativeProject('android-emulator', 'android', NATIVE_FLOW_TESTS),
+  ],
+};
