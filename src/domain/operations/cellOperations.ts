@@ -1,0 +1,74 @@
+import { createChange, type Change } from '../changes';
+import { createContentMetadata, createMetadata, updateEntity } from '../createEntities';
+import { isLive, type Cell, type Sheet } from '../entities';
+import { parseCellId, type CellAddress } from '../ids';
+import { listConflicts, listLostValues } from './conflicts';
+import type { OperationOf } from './operation';
+import {
+  isEmpty,
+  pickChangedFields,
+  refuseOperation,
+  UNCHANGED,
+  writeEntity,
+  type OperationContext,
+  type OperationResult,
+} from './result';
+
+function createBlankCell(id: string, sheetId: string, context: OperationContext): Cell {
+  return {
+    ...createMetadata(id, context),
+    ...createContentMetadata(0, context),
+    version: 0,
+    sheetId,
+    raw: null,
+    format: {},
+    note: null,
+  };
+}
+
+function isAddressDeleted(sheet: Sheet, { rowId, columnId }: CellAddress): boolean {
+  return (
+    !isLive(sheet) ||
+    sheet.rows.deletedIds.includes(rowId) ||
+    sheet.columns.deletedIds.includes(columnId)
+  );
+}
+
+function describeInputChange(previous: Cell, saved: Cell, isOrphaned: boolean): Change {
+  const clearedValues = listLostValues({ collection: 'cells', entity: previous });
+  if (saved.raw === '' && clearedValues.length > 0) {
+    return createChange('deleted', 'cells', saved.id, { lostValues: clearedValues });
+  }
+  if (saved.raw !== '' && isOrphaned) {
+    const lostValues = listLostValues({ collection: 'cells', entity: saved });
+    return createChange('editOrphaned', 'cells', saved.id, { lostValues });
+  }
+  return createChange('edited', 'cells', saved.id);
+}
+
+export function applySaveCell(
+  { id, fields, baseVersion }: OperationOf<'saveCell'>,
+  context: OperationContext,
+): OperationResult {
+  const address = parseCellId(id);
+  const sheet = context.getEntity('sheets', address.sheetId);
+  if (!sheet) return refuseOperation('notFound');
+
+  const cell = context.getEntity('cells', id) ?? createBlankCell(id, sheet.id, context);
+  const { raw = cell.raw, note = cell.note } = fields;
+  const changedFormat = pickChangedFields(cell.format, fields.format ?? {});
+  if (raw === cell.raw && note === cell.note && isEmpty(changedFormat)) return UNCHANGED;
+
+  const hasNewText = raw !== cell.raw;
+  const contentMetadata = hasNewText ? createContentMetadata(cell.version + 1, context) : {};
+  const format = { ...cell.format, ...changedFormat };
+  const savedCell = updateEntity(cell, { raw, note, format, ...contentMetadata }, context);
+  if (!hasNewText) {
+    const kind = note === cell.note ? 'formatted' : 'noteChanged';
+    return writeEntity('cells', savedCell, [createChange(kind, 'cells', id)]);
+  }
+  return writeEntity('cells', savedCell, [
+    describeInputChange(cell, savedCell, isAddressDeleted(sheet, address)),
+    ...listConflicts({ collection: 'cells', entity: cell }, baseVersion, context),
+  ]);
+}
