@@ -1,0 +1,3 @@
+export * from './createBrowserFileGateway';
+export * from './createNativeFileGateway';
+export * from './fileGateway';
