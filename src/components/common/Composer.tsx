@@ -1,0 +1,106 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import { sizes, spacing } from '../../styles/theme';
+import { BottomBar } from './BottomBar';
+import { FieldError } from './FieldError';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { InputFrame } from './InputFrame';
+import type { TextInputProps } from './TextInput';
+
+const MAX_INPUT_HEIGHT = 132;
+
+export interface ComposerProps extends TextInputProps {
+  value: string;
+  /** Also the accessible name of the input. */
+  placeholder: string;
+  submitLabel: string;
+  submitIcon?: IconName;
+  /** Longer text stays in the input, with an error, and cannot be submitted. */
+  lengthLimit: number;
+  onSubmit: () => void;
+  /** Shown above the input, for example suggestions. */
+  accessory?: ReactNode;
+  leading?: ReactNode;
+}
+
+/** True for Enter on a browser's keyboard. Native key events carry no `shiftKey`. */
+function isSubmitKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const isUnshifted = 'shiftKey' in nativeEvent && !nativeEvent.shiftKey;
+  const isComposing = 'isComposing' in nativeEvent && nativeEvent.isComposing;
+  return nativeEvent.key === 'Enter' && isUnshifted && !isComposing;
+}
+
+/** A bottom bar with an input and a submit button. With `multiline`, the input grows. */
+export function Composer({
+  submitLabel,
+  submitIcon = 'arrow-up',
+  lengthLimit,
+  onSubmit,
+  accessory,
+  leading,
+  ...inputProps
+}: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const { value, placeholder, multiline } = inputProps;
+  const [contentHeight, setContentHeight] = useState<number>();
+  const excessLength = value.trim().length - lengthLimit;
+  const canSubmit = value.trim() !== '' && excessLength <= 0;
+
+  function submit(): void {
+    if (canSubmit) onSubmit();
+  }
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (!isSubmitKey(event)) return;
+    event.preventDefault();
+    submit();
+  }
+
+  // A native multiline input grows by itself, but a browser's needs an explicit height.
+  const browserSizing: TextInputProps = {
+    numberOfLines: 1,
+    onContentSizeChange: (event) => setContentHeight(event.nativeEvent.contentSize.height),
+    style: [styles.input, value !== '' && { height: contentHeight }],
+  };
+
+  return (
+    <BottomBar>
+      {accessory}
+      {excessLength > 0 && <FieldError message={t('charactersOver', { count: excessLength })} />}
+      <View style={styles.row}>
+        {leading}
+        <InputFrame
+          aria-label={placeholder}
+          submitBehavior={multiline ? 'newline' : 'submit'}
+          onSubmitEditing={multiline ? undefined : submit}
+          onKeyPress={handleKeyPress}
+          hasError={excessLength > 0}
+          frameStyle={styles.frame}
+          style={styles.input}
+          {...(multiline && Platform.OS === 'web' ? browserSizing : {})}
+          {...inputProps}
+        />
+        <IconButton
+          variant="primary"
+          icon={submitIcon}
+          label={submitLabel}
+          isDisabled={!canSubmit}
+          onPress={submit}
+        />
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  frame: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    borderRadius: sizes.touchTarget / 2,
+  },
+  input: { maxHeight: MAX_INPUT_HEIGHT, paddingVertical: 11 },
+});

@@ -1,0 +1,100 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useAppTheme } from '../../styles/theme';
+
+interface OverlayProps {
+  /** The accessible name of the dialog. */
+  label: string;
+  alignment: 'bottom' | 'center';
+  /** The backdrop's opacity, from 0 to 1. */
+  progress: SharedValue<number>;
+  /** Called for a press on the backdrop, Android's back button, or a change of screen. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** The modal layer under sheets and dialogs. It keeps `children` above the keyboard. */
+export function Overlay({
+  label,
+  alignment,
+  progress,
+  onDismiss,
+  children,
+}: OverlayProps): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const dismiss = useEffectEvent(onDismiss);
+
+  // Runs before the portal mounts its children, so an input with autoFocus keeps the keyboard.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => navigation?.addListener('blur', () => dismiss()), [navigation]);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      {/* A portal renders outside its screen, so the screen's navigation is provided again. */}
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onDismiss}
+            style={styles.fill}
+          >
+            <Animated.View
+              style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
+            />
+            <KeyboardAvoidingView
+              behavior="padding"
+              keyboardVerticalOffset={-insets.bottom}
+              style={styles.fill}
+            >
+              <View
+                style={[styles.content, styles[alignment], { paddingTop: insets.top + spacing.md }]}
+              >
+                <Pressable
+                  testID="backdrop"
+                  aria-hidden
+                  tabIndex={-1}
+                  onPress={onDismiss}
+                  style={StyleSheet.absoluteFill}
+                />
+                {children}
+              </View>
+            </KeyboardAvoidingView>
+          </View>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+  bottom: { justifyContent: 'flex-end' },
+  center: { justifyContent: 'center', padding: spacing.lg },
+});

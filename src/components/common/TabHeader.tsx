@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { defineStyles, spacing, useStyles } from '../../styles/theme';
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** Shown under the title, for example a search field. */
+  children?: ReactNode;
+}
+
+/** The large header of a tab's screen. */
+export function TabHeader({ title, subtitle, actions, children }: TabHeaderProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="screenTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  header: {
+    gap: 10,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 50 },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  fontFamilies,
+  typography,
+  useAppTheme,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '../../styles/theme';
+
+export const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'onSurface',
+  weight,
+  isCentered,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        weight && { fontFamily: fontFamilies[weight] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}
