@@ -1,0 +1,154 @@
+import type { CellValue } from '../../formula';
+import type { Cell, CellChunk, Sheet } from '../entities';
+import type { CellFormat } from '../fields';
+import { parseCellId } from '../ids';
+import { createCalculation, type Calculation } from './calculation';
+import { createCellStore, type CellContent } from './cellStore';
+import { formatValue } from './displayText';
+import { formatCellLabel, listIndexes, type GridPosition, type GridSize } from './range';
+import { isFormula } from './rawInput';
+import {
+  createWorkbookLayout,
+  getSheetOrThrow,
+  locateCell,
+  type WorkbookLayout,
+} from './sheetLayout';
+import { toA1Formula } from './storedFormula';
+
+export type WorkbookEntities = {
+  /** Tombstones included, so that references to deleted sheets become #REF!. */
+  sheets: readonly Sheet[];
+  cells: readonly Cell[];
+  cellChunks: readonly CellChunk[];
+};
+
+export type CalculatedCell = {
+  /** Raw input with its formula in A1 notation; "" for an empty or spilled cell. */
+  input: string;
+  value: CellValue;
+  /** `value` in the cell's number format. */
+  text: string;
+  format: CellFormat;
+  note: string;
+};
+
+/**
+ * The sheets of one thread in A1 terms. Chunks are decoded and formulas calculated on demand.
+ * A `sheetId` parameter must name a live sheet.
+ */
+export type WorkbookModel = {
+  locale: string;
+  getLayout(): WorkbookLayout;
+  /** The stored content of a cell. Calculates nothing. */
+  getContent(sheetId: string, position: GridPosition): CellContent;
+  getInput(sheetId: string, position: GridPosition): string;
+  getValue(sheetId: string, position: GridPosition): CellValue;
+  getCell(sheetId: string, position: GridPosition): CalculatedCell;
+  /** From A1 to the last row and column that hold input, a spilled value or a note. */
+  getUsedSize(sheetId: string): GridSize;
+  /** "B7"; null if the cell's row, column or sheet is deleted. */
+  getCellLabel(cellId: string): string | null;
+  /** Converts stored raw input of `cellId`, such as a conflict's losing text, to A1 notation. */
+  toA1Input(cellId: string, raw: string): string;
+  setSheets(sheets: readonly Sheet[]): void;
+  setChunks(chunks: readonly CellChunk[]): void;
+  /** `cell` is undefined when the operation that created it was refused. */
+  setCell(cellId: string, cell: Cell | undefined): void;
+};
+
+function hasSameStructure(left: WorkbookLayout, right: WorkbookLayout): boolean {
+  return (
+    left.sheets.length === right.sheets.length &&
+    left.sheets.every(({ id, name, rows, columns }, index) => {
+      const other = right.sheets[index];
+      return (
+        other?.id === id && other.name === name && other.rows === rows && other.columns === columns
+      );
+    })
+  );
+}
+
+export function createWorkbookModel(
+  entities: WorkbookEntities,
+  locale: string = 'en-US',
+): WorkbookModel {
+  const store = createCellStore();
+  store.setChunks(entities.cellChunks);
+  for (const cell of entities.cells) store.setCell(cell.id, cell);
+  let layout = createWorkbookLayout(entities.sheets);
+  let calculation: Calculation | null = null;
+
+  function getCalculation(): Calculation {
+    return (calculation ??= createCalculation(layout, store));
+  }
+
+  function getContent(sheetId: string, position: GridPosition): CellContent {
+    return store.getContent(getSheetOrThrow(layout, sheetId), position);
+  }
+
+  function convertRaw(sheetId: string, raw: string): string {
+    const sheet = layout.getSheet(sheetId);
+    return sheet && isFormula(raw) ? toA1Formula(raw, sheet, layout) : raw;
+  }
+
+  function getValue(sheetId: string, position: GridPosition): CellValue {
+    return getCalculation().getValue(getSheetOrThrow(layout, sheetId), position);
+  }
+
+  function getCell(sheetId: string, position: GridPosition): CalculatedCell {
+    const { raw, format, note } = getContent(sheetId, position);
+    const value = getValue(sheetId, position);
+    const text = formatValue(value, format.numberFormat, locale);
+    return { input: convertRaw(sheetId, raw), value, text, format, note };
+  }
+
+  function getUsedSize(sheetId: string): GridSize {
+    const sheet = getSheetOrThrow(layout, sheetId);
+    const isUsed = (rowIndex: number, columnIndex: number): boolean => {
+      const { raw, note } = store.getContent(sheet, { rowIndex, columnIndex });
+      return raw !== '' || note !== '';
+    };
+    let { rowCount, columnCount } = store.getBounds(sheet);
+    const columnIndexes = listIndexes(0, columnCount - 1);
+    while (rowCount > 0 && !columnIndexes.some((index) => isUsed(rowCount - 1, index))) {
+      rowCount -= 1;
+    }
+    const rowIndexes = listIndexes(0, rowCount - 1);
+    while (columnCount > 0 && !rowIndexes.some((index) => isUsed(index, columnCount - 1))) {
+      columnCount -= 1;
+    }
+    return { rowCount, columnCount };
+  }
+
+  return {
+    locale,
+    getLayout: () => layout,
+    getContent,
+    getInput: (sheetId, position) => convertRaw(sheetId, getContent(sheetId, position).raw),
+    getValue,
+    getCell,
+    getUsedSize,
+    getCellLabel(cellId) {
+      const position = locateCell(layout, cellId);
+      return position && formatCellLabel(position);
+    },
+    toA1Input: (cellId, raw) => convertRaw(parseCellId(cellId).sheetId, raw),
+    setSheets(sheets) {
+      const previousLayout = layout;
+      layout = createWorkbookLayout(sheets, previousLayout);
+      if (!hasSameStructure(previousLayout, layout)) calculation = null;
+    },
+    setChunks(chunks) {
+      store.setChunks(chunks);
+      calculation = null;
+    },
+    setCell(cellId, cell) {
+      const position = locateCell(layout, cellId);
+      const previousRaw = position && getContent(position.sheetId, position).raw;
+      store.setCell(cellId, cell);
+      if (position && getContent(position.sheetId, position).raw !== previousRaw) {
+        calculation?.refreshCell(getSheetOrThrow(layout, position.sheetId), position);
+      }
+    },
+  };
+}
