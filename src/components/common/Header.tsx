@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { defineStyles, spacing, useStyles } from '../../styles/theme';
+import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const MAX_HEADER_FONT_SCALE = 1.4;
@@ -17,6 +18,8 @@ interface HeaderProps {
   actions?: ReactNode;
   /** Replaces the default, which returns to the previous screen. */
   onBack?: () => void;
+  /** Makes the title a button with this accessible name. */
+  titleAction?: { label: string; onPress: () => void };
 }
 
 /** The header of a pushed screen, with a round back button. */
@@ -26,10 +29,38 @@ export function Header({
   subtitleIcon,
   actions,
   onBack,
+  titleAction,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const titles = (
+    <>
+      <Text
+        role="heading"
+        variant="header"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <View style={styles.subtitleRow}>
+          {subtitleIcon && <Icon name={subtitleIcon} size={14} color="onSurfaceVariant" />}
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+
   return (
     <View style={styles.header}>
       <IconButton
@@ -38,30 +69,18 @@ export function Header({
         label={t('back')}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="header"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      {titleAction ? (
+        <Pressable
+          aria-label={titleAction.label}
+          accessibilityHint={subtitle}
+          onPress={titleAction.onPress}
+          style={styles.titles}
         >
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <View style={styles.subtitleRow}>
-            {subtitleIcon && <Icon name={subtitleIcon} size={14} color="onSurfaceVariant" />}
-            <Text
-              variant="caption"
-              color="onSurfaceVariant"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              style={styles.subtitle}
-            >
-              {subtitle}
-            </Text>
-          </View>
-        )}
-      </View>
+          {titles}
+        </Pressable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
       {actions}
     </View>
   );
@@ -77,7 +96,14 @@ const createStyles = defineStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.outlineVariant,
   },
-  titles: { flex: 1, marginLeft: 10, marginRight: spacing.xs },
+  titles: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginLeft: spacing.xs,
+    paddingLeft: 6,
+    borderRadius: radii.small,
+  },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subtitle: { flexShrink: 1 },
 }));

@@ -26,6 +26,16 @@ export default {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'Sheaf couldn’t show this screen. Your saved and pending changes are safe.',
+    action: 'Go to Inbox',
+  },
+  otherTab: {
+    title: 'Sheaf is open in another tab',
+    message: 'It works in one tab at a time, so that your offline changes stay safe.',
+    action: 'Use here',
+  },
   threadType: {
     document: 'Document',
     spreadsheet: 'Spreadsheet',

@@ -1,1 +1,65 @@
-export default {} as const;
+export default {
+  title: 'Inbox',
+  welcome: 'Welcome, {{name}}',
+  caughtUp: 'All caught up',
+  profile: 'Your profile',
+  pending: 'Pending',
+  muted: 'Muted',
+  offline: 'Offline. Changes sync when you’re back.',
+  taskProgress: '{{doneCount}} of {{totalCount}} done',
+  allTasksDone: 'All {{totalCount}} done',
+  threadOptions: 'Options',
+  tabs: { Inbox: 'Inbox', MyTasks: 'My tasks', Contacts: 'Contacts', Settings: 'Settings' },
+  filters: {
+    all: 'All',
+    document: 'Documents',
+    spreadsheet: 'Spreadsheets',
+    tasklist: 'Task lists',
+    chat: 'Chats',
+  },
+  empty: {
+    all: 'Nothing yet — create a document or chat',
+    document: 'No documents yet',
+    spreadsheet: 'No spreadsheets yet',
+    tasklist: 'No task lists yet',
+    chat: 'No group chats yet',
+  },
+  unavailable: {
+    title: 'Your Inbox isn’t on this device yet',
+    message: 'It loads as soon as you’re back online. You can still start something new.',
+  },
+  noSelection: {
+    title: 'Pick up where you left off',
+    message: 'Choose something from your Inbox, or start something new.',
+  },
+  new: {
+    title: 'New',
+    import: 'Import a file',
+    action: {
+      document: 'New document',
+      spreadsheet: 'New spreadsheet',
+      tasklist: 'New task list',
+      chat: 'New group chat',
+    },
+    description: {
+      document: 'Notes and plans',
+      spreadsheet: 'Numbers and formulas',
+      tasklist: 'Home or office',
+      chat: 'Just talk',
+    },
+    defaultTitle: {
+      document: 'Untitled document',
+      spreadsheet: 'Untitled spreadsheet',
+      tasklist: 'Untitled task list',
+    },
+  },
+  search: {
+    placeholder: 'Search everything',
+    noResults: 'No results for “{{query}}”',
+    noResultsHint: 'Check the spelling or try fewer words.',
+    clearFilter: 'Search all types',
+    showMore: 'Show {{count}} more',
+    truncated: 'Add a word to narrow down the other matches.',
+    incomplete: 'Some items couldn’t be searched.',
+  },
+} as const;

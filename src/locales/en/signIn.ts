@@ -1,1 +1,40 @@
-export default {} as const;
+export default {
+  email: {
+    title: 'Welcome to Sheaf',
+    message: 'Chat, documents, task lists and spreadsheets, together in one Inbox.',
+    label: 'Email address',
+    placeholder: 'you@example.com',
+    submit: 'Send code',
+    hint: 'We’ll email you a code. No password needed.',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a {{length}}-digit code to',
+    label: 'Code',
+    submit: 'Sign in',
+    paste: 'Paste code',
+    triesLeft_one: '{{count}} try left',
+    triesLeft_other: '{{count}} tries left',
+    resend: 'Send a new code',
+    resendCountdown: 'Send a new code in {{time}}',
+    resent: 'We sent you a new code',
+    changeEmail: 'Use another email address',
+  },
+  name: {
+    title: 'What’s your name?',
+    message: 'People you share with see it beside your edits and messages.',
+    label: 'Your name',
+    placeholder: 'First and last name',
+    submit: 'Continue',
+    required: 'Enter your name',
+  },
+  errors: {
+    invalidEmail: 'Enter a valid email address',
+    incomplete: 'Enter the whole code',
+    incorrect: 'Code incorrect',
+    expired: 'This code has expired. Send a new one.',
+    noCodeInClipboard: 'Copy the code from your email first',
+    locked: 'Too many tries. Try again in {{time}}.',
+    unreachable: 'Can’t reach Sheaf. Check your connection and try again.',
+  },
+} as const;
