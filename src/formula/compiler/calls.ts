@@ -1,0 +1,121 @@
+import type { AstExpression } from '@borgar/fx';
+import type { EagerFunction, FunctionDefinition, Parameter } from '../functions/definition';
+import { findFunction } from '../functions/table';
+import { chargeText } from '../limits';
+import { broadcast, getBroadcastValue } from '../values/broadcast';
+import { dereference, normalizeNumber, toScalar } from '../values/coercion';
+import { recoverError } from '../values/errors';
+import { Matrix } from '../values/matrix';
+import type { Value } from '../values/types';
+import type { Evaluator, FormulaCell } from '../workbook/model';
+import { reportProblem, type CompileContext, type Compiled, type Usage } from './context';
+
+const MAX_ARGUMENT_COUNT = 255;
+
+/** Returns the parameter of each argument, or undefined if `argumentCount` is invalid. */
+function matchParameters(
+  { parameters }: FunctionDefinition,
+  argumentCount: number,
+): Parameter[] | undefined {
+  const requiredCount = parameters.filter(({ isOptional }) => !isOptional).length;
+  const repeated = parameters.filter(({ isRepeated }) => isRepeated);
+  const maxCount = repeated.length > 0 ? MAX_ARGUMENT_COUNT : parameters.length;
+  if (argumentCount < requiredCount || argumentCount > maxCount) return undefined;
+  const matched = parameters.slice(0, argumentCount);
+  for (let index = 0; matched.length < argumentCount; index++) {
+    matched.push(repeated[index % repeated.length]!);
+  }
+  return matched;
+}
+
+/** Evaluates the arguments, broadcasts over arrays given to scalar parameters, and coerces. */
+function createEagerEvaluator(
+  definition: EagerFunction,
+  parameters: Parameter[],
+  operands: (Compiled | undefined)[],
+): Evaluator {
+  const { implementation, needsCell } = definition;
+  const argumentCount = operands.length;
+  const defaults = definition.parameters
+    .slice(argumentCount)
+    .filter(({ isRepeated }) => !isRepeated)
+    .map(({ defaultValue }) => defaultValue);
+
+  // Coerces `values` in place.
+  function invoke(values: unknown[], cell: FormulaCell): Value {
+    try {
+      for (let index = 0; index < argumentCount; index++) {
+        values[index] = parameters[index]!.convert(values[index] as Value | undefined);
+      }
+      for (let index = 0; index < defaults.length; index++) values.push(defaults[index]);
+      const result = needsCell ? implementation(cell, ...values) : implementation(...values);
+      if (typeof result === 'number') return normalizeNumber(result);
+      if (typeof result === 'string') chargeText(result.length);
+      return result;
+    } catch (thrown) {
+      return recoverError(thrown);
+    }
+  }
+
+  function invokeForEachElement(values: (Value | undefined)[], cell: FormulaCell): Matrix {
+    const arrays = values.map((value, index) =>
+      parameters[index]!.isScalar && value instanceof Matrix ? value : undefined,
+    );
+    return broadcast(arrays, (rowIndex, columnIndex) => {
+      const elements = arrays.map((array, index) =>
+        array ? getBroadcastValue(array, rowIndex, columnIndex) : values[index],
+      );
+      return toScalar(invoke(elements, cell));
+    });
+  }
+
+  return (cell, variables) => {
+    const values: (Value | undefined)[] = [];
+    let hasArray = false;
+    for (let index = 0; index < argumentCount; index++) {
+      let value = operands[index]?.evaluate(cell, variables);
+      const isObject = typeof value === 'object' || typeof value === 'function';
+      if (isObject && parameters[index]!.isScalar) {
+        value = dereference(value as Value);
+        hasArray ||= value instanceof Matrix;
+      }
+      values[index] = value;
+    }
+    return hasArray ? invokeForEachElement(values, cell) : invoke(values, cell);
+  };
+}
+
+const OMITTED_OPERAND: Evaluator = () => null;
+
+export function compileFunctionCall(
+  context: CompileContext,
+  name: string,
+  argumentNodes: (AstExpression | null)[],
+  usage: Usage,
+): Compiled {
+  const definition = findFunction(name);
+  if (!definition || definition.kind === 'syntax') {
+    return reportProblem(context, { kind: 'unknownFunction', name });
+  }
+  const parameters = matchParameters(definition, argumentNodes.length);
+  if (!parameters) return reportProblem(context, { kind: 'argumentCount', name: definition.name });
+
+  if (definition.kind === 'lazy') {
+    // The branch that is taken becomes the result, so it is used as the call is.
+    const operands = argumentNodes.map((node) => node && context.compile(node, usage));
+    return {
+      evaluate: definition.createEvaluator(operands.map((one) => one?.evaluate ?? OMITTED_OPERAND)),
+      canBeArray: operands.some((operand) => operand?.canBeArray),
+    };
+  }
+  const operands = argumentNodes.map((node, index) =>
+    node ? context.compile(node, parameters[index]!.usage) : undefined,
+  );
+  context.program.isVolatile ||= definition.isVolatile;
+  return {
+    evaluate: createEagerEvaluator(definition, parameters, operands),
+    canBeArray:
+      definition.canReturnArray ||
+      operands.some((operand, index) => operand?.canBeArray && parameters[index]!.isScalar),
+  };
+}

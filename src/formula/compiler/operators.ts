@@ -1,0 +1,97 @@
+import { chargeText } from '../limits';
+import { broadcast, getBroadcastValue } from '../values/broadcast';
+import { coerceNumber, dereference, normalizeNumber, toText } from '../values/coercion';
+import { compareNumbers, compareScalars } from '../values/comparison';
+import { ERRORS, ErrorValue, recoverError } from '../values/errors';
+import { Matrix } from '../values/matrix';
+import type { Scalar, Value } from '../values/types';
+
+type NumericOperation = (left: number, right: number) => Scalar;
+type ScalarOperation = (left: Scalar, right: Scalar) => Scalar;
+
+/** `applyToNumbers` is the fast path, which skips coercion and broadcasting. */
+export type Operator = { applyToNumbers: NumericOperation; applyToScalars: ScalarOperation };
+
+/** Like Excel, gives 0 when the sum is only the rounding error of its operands. */
+function addNumbers(left: number, right: number): Scalar {
+  const sum = left + right;
+  const ratio = sum / left;
+  if (ratio < 1e-15 && ratio > -1e-15) return 0;
+  return sum - sum === 0 ? sum : ERRORS.number;
+}
+
+export function raiseToPower(base: number, exponent: number): number | ErrorValue {
+  if (base === 0 && exponent <= 0) return exponent === 0 ? ERRORS.number : ERRORS.divideByZero;
+  const isOddRoot = base < 0 && Math.abs((1 / exponent) % 2) === 1;
+  return normalizeNumber(isOddRoot ? -((-base) ** exponent) : base ** exponent);
+}
+
+function createArithmetic(applyToNumbers: NumericOperation): Operator {
+  const applyToScalars: ScalarOperation = (left, right) => {
+    const first = typeof left === 'number' ? left : coerceNumber(left);
+    if (typeof first !== 'number') return first;
+    const second = typeof right === 'number' ? right : coerceNumber(right);
+    return typeof second === 'number' ? applyToNumbers(first, second) : second;
+  };
+  return { applyToNumbers, applyToScalars };
+}
+
+function createComparison(isSatisfied: (order: number) => boolean): Operator {
+  return {
+    applyToNumbers: (left, right) => isSatisfied(compareNumbers(left, right)),
+    applyToScalars: (left, right) => {
+      if (left instanceof ErrorValue) return left;
+      return right instanceof ErrorValue ? right : isSatisfied(compareScalars(left, right));
+    },
+  };
+}
+
+function createEquality(isEqualExpected: boolean): Operator {
+  const comparison = createComparison((order) => (order === 0) === isEqualExpected);
+  return {
+    ...comparison,
+    applyToScalars: (left, right) =>
+      typeof left === 'string' && typeof right === 'string'
+        ? (left.toLowerCase() === right.toLowerCase()) === isEqualExpected
+        : comparison.applyToScalars(left, right),
+  };
+}
+
+function concatenate(left: Scalar, right: Scalar): Scalar {
+  try {
+    const text = toText(left) + toText(right);
+    chargeText(text.length);
+    return text;
+  } catch (thrown) {
+    return recoverError(thrown);
+  }
+}
+
+export const OPERATORS = {
+  '+': createArithmetic(addNumbers),
+  '-': createArithmetic((left, right) => addNumbers(left, -right)),
+  '*': createArithmetic((left, right) => normalizeNumber(left * right)),
+  '/': createArithmetic((left, right) =>
+    right === 0 ? ERRORS.divideByZero : normalizeNumber(left / right),
+  ),
+  '^': createArithmetic(raiseToPower),
+  '&': { applyToNumbers: concatenate, applyToScalars: concatenate },
+  '=': createEquality(true),
+  '<>': createEquality(false),
+  '<': createComparison((order) => order < 0),
+  '<=': createComparison((order) => order <= 0),
+  '>': createComparison((order) => order > 0),
+  '>=': createComparison((order) => order >= 0),
+} satisfies Record<string, Operator>;
+
+export function applyOperator({ applyToScalars }: Operator, left: Value, right: Value): Value {
+  const first = dereference(left);
+  const second = dereference(right);
+  if (!(first instanceof Matrix || second instanceof Matrix)) return applyToScalars(first, second);
+  return broadcast([first, second], (rowIndex, columnIndex) =>
+    applyToScalars(
+      getBroadcastValue(first, rowIndex, columnIndex),
+      getBroadcastValue(second, rowIndex, columnIndex),
+    ),
+  );
+}

@@ -1,0 +1,78 @@
+import { parse, tokenize, tokenTypes, type AstExpression, type Token } from '@borgar/fx';
+
+/** The parser and the compiler recurse, so a group that nests this deep is parsed on its own. */
+const MAX_GROUP_HEIGHT = 64;
+
+function createOperator(value: string): Token {
+  return { type: tokenTypes.OPERATOR, value };
+}
+
+function isOperator(token: Token | undefined, values: string): boolean {
+  return token?.type === tokenTypes.OPERATOR && values.includes(token.value);
+}
+
+function bindsNames(token: Token): boolean {
+  return token.type === tokenTypes.FUNCTION && /^(let|lambda)$/i.test(token.value);
+}
+
+/** Drops the redundant part of a run of signs. The first may be binary, so it always stays. */
+function collapseSigns(tokens: Token[]): Token[] {
+  const result: Token[] = [];
+  for (const token of tokens) {
+    const signs = [...result.slice(-3), token];
+    if (signs.length < 4 || !signs.every((sign) => isOperator(sign, '+-'))) {
+      result.push(token);
+      continue;
+    }
+    const minusCount = signs.slice(1).filter(({ value }) => value === '-').length;
+    const replacement = ['++', '+-', '--', '+-'][minusCount]!;
+    result.splice(-2, 2, ...replacement.split('').map(createOperator));
+  }
+  return result;
+}
+
+/** Rewrites f(g(…)) as LET(name, g(…), f(name)) wherever g nests too deep. */
+function hoistDeepGroups(tokens: Token[]): Token[] {
+  const declarations: Token[] = [];
+  const body: Token[] = [];
+  const openGroups: { startIndex: number; height: number }[] = [];
+  for (const token of tokens) {
+    if (isOperator(token, '(')) {
+      const isCall = body[body.length - 1]?.type === tokenTypes.FUNCTION;
+      openGroups.push({ startIndex: body.length - (isCall ? 1 : 0), height: 1 });
+    }
+    body.push(token);
+    const group = isOperator(token, ')') ? openGroups.pop() : undefined;
+    const parent = openGroups[openGroups.length - 1];
+    if (!group || !parent) continue;
+    if (group.height < MAX_GROUP_HEIGHT) {
+      parent.height = Math.max(parent.height, group.height + 1);
+      continue;
+    }
+    // No formula can contain this name, because it has a space.
+    const name = { type: tokenTypes.REF_NAMED, value: `group ${declarations.length}` };
+    const groupTokens = body.splice(group.startIndex, body.length, name);
+    declarations.push(name, createOperator(','), ...groupTokens, createOperator(','));
+  }
+  if (declarations.length === 0) return tokens;
+  const letToken = { type: tokenTypes.FUNCTION, value: 'LET' };
+  return [letToken, createOperator('('), ...declarations, ...body, createOperator(')')];
+}
+
+/** In LAMBDA(a, [b], …), the tokenizer reads the optional parameter as a table column. */
+function convertOptionalParameter(token: Token): Token {
+  const name = token.type === tokenTypes.REF_STRUCT && /^\[([\w.]+)\]$/.exec(token.value)?.[1];
+  return name ? { type: tokenTypes.REF_NAMED, value: name } : token;
+}
+
+/** Throws if `formula` has a syntax error. */
+export function parseFormula(formula: string): AstExpression {
+  let tokens = tokenize(formula, { negativeNumbers: true });
+  if (formula.includes('[')) tokens = tokens.map(convertOptionalParameter);
+  if (tokens.length > MAX_GROUP_HEIGHT * 2) {
+    tokens = collapseSigns(tokens.filter(({ type }) => type !== tokenTypes.FX_PREFIX));
+    // A hoisted group would lose the names that are in scope around it.
+    if (!tokens.some(bindsNames)) tokens = hoistDeepGroups(tokens);
+  }
+  return parse(tokens);
+}

@@ -1,0 +1,150 @@
+import { toBoolean, toGrid, toNumber, toScalar, toText } from '../values/coercion';
+import { check, ERRORS, ErrorValue } from '../values/errors';
+import type { Matrix } from '../values/matrix';
+import { Reference } from '../values/reference';
+import type { Grid, Lambda, Scalar, Value } from '../values/types';
+import type { Parameter } from './definition';
+
+// Each function here is named after the type of the parameter that it declares, so that a
+// signature reads like one: [text('text'), optional(integer('count'), 1)].
+
+type Single<Argument> = Parameter<Argument, false>;
+
+export function createScalarParameter<Argument>(
+  name: string,
+  convert: (value: Scalar) => Argument,
+): Single<Argument> {
+  return {
+    name,
+    isOptional: false,
+    isRepeated: false,
+    isScalar: true,
+    usage: 'value',
+    convert: (value = null) => convert(value as Scalar),
+  };
+}
+
+export function createValueParameter<Argument>(
+  name: string,
+  convert: (value: Value) => Argument,
+): Single<Argument> {
+  return { ...createScalarParameter(name, convert), isScalar: false, usage: 'reference' };
+}
+
+export const number = (name: string): Single<number> => createScalarParameter(name, toNumber);
+
+export const integer = (name: string): Single<number> =>
+  createScalarParameter(name, (value) => Math.trunc(toNumber(value)));
+
+/** The functions that came from Excel's Analysis ToolPak refuse booleans. */
+export function toStrictNumber(value: Scalar): number {
+  check(typeof value !== 'boolean', ERRORS.value);
+  return toNumber(value);
+}
+
+export const strictNumber = (name: string): Single<number> =>
+  createScalarParameter(name, toStrictNumber);
+
+export const strictInteger = (name: string): Single<number> =>
+  createScalarParameter(name, (value) => Math.trunc(toStrictNumber(value)));
+
+export const text = (name: string): Single<string> => createScalarParameter(name, toText);
+
+export const boolean = (name: string): Single<boolean> => createScalarParameter(name, toBoolean);
+
+/** A single value of any type, including an error. */
+export const scalar = (name: string): Single<Scalar> =>
+  createScalarParameter(name, (value) => value);
+
+export function throwIfError<Input extends Value>(value: Input): Exclude<Input, ErrorValue> {
+  if (value instanceof ErrorValue) throw value;
+  return value as Exclude<Input, ErrorValue>;
+}
+
+export const nonError = (name: string): Single<Exclude<Scalar, ErrorValue>> =>
+  createScalarParameter(name, throwIfError);
+
+export const anyValue = (name: string): Single<Value> =>
+  createValueParameter(name, (value) => value);
+
+/** A range or an array, not yet read. */
+export const grid = (name: string): Single<Grid> => createValueParameter(name, toGrid);
+
+export const matrix = (name: string): Single<Matrix> =>
+  createValueParameter(name, (value) => toGrid(value).toMatrix());
+
+export const reference = (name: string): Single<Reference> =>
+  createValueParameter(name, (value) => {
+    check(throwIfError(value) instanceof Reference, ERRORS.value);
+    return value as Reference;
+  });
+
+export const lambda = (name: string): Single<Lambda> =>
+  createValueParameter(name, (value) => {
+    throwIfError(value);
+    check(typeof value === 'function', ERRORS.value);
+    return value;
+  });
+
+/** Declares that the function uses the position of a reference and never its cells. */
+export function address<Argument>(parameter: Single<Argument>): Single<Argument> {
+  return { ...parameter, usage: 'address' };
+}
+
+/** Takes the first element of an array instead of running the function for each. */
+export function firstElement<Argument>(parameter: Single<Argument>): Single<Argument> {
+  const convert = (value: Value = null): Argument => parameter.convert(toScalar(value));
+  return { ...parameter, isScalar: false, convert };
+}
+
+/** `defaultValue` replaces an argument that is missing or empty. */
+export function optional<Argument, Default extends Argument | undefined = undefined>(
+  parameter: Single<Argument>,
+  defaultValue?: Default,
+): Single<Argument | Default> {
+  return {
+    ...parameter,
+    isOptional: true,
+    defaultValue,
+    convert: (value) => (value === undefined ? defaultValue! : parameter.convert(value)),
+  };
+}
+
+/** `defaultValue` replaces a missing argument. An empty one counts as a blank cell. */
+export function trailing<Argument>(
+  parameter: Single<Argument>,
+  defaultValue: Argument,
+): Single<Argument> {
+  return { ...parameter, isOptional: true, defaultValue };
+}
+
+export function repeated<Argument>(parameter: Single<Argument>): Parameter<Argument, true> {
+  return { ...parameter, isRepeated: true };
+}
+
+/** Refuses, with #NUM! by default, an argument for which `isValid` is false. */
+export function constrained<Argument>(
+  parameter: Single<Argument>,
+  isValid: (value: Argument) => boolean,
+  error: ErrorValue = ERRORS.number,
+): Single<Argument> {
+  const convert = (value: Value | undefined): Argument => {
+    const argument = parameter.convert(value);
+    check(isValid(argument), error);
+    return argument;
+  };
+  return { ...parameter, convert };
+}
+
+export const positive = (parameter: Single<number>, error?: ErrorValue): Single<number> =>
+  constrained(parameter, (value) => value > 0, error);
+
+export const nonNegative = (parameter: Single<number>, error?: ErrorValue): Single<number> =>
+  constrained(parameter, (value) => value >= 0, error);
+
+export const bounded = (
+  parameter: Single<number>,
+  min: number,
+  max: number,
+  error?: ErrorValue,
+): Single<number> => constrained(parameter, (value) => value >= min && value <= max, error);

@@ -1,0 +1,33 @@
+import { ERRORS } from './values/errors';
+
+export const MAX_FORMULA_LENGTH = 8000;
+export const MAX_TEXT_LENGTH = 32_767;
+export const MAX_ARRAY_SIZE = 1_100_000;
+export const LAST_ROW_INDEX = 2 ** 20 - 1;
+export const LAST_COLUMN_INDEX = 2 ** 14 - 1;
+
+/** One unit is about one array element or loop iteration. */
+const MAX_WORK_PER_FORMULA = 6_000_000;
+
+/** Aborts the whole formula. It is not an error value, so IFERROR cannot catch it and continue. */
+export const WORK_LIMIT_SIGNAL = { signal: 'workLimit' };
+
+/** The work done by the formula being evaluated. The scheduler saves and restores it. */
+export const workMeter = { unitCount: 0 };
+
+/** Call before a loop or an allocation whose size depends on an argument. */
+export function chargeWork(unitCount: number): void {
+  workMeter.unitCount += unitCount;
+  if (workMeter.unitCount > MAX_WORK_PER_FORMULA) throw WORK_LIMIT_SIGNAL;
+}
+
+export function chargeArray(rowCount: number, columnCount: number): void {
+  if (rowCount * columnCount > MAX_ARRAY_SIZE) throw ERRORS.number;
+  chargeWork(rowCount * columnCount);
+}
+
+/** Native string operations process many characters in the time of one loop iteration. */
+export function chargeText(length: number): void {
+  if (length > MAX_TEXT_LENGTH) throw ERRORS.value;
+  chargeWork(length >> 3);
+}

@@ -1,0 +1,48 @@
+import { roundToPrecision } from './coercion';
+import type { Scalar } from './types';
+
+const NON_ALPHANUMERIC_PATTERN = /[^a-z0-9 ]/;
+let collator: Intl.Collator | undefined;
+
+export function compareNumbers(left: number, right: number): number {
+  const difference = left - right;
+  if (difference === 0 || Math.abs(difference) > Math.abs(left) * 1e-14) return difference;
+  return roundToPrecision(left) - roundToPrecision(right);
+}
+
+/** Ignores letter case. The locale is fixed so that every device gets the same order. */
+function compareText(left: string, right: string): number {
+  const first = left.toLowerCase();
+  const second = right.toLowerCase();
+  if (first === second) return 0;
+  const codeUnitOrder = first < second ? -1 : 1;
+  if (!NON_ALPHANUMERIC_PATTERN.test(first + second)) return codeUnitOrder;
+  collator ??= new Intl.Collator('en');
+  return collator.compare(first, second) || codeUnitOrder;
+}
+
+function getTypeRank(value: Scalar): number {
+  if (typeof value === 'number') return 0;
+  if (typeof value === 'string') return 1;
+  return typeof value === 'boolean' ? 2 : 3;
+}
+
+function getBlankEquivalent(other: Scalar): Scalar {
+  if (typeof other === 'string') return '';
+  return typeof other === 'boolean' ? false : 0;
+}
+
+/** Excel's order: numbers, text, booleans, errors. A blank equals 0, "" and FALSE. */
+export function compareScalars(left: Scalar, right: Scalar): number {
+  const first = left ?? getBlankEquivalent(right);
+  const second = right ?? getBlankEquivalent(left);
+  if (typeof first === 'number' && typeof second === 'number') return compareNumbers(first, second);
+  if (typeof first === 'string' && typeof second === 'string') return compareText(first, second);
+  if (typeof first === 'boolean' && typeof second === 'boolean') return +first - +second;
+  return getTypeRank(first) - getTypeRank(second);
+}
+
+/** Returns a Map key that is the same for values that match exactly. */
+export function getEqualityKey(value: Scalar): Scalar {
+  return typeof value === 'string' ? value.toLowerCase() : value;
+}

@@ -1,0 +1,74 @@
+import { chargeWork } from '../limits';
+import { getColumn, readCell } from '../workbook/model';
+import { ErrorValue } from './errors';
+import { memoize, Reference } from './reference';
+import type { Grid, Scalar } from './types';
+
+/** What SUM, COUNT, COUNTA, AVERAGE, MIN and MAX need to know about a list of values. */
+export type Summary = {
+  sum: number;
+  numberCount: number;
+  valueCount: number;
+  min: number;
+  max: number;
+  error: ErrorValue | undefined;
+};
+
+export function createSummary(): Summary {
+  return { sum: 0, numberCount: 0, valueCount: 0, min: Infinity, max: -Infinity, error: undefined };
+}
+
+export function addValue(summary: Summary, value: Scalar): void {
+  if (value === null) return;
+  summary.valueCount++;
+  if (typeof value === 'number') {
+    summary.sum += value;
+    summary.numberCount++;
+    if (value < summary.min) summary.min = value;
+    if (value > summary.max) summary.max = value;
+  } else if (value instanceof ErrorValue) {
+    summary.error ??= value;
+  }
+}
+
+export function addSummary(summary: Summary, other: Summary): void {
+  summary.sum += other.sum;
+  summary.numberCount += other.numberCount;
+  summary.valueCount += other.valueCount;
+  if (other.min < summary.min) summary.min = other.min;
+  if (other.max > summary.max) summary.max = other.max;
+  summary.error ??= other.error;
+}
+
+export function summarizeValues(values: readonly Scalar[]): Summary {
+  const summary = createSummary();
+  for (let index = 0; index < values.length; index++) addValue(summary, values[index] ?? null);
+  return summary;
+}
+
+/** Extends the column's prefix summaries, which makes a column of running totals linear. */
+function summarizePrefix({ sheet, top, left, rowCount }: Reference): Summary {
+  const column = getColumn(sheet, left);
+  column.prefixSummaries ??= new Map();
+  let summaries = column.prefixSummaries.get(top);
+  if (!summaries) column.prefixSummaries.set(top, (summaries = []));
+  chargeWork(Math.max(0, rowCount - summaries.length));
+  while (summaries.length < rowCount) {
+    const index = summaries.length;
+    // Reading may calculate a formula that extends the same list, but never past `index`.
+    const value = readCell(column, top + index);
+    const summary = createSummary();
+    if (index > 0) addSummary(summary, summaries[index - 1]!);
+    addValue(summary, value);
+    summaries[index] = summary;
+  }
+  return summaries[rowCount - 1]!;
+}
+
+/** The result may be shared, so it must not be modified. */
+export function summarizeGrid(grid: Grid): Summary {
+  if (grid instanceof Reference && grid.isExpanding && grid.bottom < grid.sheet.usedRowCount) {
+    return summarizePrefix(grid);
+  }
+  return memoize(grid, 'summary', () => summarizeValues(grid.toUsedMatrix().values));
+}

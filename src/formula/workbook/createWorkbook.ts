@@ -1,0 +1,119 @@
+import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
+import type {
+  Area,
+  CellEdit,
+  CellPosition,
+  CellValue,
+  SheetArea,
+  SheetRows,
+  SheetSource,
+  Workbook,
+} from '../types';
+import type { Scalar } from '../values/types';
+import { TIMEOUT_SIGNAL } from './deadline';
+import { applyEdit } from './edits';
+import { createInvalidation, markDirty, propagate } from './invalidation';
+import { getColumn, type Column } from './model';
+import { abandonStack, peekCell, settleCell } from './scheduler';
+import { createWorkbookState } from './state';
+
+function toCellValue(value: Scalar): CellValue {
+  return typeof value === 'object' && value !== null ? { error: value.error } : value;
+}
+
+/** Reads no cell: each one is loaded, parsed and calculated when its value is first needed. */
+export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Workbook {
+  const state = createWorkbookState(sheets);
+  let revision = 0;
+  let progress: { areaKey: string; rowIndex: number } | undefined;
+
+  function getColumnAt({ sheetIndex, rowIndex, columnIndex }: CellPosition): Column {
+    const sheet = state.sheets[sheetIndex];
+    const isRowValid = rowIndex >= 0 && rowIndex <= LAST_ROW_INDEX;
+    if (sheet && isRowValid && columnIndex >= 0 && columnIndex <= LAST_COLUMN_INDEX) {
+      return getColumn(sheet, columnIndex);
+    }
+    throw new RangeError(
+      `No cell at sheetIndex ${sheetIndex}, rowIndex ${rowIndex}, columnIndex ${columnIndex}`,
+    );
+  }
+
+  function setCells(edits: readonly CellEdit[]): void {
+    // Validate every position before changing any cell.
+    const columns = edits.map(({ position }) => getColumnAt(position));
+    abandonStack(state);
+    const invalidation = createInvalidation();
+    edits.forEach(({ position, input }, index) =>
+      applyEdit(invalidation, columns[index]!, position.rowIndex, input),
+    );
+    propagate(invalidation);
+    revision++;
+  }
+
+  function getValue(position: CellPosition): CellValue {
+    const column = getColumnAt(position);
+    const value = peekCell(column, position.rowIndex);
+    if (value !== undefined) return toCellValue(value);
+    abandonStack(state);
+    return toCellValue(settleCell(column, position.rowIndex));
+  }
+
+  function peekValue(position: CellPosition): CellValue | undefined {
+    const value = peekCell(getColumnAt(position), position.rowIndex);
+    return value === undefined ? undefined : toCellValue(value);
+  }
+
+  function calculateArea(area: SheetArea, timeoutMs: number): boolean {
+    const { sheetIndex, top, left, bottom, right } = area;
+    if (top > bottom || left > right) return true;
+    getColumnAt({ sheetIndex, rowIndex: top, columnIndex: left });
+    const { sheet } = getColumnAt({ sheetIndex, rowIndex: bottom, columnIndex: right });
+    const areaKey = [revision, sheetIndex, top, left, bottom, right].join();
+    if (progress?.areaKey !== areaKey) progress = { areaKey, rowIndex: top };
+    state.deadline = Date.now() + timeoutMs;
+    try {
+      for (; progress.rowIndex <= bottom; progress.rowIndex++) {
+        for (let columnIndex = left; columnIndex <= right; columnIndex++) {
+          settleCell(getColumn(sheet, columnIndex), progress.rowIndex);
+        }
+      }
+      progress = undefined;
+      return true;
+    } catch (signal) {
+      if (signal === TIMEOUT_SIGNAL) return false;
+      throw signal;
+    } finally {
+      state.deadline = Infinity;
+    }
+  }
+
+  function getSpillArea(position: CellPosition): Area | undefined {
+    getValue(position);
+    const column = getColumnAt(position);
+    const anchor = column.formulas[position.rowIndex];
+    const spill = anchor
+      ? state.spillsByAnchor.get(anchor)
+      : column.spillsByRow?.get(position.rowIndex);
+    return spill?.state === 'written' ? { ...spill.area } : undefined;
+  }
+
+  function refreshVolatileCells(): void {
+    if (state.volatileCells.size === 0) return;
+    abandonStack(state);
+    const invalidation = createInvalidation();
+    state.volatileCells.forEach((cell) => markDirty(invalidation, cell));
+    propagate(invalidation);
+    revision++;
+  }
+
+  return {
+    setCell: (position, input) => setCells([{ position, input }]),
+    setCells,
+    getValue,
+    peekValue,
+    calculateArea,
+    getSpillArea,
+    refreshVolatileCells,
+    getRevision: () => revision,
+  };
+}

@@ -1,0 +1,70 @@
+import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
+import type { CellInput } from '../types';
+import { getFormulaText } from './inputs';
+import {
+  markChanged,
+  markDirty,
+  markRangeChanged,
+  propagate,
+  removeSpill,
+  retryBlockedSpills,
+  type Invalidation,
+} from './invalidation';
+import type { Column, WorkbookState } from './model';
+
+function growArrayExtent(
+  invalidation: Invalidation,
+  workbook: WorkbookState,
+  rowCount: number,
+  columnCount: number,
+): void {
+  if (rowCount <= workbook.arrayRowCount && columnCount <= workbook.arrayColumnCount) return;
+  workbook.arrayRowCount = Math.max(workbook.arrayRowCount, rowCount);
+  workbook.arrayColumnCount = Math.max(workbook.arrayColumnCount, columnCount);
+  for (const sheet of workbook.sheets) {
+    for (const node of sheet.rangeNodesByKey.values()) {
+      const { bottom, right } = node.reference;
+      if (bottom === LAST_ROW_INDEX || right === LAST_COLUMN_INDEX) {
+        markRangeChanged(invalidation, node);
+      }
+    }
+  }
+}
+
+/** Stores `input` and records the change in `invalidation`, which the caller propagates. */
+export function applyEdit(
+  invalidation: Invalidation,
+  column: Column,
+  rowIndex: number,
+  input: CellInput,
+): void {
+  const { sheet, index: columnIndex } = column;
+  const { workbook } = sheet;
+  const coveringSpill = column.spillsByRow?.get(rowIndex);
+  if (coveringSpill) {
+    markDirty(invalidation, coveringSpill.anchor);
+    propagate(invalidation);
+  }
+  const previous = column.formulas[rowIndex];
+  if (previous) {
+    previous.state = 'removed';
+    column.formulas[rowIndex] = undefined;
+    workbook.volatileCells.delete(previous);
+    removeSpill(invalidation, previous);
+  }
+  (column.edits ??= new Map()).set(rowIndex, input);
+  column.values[rowIndex] = undefined;
+  column.blankRun = undefined;
+  sheet.usedRowCount = Math.max(sheet.usedRowCount, rowIndex + 1);
+  sheet.usedColumnCount = Math.max(sheet.usedColumnCount, columnIndex + 1);
+  growArrayExtent(invalidation, workbook, rowIndex + 1, columnIndex + 1);
+  markChanged(invalidation, column, rowIndex);
+  if (sheet.blockedSpills.size > 0) {
+    const area = { top: rowIndex, left: columnIndex, bottom: rowIndex, right: columnIndex };
+    retryBlockedSpills(invalidation, sheet, area);
+  }
+  // A new formula may spill, and a cleared cell may make room for a formula that is still unread.
+  if (input === null || input === '' || getFormulaText(input) !== undefined) {
+    workbook.spillCandidates.push({ column, rowIndex });
+  }
+}

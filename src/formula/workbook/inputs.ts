@@ -1,0 +1,39 @@
+import type { CellInput, CellValue } from '../types';
+import { normalizeNumber, parseBoolean } from '../values/coercion';
+import { ERRORS, findError } from '../values/errors';
+import type { Scalar } from '../values/types';
+import type { Column } from './model';
+
+// A numeral with a leading zero, such as 007, stays text.
+const NUMERAL_PATTERN = /^-?(0|[1-9]\d*)(\.\d+)?$/;
+
+/** Returns null for a blank cell. */
+export function getInput(column: Column, rowIndex: number): CellInput {
+  let input = column.edits?.get(rowIndex);
+  if (input === undefined) {
+    const { source } = column.sheet;
+    if (rowIndex >= source.rowCount || column.index >= source.columnCount) return null;
+    input = source.getInput(rowIndex, column.index);
+  }
+  return input === '' ? null : input;
+}
+
+export function getFormulaText(input: CellInput): string | undefined {
+  if (typeof input === 'string') return input[0] === '=' && input.length > 1 ? input : undefined;
+  return typeof input === 'object' ? input?.formula : undefined;
+}
+
+export function parseConstant(input: string | number | boolean): Scalar {
+  if (typeof input === 'number') return normalizeNumber(input);
+  if (typeof input === 'boolean') return input;
+  const firstCharacter = input[0]!;
+  if (firstCharacter === "'") return input.slice(1);
+  if (firstCharacter === '#') return findError(input.toUpperCase()) ?? input;
+  if (firstCharacter <= '9' && NUMERAL_PATTERN.test(input)) return normalizeNumber(Number(input));
+  return input.length <= 'FALSE'.length ? (parseBoolean(input) ?? input) : input;
+}
+
+export function convertCellValue(value: CellValue): Scalar {
+  if (value === null || typeof value !== 'object') return value;
+  return findError(value.error) ?? ERRORS.value;
+}
