@@ -1,5 +1,6 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 import { createTransport } from 'nodemailer';
+import { requireSetting } from './settings';
 
 const SMTP_TIMEOUT_MS = 15_000;
 
@@ -15,13 +16,6 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
-}
-
-/** Returns the value of a parameter or secret, or throws an error that names the missing one. */
-export function requireSetting(setting: { name: string; value(): string }): string {
-  const value = setting.value();
-  if (!value) throw new Error(`The setting ${setting.name} is missing. See docs/deployment.md.`);
-  return value;
 }
 
 export async function sendMail(mail: Mail): Promise<void> {

@@ -1,12 +1,13 @@
 import { z } from 'zod';
-import { documentIdSchema, emailSchema, grantableRoleSchema } from './fields';
+import { idSchema } from '../ids';
+import { emailSchema, grantableRoleSchema } from './fields';
 
-export const threadRequestSchema = z.object({ threadId: documentIdSchema });
+export const threadRequestSchema = z.object({ threadId: idSchema });
 export const addMemberRequestSchema = threadRequestSchema.extend({
   email: emailSchema,
   role: grantableRoleSchema,
 });
-export const removeMemberRequestSchema = threadRequestSchema.extend({ userId: documentIdSchema });
+export const removeMemberRequestSchema = threadRequestSchema.extend({ userId: idSchema });
 export const setMemberRoleRequestSchema = removeMemberRequestSchema.extend({
   role: grantableRoleSchema,
 });

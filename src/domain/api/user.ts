@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { idSchema } from '../ids';
+import { LIMITS } from '../limits';
 import { notificationKindSchema } from './push';
 
 // firestore.rules repeats these limits, and tests/rules checks that they agree.
-export const MAX_DISPLAY_NAME_LENGTH = 80;
+export const MAX_DISPLAY_NAME_LENGTH = LIMITS.displayNameLength;
 export const MAX_AVATAR_URL_LENGTH = 8192;
 
 export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
@@ -34,4 +36,4 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 /** `userId` must be the caller's id: it guards against deleting another signed-in account. */
-export const deleteAccountRequestSchema = z.object({ userId: z.string().max(128) });
+export const deleteAccountRequestSchema = z.object({ userId: idSchema });

@@ -1,0 +1,11 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import type { User } from '../../../src/domain/api';
+import { queryByField } from './queries';
+
+export async function findUserByEmail(
+  transaction: Transaction,
+  email: string,
+): Promise<User | undefined> {
+  const query = queryByField('users', 'email', '==', email).limit(1);
+  return (await transaction.get(query)).docs[0]?.data() as User | undefined;
+}

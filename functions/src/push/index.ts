@@ -1,0 +1,2 @@
+export type { CommittedBatch } from './pushEvents';
+export { sendPushNotifications } from './sendPushNotifications';

@@ -1,0 +1,104 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import type { DeviceToken, PushNotification, User } from '../../../src/domain/api';
+import type { Membership } from '../../../src/domain/entities';
+import { isActiveMember } from '../../../src/domain/permissions';
+import { createExcerpt } from '../../../src/domain/text';
+import { firestore } from '../common/admin';
+import { getEntityReference } from '../common/entities';
+import { hashText } from '../common/hash';
+import { deleteDocuments, queryByField } from '../common/queries';
+import { type CommittedBatch, listDeliveries, listPushEvents, type PushEvent } from './pushEvents';
+
+const PUSH_TEXT_LENGTH = 200;
+const MAX_IN_FILTER_VALUE_COUNT = 30;
+
+interface Device {
+  token: string;
+  user: User;
+}
+
+async function readDeviceTokens(userIds: string[]): Promise<DeviceToken[]> {
+  const reads = [];
+  for (let start = 0; start < userIds.length; start += MAX_IN_FILTER_VALUE_COUNT) {
+    const values = userIds.slice(start, start + MAX_IN_FILTER_VALUE_COUNT);
+    reads.push(queryByField('deviceTokens', 'userId', 'in', values).get());
+  }
+  const results = await Promise.all(reads);
+  return results.flatMap(({ docs }) => docs.map((snapshot) => snapshot.data() as DeviceToken));
+}
+
+async function readDevices(userIds: string[]): Promise<Device[]> {
+  const tokens = await readDeviceTokens(userIds);
+  if (tokens.length === 0) return [];
+  const users = await firestore.getAll(
+    ...tokens.map(({ userId }) => firestore.collection('users').doc(userId)),
+  );
+  return tokens.flatMap(({ token }, index) => {
+    const user = users[index]?.data() as User | undefined;
+    return user ? [{ token, user }] : [];
+  });
+}
+
+async function composePushNotifications(
+  { threadId, actorId }: CommittedBatch,
+  events: PushEvent[],
+): Promise<PushNotification[]> {
+  const [thread, memberships] = await Promise.all([
+    getEntityReference('threads', threadId, threadId).get(),
+    queryByField('memberships', 'threadId', '==', threadId).get(),
+  ]);
+  const members = memberships.docs
+    .map((snapshot) => snapshot.data() as Membership)
+    .filter(isActiveMember);
+  const actor = members.find(({ userId }) => userId === actorId);
+  if (!actor) return [];
+
+  const recipients = members.filter((member) => member !== actor && !member.isMuted);
+  const devices = await readDevices(recipients.map(({ userId }) => userId));
+  const now = Date.now();
+  return devices.flatMap(({ token, user }) =>
+    listDeliveries(events, user).map(({ event, kind }, index) => ({
+      id: hashText([threadId, actorId, event.id, token].join('/')),
+      userId: user.id,
+      token,
+      kind,
+      threadId,
+      threadTitle: thread.get('title'),
+      actorId,
+      actorName: actor.displayName,
+      text: createExcerpt(event.text, PUSH_TEXT_LENGTH),
+      target: event.target,
+      createdAt: now + index,
+    })),
+  );
+}
+
+/** An id derives from its cause and token, so a replayed batch finds its documents present. */
+async function createPushNotifications(notifications: PushNotification[]): Promise<void> {
+  const writer = firestore.bulkWriter({ throttling: false });
+  const writes = notifications.map((notification) =>
+    writer
+      .create(firestore.collection('pushNotifications').doc(notification.id), notification)
+      .catch((error: { code: GrpcStatus }) => {
+        if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+      }),
+  );
+  await Promise.all([...writes, writer.close()]);
+}
+
+/** A deleted message or comment loses its text, of which its notifications hold a copy. */
+async function deleteObsoleteNotifications(batch: CommittedBatch): Promise<void> {
+  for (const { operation } of batch.operations) {
+    if (operation.type !== 'deleteMessage' && operation.type !== 'deleteComment') continue;
+    const query = queryByField('pushNotifications', 'target.id', '==', operation.id);
+    await deleteDocuments(query.where('threadId', '==', batch.threadId));
+  }
+}
+
+/** Call after a batch is committed and after each replay. It sends no notification twice. */
+export async function sendPushNotifications(batch: CommittedBatch): Promise<void> {
+  await deleteObsoleteNotifications(batch);
+  const events = listPushEvents(batch);
+  if (events.length === 0) return;
+  await createPushNotifications(await composePushNotifications(batch, events));
+}
