@@ -1,0 +1,4 @@
+export * from './account';
+export * from './callables';
+export * from './mail';
+export * from './threads';

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export * from '../../../dev/client';
+export * from './app';
+export * from './browser';
+export * from './fixtures';
+export * from './gestures';
