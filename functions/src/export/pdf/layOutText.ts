@@ -1,0 +1,114 @@
+import type { TextRun } from '../../../../src/domain/inlineContent';
+import { setFont } from './fonts';
+import { type Fragment, hasSameStyle, splitClusters, splitWords, type Word } from './splitWords';
+
+export interface MeasuredFragment extends Fragment {
+  width: number;
+}
+
+export interface Line {
+  /** From left to right. */
+  fragments: MeasuredFragment[];
+  width: number;
+}
+
+const TAB_SPACES = '    ';
+
+function normalizeRun(run: TextRun): TextRun {
+  const text = run.text
+    .normalize()
+    .replaceAll('\t', TAB_SPACES)
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n');
+  return { ...run, text };
+}
+
+function trimEnd(fragments: readonly Fragment[]): Fragment[] {
+  const lastIndex = fragments.findLastIndex(({ text }) => text.trim() !== '');
+  return fragments
+    .slice(0, lastIndex + 1)
+    .map((fragment, index) =>
+      index === lastIndex ? { ...fragment, text: fragment.text.trimEnd() } : fragment,
+    );
+}
+
+function splitIntoClusterWords({ fragments, endsLine }: Word): Word[] {
+  const clusters = fragments.flatMap((fragment) =>
+    splitClusters(fragment.text).map((text) => ({ ...fragment, text })),
+  );
+  return clusters.map((cluster, index) => ({
+    fragments: [cluster],
+    endsLine: endsLine && index === clusters.length - 1,
+  }));
+}
+
+/** Joins left-to-right neighbours, so that a line of plain text is drawn in one call. */
+function joinFragments(fragments: readonly Fragment[]): Fragment[] {
+  const joinedFragments: Fragment[] = [];
+  for (const fragment of fragments) {
+    const previous = joinedFragments.at(-1);
+    if (previous?.level === 0 && hasSameStyle(previous, fragment)) previous.text += fragment.text;
+    else joinedFragments.push({ ...fragment });
+  }
+  return joinedFragments;
+}
+
+/** Rule L2 of the Unicode bidirectional algorithm. */
+function orderVisually(fragments: readonly Fragment[], level = 0): Fragment[] {
+  const groups: Fragment[][] = [];
+  for (const fragment of fragments) {
+    const group = groups.at(-1);
+    if (fragment.level > level && group?.[0] && group[0].level > level) group.push(fragment);
+    else groups.push([fragment]);
+  }
+  if (level % 2 === 1) groups.reverse();
+  return groups.flatMap((group) =>
+    group[0]?.level === level ? group : orderVisually(group, level + 1),
+  );
+}
+
+/** Breaks `runs` into at least one line of at most `maximumWidth` points. */
+export function layOutText(
+  pdf: PDFKit.PDFDocument,
+  runs: readonly TextRun[],
+  fontSize: number,
+  maximumWidth: number,
+): Line[] {
+  function measureFragment({ text, typeface }: Fragment): number {
+    setFont(pdf, typeface, fontSize);
+    return pdf.widthOfString(text);
+  }
+
+  function measureFragments(fragments: readonly Fragment[]): number {
+    return fragments.reduce((width, fragment) => width + measureFragment(fragment), 0);
+  }
+
+  function createLine(logicalFragments: readonly Fragment[]): Line {
+    const fragments = orderVisually(joinFragments(trimEnd(logicalFragments))).map((fragment) => ({
+      ...fragment,
+      width: measureFragment(fragment),
+    }));
+    return { fragments, width: fragments.reduce((total, { width }) => total + width, 0) };
+  }
+
+  const lines: Fragment[][] = [[]];
+  let lineWidth = 0;
+
+  function startLine(): void {
+    lines.push([]);
+    lineWidth = 0;
+  }
+
+  function appendWord(word: Word, visibleWidth = measureFragments(trimEnd(word.fragments))): void {
+    if (lineWidth > 0 && lineWidth + visibleWidth > maximumWidth) startLine();
+    lines.at(-1)?.push(...word.fragments);
+    lineWidth += measureFragments(word.fragments);
+    if (word.endsLine) startLine();
+  }
+
+  for (const word of splitWords(runs.map(normalizeRun))) {
+    const visibleWidth = measureFragments(trimEnd(word.fragments));
+    if (visibleWidth <= maximumWidth) appendWord(word, visibleWidth);
+    else for (const clusterWord of splitIntoClusterWords(word)) appendWord(clusterWord);
+  }
+  return lines.map(createLine);
+}

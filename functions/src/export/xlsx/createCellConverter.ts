@@ -1,0 +1,76 @@
+import type { CellValue as ExcelCellValue, Style } from 'exceljs';
+import {
+  formatRangeLabel,
+  createRange,
+  isFormula,
+  replaceReferences,
+  type SheetPosition,
+  type WorkbookModel,
+} from '../../../../src/domain/spreadsheet';
+import { checkFormula, type FormulaProblem } from '../../../../src/formula';
+import { toXmlText } from '../xmlText';
+import { type ExcelFormula, toExcelFormula } from './excelFormula';
+import { toExcelStyle, toExcelText, toExcelValue } from './excelValues';
+
+export interface ExcelCell {
+  value: ExcelCellValue;
+  style: Partial<Style>;
+  note: string;
+}
+
+// Excel refuses a whole file over one such formula, while it loads one with an unknown name.
+const UNLOADABLE_PROBLEMS: (FormulaProblem['kind'] | undefined)[] = [
+  'tooLong',
+  'syntax',
+  'argumentCount',
+];
+
+/** `excelNamesBySheetId` has the name in the file of each live sheet of `model`. */
+export function createCellConverter(
+  model: WorkbookModel,
+  excelNamesBySheetId: ReadonlyMap<string, string>,
+): (position: SheetPosition) => ExcelCell {
+  const layout = model.getLayout();
+  const sheetNames = layout.sheets.map((sheet) => sheet.name);
+  // ExcelJS recognizes a repeated style by identity, and otherwise serializes it for each cell.
+  const stylesByKey = new Map<string, Partial<Style>>();
+
+  function renameSheets(formula: string): string {
+    return replaceReferences(formula, (reference) => {
+      if (reference.sheet === null) return reference;
+      const sheet = excelNamesBySheetId.get(layout.findSheetByName(reference.sheet)?.id ?? '');
+      return sheet ? { ...reference, sheet } : null;
+    });
+  }
+
+  function convertFormula(formula: string): ExcelFormula | null {
+    if (UNLOADABLE_PROBLEMS.includes(checkFormula(formula, sheetNames)?.kind)) return null;
+    return toExcelFormula(toXmlText(renameSheets(formula)));
+  }
+
+  function convertValue(position: SheetPosition): ExcelCellValue {
+    const { sheetId } = position;
+    const input = model.getInput(sheetId, position);
+    const result = toExcelValue(model.getValue(sheetId, position));
+    if (!isFormula(input)) return result;
+
+    const formula = convertFormula(input);
+    if (!formula) {
+      const hasImportedValue = model.getContent(sheetId, position).importedValue !== undefined;
+      return hasImportedValue ? result : toExcelText(input);
+    }
+    const spillArea = model.getSpillArea(sheetId, position);
+    const ref = formatRangeLabel(spillArea ?? createRange(position));
+    const arrayFields = spillArea || formula.needsArrayFlag ? { shareType: 'array', ref } : {};
+    return { formula: formula.text, result, ...arrayFields };
+  }
+
+  return (position) => {
+    const { raw, format, note } = model.getContent(position.sheetId, position);
+    const isMultiline = raw.includes('\n');
+    const styleKey = JSON.stringify([format, isMultiline]);
+    const style = stylesByKey.get(styleKey) ?? toExcelStyle(format, isMultiline);
+    stylesByKey.set(styleKey, style);
+    return { value: convertValue(position), style, note };
+  };
+}
