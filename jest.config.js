@@ -5,14 +5,38 @@ const path = require('node:path');
 
 const IGNORED_DIRECTORIES = ['<rootDir>/functions/lib/', '<rootDir>/dev/.data/', '<rootDir>/dist/'];
 
-// Published only as ES modules, or as untranspiled React Native source.
+// Jest cannot require an ES module or React Native source, so these packages are transformed.
+const ES_MODULE_PACKAGES = [
+  '@borgar',
+  '@noble',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'fontkit',
+  'htmlparser2',
+  'linebreak',
+  'marked',
+  'nanoid',
+  'nodemailer',
+  'numfmt',
+  'png-js',
+  'restructure',
+  'unicode-properties',
+  'unicode-trie',
+  'dfa',
+  'brotli',
+];
 const NATIVE_SOURCE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
   '@?expo',
-  '@gorhom',
   '@shopify/flash-list',
+  '@borgar',
+  'numfmt',
+  '@formatjs',
   'color',
   'standard-navigation',
 ];
@@ -40,9 +64,7 @@ function defineNodeProject(displayName, testMatch) {
     testEnvironment: 'node',
     modulePathIgnorePatterns: IGNORED_DIRECTORIES,
     transform: { '\\.(ts|mjs|js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    transformIgnorePatterns: [
-      '/node_modules/(?!.*(@borgar|numfmt|marked|htmlparser2|domhandler|domutils|domelementtype|dom-serializer|entities|nanoid)/)',
-    ],
+    transformIgnorePatterns: [`/node_modules/(?!.*(${ES_MODULE_PACKAGES.join('|')})/)`],
   };
 }
 
@@ -68,7 +90,10 @@ module.exports = {
       '<rootDir>/{src,functions/src,dev}/**/*.test.ts',
       '<rootDir>/tests/{sync,config}/**/*.test.ts',
     ]),
-    defineNodeProject('emulator', ['<rootDir>/tests/{rules,functions}/**/*.test.ts']),
+    {
+      ...defineNodeProject('emulator', ['<rootDir>/tests/{rules,functions}/**/*.test.ts']),
+      setupFiles: ['<rootDir>/tests/functions/support/environment.ts'],
+    },
     defineNativeProject('ios', 'ios', SCREEN_TESTS),
     defineNativeProject('android', 'android', SCREEN_TESTS),
     defineNativeProject('ios-emulator', 'ios', NATIVE_FLOW_TESTS),

@@ -1,3 +1,4 @@
+import type { User } from './api/user';
 import type { Change } from './changes';
 import type {
   Block,
@@ -18,6 +19,10 @@ export type WriteContext = { threadId: string; userId: string; deviceId: string;
 
 export type MemberProfile = Pick<Membership, 'userId' | 'displayName' | 'email' | 'avatarUrl'>;
 
+export function getMemberProfile({ id, displayName, email, avatarUrl }: User): MemberProfile {
+  return { userId: id, displayName, email, avatarUrl };
+}
+
 export function createMetadata(id: string, context: WriteContext): EntityMetadata {
   const { threadId, userId, now } = context;
   return { id, threadId, version: 1, updatedAt: now, updatedBy: userId, deletedAt: null };
@@ -34,7 +39,7 @@ export function createContentMetadata(version: number, context: WriteContext): C
 /** The next version of `entity`. Every write to an existing entity goes through this. */
 export function updateEntity<T extends EntityMetadata>(
   entity: T,
-  fields: Partial<T>,
+  fields: NoInfer<Partial<T>>,
   context: Pick<WriteContext, 'userId' | 'now'>,
 ): T {
   return {

@@ -7,7 +7,7 @@ const ID_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456
 const ID_LENGTH = 20;
 
 // An id has to be unique, not secret: access is checked by membership.
-const getRandomInteger: RandomSource = (exclusiveMaximum) =>
+export const getRandomInteger: RandomSource = (exclusiveMaximum) =>
   Math.floor(Math.random() * exclusiveMaximum);
 
 /** Ids contain no "_" or "-", so the composite ids below are unambiguous. */

@@ -2,15 +2,17 @@ import type { Change } from '../changes';
 import type { MemberProfile, WriteContext } from '../createEntities';
 import type { CollectionName, EntityMap, EntityRecord } from '../entities';
 
-export type RefusalReason =
-  /** The operation does not pass `operationSchema`. */
-  | 'invalid'
-  /** The sender left or was removed, or the thread is deleted. */
-  | 'notMember'
-  | 'forbidden'
-  | 'notFound'
-  | 'alreadyExists'
-  | 'limitExceeded';
+export const REFUSAL_REASONS = [
+  // The operation does not pass `operationSchema`.
+  'invalid',
+  // The sender left or was removed, or the thread is deleted.
+  'notMember',
+  'forbidden',
+  'notFound',
+  'alreadyExists',
+  'limitExceeded',
+] as const;
+export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
 export type OperationContext = WriteContext & {
   profile: MemberProfile;

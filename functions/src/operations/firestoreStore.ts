@@ -1,0 +1,55 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { EntityRecord } from '../../../src/domain/entities';
+import { createId } from '../../../src/domain/ids';
+import { firestore } from '../common/admin';
+import { getEntityReference } from '../common/entities';
+import type { IdempotencyRecord, TransactionStore } from './transactionStore';
+
+export const firestoreStore: TransactionStore = {
+  getTime: () => Date.now(),
+  createEntryId: () => createId(),
+
+  runTransaction({ threadId, userId, deviceId }, task) {
+    const idempotencyReference = firestore
+      .collection('idempotencyRecords')
+      .doc(`${threadId}_${userId}_${deviceId}`);
+
+    return firestore.runTransaction((transaction) =>
+      task({
+        async read(keys) {
+          const [idempotency, ...snapshots] = await transaction.getAll(
+            idempotencyReference,
+            ...keys.map(({ collection, id }) => getEntityReference(collection, threadId, id)),
+          );
+          const records = snapshots
+            .filter((snapshot) => snapshot.exists)
+            .map((snapshot) => ({ collection: snapshot.ref.parent.id, entity: snapshot.data() }));
+          return {
+            idempotency: idempotency?.data() as IdempotencyRecord | undefined,
+            records: records as EntityRecord[],
+          };
+        },
+        write(idempotency, records) {
+          transaction.set(idempotencyReference, idempotency);
+          for (const { collection, entity } of records) {
+            transaction.set(getEntityReference(collection, threadId, entity.id), entity);
+          }
+        },
+      }),
+    );
+  },
+
+  async readThreadUpdatedAt(threadId) {
+    const thread = await getEntityReference('threads', threadId, threadId).get();
+    return (thread.get('updatedAt') as number | undefined) ?? null;
+  },
+
+  async recordActivity(threadId, now) {
+    await getEntityReference('threads', threadId, threadId).update({
+      updatedAt: now,
+      lastActivityAt: now,
+      version: FieldValue.increment(1),
+    });
+  },
+};

@@ -1,0 +1,37 @@
+import type { EntityKey, EntityRecord } from '../../../src/domain/entities';
+import type { RefusalReason } from '../../../src/domain/operations/result';
+import type { OpenGroup } from './changeLog';
+
+/** Identifies one idempotency record. */
+export type BatchScope = { threadId: string; userId: string; deviceId: string };
+
+/** What the server remembers of one device's batches in one thread. It holds no text. */
+export type IdempotencyRecord = BatchScope & {
+  /** The latest batches, oldest first. A delayed duplicate of one is not applied again. */
+  batchIds: string[];
+  /** The last batch's operations by id: null if applied, otherwise the reason for refusal. */
+  outcomes: Record<string, RefusalReason | null>;
+  lastAppliedAt: number;
+  openGroup: OpenGroup | null;
+};
+
+export type BatchTransaction = {
+  /** Entities that do not exist are left out. */
+  read(keys: EntityKey[]): Promise<{ idempotency?: IdempotencyRecord; records: EntityRecord[] }>;
+  write(idempotency: IdempotencyRecord, records: EntityRecord[]): void;
+};
+
+/** The database as `applyBatch` needs it: Firestore in production, memory in the simulation. */
+export type TransactionStore = {
+  getTime(): number;
+  createEntryId(): string;
+  /** Runs `task` again if the transaction is contended. */
+  runTransaction<Result>(
+    scope: BatchScope,
+    task: (transaction: BatchTransaction) => Promise<Result>,
+  ): Promise<Result>;
+  /** Reads outside any transaction; null if the thread does not exist. */
+  readThreadUpdatedAt(threadId: string): Promise<number | null>;
+  /** Sets the thread's `updatedAt` and `lastActivityAt`, and increments its version. */
+  recordActivity(threadId: string, now: number): Promise<void>;
+};

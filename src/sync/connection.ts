@@ -1,0 +1,62 @@
+import type { BatchRequest, BatchResponse } from '../domain/operations/batch';
+import { createEmitter } from './emitter';
+import type { SyncTransport } from './ports';
+import type { Unsubscribe } from './types';
+
+const UNUSED_ID = 'none';
+
+/** What the device knows about its link to the server. */
+export type Connection = {
+  /** Whether requests may be attempted: the device has a network and the client is running. */
+  isConnected(): boolean;
+  /** Connected, and the last request did not fail. */
+  isOnline(): boolean;
+  setConnected(isConnected: boolean): void;
+  /** The server's time in its last response; 0 before the first. */
+  getServerTime(): number;
+  refreshServerTime(): Promise<void>;
+  sendBatch(batch: Omit<BatchRequest, 'deviceId'>): Promise<BatchResponse>;
+  subscribe(listener: () => void): Unsubscribe;
+};
+
+export function createConnection(transport: SyncTransport, deviceId: string): Connection {
+  const emitter = createEmitter();
+  let isConnected = false;
+  let isReachable = true;
+  let serverTime = 0;
+
+  function setReachable(value: boolean): void {
+    if (isReachable === value) return;
+    isReachable = value;
+    emitter.emit();
+  }
+
+  const sendBatch: Connection['sendBatch'] = async (batch) => {
+    try {
+      const response = await transport.applyOperations({ ...batch, deviceId });
+      serverTime = Math.max(serverTime, response.serverTime);
+      setReachable(true);
+      return response;
+    } catch (error) {
+      setReachable(false);
+      throw error;
+    }
+  };
+
+  return {
+    isConnected: () => isConnected,
+    isOnline: () => isConnected && isReachable,
+    setConnected(value) {
+      if (isConnected === value) return;
+      isConnected = value;
+      isReachable = true;
+      emitter.emit();
+    },
+    getServerTime: () => serverTime,
+    async refreshServerTime() {
+      await sendBatch({ threadId: UNUSED_ID, batchId: UNUSED_ID, operations: [] });
+    },
+    sendBatch,
+    subscribe: emitter.subscribe,
+  };
+}

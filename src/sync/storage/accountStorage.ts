@@ -1,0 +1,91 @@
+import { getOrCreate } from '../maps';
+import type { KeyValueStorage } from '../ports';
+
+// A key is `sheaf:<userId>:<group>:<name>`.
+const SEPARATOR = ':';
+// Android reads a multiGet's result through one cursor, so large requests are split.
+const READ_KEY_COUNT = 200;
+
+/** The prefix of every key that belongs to `userId`. `eraseAccountStorage` removes them all. */
+export function getAccountKeyPrefix(userId: string): string {
+  return `sheaf${SEPARATOR}${userId}${SEPARATOR}`;
+}
+
+/** With `keepUnsent`, queued operations and drafts stay for the account's next sign-in. */
+export async function eraseAccountStorage(
+  storage: KeyValueStorage,
+  userId: string,
+  { keepUnsent }: { keepUnsent: boolean },
+): Promise<void> {
+  const prefix = getAccountKeyPrefix(userId);
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const listKeys = (...groups: string[]): string[] =>
+    keys.filter((key) => groups.some((group) => key.startsWith(prefix + group + SEPARATOR)));
+  const hasUnsent = keepUnsent && listKeys('queue', 'drafts').length > 0;
+  // The device id stays with the queue, since the server recognizes a resent batch by it.
+  const keptKeys = new Set(hasUnsent ? listKeys('queue', 'drafts', 'device') : []);
+
+  // If this is interrupted, no cursor may outlive its data, and no operation its device id.
+  for (const erasedKeys of [listKeys('cursors', 'queue'), keys]) {
+    const removedKeys = erasedKeys.filter((key) => !keptKeys.has(key));
+    if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+  }
+}
+
+/** One account's values, in groups that are read whole. */
+export type AccountStorage = {
+  hasGroup(group: string): boolean;
+  readGroup(group: string): Promise<Map<string, string>>;
+  write(group: string, entries: readonly (readonly [name: string, value: string])[]): Promise<void>;
+  remove(group: string, names: readonly string[]): Promise<void>;
+  removeGroup(group: string): Promise<void>;
+};
+
+export async function openAccountStorage(
+  storage: KeyValueStorage,
+  userId: string,
+): Promise<AccountStorage> {
+  const prefix = getAccountKeyPrefix(userId);
+  const namesByGroup = new Map<string, Set<string>>();
+  const getNames = (group: string): Set<string> =>
+    getOrCreate(namesByGroup, group, () => new Set());
+  const formatKey = (group: string, name: string): string => prefix + group + SEPARATOR + name;
+
+  for (const key of await storage.getAllKeys()) {
+    if (!key.startsWith(prefix)) continue;
+    const [group = '', ...nameParts] = key.slice(prefix.length).split(SEPARATOR);
+    getNames(group).add(nameParts.join(SEPARATOR));
+  }
+
+  async function remove(group: string, names: readonly string[]): Promise<void> {
+    const storedNames = names.filter((name) => getNames(group).has(name));
+    if (storedNames.length === 0) return;
+    await storage.multiRemove(storedNames.map((name) => formatKey(group, name)));
+    for (const name of storedNames) getNames(group).delete(name);
+  }
+
+  return {
+    hasGroup: (group) => getNames(group).size > 0,
+    async readGroup(group) {
+      const keys = [...getNames(group)].map((name) => formatKey(group, name));
+      const nameOffset = formatKey(group, '').length;
+      const values = new Map<string, string>();
+      for (let start = 0; start < keys.length; start += READ_KEY_COUNT) {
+        for (const [key, value] of await storage.multiGet(
+          keys.slice(start, start + READ_KEY_COUNT),
+        )) {
+          if (value !== null) values.set(key.slice(nameOffset), value);
+        }
+      }
+      return values;
+    },
+    async write(group, entries) {
+      if (entries.length === 0) return;
+      // Recorded first, because a write that fails may still have stored some of the entries.
+      for (const [name] of entries) getNames(group).add(name);
+      await storage.multiSet(entries.map(([name, value]) => [formatKey(group, name), value]));
+    },
+    remove,
+    removeGroup: (group) => remove(group, [...getNames(group)]),
+  };
+}
