@@ -1,0 +1,11 @@
+export { useDraft } from './useDraft';
+export { useInbox, useIsOnline, useSyncStatus, useThread } from './useInbox';
+export { useSubmit } from './useSubmit';
+export {
+  useEntities,
+  useEntity,
+  useIsPending,
+  useLoadState,
+  useMembers,
+  useThreadView,
+} from './useThreadView';

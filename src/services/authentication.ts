@@ -1,0 +1,31 @@
+import { doc, updateDoc } from 'firebase/firestore';
+
+import type { RequestCodeResponse, User, VerifyCodeResponse } from '../domain/api';
+import { callFunction, type Firebase } from './firebase';
+
+export type ProfileFields = Partial<
+  Pick<User, 'displayName' | 'avatarUrl' | 'notificationSettings'>
+>;
+
+/** Rejects when the server cannot be reached. */
+export function requestCode(firebase: Firebase, email: string): Promise<RequestCodeResponse> {
+  return callFunction(firebase, 'requestCode', { email });
+}
+
+/** Rejects when the server cannot be reached. Pass a verified token to the session's `signIn`. */
+export function verifyCode(
+  firebase: Firebase,
+  email: string,
+  code: string,
+): Promise<VerifyCodeResponse> {
+  return callFunction(firebase, 'verifyCode', { email, code });
+}
+
+/** The session's user changes at once. The promise stays pending for as long as the device is offline. */
+export function updateProfile(
+  { firestore }: Firebase,
+  userId: string,
+  fields: ProfileFields,
+): Promise<void> {
+  return updateDoc(doc(firestore, 'users', userId), fields);
+}

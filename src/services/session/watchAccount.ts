@@ -1,0 +1,70 @@
+import { onAuthStateChanged } from 'firebase/auth';
+import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
+import { AppState } from 'react-native';
+
+import { userSchema, type User } from '../../domain/api';
+import { createRetryTimer } from '../../sync/retryTimer';
+import { SYSTEM_RUNTIME } from '../../sync/runtime';
+import type { SyncClient, Unsubscribe } from '../../sync/types';
+import type { Dependencies } from '../dependencies';
+
+export type AccountObserver = {
+  onUserChange(user: User): void;
+  /** The server has deleted the account. */
+  onDeletion(): void;
+  /** Auth no longer accepts this device's credentials. */
+  onCredentialLoss(): void;
+};
+
+export function watchAccount(
+  { firebase: { auth, firestore } }: Dependencies,
+  userId: string,
+  observer: AccountObserver,
+): Unsubscribe {
+  const retryTimer = createRetryTimer(SYSTEM_RUNTIME, listenToUser);
+  let unsubscribeFromUser: Unsubscribe;
+
+  function listenToUser(): void {
+    unsubscribeFromUser = onSnapshot(
+      doc(firestore, 'users', userId),
+      { includeMetadataChanges: true },
+      (snapshot) => {
+        if (snapshot.exists()) observer.onUserChange(userSchema.parse(snapshot.data()));
+        else if (!snapshot.metadata.fromCache) observer.onDeletion();
+      },
+      retryTimer.schedule,
+    );
+  }
+
+  listenToUser();
+  const unsubscribeFromAuth = onAuthStateChanged(auth, (authUser) => {
+    if (authUser?.uid !== userId) observer.onCredentialLoss();
+  });
+  return () => {
+    retryTimer.reset();
+    unsubscribeFromUser();
+    unsubscribeFromAuth();
+  };
+}
+
+/** Tells the sync client about the network, and has it retry when the app returns to the front. */
+export function watchConnection(
+  { firebase: { firestore }, connectivity }: Dependencies,
+  syncClient: SyncClient,
+): Unsubscribe {
+  let isConnected: boolean | undefined;
+  const unsubscribe = connectivity.subscribe((isNowConnected) => {
+    if (isNowConnected === isConnected) return;
+    isConnected = isNowConnected;
+    // On a phone the SDK sees no network events, and would wait out a backoff of up to a minute.
+    void (isConnected ? enableNetwork(firestore) : disableNetwork(firestore));
+    syncClient.setConnected(isConnected);
+  });
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active' && isConnected) syncClient.setConnected(true);
+  });
+  return () => {
+    unsubscribe();
+    appStateSubscription.remove();
+  };
+}
