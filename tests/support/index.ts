@@ -1,0 +1,3 @@
+export { renderScreen } from './renderScreen';
+export * from './syncFixture';
+export { waitUntil } from './waitUntil';
