@@ -1,7 +1,14 @@
+export * from './cellDisplay';
 export type { CellContent } from './cellStore';
 export { formatValue, getAlignment, PLAIN_TEXT_FORMAT, type Alignment } from './displayText';
 export * from './range';
-export { isFormula, parseLiteral, serializeInput, serializeLiteral } from './rawInput';
+export {
+  isFormula,
+  parseLiteral,
+  serializeInput,
+  serializeLiteral,
+  type CellInput,
+} from './rawInput';
 export { listReferences, replaceReferences, shiftFormula } from './references';
 export * from './sheetDraft';
 export * from './sheetLayout';

@@ -75,3 +75,13 @@ export function formatRangeLabel(range: GridRange): string {
   const end = formatCellLabel({ rowIndex: range.bottom, columnIndex: range.right });
   return start === end ? start : `${start}:${end}`;
 }
+
+/** The result has no cells if the ranges do not overlap. */
+export function intersectRanges(first: GridRange, second: GridRange): GridRange {
+  return {
+    top: Math.max(first.top, second.top),
+    left: Math.max(first.left, second.left),
+    bottom: Math.min(first.bottom, second.bottom),
+    right: Math.min(first.right, second.right),
+  };
+}

@@ -47,7 +47,7 @@ function parseReference(sheet: string | undefined, area: string): Reference {
   return reference;
 }
 
-function formatSheetPrefix(sheet: string | null): string {
+export function formatSheetPrefix(sheet: string | null): string {
   if (sheet === null) return '';
   const needsQuotes = !/^[A-Za-z_]\w*$/.test(sheet) || /^[A-Za-z]{1,3}\d+$|^[RC]$/i.test(sheet);
   return needsQuotes ? `'${sheet.replace(/'/g, "''")}'!` : `${sheet}!`;

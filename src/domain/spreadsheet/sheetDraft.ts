@@ -1,4 +1,4 @@
-import type { CellInput, CellValue } from '../../formula';
+import type { CellValue } from '../../formula';
 import { createMetadata, createSheet, type WriteContext } from '../createEntities';
 import type { Comment, EntityRecord, Sheet } from '../entities';
 import type { CellFormat } from '../fields';
@@ -8,7 +8,7 @@ import { getInitialOrder } from '../order';
 import { formatColumnLabel } from '../sheetAxis';
 import { encodeChunks, type ImportedCell } from './cellChunk';
 import type { GridPosition } from './range';
-import { isFormula, serializeInput } from './rawInput';
+import { isFormula, serializeInput, type CellInput } from './rawInput';
 import {
   createWorkbookLayout,
   getCellIdAt,

@@ -2,7 +2,7 @@ import { isLive, type Sheet, type SheetAxis } from '../entities';
 import { getCellId, parseCellId } from '../ids';
 import { sortByOrder } from '../order';
 import { getDefaultLineId, getDefaultLineIndex, listAllLineIds, type AxisName } from '../sheetAxis';
-import type { GridPosition, SheetPosition } from './range';
+import type { GridPosition, GridSize, SheetPosition } from './range';
 
 export const DEFAULT_COLUMN_WIDTH = 88;
 
@@ -137,4 +137,21 @@ export function getSheetOrThrow(layout: WorkbookLayout, sheetId: string): SheetL
   const sheet = layout.getSheet(sheetId);
   if (!sheet) throw new RangeError(`sheetId "${sheetId}" is not a live sheet`);
   return sheet;
+}
+
+export function getSheetSize({ rows, columns }: SheetLayout): GridSize {
+  return { rowCount: rows.lineCount, columnCount: columns.lineCount };
+}
+
+/** Whether A1 references mean the same in both layouts. */
+export function hasSameStructure(left: WorkbookLayout, right: WorkbookLayout): boolean {
+  return (
+    left.sheets.length === right.sheets.length &&
+    left.sheets.every(({ id, name, rows, columns }, index) => {
+      const other = right.sheets[index];
+      return (
+        other?.id === id && other.name === name && other.rows === rows && other.columns === columns
+      );
+    })
+  );
 }

@@ -5,15 +5,18 @@ import { parseCellId } from '../ids';
 import { createCalculation, type Calculation } from './calculation';
 import { createCellStore, type CellContent } from './cellStore';
 import { formatValue } from './displayText';
-import { formatCellLabel, listIndexes, type GridPosition, type GridSize } from './range';
+import { formatCellLabel, type GridPosition, type GridSize } from './range';
 import { isFormula } from './rawInput';
 import {
   createWorkbookLayout,
   getSheetOrThrow,
+  getSheetSize,
+  hasSameStructure,
   locateCell,
   type WorkbookLayout,
 } from './sheetLayout';
 import { toA1Formula } from './storedFormula';
+import { extendSize, trimSize } from './usedSize';
 
 export type WorkbookEntities = {
   /** Tombstones included, so that references to deleted sheets become #REF!. */
@@ -36,14 +39,15 @@ export type CalculatedCell = {
  * The sheets of one thread in A1 terms. Chunks are decoded and formulas calculated on demand.
  * A `sheetId` parameter must name a live sheet.
  */
-export type WorkbookModel = {
+export type WorkbookModel = Omit<Calculation, 'refreshCell'> & {
   locale: string;
   getLayout(): WorkbookLayout;
   /** The stored content of a cell. Calculates nothing. */
   getContent(sheetId: string, position: GridPosition): CellContent;
   getInput(sheetId: string, position: GridPosition): string;
-  getValue(sheetId: string, position: GridPosition): CellValue;
   getCell(sheetId: string, position: GridPosition): CalculatedCell;
+  /** A size that holds every stored cell, and may exceed them. Decodes and calculates nothing. */
+  getBounds(sheetId: string): GridSize;
   /** From A1 to the last row and column that hold input, a spilled value or a note. */
   getUsedSize(sheetId: string): GridSize;
   /** "B7"; null if the cell's row, column or sheet is deleted. */
@@ -55,18 +59,6 @@ export type WorkbookModel = {
   /** `cell` is undefined when the operation that created it was refused. */
   setCell(cellId: string, cell: Cell | undefined): void;
 };
-
-function hasSameStructure(left: WorkbookLayout, right: WorkbookLayout): boolean {
-  return (
-    left.sheets.length === right.sheets.length &&
-    left.sheets.every(({ id, name, rows, columns }, index) => {
-      const other = right.sheets[index];
-      return (
-        other?.id === id && other.name === name && other.rows === rows && other.columns === columns
-      );
-    })
-  );
-}
 
 export function createWorkbookModel(
   entities: WorkbookEntities,
@@ -92,7 +84,7 @@ export function createWorkbookModel(
   }
 
   function getValue(sheetId: string, position: GridPosition): CellValue {
-    return getCalculation().getValue(getSheetOrThrow(layout, sheetId), position);
+    return getCalculation().getValue(sheetId, position);
   }
 
   function getCell(sheetId: string, position: GridPosition): CalculatedCell {
@@ -104,20 +96,15 @@ export function createWorkbookModel(
 
   function getUsedSize(sheetId: string): GridSize {
     const sheet = getSheetOrThrow(layout, sheetId);
-    const isUsed = (rowIndex: number, columnIndex: number): boolean => {
+    const inputSize = trimSize(store.getBounds(sheet), (rowIndex, columnIndex) => {
       const { raw, note } = store.getContent(sheet, { rowIndex, columnIndex });
       return raw !== '' || note !== '';
-    };
-    let { rowCount, columnCount } = store.getBounds(sheet);
-    const columnIndexes = listIndexes(0, columnCount - 1);
-    while (rowCount > 0 && !columnIndexes.some((index) => isUsed(rowCount - 1, index))) {
-      rowCount -= 1;
-    }
-    const rowIndexes = listIndexes(0, rowCount - 1);
-    while (columnCount > 0 && !rowIndexes.some((index) => isUsed(index, columnCount - 1))) {
-      columnCount -= 1;
-    }
-    return { rowCount, columnCount };
+    });
+    return extendSize(
+      inputSize,
+      getSheetSize(sheet),
+      (rowIndex, columnIndex) => getValue(sheetId, { rowIndex, columnIndex }) !== null,
+    );
   }
 
   return {
@@ -126,6 +113,11 @@ export function createWorkbookModel(
     getContent,
     getInput: (sheetId, position) => convertRaw(sheetId, getContent(sheetId, position).raw),
     getValue,
+    peekValue: (sheetId, position) => getCalculation().peekValue(sheetId, position),
+    calculateRange: (sheetId, range, timeoutMs) =>
+      getCalculation().calculateRange(sheetId, range, timeoutMs),
+    refreshVolatileCells: () => calculation?.refreshVolatileCells(),
+    getBounds: (sheetId) => store.getBounds(getSheetOrThrow(layout, sheetId)),
     getCell,
     getUsedSize,
     getCellLabel(cellId) {
@@ -147,7 +139,7 @@ export function createWorkbookModel(
       const previousRaw = position && getContent(position.sheetId, position).raw;
       store.setCell(cellId, cell);
       if (position && getContent(position.sheetId, position).raw !== previousRaw) {
-        calculation?.refreshCell(getSheetOrThrow(layout, position.sheetId), position);
+        calculation?.refreshCell(position.sheetId, position);
       }
     },
   };

@@ -1,0 +1,115 @@
+import type { CellValue } from '../../../formula';
+import {
+  countCells,
+  listIndexes,
+  listPositions,
+  type GridPosition,
+  type GridRange,
+} from '../range';
+import { isFormula } from '../rawInput';
+import { listReferences } from '../references';
+import {
+  getTargetSheet,
+  MAXIMUM_EDITED_CELL_COUNT,
+  planRangeEdit,
+  type EditPlan,
+  type EditTarget,
+} from './cellEdits';
+import { readCell, shiftCell } from './copying';
+
+export type SortDirection = 'ascending' | 'descending';
+
+/** Excel's order of value types; errors come last. */
+const TYPE_ORDER = ['number', 'string', 'boolean', 'object'];
+
+function listRowPositions(range: GridRange, rowIndex: number): GridPosition[] {
+  return listPositions({ ...range, top: rowIndex, bottom: rowIndex });
+}
+
+function isHeaderRow(target: EditTarget, table: GridRange): boolean {
+  const { model, sheetId } = target;
+  if (table.top === 0 && getTargetSheet(target).entity.isFirstRowFrozen) return true;
+  const readRow = (rowIndex: number): ReturnType<typeof model.getCell>[] =>
+    listRowPositions(table, rowIndex).map((position) => model.getCell(sheetId, position));
+  const firstRow = readRow(table.top);
+  if (firstRow.some(({ value }) => typeof value === 'number')) return false;
+  return readRow(table.top + 1).some(
+    ({ value, format }, offset) =>
+      typeof value === 'number' || (firstRow[offset]?.format.bold === true && !format.bold),
+  );
+}
+
+/** Whether a formula of the row aggregates rows above it, and not the row itself. */
+function isTotalRow({ model, sheetId }: EditTarget, table: GridRange): boolean {
+  return listRowPositions(table, table.bottom)
+    .map((position) => model.getInput(sheetId, position))
+    .filter(isFormula)
+    .flatMap(listReferences)
+    .some(
+      ({ reference: { sheet, rows } }) =>
+        sheet === null && rows[1]?.isAbsolute === false && Number(rows[1].id) === table.bottom,
+    );
+}
+
+/** The block of filled rows and columns around `position`, without its header and total rows. */
+export function findTableBody(target: EditTarget, position: GridPosition): GridRange {
+  const { model, sheetId } = target;
+  const { rowIndex, columnIndex } = position;
+  const hasInput = (range: GridRange): boolean =>
+    range.top >= 0 &&
+    range.left >= 0 &&
+    listPositions(range).some((cell) => model.getContent(sheetId, cell).raw !== '');
+
+  const table = { top: rowIndex, left: columnIndex, bottom: rowIndex, right: columnIndex };
+  for (let cellCount = 0; cellCount !== countCells(table);) {
+    cellCount = countCells(table);
+    while (hasInput({ ...table, top: table.top - 1, bottom: table.top - 1 })) table.top -= 1;
+    while (hasInput({ ...table, top: table.bottom + 1, bottom: table.bottom + 1 }))
+      table.bottom += 1;
+    while (hasInput({ ...table, left: table.left - 1, right: table.left - 1 })) table.left -= 1;
+    while (hasInput({ ...table, left: table.right + 1, right: table.right + 1 })) table.right += 1;
+  }
+  if (table.top < table.bottom && isHeaderRow(target, table)) table.top += 1;
+  if (table.top < table.bottom && isTotalRow(target, table)) table.bottom -= 1;
+  return table;
+}
+
+function createComparator(
+  direction: SortDirection,
+  locale: string,
+): (left: CellValue, right: CellValue) => number {
+  const collator = new Intl.Collator(locale, { numeric: true });
+  const sign = direction === 'ascending' ? 1 : -1;
+  return (left, right) => {
+    // Empty cells come last in both directions.
+    if (left === null || right === null) return Number(left === null) - Number(right === null);
+    const typeDifference = TYPE_ORDER.indexOf(typeof left) - TYPE_ORDER.indexOf(typeof right);
+    if (typeDifference !== 0 || typeof left === 'object') return sign * typeDifference;
+    if (typeof left === 'string') return sign * collator.compare(left, String(right));
+    return sign * (Number(left) - Number(right));
+  };
+}
+
+/** Reorders the rows of `range` by the values in `columnIndex`. Formats and notes move along. */
+export function planSort(
+  target: EditTarget,
+  range: GridRange,
+  columnIndex: number,
+  direction: SortDirection,
+): EditPlan {
+  if (countCells(range) > MAXIMUM_EDITED_CELL_COUNT) return { problem: 'tooManyCells' };
+  const { model, sheetId } = target;
+  const compareValues = createComparator(direction, model.locale);
+  const sortedRows = listIndexes(range.top, range.bottom)
+    .map((rowIndex) => ({ rowIndex, value: model.getValue(sheetId, { rowIndex, columnIndex }) }))
+    .sort(
+      (left, right) => compareValues(left.value, right.value) || left.rowIndex - right.rowIndex,
+    );
+
+  return planRangeEdit(target, range, (position) => {
+    const rowIndex = sortedRows[position.rowIndex - range.top]?.rowIndex ?? position.rowIndex;
+    const source = { ...position, rowIndex };
+    const cell = shiftCell(readCell(target, source), position.rowIndex - rowIndex, 0);
+    return { ...cell, note: model.getContent(sheetId, source).note };
+  });
+}

@@ -1,0 +1,59 @@
+import { createId } from '../../ids';
+import { LIMITS } from '../../limits';
+import type { OperationOf } from '../../operations/operation';
+import { planInsertion } from '../../order';
+import { createLineId, type AxisName } from '../../sheetAxis';
+import { listIndexes } from '../range';
+import type { WorkbookLayout } from '../sheetLayout';
+import { getTargetSheet, type EditPlan, type EditTarget } from './cellEdits';
+
+export const MINIMUM_COLUMN_WIDTH = 44;
+export const MAXIMUM_COLUMN_WIDTH = 480;
+
+/** Inclusive indexes of rows or columns. */
+export type LineSpan = { axis: AxisName; first: number; last: number };
+
+/** Inserts as many lines as `span` has, before or after it. */
+export function planLineInsertion(
+  target: EditTarget,
+  { axis, first, last }: LineSpan,
+  side: 'before' | 'after',
+): EditPlan {
+  const lines = getTargetSheet(target)[axis];
+  const lineIds = listIndexes(first, last).map(() => createLineId(axis));
+  const index = side === 'before' ? first : last + 1;
+  const countName = axis === 'rows' ? 'rowCount' : 'columnCount';
+  const usedCount = target.model.getBounds(target.sheetId)[countName];
+  if (Math.max(usedCount, index) + lineIds.length > LIMITS[countName]) {
+    return { problem: 'sheetFull' };
+  }
+  const beforeId = lines.getId(index);
+  return { operations: [{ type: 'insertLines', id: target.sheetId, axis, lineIds, beforeId }] };
+}
+
+export function planLineDeletion(target: EditTarget, { axis, first, last }: LineSpan): EditPlan {
+  const lineIds = listIndexes(first, last).map(getTargetSheet(target)[axis].getId);
+  return { operations: [{ type: 'deleteLines', id: target.sheetId, axis, lineIds }] };
+}
+
+export function clampColumnWidth(width: number): number {
+  return Math.round(Math.min(Math.max(width, MINIMUM_COLUMN_WIDTH), MAXIMUM_COLUMN_WIDTH));
+}
+
+export function planColumnResize(target: EditTarget, columnIndex: number, width: number): EditPlan {
+  const columnId = getTargetSheet(target).columns.getId(columnIndex);
+  const id = target.sheetId;
+  return { operations: [{ type: 'resizeColumn', id, columnId, width: clampColumnWidth(width) }] };
+}
+
+/** Adds a last sheet, named by the first free result of `formatName`. */
+export function createSheetOperation(
+  layout: WorkbookLayout,
+  formatName: (sheetNumber: number) => string,
+): OperationOf<'saveSheet'> {
+  let sheetNumber = layout.sheets.length + 1;
+  while (layout.findSheetByName(formatName(sheetNumber))) sheetNumber += 1;
+  const entities = layout.sheets.map(({ entity }) => entity);
+  const [order] = planInsertion(entities, entities.length).orders;
+  return { type: 'saveSheet', id: createId(), fields: { name: formatName(sheetNumber), order } };
+}

@@ -1,0 +1,127 @@
+import { format as formatNumber, getFormatFromId, parseNumber, parseValue } from 'numfmt';
+
+import type { CellFormat } from '../../fields';
+import {
+  createCurrencyFormat,
+  createDecimalPattern,
+  getDecimalSeparator,
+  getNumberFormatKind,
+  getShortDateFormat,
+} from '../numberFormats';
+import { isFormula, parseLiteral, serializeInput, serializeLiteral } from '../rawInput';
+
+const CURRENCY = '[$£¥\\u20A0-\\u20BF]';
+const LEADING_CURRENCY_PATTERN = new RegExp(`^(-?)(${CURRENCY})\\s*(.+)$`);
+const TRAILING_CURRENCY_PATTERN = new RegExp(`^(.*\\S)\\s?(${CURRENCY})$`);
+/** Codes with leading zeros, phone numbers, digits past a double's precision and spans like 1-2. */
+const IDENTIFIER_PATTERN = /^(?:0\d+|\+\d{7,}|\d{16,}|\d+-\d+)$/;
+/** No number or date is longer, so longer text skips the parsers. */
+const MAXIMUM_VALUE_LENGTH = 64;
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+type TypedNumber = { value: number; numberFormat?: string; currencySymbol?: string };
+
+export type TypedInput = {
+  /** Raw input, with a formula still in A1 notation. */
+  input: string;
+  /** Set when the text implies a format that the cell does not have. */
+  numberFormat?: string;
+};
+
+function countDecimals(value: number): number {
+  return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))).split('.')[1]?.length ?? 0;
+}
+
+/** Also accepts a decimal point in a decimal-comma locale, where "1.5" would read as 1 May. */
+function parseAmount(text: string, locale: string): number | undefined {
+  return (parseNumber(text, { locale }) ?? parseNumber(text, { locale: 'en-US' }))?.value;
+}
+
+function parseCurrency(text: string, locale: string): TypedNumber | undefined {
+  const leading = LEADING_CURRENCY_PATTERN.exec(text);
+  const trailing = TRAILING_CURRENCY_PATTERN.exec(text);
+  const currencySymbol = leading?.[2] ?? trailing?.[2];
+  const amount = leading ? `${leading[1]}${leading[3]}` : trailing?.[1];
+  const value = amount === undefined ? undefined : parseAmount(amount, locale);
+  if (currencySymbol === undefined || value === undefined) return undefined;
+  const decimalCount = Number.isInteger(value) && !/[.,]00\D*$/.test(text) ? 0 : 2;
+  const position = leading ? 'before' : 'after';
+  const numberFormat = createCurrencyFormat(currencySymbol, position, decimalCount);
+  return { value, numberFormat, currencySymbol };
+}
+
+function parseTypedNumber(text: string, locale: string): TypedNumber | undefined {
+  if (text.length > MAXIMUM_VALUE_LENGTH || !/\d/.test(text)) return undefined;
+  if (IDENTIFIER_PATTERN.test(text)) return undefined;
+  if (/^-?\d+$/.test(text)) return { value: Number(text) };
+  const currency = parseCurrency(text, locale);
+  if (currency) return currency;
+
+  const amount = parseAmount(text, locale);
+  if (amount !== undefined && text.endsWith('%')) {
+    return { value: amount, numberFormat: `${createDecimalPattern(countDecimals(amount * 100))}%` };
+  }
+  if (amount !== undefined) return { value: amount };
+  const parsed = parseValue(text, { locale });
+  if (typeof parsed?.value !== 'number') return undefined;
+  const numberFormat = parsed.formatId ? getFormatFromId(parsed.formatId, locale) : undefined;
+  return { value: parsed.value, numberFormat };
+}
+
+/** Reads `text` as the user of `locale` means it, in a cell that has `numberFormat`. */
+export function parseTypedInput(
+  text: string,
+  numberFormat: CellFormat['numberFormat'],
+  locale: string,
+): TypedInput {
+  const kind = getNumberFormatKind(numberFormat);
+  if (kind === 'text') return { input: serializeLiteral(text) };
+  if (text.startsWith("'") || isFormula(text)) return { input: serializeInput(text) };
+  const trimmedText = text.trim();
+  if (trimmedText === '') return { input: '' };
+  if (/^(?:true|false)$/i.test(trimmedText)) return { input: trimmedText.toUpperCase() };
+
+  const typed = parseTypedNumber(trimmedText, locale);
+  if (!typed || !Number.isFinite(typed.value)) return { input: serializeInput(text) };
+  if (typed.numberFormat === undefined) {
+    const value = kind === 'percent' ? Number((typed.value / 100).toPrecision(15)) : typed.value;
+    return { input: serializeLiteral(value) };
+  }
+  const input = serializeLiteral(typed.value);
+  const hasSameCurrency = numberFormat?.includes(typed.currencySymbol ?? '');
+  const keepsFormat = kind === getNumberFormatKind(typed.numberFormat) && hasSameCurrency;
+  return keepsFormat ? { input } : { input, numberFormat: typed.numberFormat };
+}
+
+function formatEditedNumber(
+  value: number,
+  numberFormat: CellFormat['numberFormat'],
+  locale: string,
+): string {
+  const localize = (number: number): string =>
+    String(number).replace('.', getDecimalSeparator(locale));
+  const kind = getNumberFormatKind(numberFormat);
+  if (kind === 'percent') {
+    return `${localize(Number((value * 100).toPrecision(SIGNIFICANT_DIGIT_COUNT)))}%`;
+  }
+  if ((kind !== 'date' && kind !== 'time') || value < 0) return localize(value);
+  const timeFormat = Math.round(value * 86_400) % 60 === 0 ? 'h:mm' : 'h:mm:ss';
+  if (value < 1) return formatNumber(timeFormat, value, { locale });
+  const dateFormat = getShortDateFormat(locale).replace(/y+/, 'yyyy');
+  const format = Number.isInteger(value) ? dateFormat : `${dateFormat} ${timeFormat}`;
+  return formatNumber(format, value, { locale });
+}
+
+/** The text that the formula bar shows for `input`: the inverse of `parseTypedInput`. */
+export function formatEditedText(
+  input: string,
+  numberFormat: CellFormat['numberFormat'],
+  locale: string,
+): string {
+  if (isFormula(input)) return input;
+  const value = parseLiteral(input);
+  if (typeof value === 'number') return formatEditedNumber(value, numberFormat, locale);
+  if (typeof value !== 'string') return input;
+  const isUnambiguous = parseTypedInput(value, numberFormat, locale).input === input;
+  return isUnambiguous ? value : `'${value}`;
+}

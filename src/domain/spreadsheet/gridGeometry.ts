@@ -1,0 +1,120 @@
+import { listIndexes, type GridPosition, type GridRange, type GridSize } from './range';
+
+// Content coordinates are points from the top left corner of A1, frozen lines included.
+
+/** Lines that are mounted outside the viewport on each side, so that scrolling shows no gap. */
+const OVERSCAN = { rowCount: 6, columnCount: 1 };
+const INITIAL_SIZE: GridSize = { rowCount: 100, columnCount: 26 };
+
+export type Point = { x: number; y: number };
+export type Extent = { width: number; height: number };
+export type Rectangle = Extent & { left: number; top: number };
+
+export type GridGeometry = GridSize & {
+  rowHeight: number;
+  /** The left edge of each column, and then the right edge of the last. */
+  columnOffsets: readonly number[];
+  frozenRowCount: number;
+  frozenColumnCount: number;
+};
+
+export function listColumnOffsets(
+  columnCount: number,
+  getWidth: (columnIndex: number) => number,
+): number[] {
+  const offsets = [0];
+  for (const index of listIndexes(0, columnCount - 1)) {
+    offsets.push((offsets[index] ?? 0) + getWidth(index));
+  }
+  return offsets;
+}
+
+/** The scrollable size: whole steps of the initial size, reaching well past `reachedSize`. */
+export function growSize(reachedSize: GridSize, limit: GridSize): GridSize {
+  const grow = (name: keyof GridSize): number =>
+    Math.min(
+      limit[name],
+      Math.ceil(reachedSize[name] / INITIAL_SIZE[name] + 0.25) * INITIAL_SIZE[name],
+    );
+  return { rowCount: grow('rowCount'), columnCount: grow('columnCount') };
+}
+
+export function getColumnOffset({ columnOffsets }: GridGeometry, columnIndex: number): number {
+  return columnOffsets[Math.min(columnIndex, columnOffsets.length - 1)] ?? 0;
+}
+
+export function getRectangle(geometry: GridGeometry, range: GridRange): Rectangle {
+  const left = getColumnOffset(geometry, range.left);
+  return {
+    left,
+    top: range.top * geometry.rowHeight,
+    width: getColumnOffset(geometry, range.right + 1) - left,
+    height: (range.bottom - range.top + 1) * geometry.rowHeight,
+  };
+}
+
+export function getFrozenExtent(geometry: GridGeometry): Extent {
+  return {
+    width: getColumnOffset(geometry, geometry.frozenColumnCount),
+    height: geometry.frozenRowCount * geometry.rowHeight,
+  };
+}
+
+/** The cell at `point`, or the nearest one. */
+export function findPosition(geometry: GridGeometry, { x, y }: Point): GridPosition {
+  const nextIndex = geometry.columnOffsets.findIndex((offset) => offset > x);
+  const columnIndex = nextIndex < 0 ? geometry.columnCount : nextIndex - 1;
+  return {
+    rowIndex: Math.max(0, Math.min(Math.floor(y / geometry.rowHeight), geometry.rowCount - 1)),
+    columnIndex: Math.max(0, Math.min(columnIndex, geometry.columnCount - 1)),
+  };
+}
+
+/** The first cell that is visible beside the frozen lines at scroll offset `scroll`. */
+export function findFirstVisible(geometry: GridGeometry, scroll: Point): GridPosition {
+  const frozen = getFrozenExtent(geometry);
+  return findPosition(geometry, { x: scroll.x + frozen.width, y: scroll.y + frozen.height });
+}
+
+/** The scrolling cells to mount. Their number depends on `viewport`, not on the sheet. */
+export function getMountedRange(
+  geometry: GridGeometry,
+  firstVisible: GridPosition,
+  viewport: Extent,
+): GridRange {
+  const frozen = getFrozenExtent(geometry);
+  const lastVisible = findPosition(geometry, {
+    x: getColumnOffset(geometry, firstVisible.columnIndex + 1) + viewport.width - frozen.width,
+    y: (firstVisible.rowIndex + 1) * geometry.rowHeight + viewport.height - frozen.height,
+  });
+  return {
+    top: Math.max(geometry.frozenRowCount, firstVisible.rowIndex - OVERSCAN.rowCount),
+    left: Math.max(geometry.frozenColumnCount, firstVisible.columnIndex - OVERSCAN.columnCount),
+    bottom: Math.min(geometry.rowCount - 1, lastVisible.rowIndex + OVERSCAN.rowCount),
+    right: Math.min(geometry.columnCount - 1, lastVisible.columnIndex + OVERSCAN.columnCount),
+  };
+}
+
+/** The scroll offset nearest to `scroll` at which the cell at `position` is wholly visible. */
+export function getRevealingScroll(
+  geometry: GridGeometry,
+  position: GridPosition,
+  scroll: Point,
+  viewport: Extent,
+): Point {
+  const { rowIndex: top, columnIndex: left } = position;
+  const cell = getRectangle(geometry, { top, left, bottom: top, right: left });
+  const frozen = getFrozenExtent(geometry);
+  const x = Math.min(
+    cell.left - frozen.width,
+    Math.max(scroll.x, cell.left + cell.width - viewport.width),
+  );
+  const y = Math.min(
+    cell.top - frozen.height,
+    Math.max(scroll.y, cell.top + cell.height - viewport.height),
+  );
+  return {
+    x: left < geometry.frozenColumnCount ? scroll.x : x,
+    y: top < geometry.frozenRowCount ? scroll.y : y,
+  };
+}

@@ -1,0 +1,118 @@
+import { addLocale, getFormatFromId, getFormatInfo, getLocale, isValidFormat } from 'numfmt';
+
+import type { CellFormat } from '../fields';
+import { PLAIN_TEXT_FORMAT } from './displayText';
+
+export const NUMBER_FORMAT_KINDS = [
+  'automatic',
+  'number',
+  'currency',
+  'percent',
+  'date',
+  'time',
+  'text',
+] as const;
+export type NumberFormatKind = (typeof NUMBER_FORMAT_KINDS)[number];
+
+type NumberFormat = CellFormat['numberFormat'];
+
+// Ids of Excel's built-in formats, whose codes depend on the locale.
+const SHORT_DATE_FORMAT_ID = 14;
+const TIME_FORMAT_ID = 20;
+
+const MAXIMUM_DECIMAL_COUNT = 10;
+/** Quoted text, escapes and bracketed modifiers, or else the last digit with its decimals. */
+const DECIMALS_PATTERN = /"[^"]*"|[\\_*].|\[[^\]]*\]|[Ee][+-]0+|(0)(?:\.[0#]*)?(?![0#,])/g;
+
+export type DeviceLocale = {
+  languageCode: string | null;
+  regionCode: string | null;
+  decimalSeparator: string | null;
+  digitGroupingSeparator: string | null;
+};
+
+/** Returns a locale tag for parsing and formatting that has the device's own separators. */
+export function registerLocale(device: DeviceLocale): string {
+  const tag = [device.languageCode ?? 'en', device.regionCode].filter(Boolean).join('-');
+  const locale = getLocale(tag);
+  const decimal = device.decimalSeparator ?? locale?.decimal ?? '.';
+  if (locale?.decimal !== decimal) {
+    const group = device.digitGroupingSeparator ?? (decimal === ',' ? '.' : ',');
+    addLocale({ ...(locale ?? getLocale('en-GB')), decimal, group }, tag);
+  }
+  return tag;
+}
+
+export function getDecimalSeparator(locale: string): string {
+  return getLocale(locale)?.decimal ?? '.';
+}
+
+export function createDecimalPattern(decimalCount: number): string {
+  return decimalCount > 0 ? `0.${'0'.repeat(decimalCount)}` : '0';
+}
+
+export function createCurrencyFormat(
+  symbol: string,
+  position: 'before' | 'after',
+  decimalCount: number = 2,
+): string {
+  const digits = `#,##${createDecimalPattern(decimalCount)}`;
+  return position === 'before' ? `"${symbol}"${digits}` : `${digits} "${symbol}"`;
+}
+
+export function createNumberFormat(
+  kind: NumberFormatKind,
+  locale: string,
+  currencySymbol: string,
+): string | null {
+  switch (kind) {
+    case 'automatic':
+      return null;
+    case 'number':
+      return '#,##0.00';
+    case 'currency':
+      return createCurrencyFormat(
+        currencySymbol,
+        getDecimalSeparator(locale) === ',' ? 'after' : 'before',
+      );
+    case 'percent':
+      return '0%';
+    case 'date':
+      return getShortDateFormat(locale);
+    case 'time':
+      return getFormatFromId(TIME_FORMAT_ID, locale);
+    case 'text':
+      return PLAIN_TEXT_FORMAT;
+  }
+}
+
+export function getShortDateFormat(locale: string): string {
+  return getFormatFromId(SHORT_DATE_FORMAT_ID, locale);
+}
+
+export function getNumberFormatKind(numberFormat: NumberFormat): NumberFormatKind {
+  if (!numberFormat || !isValidFormat(numberFormat)) return 'automatic';
+  const { type } = getFormatInfo(numberFormat);
+  if (type === 'general') return 'automatic';
+  if (type === 'date' || type === 'datetime') return 'date';
+  if (type === 'time' || type === 'percent' || type === 'text' || type === 'currency') return type;
+  return /"[^"]+"/.test(numberFormat) ? 'currency' : 'number';
+}
+
+/** `numberFormat` with `change` more decimal places than it shows for `value`. */
+export function changeDecimalCount(
+  numberFormat: NumberFormat,
+  value: number,
+  change: number,
+): NumberFormat {
+  const kind = getNumberFormatKind(numberFormat);
+  if (kind === 'date' || kind === 'time' || kind === 'text') return numberFormat;
+  const format = kind === 'automatic' ? null : numberFormat;
+  const currentCount = format
+    ? getFormatInfo(format).maxDecimals
+    : (String(Number(value.toPrecision(10))).split('.')[1]?.length ?? 0);
+  const pattern = createDecimalPattern(Math.min(currentCount + change, MAXIMUM_DECIMAL_COUNT));
+  return (format ?? '0').replace(DECIMALS_PATTERN, (text, digit?: string) =>
+    digit ? pattern : text,
+  );
+}

@@ -1,0 +1,98 @@
+import { formatValue } from './displayText';
+import { clipRange, listPositions, type GridRange, type SheetPosition } from './range';
+import { getSheetOrThrow, getSheetSize } from './sheetLayout';
+import { CALCULATION_SLICE_MS, type SlicedTask } from './timeSlicing';
+import type { WorkbookModel } from './workbookModel';
+
+export const MAXIMUM_MATCH_COUNT = 1_000;
+
+export type RangeSummary = {
+  sum: number;
+  /** How many cells hold a number. */
+  numberCount: number;
+  /** How many cells hold any value. */
+  valueCount: number;
+  /** The format of the first number. */
+  numberFormat: string | null;
+};
+
+export function* calculateInSlices(
+  model: WorkbookModel,
+  sheetId: string,
+  range: GridRange,
+): SlicedTask<true> {
+  while (!model.calculateRange(sheetId, range, CALCULATION_SLICE_MS)) yield;
+  return true;
+}
+
+/** Calls `visitCell` for the calculated cells of `range`, row by row, until it returns false. */
+function* scanRange(
+  model: WorkbookModel,
+  sheetId: string,
+  range: GridRange,
+  visitCell: (position: SheetPosition) => boolean,
+): SlicedTask<void> {
+  const bounds = model.getBounds(sheetId);
+  const { top, left, bottom, right } = clipRange(
+    range,
+    getSheetSize(getSheetOrThrow(model.getLayout(), sheetId)),
+  );
+  for (let rowIndex = top; rowIndex <= bottom; rowIndex += 1) {
+    const row = { top: rowIndex, left, bottom: rowIndex, right };
+    yield* calculateInSlices(model, sheetId, row);
+    const positions = listPositions(row).filter((cell) => model.getValue(sheetId, cell) !== null);
+    // Past the stored cells only spills have values, and a spill has no empty row.
+    if (positions.length === 0 && rowIndex >= bounds.rowCount) return;
+    if (!positions.every((position) => visitCell({ ...position, sheetId }))) return;
+    yield;
+  }
+}
+
+export function* summarizeRange(
+  model: WorkbookModel,
+  sheetId: string,
+  range: GridRange,
+): SlicedTask<RangeSummary> {
+  const summary: RangeSummary = { sum: 0, numberCount: 0, valueCount: 0, numberFormat: null };
+  yield* scanRange(model, sheetId, range, (position) => {
+    const value = model.getValue(sheetId, position);
+    summary.valueCount += 1;
+    if (typeof value !== 'number') return true;
+    if (summary.numberCount === 0) {
+      summary.numberFormat = model.getContent(sheetId, position).format.numberFormat ?? null;
+    }
+    summary.numberCount += 1;
+    summary.sum += value;
+    return true;
+  });
+  return summary;
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** The cells whose shown text or input contains `query`, ignoring case and accents. */
+export function* findCells(
+  model: WorkbookModel,
+  sheetIds: readonly string[],
+  query: string,
+): SlicedTask<SheetPosition[]> {
+  const foldedQuery = foldText(query);
+  const matches: SheetPosition[] = [];
+  const wholeSheet = { top: 0, left: 0, bottom: Infinity, right: Infinity };
+  for (const sheetId of foldedQuery === '' ? [] : sheetIds) {
+    yield* scanRange(model, sheetId, wholeSheet, (position) => {
+      if (matches.length >= MAXIMUM_MATCH_COUNT) return false;
+      const { numberFormat } = model.getContent(sheetId, position).format;
+      const text = formatValue(model.getValue(sheetId, position), numberFormat, model.locale);
+      const searchedText = `${text}\n${model.getInput(sheetId, position)}`;
+      if (foldText(searchedText).includes(foldedQuery)) matches.push(position);
+      return true;
+    });
+  }
+  return matches;
+}
