@@ -1,4 +1,5 @@
 import { emulators } from '../firebase.json';
+import type { FirebaseSettings } from '../src/config/firebaseSettings';
 
 /** The `demo-` prefix makes the Firebase CLI refuse to contact any real service. */
 export const PROJECT_ID = 'demo-sheaf';
@@ -14,9 +15,18 @@ export const PORTS = {
   web: 8081,
 };
 
+export function getFirebaseSettings(host = LOOPBACK_HOST): FirebaseSettings {
+  return {
+    projectId: PROJECT_ID,
+    apiKey: API_KEY,
+    appId: 'demo-app-id',
+    functionsUrl: `http://${host}:${PORTS.functions}/${PROJECT_ID}/us-central1`,
+  };
+}
+
 export const AUTH_URL = `http://${LOOPBACK_HOST}:${PORTS.auth}`;
 export const FIRESTORE_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}`;
-export const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/us-central1`;
+export const FUNCTIONS_URL = getFirebaseSettings().functionsUrl;
 export const MAIL_PAGE_URL = `http://${LOOPBACK_HOST}:${PORTS.mailPage}`;
 export const WEB_URL = `http://localhost:${PORTS.web}`;
 

@@ -7,7 +7,8 @@ import { PORTS } from '../settings';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findExecutable(command: string): string | undefined {
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, command))
     .find((file) => existsSync(file));
