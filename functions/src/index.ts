@@ -1,5 +1,6 @@
 export { requestCode } from './auth/requestCode';
 export { verifyCode } from './auth/verifyCode';
+export { exportThread } from './export';
 export { addMember } from './members/addMember';
 export { copyProfileToMemberships } from './members/copyProfile';
 export {
@@ -9,5 +10,7 @@ export {
   withdrawInvitation,
 } from './members/manageMembers';
 export { deleteThread, restoreThread } from './members/trash';
+export { applyOperations } from './operations';
 export { deleteAccount, eraseDeletedAccount } from './retention/deleteAccount';
 export { purgeExpiredData } from './retention/purgeExpiredData';
+export { exportThread } from './export';

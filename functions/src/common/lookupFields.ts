@@ -16,6 +16,7 @@ export const LOOKUP_FIELDS = {
   exportJobs: ['threadId', 'userId', 'createdAt'],
   idempotencyRecords: ['threadId', 'userId'],
   importJobs: ['threadId', 'userId', 'createdAt'],
+  importStagings: ['createdAt'],
   invitations: ['threadId', 'email', 'invitedBy'],
   memberships: ['threadId', 'userId'],
   messages: ['threadId', 'authorId'],

@@ -3,17 +3,20 @@ import { getEntityReference } from '../common/entities';
 import { deleteDocuments, queryByField } from '../common/queries';
 
 const THREAD_COLLECTIONS = new Set([
-  ...Object.values(CONTENT_COLLECTIONS).flat(),
+  ...Object.values(CONTENT_COLLECTIONS)
+    .flat()
+    .filter((name) => name !== 'memberships'),
   'invitations',
   'idempotencyRecords',
   'pushNotifications',
   'importJobs',
   'exportJobs',
+  'memberships',
 ] as const);
 
 /**
- * Removes a deleted thread and everything that belongs to it. The thread's own document goes last,
- * so that the next run finds and finishes an interrupted purge.
+ * Removes a deleted thread and everything that belongs to it. The memberships and the thread's own
+ * document go last, because a later run finds an interrupted purge through them.
  */
 export async function purgeThread(threadId: string): Promise<void> {
   for (const collection of THREAD_COLLECTIONS) {

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { cancelImportRequestSchema, ImportJob } from '../import/importJob';
 import type {
   AddMemberResponse,
   addMemberRequestSchema,
@@ -38,5 +39,6 @@ export interface CallableContracts {
   leaveThread: Contract<typeof threadRequestSchema, DoneResponse>;
   deleteThread: Contract<typeof threadRequestSchema, DoneResponse>;
   restoreThread: Contract<typeof threadRequestSchema, RestoreThreadResponse>;
+  cancelImport: Contract<typeof cancelImportRequestSchema, ImportJob>;
   deleteAccount: Contract<typeof deleteAccountRequestSchema, DoneResponse>;
 }

@@ -7,6 +7,8 @@ import { getEntityReference } from '../../../functions/src/common/entities';
 import type { CollectionName, EntityMap, ThreadType } from '../../../src/domain/entities';
 
 export * from '../../../dev/client';
+export * from './database';
+export * from './sampleContent';
 export { firestore };
 
 const WAIT_TIMEOUT_MS = 45_000;
