@@ -2,6 +2,7 @@ import { createExcerpt } from '../domain/text';
 import { i18n } from '../locales';
 import type historyStrings from '../locales/en/history';
 import type { ThreadEvent } from '../sync/types';
+import { getFirstName } from '../domain/names';
 
 export type ChangeEvent = Extract<ThreadEvent, { type: 'change' }>;
 
@@ -10,10 +11,6 @@ type ActionKey = keyof typeof historyStrings.action;
 const QUOTE_LENGTH = 48;
 
 const t = i18n.getFixedT(null, 'history');
-
-function getFirstName(displayName: string): string {
-  return displayName.trim().split(/\s+/)[0] ?? '';
-}
 
 /** "You", or the actor's first name. */
 export function describeActor(

@@ -1,1 +1,6 @@
-export {};
+// Must run before any schema is defined.
+import './configureValidation';
+
+import { startPage } from './startPage';
+
+startPage();

@@ -1,1 +1,17 @@
-export default {} as const;
+export default {
+  title: 'Comments',
+  placeholder: 'Add a comment',
+  empty: 'No comments yet. Type @ to bring someone in.',
+  allResolved: 'Everything here is resolved.',
+  showResolved: 'Show resolved · {{count}}',
+  hideResolved: 'Hide resolved · {{count}}',
+  resolve: 'Resolve',
+  reopen: 'Reopen',
+  options: 'Comment options',
+  menuTitle: 'Your comment',
+  editing: 'Editing comment',
+  edited: 'edited',
+  pending: 'Waiting to send',
+  deleteTitle: 'Delete this comment?',
+  deleteMessage: 'It will be deleted for everyone. This can’t be undone.',
+} as const;

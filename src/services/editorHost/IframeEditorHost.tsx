@@ -26,6 +26,16 @@ export function IframeEditorHost({
     return () => window.removeEventListener('message', handleMessage);
   }, [onMessage]);
 
+  useEffect(() => {
+    // A browser moves the focus to a pressed button, which would take it from the text.
+    function keepFocus(event: MouseEvent): void {
+      if (event.target instanceof Element && event.target.closest('[role=toolbar]'))
+        event.preventDefault();
+    }
+    document.addEventListener('mousedown', keepFocus);
+    return () => document.removeEventListener('mousedown', keepFocus);
+  }, []);
+
   return (
     <iframe
       ref={frameRef}

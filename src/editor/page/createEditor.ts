@@ -1,0 +1,70 @@
+import { Editor, Extension } from '@tiptap/core';
+import { Gapcursor, UndoRedo } from '@tiptap/extensions';
+import { Plugin, type EditorState } from '@tiptap/pm/state';
+
+import type { EditorBlock, PageSettings } from '../protocol';
+import { postMessage } from './bridge';
+import { createClipboardPlugin } from './editing/clipboardPlugin';
+import { Shortcuts } from './editing/shortcuts';
+import { createDocumentJson } from './model/blockNodes';
+import { SCHEMA_EXTENSIONS } from './model/schemaExtensions';
+import { SHEET_EMBED } from './model/sheetEmbed';
+import { createBlockIdPlugin } from './sync/blockIdPlugin';
+import { createLimitPlugin } from './sync/limitPlugin';
+import { createAnnotationPlugin } from './view/annotationPlugin';
+import type { SheetPreviews } from './view/sheetPreviews';
+
+// Keeps about a line of text visible around the caret.
+const CARET_MARGIN = 32;
+
+type EditorOptions = {
+  element: HTMLElement;
+  blocks: readonly EditorBlock[];
+  sheetPreviews: SheetPreviews;
+  settings: PageSettings;
+};
+
+function getPlaceholderClass({ doc }: EditorState): Record<string, string> {
+  return { class: doc.childCount === 1 && doc.child(0).childCount === 0 ? 'empty' : '' };
+}
+
+function createPluginExtension({ hasSheet, createNodeView }: SheetPreviews): Extension {
+  return Extension.create({
+    name: 'plugins',
+    addProseMirrorPlugins() {
+      return [
+        createBlockIdPlugin(),
+        createLimitPlugin((limit) => postMessage({ type: 'limitExceeded', limit })),
+        createClipboardPlugin(this.editor.schema, hasSheet),
+        createAnnotationPlugin((blockId) => postMessage({ type: 'openComments', blockId })),
+        new Plugin({
+          props: { nodeViews: { [SHEET_EMBED]: createNodeView }, attributes: getPlaceholderClass },
+        }),
+      ];
+    },
+  });
+}
+
+export function createEditor({ element, blocks, sheetPreviews, settings }: EditorOptions): Editor {
+  return new Editor({
+    element,
+    content: createDocumentJson(blocks),
+    editable: settings.isEditable,
+    injectCSS: false,
+    extensions: [
+      ...SCHEMA_EXTENSIONS,
+      Shortcuts,
+      UndoRedo,
+      Gapcursor,
+      createPluginExtension(sheetPreviews),
+    ],
+    enableCoreExtensions: { clipboardTextSerializer: false, delete: false },
+    // Pasted text is kept as it is: "a * b * c" is not Markdown.
+    enablePasteRules: ['link'],
+    editorProps: {
+      attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': settings.labels.body },
+      scrollMargin: CARET_MARGIN,
+      scrollThreshold: CARET_MARGIN,
+    },
+  });
+}

@@ -1,0 +1,165 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+
+import { useSnackbar } from '../../context/SnackbarContext';
+import { isLive } from '../../domain/entities';
+import { createId } from '../../domain/ids';
+import { LIMITS } from '../../domain/limits';
+import { hasPermission } from '../../domain/permissions';
+import type { EditorCommand, FocusedField, SelectionState } from '../../editor/protocol';
+import type { ThreadTarget } from '../../navigation/routes';
+import { useThread, useThreadView } from '../sync';
+import { useOpenLink } from '../useOpenLink';
+import { useCommentMarkers } from './useCommentMarkers';
+import { useEditorBridge, usePostedMessage, type EditorBridge } from './useEditorBridge';
+import { useEmbedPreviews } from './useEmbedPreviews';
+import { usePageSettings } from './usePageSettings';
+import { useSubmitEdits } from './useSubmitEdits';
+
+export type DocumentOverlay =
+  | { type: 'comments'; blockId: string }
+  | { type: 'sheetMenu'; blockId: string; sheetId: string }
+  | { type: 'linkMenu'; href: string }
+  | { type: 'linkDialog'; href: string };
+
+export type DocumentEditor = {
+  hostRef: EditorBridge['hostRef'];
+  canEdit: boolean;
+  focusedField: FocusedField;
+  selection: SelectionState | null;
+  overlay: DocumentOverlay | null;
+  handleMessage(data: string): void;
+  flushEdits(): void;
+  runCommand(command: EditorCommand): void;
+  /** Runs `command` with the keyboard up, for an action chosen in a sheet or a dialog. */
+  resumeEditing(command: EditorCommand): void;
+  insertSheet(): void;
+  openSheet(sheetId: string): void;
+  openComments(blockId: string): void;
+  openOverlay(overlay: DocumentOverlay): void;
+  closeOverlay(): void;
+};
+
+export function useDocumentEditor(threadId: string, target?: ThreadTarget): DocumentEditor {
+  const { t } = useTranslation('document');
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const openLink = useOpenLink();
+  const item = useThread(threadId);
+  const view = useThreadView(threadId);
+  const canEdit = hasPermission(item?.membership, 'edit');
+  const settings = usePageSettings(canEdit);
+  const bridge = useEditorBridge(view, settings, useSubmitEdits(view));
+  const { hostRef, postMessage } = bridge;
+  const [focusedField, setFocusedField] = useState<FocusedField>(null);
+  const [selection, setSelection] = useState<SelectionState | null>(null);
+  const [overlay, setOverlay] = useState<DocumentOverlay | null>(null);
+
+  usePostedMessage(bridge, { type: 'settings', settings });
+  usePostedMessage(bridge, { type: 'title', title: item?.thread.title ?? '' });
+  usePostedMessage(bridge, { type: 'previews', previews: useEmbedPreviews(threadId, canEdit) });
+  usePostedMessage(bridge, { type: 'markers', markers: useCommentMarkers(threadId) });
+
+  const runCommand = useCallback(
+    (command: EditorCommand) => postMessage({ type: 'command', command }),
+    [postMessage],
+  );
+
+  function resumeEditing(command: EditorCommand): void {
+    runCommand(command);
+    hostRef.current?.requestFocus();
+    runCommand({ name: 'focus' });
+  }
+
+  function openOverlay(newOverlay: DocumentOverlay): void {
+    runCommand({ name: 'blur' });
+    setOverlay(newOverlay);
+  }
+
+  function openComments(blockId: string): void {
+    bridge.flushEdits();
+    // The paragraph of an empty document is not stored, so a comment could not refer to it.
+    if (!view.getEntity('blocks', blockId)) {
+      if (canEdit) showSnackbar({ message: t('commentOnEmptyLine') });
+      return;
+    }
+    openOverlay({ type: 'comments', blockId });
+    postMessage({ type: 'reveal', blockId });
+  }
+
+  function openSheet(sheetId: string): void {
+    bridge.flushEdits();
+    navigation.navigate('EmbeddedSheet', { threadId, sheetId });
+  }
+
+  function handleMessage(data: string): void {
+    const message = bridge.receiveMessage(data);
+    switch (message?.type) {
+      case 'ready':
+        return setFocusedField(null);
+      case 'focus':
+        return setFocusedField(message.field);
+      case 'selection':
+        return setSelection(message.selection);
+      case 'limitExceeded': {
+        const limit = LIMITS[message.limit].toLocaleString();
+        return showSnackbar({ message: t(`limits.${message.limit}`, { limit }) });
+      }
+      case 'openLink':
+        return openLink(message.href);
+      case 'openComments':
+        return openComments(message.blockId);
+      case 'openSheet':
+        return openSheet(message.sheetId);
+      case 'openSheetMenu':
+        return openOverlay({ ...message, type: 'sheetMenu' });
+    }
+  }
+
+  const revealTarget = useEffectEvent(({ collection, id }: ThreadTarget) => {
+    if (collection === 'blockComments') {
+      const comment = view.getEntity(collection, id);
+      if (comment) openComments(comment.targetId);
+    } else if (collection === 'blocks') {
+      const block = view.getEntity(collection, id);
+      if (block && isLive(block)) postMessage({ type: 'reveal', blockId: id });
+      else showSnackbar({ message: t('targetDeleted') });
+    }
+  });
+  const isLoaded = bridge.loadCount > 0;
+  useEffect(() => {
+    if (isLoaded && target) revealTarget(target);
+  }, [isLoaded, target]);
+
+  useEffect(
+    () => navigation.addListener('blur', () => runCommand({ name: 'blur' })),
+    [navigation, runCommand],
+  );
+  useEffect(() => {
+    // Android's back button hides the keyboard and leaves the focus in the page.
+    if (Platform.OS !== 'android') return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      runCommand({ name: 'blur' }),
+    );
+    return () => subscription.remove();
+  }, [runCommand]);
+
+  return {
+    hostRef,
+    canEdit,
+    focusedField: canEdit ? focusedField : null,
+    selection,
+    overlay,
+    handleMessage,
+    flushEdits: bridge.flushEdits,
+    runCommand,
+    resumeEditing,
+    insertSheet: () => runCommand({ name: 'insertSheet', sheetId: createId() }),
+    openSheet,
+    openComments,
+    openOverlay,
+    closeOverlay: () => setOverlay(null),
+  };
+}

@@ -1,0 +1,89 @@
+import { isLive, type ChangeLogEntry, type EntityKey } from '../../domain/entities';
+import { parseCellId } from '../../domain/ids';
+import { getPlainText } from '../../domain/inlineContent';
+import type { WorkbookModel } from '../../domain/spreadsheet';
+import { i18n } from '../../locales';
+import type { ThreadView } from '../../sync/types';
+import { describeActor, describeChange, type ChangeEvent } from '../../utils/describeChange';
+
+export type HistorySource = { view: ThreadView; workbook: WorkbookModel; userId: string };
+
+export type EntryDescription = {
+  /** The part of `sentence` that names who made the change. */
+  actor: string;
+  sentence: string;
+  /** The text that lost a conflict or was deleted; "" without any. */
+  lostText: string;
+};
+
+/** The cell that `key` names or comments on. */
+function findCellId(view: ThreadView, { collection, id }: EntityKey): string | undefined {
+  if (collection === 'cellComments') return view.getEntity(collection, id)?.targetId;
+  return collection === 'cells' ? id : undefined;
+}
+
+export function findSheetId(view: ThreadView, key: EntityKey): string | undefined {
+  const cellId = findCellId(view, key);
+  if (cellId) return parseCellId(cellId).sheetId;
+  return key.collection === 'sheets' ? key.id : undefined;
+}
+
+/** undefined for the only sheet of a spreadsheet, which needs no name. */
+function findSheetName({ view, workbook }: HistorySource, cellId: string): string | undefined {
+  const isDocument = view.getEntity('threads', view.threadId)?.type === 'document';
+  const sheet = view.getEntity('sheets', parseCellId(cellId).sheetId);
+  const isOnlySheet = !isDocument && workbook.getLayout().sheets.length === 1;
+  return sheet && isOnlySheet && isLive(sheet) ? undefined : sheet?.name;
+}
+
+/** "C2" or "Launch costs · C2". */
+export function describeCell(source: HistorySource, cellId: string): string {
+  const cell = source.workbook.getCellLabel(cellId) ?? i18n.t('history:deletedCell');
+  const sheet = findSheetName(source, cellId);
+  return sheet ? i18n.t('history:cellInSheet', { sheet, cell }) : cell;
+}
+
+export function getEntryKey({ targetCollection, targetId }: ChangeLogEntry): EntityKey {
+  return { collection: targetCollection, id: targetId };
+}
+
+/** A change to an embed reads as a change to its spreadsheet. */
+function resolveEmbed(view: ThreadView, entry: ChangeLogEntry): ChangeLogEntry {
+  const isOneBlock = entry.targetCollection === 'blocks' && entry.count === 1;
+  const sheetId = isOneBlock ? view.getEntity('blocks', entry.targetId)?.sheetId : null;
+  const sheet = sheetId ? view.getEntity('sheets', sheetId) : undefined;
+  return sheet ? { ...entry, targetCollection: 'sheets', excerpt: sheet.name } : entry;
+}
+
+function formatLostText(
+  { workbook }: HistorySource,
+  { targetCollection, lostValues }: ChangeLogEntry,
+): string {
+  const lines = lostValues.map(({ targetId, value }) => {
+    if (targetCollection === 'blocks') return getPlainText(value);
+    return targetCollection === 'cells' ? workbook.toA1Input(targetId, value) : value;
+  });
+  return lines.join('\n');
+}
+
+export function describeEntry(source: HistorySource, entry: ChangeLogEntry): EntryDescription {
+  const { view, workbook, userId } = source;
+  const getName = (id: string | null): string =>
+    view.getEntity('memberships', id ?? '')?.displayName ?? '';
+  const cellId = findCellId(view, getEntryKey(entry));
+  const event: ChangeEvent = {
+    type: 'change',
+    change: resolveEmbed(view, entry),
+    actorId: entry.actorId,
+    actorName: getName(entry.actorId),
+    subjectName: getName(entry.subjectId),
+    at: entry.at,
+    count: entry.count,
+    cellLabel: cellId ? workbook.getCellLabel(cellId) : null,
+  };
+  return {
+    actor: describeActor(event, userId),
+    sentence: describeChange(event, userId, cellId && findSheetName(source, cellId)),
+    lostText: formatLostText(source, entry),
+  };
+}

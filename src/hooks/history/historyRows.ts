@@ -1,0 +1,44 @@
+import { startOfDay } from 'date-fns';
+
+import { isLive, type ChangeLogEntry, type Comment } from '../../domain/entities';
+import type { ThreadView } from '../../sync/types';
+
+export type CommentCollection = 'blockComments' | 'cellComments';
+
+export type HistoryRow = { key: string } & (
+  | { type: 'commentsLabel'; count: number }
+  | { type: 'comment'; collection: CommentCollection; comment: Comment }
+  | { type: 'dayLabel'; time: number }
+  /** The changes of one day share a card. */
+  | { type: 'change'; entry: ChangeLogEntry; isFirst: boolean; isLast: boolean }
+);
+
+function listCommentRows(view: ThreadView): HistoryRow[] {
+  const rows = (['blockComments', 'cellComments'] as const)
+    .flatMap((collection) =>
+      view
+        .listEntities(collection)
+        .filter((comment) => isLive(comment) && !comment.resolved)
+        .map((comment) => ({ type: 'comment' as const, key: comment.id, collection, comment })),
+    )
+    .sort((left, right) => right.comment.createdAt - left.comment.createdAt);
+  return rows.length > 0
+    ? [{ type: 'commentsLabel', key: 'comments', count: rows.length }, ...rows]
+    : [];
+}
+
+function listChangeRows(view: ThreadView): HistoryRow[] {
+  const entries = view.listEntities('changeLog').filter(isLive).reverse();
+  const days = entries.map((entry) => startOfDay(entry.at).getTime());
+  return entries.flatMap((entry, index): HistoryRow[] => {
+    const isFirst = days[index] !== days[index - 1];
+    const isLast = days[index] !== days[index + 1];
+    const row: HistoryRow = { type: 'change', key: entry.id, entry, isFirst, isLast };
+    return isFirst ? [{ type: 'dayLabel', key: `day-${days[index]}`, time: entry.at }, row] : [row];
+  });
+}
+
+/** Unresolved comments, then changes by day, newest first. */
+export function listHistoryRows(view: ThreadView): HistoryRow[] {
+  return [...listCommentRows(view), ...listChangeRows(view)];
+}
