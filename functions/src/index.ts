@@ -13,4 +13,3 @@ export { deleteThread, restoreThread } from './members/trash';
 export { applyOperations } from './operations';
 export { deleteAccount, eraseDeletedAccount } from './retention/deleteAccount';
 export { purgeExpiredData } from './retention/purgeExpiredData';
-export { exportThread } from './export';
