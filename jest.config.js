@@ -8,6 +8,7 @@ const IGNORED_DIRECTORIES = ['<rootDir>/functions/lib/', '<rootDir>/dev/.data/',
 // Jest cannot require an ES module or React Native source, so these packages are transformed.
 const ES_MODULE_PACKAGES = [
   '@borgar',
+  '@jsfkit',
   '@noble',
   'dom-serializer',
   'domelementtype',
@@ -62,6 +63,10 @@ function defineNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
+    // These export only an `import` condition.
+    moduleNameMapper: {
+      '^@jsfkit/(utils|types)$': resolvePackageFile('@jsfkit', '$1/dist/index.js'),
+    },
     modulePathIgnorePatterns: IGNORED_DIRECTORIES,
     transform: { '\\.(ts|mjs|js)$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: [`/node_modules/(?!.*(${ES_MODULE_PACKAGES.join('|')})/)`],

@@ -67,3 +67,12 @@ export function queryPushNotifications(
     where('createdAt', '>', createdAfter),
   );
 }
+
+/** A query, because the rules deny a read of a job that does not exist yet. */
+export function queryImportJob(firestore: Firestore, userId: string, jobId: string): Query {
+  return query(
+    collection(firestore, 'importJobs'),
+    where('userId', '==', userId),
+    where('id', '==', jobId),
+  );
+}

@@ -60,7 +60,8 @@ export async function openSyncClient(options: SyncClientOptions): Promise<SyncCl
     queue,
     connection,
     runtime,
-    storeResponse: (threadId, batch, response) => storeResponse(context, threadId, batch, response),
+    storeResponse: (threadId, batch, response) =>
+      storeResponse({ inbox, cache, scheduler }, threadId, batch, response),
   });
   let isStopped = false;
 

@@ -5,6 +5,7 @@ import {
   type EntityKey,
   type EntityRecord,
 } from '../../../src/domain/entities';
+import { LIMITS } from '../../../src/domain/limits';
 import { applyOperation, listReadKeys } from '../../../src/domain/operations/applyOperation';
 import type { BatchRequest, BatchResponse } from '../../../src/domain/operations/batch';
 import {
@@ -23,6 +24,7 @@ import type {
 } from './transactionStore';
 
 const REMEMBERED_BATCH_COUNT = 100;
+const REMEMBERED_OUTCOME_COUNT = 2 * LIMITS.batchOperationCount;
 
 type ValidOperation = { id: string; operation: Operation };
 
@@ -73,20 +75,17 @@ function applyNewOperations(
   table: EntityTable,
   store: TransactionStore,
 ): IdempotencyRecord {
-  const outcomes: IdempotencyRecord['outcomes'] = {};
+  const outcomes = [...(previous?.outcomes ?? [])];
   const changes: TimedChange[] = [];
   // Each operation gets a later time than the device's previous one, which orders its messages.
   let now = Math.max(store.getTime() - 1, previous?.lastAppliedAt ?? 0);
 
   for (const { id, operation } of operations) {
-    if (previous && Object.hasOwn(previous.outcomes, id)) {
-      outcomes[id] = previous.outcomes[id] ?? null;
-      continue;
-    }
+    if (outcomes.some((outcome) => outcome.id === id)) continue;
     now += 1;
     const context = { ...scope, now, profile, getEntity: table.getEntity };
     const result = applyOperation(operation, context);
-    outcomes[id] = result.status === 'refused' ? result.reason : null;
+    outcomes.push({ id, refusal: result.status === 'refused' ? result.reason : null });
     if (result.status === 'refused') continue;
     result.records.forEach(table.write);
     changes.push(...result.changes.map((change) => ({ change, context })));
@@ -97,7 +96,7 @@ function applyNewOperations(
   return {
     ...scope,
     batchIds: [...(previous?.batchIds ?? []), batchId].slice(-REMEMBERED_BATCH_COUNT),
-    outcomes,
+    outcomes: outcomes.slice(-REMEMBERED_OUTCOME_COUNT),
     lastAppliedAt: now,
     openGroup: log.openGroup,
   };
@@ -124,8 +123,11 @@ async function runBatch(
     transaction.write(idempotency, table.listRecords(table.writtenKeys));
   }
 
+  const operationIds = new Set(batch.operations.map(({ id }) => id));
   const refusals = Object.fromEntries(
-    Object.entries(idempotency.outcomes).flatMap(([id, reason]) => (reason ? [[id, reason]] : [])),
+    idempotency.outcomes.flatMap(({ id, refusal }) =>
+      refusal && operationIds.has(id) ? [[id, refusal]] : [],
+    ),
   );
   const targetKeys = operations.map((operation) => getTargetKey(operation, threadId, userId));
   const needsMembership =

@@ -9,8 +9,11 @@ export type BatchScope = { threadId: string; userId: string; deviceId: string };
 export type IdempotencyRecord = BatchScope & {
   /** The latest batches, oldest first. A delayed duplicate of one is not applied again. */
   batchIds: string[];
-  /** The last batch's operations by id: null if applied, otherwise the reason for refusal. */
-  outcomes: Record<string, RefusalReason | null>;
+  /**
+   * The latest operations, oldest first. A device whose storage was too full to record a batch id
+   * resends its operations under another one.
+   */
+  outcomes: { id: string; refusal: RefusalReason | null }[];
   lastAppliedAt: number;
   openGroup: OpenGroup | null;
 };

@@ -1,10 +1,14 @@
 import type { BatchResponse } from '../../domain/operations/batch';
-import type { ReadingContext } from '../reading/readingContext';
+import type { InboxReplica } from '../inbox/inboxReplica';
+import type { ThreadCache } from '../replica/threadCache';
+import type { StorageScheduler } from '../storage/storageScheduler';
 import type { Batch } from './operationQueue';
 
-/** Stores the entities that a batch confirmed. On full storage they are fetched again later. */
+type ResponseStores = { inbox: InboxReplica; cache: ThreadCache; scheduler: StorageScheduler };
+
+/** Stores the entities that a batch confirmed. */
 export function storeResponse(
-  { inbox, cache }: Pick<ReadingContext, 'inbox' | 'cache'>,
+  { inbox, cache, scheduler }: ResponseStores,
   threadId: string,
   batch: Batch,
   { records, refusals }: BatchResponse,
@@ -23,6 +27,8 @@ export function storeResponse(
       const windowStarts = { messages: 0, changeLog: 0 };
       replica.setCursor({ syncedAt: thread.createdAt, threadVersion: 0, windowStarts });
     }
-    await Promise.all([inbox.persist(), replica.persist()]);
+    const [isStored] = await Promise.all([replica.persist(), inbox.persist()]);
+    // Otherwise a restart would show the thread without these edits, and invite overwriting them.
+    if (!isStored) await scheduler.runTask(replica.evict);
   });
 }

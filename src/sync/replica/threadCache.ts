@@ -101,8 +101,7 @@ export function createThreadCache(options: CacheOptions): ThreadCache {
     const unloadedId = storedIds.find((threadId) => !entries.has(threadId));
     const threadId = unloadedId ?? (priority === 'queue' ? storedIds[0] : undefined);
     if (threadId === undefined) return false;
-    entries.get(threadId)?.replica.markUnstored();
-    await replicaStorage.removeThread(threadId);
+    await (entries.get(threadId)?.replica.evict() ?? replicaStorage.removeThread(threadId));
     return true;
   }
 

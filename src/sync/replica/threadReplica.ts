@@ -40,8 +40,8 @@ export type ThreadReplica = {
   persist(): Promise<boolean>;
   /** Drops all but the latest messages and change log entries. */
   trimWindows(): Promise<void>;
-  /** Call after the stored copy was evicted. */
-  markUnstored(): void;
+  /** Removes the stored copy and keeps the one in memory. Call it from a scheduler task. */
+  evict(): Promise<void>;
   erase(): void;
   subscribe(listener: (changedKeys: EntityKey[]) => void): Unsubscribe;
 };
@@ -162,7 +162,10 @@ export function createThreadReplica(
       emitter.emit(removedKeys);
       await persist();
     },
-    markUnstored: shards.markAllDirty,
+    evict() {
+      shards.markAllDirty();
+      return replicaStorage.removeThread(threadId);
+    },
     erase,
     subscribe: emitter.subscribe,
   };
