@@ -13,3 +13,4 @@ export { deleteThread, restoreThread } from './members/trash';
 export { applyOperations } from './operations';
 export { deleteAccount, eraseDeletedAccount } from './retention/deleteAccount';
 export { purgeExpiredData } from './retention/purgeExpiredData';
+export { cancelImport, importFile, purgeAbandonedImports } from './import';

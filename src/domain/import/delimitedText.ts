@@ -12,6 +12,8 @@ export type DelimitedText = {
   delimiter: string;
   /** The row with a quote that is never closed, and that therefore swallowed the rest. */
   unclosedQuoteRowIndex: number | null;
+  /** True if text follows the last of `rows`. */
+  isTruncated: boolean;
 };
 
 function parseRows(text: string, delimiter: string, rowLimit: number): Papa.ParseResult<string[]> {
@@ -58,7 +60,12 @@ export function parseDelimitedText(text: string, rowLimit: number): DelimitedTex
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(text) ?? [];
   const body = text.slice(separatorLine.length);
   const delimiter = declaredDelimiter ?? detectDelimiter(body);
-  const { data, errors } = parseRows(body, delimiter, rowLimit);
+  const { data, errors, meta } = parseRows(body, delimiter, rowLimit);
   const unclosedQuote = errors.find((error) => error.code === 'MissingQuotes');
-  return { rows: data, delimiter, unclosedQuoteRowIndex: unclosedQuote?.row ?? null };
+  return {
+    rows: data,
+    delimiter,
+    unclosedQuoteRowIndex: unclosedQuote?.row ?? null,
+    isTruncated: meta.cursor < body.length,
+  };
 }

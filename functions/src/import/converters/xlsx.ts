@@ -1,0 +1,43 @@
+import type { Converter } from '../conversion';
+import { packOfficeParts, readOfficeParts } from '../officeArchive';
+import { ImportRefusal, runParser } from '../refusal';
+import { convertStyles } from '../xlsx/cellFormats';
+import { checkSheetSizes } from '../xlsx/checkSheetSizes';
+import { createCellConverter } from '../xlsx/convertCell';
+import { convertSheet } from '../xlsx/convertSheet';
+import { reportOmissions } from '../xlsx/reportOmissions';
+
+// A filled cell takes up to four elements: itself, its value and a shared string's two.
+const ARCHIVE_LIMITS = { xmlByteCount: 150 * 1024 * 1024, elementCount: 4_500_000 };
+
+/** Excel measures a column in digits. The exporter converts with the same width. */
+const POINTS_PER_DIGIT = 7;
+
+const PARSER_OPTIONS = {
+  cellFormulas: true,
+  // Skipping compares every cell with every merge.
+  skipMerged: false,
+  resolveMdw: () => POINTS_PER_DIGIT,
+};
+
+export const convertXlsx: Converter = async (bytes, context) => {
+  const parts = await readOfficeParts(bytes, ARCHIVE_LIMITS);
+  checkSheetSizes(parts);
+
+  // The package's CommonJS build cannot load its own dependencies.
+  const { convertBinary } = await import('@borgar/xlsx-convert');
+  const workbook = await runParser(() =>
+    convertBinary(packOfficeParts(parts), 'workbook.xlsx', PARSER_OPTIONS),
+  );
+  // A sheet that the workbook lists and does not contain leaves a hole in the array.
+  const isComplete = workbook.sheets.length > 0 && Array.from(workbook.sheets).every(Boolean);
+  if (!isComplete) throw new ImportRefusal({ cause: 'corrupt' });
+
+  reportOmissions(workbook, context);
+  const formats = await runParser(() => convertStyles(workbook));
+  const convertCell = createCellConverter(workbook, formats, context);
+  const sheets = workbook.sheets.map((sheet) =>
+    convertSheet(sheet, workbook.people ?? [], convertCell, context),
+  );
+  return [{ blocks: [], sheets }];
+};

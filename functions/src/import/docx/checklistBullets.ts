@@ -1,0 +1,53 @@
+import type { Element } from 'domhandler';
+import { getElementsByTagName } from 'domutils';
+
+import { parseMarkup } from '../html/parseMarkup';
+
+// Word keeps the state of a checklist item as the bullet of its numbering level, which mammoth
+// does not report.
+
+const CHECKBOX_BULLET = /^[☐☑☒]$/;
+const NUMBERING_PROPERTIES = /<w:numPr>([^]{0,500}?)<\/w:numPr>([^]{0,2000}?<\/w:pPr>)/g;
+
+function getChildValue(parent: Element, tagName: string): string | undefined {
+  return getElementsByTagName(tagName, parent, true, 1)[0]?.attribs['w:val'];
+}
+
+function listLevelBullets(definition: Element): [string | undefined, string | undefined][] {
+  return getElementsByTagName('w:lvl', definition).map((level) => [
+    level.attribs['w:ilvl'],
+    getChildValue(level, 'w:lvlText'),
+  ]);
+}
+
+/** Returns a lookup of bullets by numbering id and level. */
+function readBullets(numberingXml: string): (id?: string, level?: string) => string | undefined {
+  const numbering = parseMarkup(numberingXml, { xmlMode: true });
+  const bulletsByDefinitionId = new Map(
+    getElementsByTagName('w:abstractNum', numbering).map((definition) => [
+      definition.attribs['w:abstractNumId'],
+      new Map(listLevelBullets(definition)),
+    ]),
+  );
+  const bulletsById = new Map(
+    getElementsByTagName('w:num', numbering).map((instance) => [
+      instance.attribs['w:numId'],
+      bulletsByDefinitionId.get(getChildValue(instance, 'w:abstractNumId')),
+    ]),
+  );
+  return (id, level = '0') => bulletsById.get(id)?.get(level);
+}
+
+/** Copies each checkbox bullet to the start of its paragraph, and unlists those with no bullet. */
+export function inlineChecklistBullets(documentXml: string, numberingXml: string): string {
+  const getBullet = readBullets(numberingXml);
+  return documentXml.replace(NUMBERING_PROPERTIES, (match, numbering: string, rest: string) => {
+    const id = /<w:numId w:val="(\d+)"/.exec(numbering)?.[1];
+    const level = /<w:ilvl w:val="(\d+)"/.exec(numbering)?.[1];
+    const bullet = getBullet(id, level);
+    if (bullet === ' ') return rest;
+    return bullet && CHECKBOX_BULLET.test(bullet)
+      ? `${match}<w:r><w:t>${bullet}</w:t></w:r>`
+      : match;
+  });
+}

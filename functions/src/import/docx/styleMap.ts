@@ -1,0 +1,24 @@
+const WORD_HEADING_LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+const WORD_LIST_LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+
+/** Precedes mammoth's own map. The first match wins, so a numbered heading stays a heading. */
+export const STYLE_MAP = [
+  "p[style-name='Title'] => h1:fresh",
+  ...WORD_HEADING_LEVELS.flatMap((level) => [
+    `p.Heading${level} => h${Math.min(level, 6)}:fresh`,
+    `p[style-name='Heading ${level}'] => h${Math.min(level, 6)}:fresh`,
+  ]),
+  // Mammoth's own rules stop at five levels.
+  ...WORD_LIST_LEVELS.flatMap((level) => [
+    `p:unordered-list(${level}) => ul > li[aria-level='${level}']:fresh`,
+    `p:ordered-list(${level}) => ol > li[aria-level='${level}']:fresh`,
+  ]),
+  "p[style-name='Caption'] => caption:fresh",
+  "p[style-name='Table Caption'] => caption:fresh",
+  "p[style-name='Source Code'] => pre:fresh",
+  "p[style-name='HTML Preformatted'] => pre:fresh",
+  "r[style-name='Verbatim Char'] => code",
+  "r[style-name='HTML Code'] => code",
+  "r[style-name='Emphasis'] => em",
+  'u => u',
+];

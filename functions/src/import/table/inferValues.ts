@@ -1,0 +1,107 @@
+import { type CellDraft, formatValue } from '../../../../src/domain/spreadsheet';
+import { type DateOrder, parseDateText } from './dateText';
+import { type DecimalSeparator, type FormattedValue, parseNumberText } from './numberText';
+
+const PLAIN_INTEGER = /^(?:0|-?[1-9]\d{0,10})$/;
+const IP_ADDRESS = /^\d{1,3}(?:\.\d{3}){3}$/;
+const MAXIMUM_VALUE_LENGTH = 40;
+
+type Convention = DecimalSeparator | DateOrder;
+
+const RIVAL_CONVENTIONS: Record<Convention, Convention> = {
+  '.': ',',
+  ',': '.',
+  dayFirst: 'monthFirst',
+  monthFirst: 'dayFirst',
+};
+
+/** One way to read a text. `convention` is null if every convention reads it alike. */
+type Reading = FormattedValue & { convention: Convention | null };
+
+/** The conventions that the unambiguous values of a column or a table follow. */
+type Evidence = Set<Convention>;
+
+export type InferredValues = {
+  rows: (CellDraft | undefined)[][];
+  /** Texts such as 01/02/2024 or 1.234 that stay text, since nothing decides their reading. */
+  ambiguousCount: number;
+};
+
+function compareReadings<Option extends Convention>(
+  text: string,
+  conventions: readonly Option[],
+  parse: (text: string, convention: Option) => FormattedValue | null,
+): Reading[] {
+  const readings = conventions.flatMap((convention) => {
+    const formattedValue = parse(text, convention);
+    return formattedValue ? [{ ...formattedValue, convention }] : [];
+  });
+  const [first, second] = readings;
+  return first && first.value === second?.value ? [{ ...first, convention: null }] : readings;
+}
+
+function listReadings(text: string): Reading[] {
+  if (text.length > MAXIMUM_VALUE_LENGTH || !/\d/.test(text) || IP_ADDRESS.test(text)) return [];
+  const numberReadings = compareReadings(text, ['.', ','], parseNumberText);
+  if (numberReadings.length > 0) return numberReadings;
+  return compareReadings(text, ['dayFirst', 'monthFirst'], parseDateText);
+}
+
+/** The narrowest evidence that mentions either convention decides, unless it has both. */
+function chooseReading(readings: Reading[], evidenceScopes: Evidence[]): Reading | undefined {
+  if (readings.length < 2) return readings[0];
+  const isIn = (evidence: Evidence, { convention }: Reading): boolean =>
+    convention !== null && evidence.has(convention);
+  const evidence = evidenceScopes.find((scope) => readings.some((reading) => isIn(scope, reading)));
+  return readings.find(
+    ({ convention }) =>
+      convention && evidence?.has(convention) && !evidence.has(RIVAL_CONVENTIONS[convention]),
+  );
+}
+
+/** Undefined unless the value displays exactly as `text`, so that nothing is retyped. */
+function createValueCell(text: string, { value, numberFormat }: Reading): CellDraft | undefined {
+  if (String(value) === text && formatValue(value, null, 'en-US') === text) return { input: value };
+  const isExact = formatValue(value, numberFormat, 'en-US') === text;
+  return isExact ? { input: value, format: { numberFormat } } : undefined;
+}
+
+/**
+ * Turns the numbers, amounts and dates of a table of texts into values. Everything else stays
+ * text, and nothing becomes a formula. `defaultSeparator` decides where the table itself does not.
+ */
+export function inferValues(
+  textRows: readonly (readonly string[])[],
+  defaultSeparator: DecimalSeparator | null,
+): InferredValues {
+  const tableEvidence: Evidence = new Set();
+  const columnEvidence: Evidence[] = [];
+  const undecidedCells: { cell: CellDraft; text: string; columnIndex: number }[] = [];
+
+  function createCell(untrimmedText: string, columnIndex: number): CellDraft | undefined {
+    const text = untrimmedText.trim();
+    if (text === '') return undefined;
+    if (PLAIN_INTEGER.test(text)) return { input: Number(text) };
+    const textCell = { input: `'${untrimmedText}` };
+    const [reading, rivalReading] = listReadings(text);
+    if (rivalReading) undecidedCells.push({ cell: textCell, text, columnIndex });
+    if (!reading || rivalReading) return textCell;
+
+    if (reading.convention) {
+      tableEvidence.add(reading.convention);
+      (columnEvidence[columnIndex] ??= new Set()).add(reading.convention);
+    }
+    return createValueCell(text, reading) ?? textCell;
+  }
+
+  const rows = textRows.map((row) => row.map(createCell));
+  const defaultEvidence: Evidence = new Set(defaultSeparator ? [defaultSeparator] : []);
+  let ambiguousCount = 0;
+  for (const { cell, text, columnIndex } of undecidedCells) {
+    const scopes = [columnEvidence[columnIndex] ?? new Set(), tableEvidence, defaultEvidence];
+    const reading = chooseReading(listReadings(text), scopes);
+    if (reading) Object.assign(cell, createValueCell(text, reading));
+    else ambiguousCount += 1;
+  }
+  return { rows, ambiguousCount };
+}

@@ -1,0 +1,58 @@
+import { parseA1Ref } from '@borgar/fx';
+
+import { IMPORT_LIMITS } from '../../../../src/domain/import/limits';
+import { LIMITS } from '../../../../src/domain/limits';
+import { getDefaultLineIndex } from '../../../../src/domain/sheetAxis';
+import type { GridPosition } from '../../../../src/domain/spreadsheet';
+import { listPartTexts, type OfficeParts } from '../officeArchive';
+import { assertWithinLimit } from '../refusal';
+
+const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/i;
+const CELL_LABEL = /^([A-Z]{1,3})([1-9]\d{0,6})$/;
+/** A <c> element with a child: one that only has a style is not filled. */
+const FILLED_CELL = /<(?:\w{1,9}:)?c r="(\w{2,10})"[^<>/]{0,200}>\s{0,99}<[^/]/g;
+const FORMULA_TAG_WITH_RANGE = /<(?:\w{1,9}:)?f\s[^<>]{0,200}?\bref=["']([^"']{1,40})[^<>]{0,200}/g;
+
+export function parseCellLabel(label: string): GridPosition | null {
+  const [, letters, digits] = CELL_LABEL.exec(label) ?? [];
+  if (!letters || !digits) return null;
+  return {
+    rowIndex: Number(digits) - 1,
+    columnIndex: getDefaultLineIndex('columns', letters) ?? 0,
+  };
+}
+
+export function assertInsideSheet({ rowIndex, columnIndex }: GridPosition): void {
+  assertWithinLimit('tooManyRows', rowIndex + 1, LIMITS.rowCount);
+  assertWithinLimit('tooManyColumns', columnIndex + 1, LIMITS.columnCount);
+}
+
+/** The parser visits every cell in the range of an array formula, filled or not. */
+function countArrayCells(sheetXml: string): number {
+  let cellCount = 0;
+  for (const [tag, label = ''] of sheetXml.matchAll(FORMULA_TAG_WITH_RANGE)) {
+    const reference = tag.includes('array') ? parseA1Ref(label) : undefined;
+    if (!reference || !('range' in reference)) continue;
+    const { top, left, bottom, right } = reference.range;
+    cellCount += ((bottom ?? Infinity) - (top ?? 0) + 1) * ((right ?? Infinity) - (left ?? 0) + 1);
+  }
+  return cellCount;
+}
+
+/** Refuses an oversized workbook from its XML, before parsing takes seconds and gigabytes. */
+export function checkSheetSizes(parts: OfficeParts): void {
+  const sheetXmls = listPartTexts(parts, WORKSHEET_PATH);
+  assertWithinLimit('tooManySheets', sheetXmls.length, IMPORT_LIMITS.sheetCount);
+  let filledCellCount = 0;
+  let arrayCellCount = 0;
+  for (const sheetXml of sheetXmls) {
+    for (const [, label = ''] of sheetXml.matchAll(FILLED_CELL)) {
+      const position = parseCellLabel(label);
+      if (position) assertInsideSheet(position);
+      filledCellCount += 1;
+    }
+    arrayCellCount += countArrayCells(sheetXml);
+    const cellCount = Math.max(filledCellCount, arrayCellCount);
+    assertWithinLimit('tooManyCells', cellCount, IMPORT_LIMITS.filledCellCount);
+  }
+}

@@ -1,0 +1,85 @@
+import type { Cell, Workbook, Worksheet } from '@jsfkit/types';
+import { getFormatInfo } from 'numfmt';
+
+import type { CellFormat } from '../../../../src/domain/fields';
+import { LIMITS } from '../../../../src/domain/limits';
+import type { CellDraft } from '../../../../src/domain/spreadsheet';
+import { type CellValue, checkFormula } from '../../../../src/formula';
+import type { ConversionContext } from '../conversion';
+import { assertWithinLimit } from '../refusal';
+
+/** From 30 December 1899 to 1 January 1904. */
+const EPOCH_1904_OFFSET = 1462;
+/** The row number of a reference. Without them, a formula that was filled down is checked once. */
+const ROW_NUMBER = /(?<=[A-Z$])\d+(?![\w.(!'])/g;
+
+export type CellConverter = (cell: Cell, sheet: Worksheet) => CellDraft | undefined;
+
+function hasCalendarDate(format: CellFormat | undefined): boolean {
+  const type = format?.numberFormat && getFormatInfo(format.numberFormat).type;
+  return type === 'date' || type === 'datetime';
+}
+
+function toCellInput(value: CellValue): CellDraft['input'] {
+  if (typeof value === 'string') return value === '' ? null : `'${value}`;
+  return typeof value === 'object' && value !== null ? value.error : value;
+}
+
+export function createCellConverter(
+  workbook: Workbook,
+  formats: readonly (CellFormat | undefined)[],
+  context: ConversionContext,
+): CellConverter {
+  const sheetNames = workbook.sheets.map(({ name }) => name);
+  const isEpoch1904 = workbook.calculationProperties?.epoch === 1904;
+  const serialOffsets = formats.map((format) =>
+    isEpoch1904 && hasCalendarDate(format) ? EPOCH_1904_OFFSET : 0,
+  );
+  const calculabilityByShape = new Map<string, boolean>();
+
+  function isCalculable(formula: string): boolean {
+    const shape = formula.replace(ROW_NUMBER, '1');
+    const result = calculabilityByShape.get(shape) ?? !checkFormula(formula, sheetNames);
+    calculabilityByShape.set(shape, result);
+    return result;
+  }
+
+  function getCachedValue({ v: value, t: type, s: styleIndex = 0 }: Cell): CellValue {
+    if (typeof value === 'number') {
+      return Number.isFinite(value) ? value + (serialOffsets[styleIndex] ?? 0) : { error: '#NUM!' };
+    }
+    if (typeof value !== 'string') return value ?? null;
+    assertWithinLimit('cellTooLong', value.length, LIMITS.cellTextLength);
+    return type === 'e' ? { error: value } : value;
+  }
+
+  /** True for a cell that an array formula fills, and that would block it as a constant. */
+  function isSpilled({ F: arrayRange }: Cell, sheet: Worksheet): boolean {
+    const anchorFormula = arrayRange && sheet.cells?.[arrayRange.split(':')[0] ?? '']?.f;
+    return typeof anchorFormula === 'string' && isCalculable(`=${anchorFormula}`);
+  }
+
+  function convertContent(cell: Cell, sheet: Worksheet): CellDraft {
+    const value = getCachedValue(cell);
+    if (typeof cell.f !== 'string' || cell.f === '') {
+      if (cell.dt) context.addWarning('uncalculatedFormulas');
+      return { input: isSpilled(cell, sheet) ? null : toCellInput(value) };
+    }
+    const formula = `=${cell.f}`;
+    assertWithinLimit('cellTooLong', formula.length, LIMITS.cellTextLength);
+    if (isCalculable(formula)) return { input: formula };
+    context.addWarning('uncalculatedFormulas');
+    return value === null ? { input: formula } : { input: formula, importedValue: value };
+  }
+
+  return (cell, sheet) => {
+    const draft = convertContent(cell, sheet);
+    const format = formats[cell.s ?? 0];
+    if (format) draft.format = format;
+    if (cell.l && cell.l !== cell.v) {
+      if (cell.l.length <= LIMITS.cellNoteLength) draft.note = cell.l;
+      else context.addWarning('links');
+    }
+    return draft.input === null && !format && !draft.note ? undefined : draft;
+  };
+}

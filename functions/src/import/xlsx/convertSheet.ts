@@ -1,0 +1,110 @@
+import type { Person, Worksheet } from '@jsfkit/types';
+
+import { createId } from '../../../../src/domain/ids';
+import { LIMITS } from '../../../../src/domain/limits';
+import type { CellDraft, CommentDraft, SheetDraft } from '../../../../src/domain/spreadsheet';
+import { createExcerpt } from '../../../../src/domain/text';
+import type { ConversionContext } from '../conversion';
+import { splitText } from '../splitText';
+import { assertInsideSheet, parseCellLabel } from './checkSheetSizes';
+import type { CellConverter } from './convertCell';
+
+const MINIMUM_COLUMN_WIDTH = 24;
+const MAXIMUM_COLUMN_WIDTH = 1000;
+
+function convertRows(
+  sheet: Worksheet,
+  convertCell: CellConverter,
+  context: ConversionContext,
+): CellDraft[][] {
+  const rows: CellDraft[][] = [];
+  const formatOnlyCells: [number, number, CellDraft][] = [];
+  const cells = sheet.cells ?? {};
+  let columnCount = 0;
+  for (const label in cells) {
+    const position = parseCellLabel(label);
+    const cell = cells[label];
+    const draft = cell && convertCell(cell, sheet);
+    if (!position || !draft) continue;
+    const { rowIndex, columnIndex } = position;
+    if (draft.input === null && !cell.F && !draft.note) {
+      formatOnlyCells.push([rowIndex, columnIndex, draft]);
+      continue;
+    }
+    assertInsideSheet(position);
+    context.countFilledCells(1);
+    (rows[rowIndex] ??= [])[columnIndex] = draft;
+    columnCount = Math.max(columnCount, columnIndex + 1);
+  }
+
+  // People format whole rows and columns, so formats count only inside the filled area.
+  const rowCount = rows.length;
+  for (const [rowIndex, columnIndex, draft] of formatOnlyCells) {
+    if (rowIndex < rowCount && columnIndex < columnCount) {
+      (rows[rowIndex] ??= [])[columnIndex] = draft;
+    }
+  }
+  return rows;
+}
+
+function convertColumnWidths({ columns = [] }: Worksheet): number[] {
+  const widths: number[] = [];
+  for (const { start, end, size } of columns) {
+    if (!size) continue;
+    const clampedWidth = Math.min(Math.max(size, MINIMUM_COLUMN_WIDTH), MAXIMUM_COLUMN_WIDTH);
+    for (
+      let number = Math.max(1, start);
+      number <= Math.min(end, LIMITS.columnCount);
+      number += 1
+    ) {
+      widths[number - 1] = clampedWidth;
+    }
+  }
+  return widths;
+}
+
+/** The importing user becomes the author of each comment, so its text names the original one. */
+function convertComments(sheet: Worksheet, people: readonly Person[]): CommentDraft[] {
+  const namesById = new Map(people.map(({ id, displayName }) => [id, displayName]));
+  const notes = (sheet.notes ?? []).map(({ ref, text }) => ({ ref, text, resolved: false }));
+  const threadedComments = (sheet.comments ?? []).map(({ ref, text, personId, resolved }) => {
+    const name = namesById.get(personId);
+    return { ref, text: name ? `${name}: ${text}` : text, resolved: resolved ?? false };
+  });
+
+  const startTime = Date.now();
+  return [...notes, ...threadedComments]
+    .flatMap(({ ref, text, resolved }) => {
+      const position = parseCellLabel(ref);
+      if (!position) return [];
+      assertInsideSheet(position);
+      const bodies = splitText(text, LIMITS.commentLength).map((body) => body.trim());
+      return bodies.filter(Boolean).map((body) => ({ ...position, body, resolved }));
+    })
+    .map((comment, index, { length }) => ({ ...comment, createdAt: startTime - length + index }));
+}
+
+export function convertSheet(
+  sheet: Worksheet,
+  people: readonly Person[],
+  convertCell: CellConverter,
+  context: ConversionContext,
+): SheetDraft {
+  const comments = convertComments(sheet, people);
+  context.countEntities(1 + comments.length);
+  const panes = sheet.views?.[0]?.panes;
+  return {
+    id: createId(),
+    name: sheet.name.trim() === '' ? 'Sheet' : truncateName(sheet.name),
+    rows: convertRows(sheet, convertCell, context),
+    columnWidths: convertColumnWidths(sheet),
+    isFirstRowFrozen: Boolean(panes?.rows),
+    isFirstColumnFrozen: Boolean(panes?.columns),
+    comments,
+  };
+}
+
+/** A name within the limit stays exactly as it is, since formulas refer to it. */
+function truncateName(name: string): string {
+  return name.length > LIMITS.sheetNameLength ? createExcerpt(name, LIMITS.sheetNameLength) : name;
+}

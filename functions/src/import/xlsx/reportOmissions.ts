@@ -1,0 +1,39 @@
+import type { Workbook } from '@borgar/xlsx-convert';
+import type { Graphic } from '@jsfkit/types';
+
+import type { WarningKind } from '../../../../src/domain/import/importWarning';
+import type { ConversionContext } from '../conversion';
+
+const WARNINGS_BY_GRAPHIC_TYPE: Record<Graphic['type'], WarningKind> = {
+  bitmap: 'images',
+  chart: 'charts',
+  shape: 'shapes',
+  connectionShape: 'shapes',
+  group: 'shapes',
+};
+
+/** For the features that the parser skips and names in `unsupported`. */
+const WARNINGS_BY_UNSUPPORTED_TAG = new Map<string, WarningKind>([
+  ['chart', 'charts'],
+  ['chart-chartex', 'charts'],
+  ['sparkline', 'charts'],
+  ['shape-diagram', 'shapes'],
+  ['asset-oo', 'attachments'],
+  ['data-validation', 'dataValidation'],
+]);
+
+export function reportOmissions(workbook: Workbook, context: ConversionContext): void {
+  for (const sheet of workbook.sheets) {
+    context.addWarning('mergedCells', sheet.merges?.length ?? 0);
+    context.addWarning('conditionalFormats', sheet.conditionalFormatting?.length ?? 0);
+    if (sheet.hidden) context.addWarning('hiddenSheets');
+    for (const { type } of (sheet.drawings ?? []).flatMap(({ content }) => content)) {
+      context.addWarning(WARNINGS_BY_GRAPHIC_TYPE[type]);
+    }
+  }
+  context.addWarning('pivotTables', workbook.pivotTables?.length ?? 0);
+  for (const tag of workbook.unsupported ?? []) {
+    const kind = WARNINGS_BY_UNSUPPORTED_TAG.get(tag);
+    if (kind) context.addWarning(kind);
+  }
+}

@@ -1,0 +1,30 @@
+import type { ImportFailure } from '../domain/import/importFailure';
+import { type ImportWarning, isAdaptation } from '../domain/import/importWarning';
+import { i18n } from '../locales';
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+const t = i18n.getFixedT(null, 'import');
+
+export function formatFileSize(byteCount: number): string {
+  return byteCount < MEGABYTE
+    ? t('size.kilobytes', { value: Math.ceil(byteCount / KILOBYTE) })
+    : t('size.megabytes', { value: Math.ceil((byteCount / MEGABYTE) * 10) / 10 });
+}
+
+/** The line under "Could not read this file". */
+export function describeFailure(failure: ImportFailure): string {
+  const limit = 'limit' in failure ? failure.limit : 0;
+  const rowNumber = 'rowNumber' in failure ? failure.rowNumber : 0;
+  return t(`failure.${failure.cause}`, { limit, rowNumber, size: formatFileSize(limit) });
+}
+
+/** `detail` says what became of content that was adapted, and is absent for an omission. */
+export function describeWarning({ kind, count }: ImportWarning): {
+  title: string;
+  detail?: string;
+} {
+  const title = t(`warning.${kind}`, { count });
+  return isAdaptation(kind) ? { title, detail: t(`adaptation.${kind}`) } : { title };
+}
