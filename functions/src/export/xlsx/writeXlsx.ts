@@ -10,6 +10,7 @@ import {
   listIndexes,
   type SheetLayout,
   type SheetPosition,
+  type WorkbookModel,
 } from '../../../../src/domain/spreadsheet';
 import type { ThreadContent } from '../threadContent';
 import { toXmlText } from '../xmlText';
@@ -32,14 +33,24 @@ function getWorksheetOptions({ entity }: SheetLayout): Partial<ExcelJS.AddWorksh
   };
 }
 
-function extendToComments(size: GridSize, comments: readonly CellComment[]): GridSize {
-  return comments.reduce(
-    ({ rowCount, columnCount }, { rowIndex, columnIndex }) => ({
-      rowCount: Math.max(rowCount, rowIndex + 1),
-      columnCount: Math.max(columnCount, columnIndex + 1),
-    }),
-    size,
-  );
+/** Covers formatted empty cells, spilled values and comments. */
+function getExportedSize(
+  model: WorkbookModel,
+  sheetId: string,
+  comments: readonly CellComment[],
+): GridSize {
+  const sizes = [
+    model.getBounds(sheetId),
+    model.getUsedSize(sheetId),
+    ...comments.map(({ rowIndex, columnIndex }) => ({
+      rowCount: rowIndex + 1,
+      columnCount: columnIndex + 1,
+    })),
+  ];
+  return sizes.reduce((left, right) => ({
+    rowCount: Math.max(left.rowCount, right.rowCount),
+    columnCount: Math.max(left.columnCount, right.columnCount),
+  }));
 }
 
 function groupTextsByLabel(comments: readonly CellComment[]): Map<string, string[]> {
@@ -109,7 +120,7 @@ export async function writeXlsx(content: ThreadContent): Promise<Buffer> {
       getWorksheetOptions(sheet),
     );
     const comments = allComments.filter((comment) => comment.sheetId === sheet.id);
-    const size = extendToComments(model.getBounds(sheet.id), comments);
+    const size = getExportedSize(model, sheet.id, comments);
     writeRows(worksheet, sheet, size, comments, convertCell);
   }
   // Excel refuses a workbook without a sheet, which concurrent deletes can leave.

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useSession } from '../../context/SessionContext';
+import type { Contact } from '../../domain/api';
+import { contactFieldsSchema, createContact, getContactLabel } from '../../domain/contacts/contact';
+import type { ContactFields } from '../../domain/contacts/planContactImport';
+import { saveContact } from '../../services/contacts/contactWrites';
+import { useOnlineAction } from '../useOnlineAction';
+import { useContacts } from './useContacts';
+
+interface ContactForm {
+  fields: ContactFields;
+  isEdited: boolean;
+  emailError: string | null;
+  saveError: string | null;
+  isSaving: boolean;
+  changeFields: (fields: Partial<ContactFields>) => void;
+  submitForm: () => Promise<void>;
+}
+
+/** Edits `contact`, or creates one when it is null. */
+export function useContactForm(contact: Contact | null, onSaved: () => void): ContactForm {
+  const { t } = useTranslation('contacts');
+  const { firebase } = useDependencies();
+  const { user } = useSession();
+  const { contacts } = useContacts();
+  const { isRunning, error, runAction } = useOnlineAction();
+  const initialFields = { name: contact?.name ?? '', email: contact?.email ?? '' };
+  const [fields, setFields] = useState(initialFields);
+  const [emailError, setEmailError] = useState<string | null>(null);
+
+  function changeFields(changedFields: Partial<ContactFields>): void {
+    setFields((previousFields) => ({ ...previousFields, ...changedFields }));
+    if (changedFields.email !== undefined) setEmailError(null);
+  }
+
+  async function submitForm(): Promise<void> {
+    if (isRunning) return;
+    const { data: validFields } = contactFieldsSchema.safeParse(fields);
+    if (!validFields) return setEmailError(t('form.invalidEmail'));
+    const duplicate = contacts.find(
+      ({ id, email }) => email === validFields.email && id !== contact?.id,
+    );
+    if (duplicate) return setEmailError(t('form.duplicate', { name: getContactLabel(duplicate) }));
+
+    const savedContact = createContact(user.id, validFields, contact?.source ?? 'manual');
+    const failure = await runAction(() => saveContact(firebase, savedContact, contact?.id));
+    if (!failure) onSaved();
+  }
+
+  return {
+    fields,
+    isEdited: fields.name !== initialFields.name || fields.email !== initialFields.email,
+    emailError,
+    saveError: error,
+    isSaving: isRunning,
+    changeFields,
+    submitForm,
+  };
+}

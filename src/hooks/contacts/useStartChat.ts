@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useSession } from '../../context/SessionContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import type { Contact } from '../../domain/api';
+import { getContactLabel } from '../../domain/contacts/contact';
+import { LIMITS } from '../../domain/limits';
+import { isActiveMember } from '../../domain/permissions';
+import { createExcerpt } from '../../domain/text';
+import { addMember } from '../../services/members';
+import type { SyncClient } from '../../sync/types';
+import { useOpenThread } from '../useOpenThread';
+
+/** Returns the id of the latest chat whose only other member has `email`. */
+async function findDirectChat(syncClient: SyncClient, email: string): Promise<string | undefined> {
+  for (const { thread } of syncClient.inbox.getState().items) {
+    if (thread.type !== 'chat' || thread.memberIds.length !== 2) continue;
+    const members = await syncClient.readThread(thread.id, (view) =>
+      view.listEntities('memberships').filter(isActiveMember),
+    );
+    if (members.some((member) => member.email === email)) return thread.id;
+  }
+  return undefined;
+}
+
+/** Returns a function that opens the chat with a contact, and creates it if there is none. */
+export function useStartChat(): (contact: Contact) => Promise<void> {
+  const { t } = useTranslation(['contacts', 'common']);
+  const { firebase } = useDependencies();
+  const { user, syncClient } = useSession();
+  const openThread = useOpenThread();
+  const showSnackbar = useSnackbar();
+
+  async function addContact(threadId: string, contact: Contact): Promise<void> {
+    const name = getContactLabel(contact);
+    const response = await syncClient
+      .waitUntilSynced(threadId)
+      .then(() => addMember(firebase, threadId, contact.email, 'editor'))
+      .catch(() => null);
+    if (response?.status === 'added' || response?.status === 'alreadyMember') return;
+    const isInvited = response?.status === 'invited';
+    showSnackbar({ message: t(isInvited ? 'chat.invited' : 'chat.notAdded', { name }) });
+  }
+
+  return async (contact) => {
+    const existingId = await findDirectChat(syncClient, contact.email);
+    if (existingId) return openThread(existingId);
+    if (!syncClient.status.getState().isOnline) {
+      return showSnackbar({ message: t('common:needsConnection') });
+    }
+    const title = t('chat.title', { name: getContactLabel(contact), userName: user.displayName });
+    const threadId = syncClient.createThread('chat', createExcerpt(title, LIMITS.titleLength));
+    openThread(threadId);
+    await addContact(threadId, contact);
+  };
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useSession, useSessionActions } from '../../context/SessionContext';
+import { deleteAccount } from '../../services/settings/deleteAccount';
+import { useOnlineAction } from '../useOnlineAction';
+
+interface AccountDeletion {
+  confirmationWord: string;
+  typedText: string;
+  isConfirmed: boolean;
+  isDeleting: boolean;
+  error: string | null;
+  changeTypedText: (text: string) => void;
+  deleteData: () => Promise<void>;
+}
+
+export function useAccountDeletion(): AccountDeletion {
+  const { t } = useTranslation('settings');
+  const { firebase } = useDependencies();
+  const { user } = useSession();
+  const { signOut } = useSessionActions();
+  const { isRunning, error, runAction } = useOnlineAction();
+  const [typedText, changeTypedText] = useState('');
+  const confirmationWord = t('deleteData.confirmationWord');
+  const isConfirmed = typedText.trim().toUpperCase() === confirmationWord;
+
+  async function deleteData(): Promise<void> {
+    const failure = await runAction(() => deleteAccount(firebase, user.id));
+    if (!failure) await signOut();
+  }
+
+  return {
+    confirmationWord,
+    typedText,
+    isConfirmed,
+    isDeleting: isRunning,
+    error,
+    changeTypedText,
+    deleteData,
+  };
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Banner,
+  BottomBar,
+  Button,
+  Header,
+  IconTile,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  Text,
+  TextField,
+} from '../components/common';
+import { useSession } from '../context/SessionContext';
+import { useAccountDeletion } from '../hooks/settings/useAccountDeletion';
+import { useIsOnline } from '../hooks/sync';
+import { sizes, spacing } from '../styles/theme';
+import { OwnedThreadGroup } from './settings/OwnedThreadGroup';
+
+const EFFECTS = [
+  { id: 'account', icon: 'account-off-outline' },
+  { id: 'messages', icon: 'comment-remove-outline' },
+  { id: 'sharedWork', icon: 'account-multiple-outline' },
+] as const;
+
+export function DeleteDataScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { user } = useSession();
+  const isOnline = useIsOnline();
+  const deletion = useAccountDeletion();
+
+  return (
+    <Screen header={<Header title={t('deleteData.title')} subtitle={user.email} />}>
+      {!isOnline && <Banner icon="cloud-off-outline" message={t('common:needsConnection')} />}
+      <ScreenScrollView>
+        <View style={styles.warning}>
+          <IconTile icon="alert-outline" tone="error" />
+          <View style={styles.warningText}>
+            <Text role="heading" variant="header">
+              {t('deleteData.heading')}
+            </Text>
+            <Text variant="secondary" color="onSurfaceVariant">
+              {t('deleteData.message')}
+            </Text>
+          </View>
+        </View>
+        <RowGroup label={t('deleteData.effectsLabel')}>
+          {EFFECTS.map(({ id, icon }) => (
+            <Row
+              key={id}
+              icon={icon}
+              tone="neutral"
+              title={t(`deleteData.effects.${id}.title`)}
+              subtitle={t(`deleteData.effects.${id}.subtitle`)}
+            />
+          ))}
+        </RowGroup>
+        <OwnedThreadGroup />
+        <Text variant="secondary" color="onSurfaceVariant" style={styles.hint}>
+          {t('deleteData.exportHint')}
+        </Text>
+      </ScreenScrollView>
+      <BottomBar style={styles.bottomBar}>
+        <TextField
+          label={t('deleteData.confirmationLabel', { word: deletion.confirmationWord })}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+          value={deletion.typedText}
+          error={deletion.error}
+          onChangeText={deletion.changeTypedText}
+        />
+        <Button
+          variant="destructive"
+          label={t('deleteData.action')}
+          isDisabled={!deletion.isConfirmed || !isOnline}
+          isLoading={deletion.isDeleting}
+          onPress={deletion.deleteData}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
+  warningText: { flex: 1, gap: 2 },
+  hint: { paddingTop: spacing.md },
+  bottomBar: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+});

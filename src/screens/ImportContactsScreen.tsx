@@ -1,0 +1,154 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import {
+  Banner,
+  BottomBar,
+  Button,
+  EmptyState,
+  Header,
+  Screen,
+  ScreenScrollView,
+  Text,
+} from '../components/common';
+import { ContactsIllustration } from '../components/contacts/ContactsIllustration';
+import { ProviderDirections } from '../components/contacts/ProviderDirections';
+import { MAX_CONTACT_COUNT } from '../domain/contacts/contact';
+import { IMPORT_LIMITS } from '../domain/import/limits';
+import { useAddressBookImport } from '../hooks/contacts/useAddressBookImport';
+import { useIsOnline } from '../hooks/sync';
+import { radii, sizes, spacing } from '../styles/theme';
+
+const LIMIT_VALUES = {
+  megabytes: IMPORT_LIMITS.fileByteCount / 2 ** 20,
+  contactCount: MAX_CONTACT_COUNT,
+};
+
+export function ImportContactsScreen(): ReactElement {
+  const { t } = useTranslation(['contacts', 'common']);
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { state, chooseFile, importFile, resetImport } = useAddressBookImport();
+  const chooseAction = { onPress: chooseFile, isDisabled: !isOnline };
+
+  function renderStep(): ReactElement {
+    switch (state.step) {
+      case 'idle':
+        return (
+          <>
+            <Directions />
+            <BottomBar style={styles.bottomBar}>
+              <Button icon="folder-open-outline" label={t('import.chooseFile')} {...chooseAction} />
+            </BottomBar>
+          </>
+        );
+      case 'importing':
+        return (
+          <EmptyState
+            illustration={<ImportProgress progress={state.progress} />}
+            title={t('import.importing')}
+            message={state.fileName}
+          />
+        );
+      case 'done': {
+        const { counts, fileName } = state;
+        const notes = [
+          t('import.source', { fileName }),
+          counts.skippedCount > 0 && t('import.skippedNote'),
+          counts.mergedCount > 0 && t('import.mergedNote'),
+        ];
+        return (
+          <EmptyState
+            icon="account-multiple-check-outline"
+            title={t(
+              counts.mergedCount > 0 ? 'import.summaryWithMerged' : 'import.summary',
+              counts,
+            )}
+            message={notes.filter(Boolean).join(' ')}
+            action={{ label: t('import.viewContacts'), onPress: () => navigation.goBack() }}
+            secondaryAction={{ label: t('import.importAnother'), onPress: resetImport }}
+          />
+        );
+      }
+      case 'refused':
+        return (
+          <EmptyState
+            icon="file-alert-outline"
+            tone="error"
+            title={t(`import.refused.${state.reason}.title`)}
+            message={t(`import.refused.${state.reason}.message`, LIMIT_VALUES)}
+            action={{ label: t('import.chooseAnother'), ...chooseAction }}
+            secondaryAction={{ label: t('import.showDirections'), onPress: resetImport }}
+          />
+        );
+      case 'interrupted':
+        return (
+          <EmptyState
+            icon="cloud-alert-outline"
+            tone="warning"
+            title={t('import.interrupted.title')}
+            message={t('import.interrupted.message')}
+            action={{
+              label: t('common:retry'),
+              isDisabled: !isOnline,
+              onPress: () => importFile(state.file),
+            }}
+          />
+        );
+    }
+  }
+
+  return (
+    <Screen header={<Header title={t('actions.import')} subtitle={t('import.subtitle')} />}>
+      {!isOnline && <Banner icon="cloud-off-outline" message={t('common:needsConnection')} />}
+      {renderStep()}
+    </Screen>
+  );
+}
+
+function Directions(): ReactElement {
+  const { t } = useTranslation('contacts');
+  return (
+    <ScreenScrollView>
+      <View style={styles.introduction}>
+        <ContactsIllustration />
+        <Text role="heading" variant="title" isCentered>
+          {t('import.heading')}
+        </Text>
+        <Text color="onSurfaceVariant" isCentered>
+          {t('import.message')}
+        </Text>
+      </View>
+      <ProviderDirections />
+      <Text variant="secondary" color="onSurfaceVariant" style={styles.privacy}>
+        {t('import.privacy')}
+      </Text>
+    </ScreenScrollView>
+  );
+}
+
+function ImportProgress({ progress }: { progress: number }): ReactElement {
+  return (
+    <>
+      <ContactsIllustration />
+      <View style={styles.progressFrame}>
+        <ProgressBar progress={progress} indeterminate={progress === 0} style={styles.progress} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    maxWidth: 300,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  privacy: { paddingTop: spacing.md },
+  bottomBar: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
+  progressFrame: { width: 200, height: 6 },
+  progress: { height: 6, borderRadius: radii.round },
+});

@@ -1,0 +1,91 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { ConfirmDialog, Dialog, FieldError, TextField } from '../../components/common';
+import { DialogActions } from '../../components/common/Dialog';
+import { type Contact, MAX_CONTACT_NAME_LENGTH } from '../../domain/api';
+import { useContactForm } from '../../hooks/contacts/useContactForm';
+
+interface ContactDialogProps {
+  /** The contact to edit, or null to add one. */
+  contact: Contact | null;
+  onClose: () => void;
+}
+
+export function ContactDialog({ contact, onClose }: ContactDialogProps): ReactElement {
+  const { t } = useTranslation(['contacts', 'common']);
+  const [isEdited, setIsEdited] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  return (
+    <>
+      <Dialog
+        title={t(contact ? 'form.editTitle' : 'form.addTitle')}
+        onClose={isEdited ? () => setIsConfirmingDiscard(true) : onClose}
+      >
+        <ContactForm contact={contact} onEditedChange={setIsEdited} onClose={onClose} />
+      </Dialog>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          isDestructive
+          title={t('common:discard.title')}
+          confirmLabel={t('common:discard.confirm')}
+          cancelLabel={t('common:discard.cancel')}
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface ContactFormProps extends ContactDialogProps {
+  onEditedChange: (isEdited: boolean) => void;
+}
+
+function ContactForm({ contact, onEditedChange, onClose }: ContactFormProps): ReactElement {
+  const { t } = useTranslation(['contacts', 'common']);
+  const { fields, isEdited, emailError, saveError, isSaving, changeFields, submitForm } =
+    useContactForm(contact, onClose);
+  const emailInput = useRef<TextInput>(null);
+
+  useEffect(() => onEditedChange(isEdited), [isEdited, onEditedChange]);
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        icon="account-outline"
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        maxLength={MAX_CONTACT_NAME_LENGTH}
+        value={fields.name}
+        onChangeText={(name) => changeFields({ name })}
+        onSubmitEditing={() => emailInput.current?.focus()}
+      />
+      <TextField
+        ref={emailInput}
+        label={t('form.email')}
+        placeholder={t('form.emailPlaceholder')}
+        icon="email-outline"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+        value={fields.email}
+        error={emailError}
+        onChangeText={(email) => changeFields({ email })}
+        onSubmitEditing={submitForm}
+      />
+      {saveError && <FieldError message={saveError} />}
+      <DialogActions
+        confirmation={{ label: t('common:save'), isLoading: isSaving, onPress: submitForm }}
+        onCancel={onClose}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { getDocsFromServer, onSnapshot, type QuerySnapshot } from 'firebase/firestore';
+import type { Contact } from '../../domain/api';
+import type { Unsubscribe } from '../../sync/types';
+import type { Firebase } from '../firebase';
+import { queryContacts } from '../queries';
+
+export interface ContactsObserver {
+  /** Receives all contacts, and only when the server has confirmed the list. */
+  onContacts(contacts: Contact[]): void;
+  /** After this the listener delivers nothing more. */
+  onError(): void;
+}
+
+function listContacts(snapshot: QuerySnapshot): Contact[] {
+  return snapshot.docs.map((document) => document.data() as Contact);
+}
+
+/** Rejects when the server is unreachable. */
+export async function fetchContacts(firebase: Firebase, ownerId: string): Promise<Contact[]> {
+  return listContacts(await getDocsFromServer(queryContacts(firebase.firestore, ownerId)));
+}
+
+export function listenToContacts(
+  firebase: Firebase,
+  ownerId: string,
+  { onContacts, onError }: ContactsObserver,
+): Unsubscribe {
+  return onSnapshot(
+    queryContacts(firebase.firestore, ownerId),
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      // Offline, the SDK reports an empty list from its memory cache.
+      if (!snapshot.metadata.fromCache) onContacts(listContacts(snapshot));
+    },
+    onError,
+  );
+}
