@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getFirstName } from '../../domain/names';
+import type { Membership, Message } from '../../domain/entities';
+import { createExcerpt } from '../../domain/text';
+import { defineStyles, radii, shadows, spacing, useStyles } from '../../styles/theme';
+import { Badge, Pressable, Text, ThreadTypeTile } from '../common';
+import { MemberAvatar } from '../members/MemberAvatar';
+
+const AVATAR_SIZE = 34;
+
+interface ChatPeekBarProps {
+  lastMessage: Message | undefined;
+  author: Membership | undefined;
+  isOwnMessage: boolean;
+  unreadCount: number;
+  onOpen: () => void;
+}
+
+/** The collapsed chat sheet. A press or an upward fling opens it. */
+export function ChatPeekBar({
+  lastMessage,
+  author,
+  isOwnMessage,
+  unreadCount,
+  onOpen,
+}: ChatPeekBarProps): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const flingGesture = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onOpen);
+  const authorName = getFirstName(author?.displayName ?? '') || t('formerMember');
+  const preview = lastMessage
+    ? t('peekMessage', {
+        name: isOwnMessage ? t('common:you') : authorName,
+        text: createExcerpt(lastMessage.text),
+      })
+    : t('peekEmpty');
+
+  return (
+    <GestureDetector gesture={flingGesture}>
+      <View collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <Pressable
+          aria-label={t('openChat')}
+          accessibilityHint={preview}
+          onPress={onOpen}
+          style={styles.button}
+        >
+          <View style={styles.handle} />
+          <View style={styles.row}>
+            {lastMessage ? (
+              <MemberAvatar member={author} size={AVATAR_SIZE} />
+            ) : (
+              <ThreadTypeTile type="chat" size={AVATAR_SIZE} />
+            )}
+            <View style={styles.titles}>
+              <Text variant="secondary" weight="bold">
+                {t('title')}
+              </Text>
+              <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+                {preview}
+              </Text>
+            </View>
+            <Badge count={unreadCount} />
+          </View>
+        </Pressable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  bar: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.outlineVariant,
+    marginHorizontal: -1,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.sheet,
+  },
+  button: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.outlineVariant,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+}));

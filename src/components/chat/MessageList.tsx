@@ -1,0 +1,127 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MessageRow } from '../../domain/chat/messageRows';
+import type { OlderEntitiesState } from '../../hooks/useOlderEntities';
+import { useTargetHighlight } from '../../hooks/useTargetHighlight';
+import { defineStyles, shadows, spacing, useStyles } from '../../styles/theme';
+import { IconButton } from '../common';
+import { HistoryStatus } from './HistoryStatus';
+import { MessageItem, type MessageContext } from './MessageItem';
+
+const JUMP_BUTTON_DISTANCE = 240;
+// The list follows new messages only while it is within a tenth of a screen of the end.
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.1 };
+
+export interface MessageListHandle {
+  scrollToLatest: () => void;
+}
+
+interface MessageListProps {
+  ref?: Ref<MessageListHandle>;
+  rows: readonly MessageRow[];
+  context: MessageContext;
+  targetMessageId?: string;
+  unreadCount: number;
+  olderState: OlderEntitiesState;
+  onLoadOlder: () => void;
+  onLastVisibleChange: (messageId: string) => void;
+}
+
+function getRowKey(row: MessageRow): string {
+  return row.message.id;
+}
+
+export function MessageList({
+  ref,
+  rows,
+  context,
+  targetMessageId,
+  unreadCount,
+  olderState,
+  onLoadOlder,
+  onLastVisibleChange,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const styles = useStyles(createStyles);
+  const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [unreadIndex] = useState(() => rows.findIndex((row) => row.isFirstUnread));
+  const targetIndex = rows.findIndex((row) => row.message.id === targetMessageId);
+  const { highlightedId, onLoad } = useTargetHighlight(listRef, targetMessageId, targetIndex);
+
+  const scrollToLatest = useCallback(() => listRef.current?.scrollToEnd({ animated: true }), []);
+  useImperativeHandle(ref, () => ({ scrollToLatest }), [scrollToLatest]);
+
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<MessageRow>) => (
+      <MessageItem {...item} context={context} isHighlighted={item.message.id === highlightedId} />
+    ),
+    [context, highlightedId],
+  );
+
+  function reportPosition(): void {
+    const list = listRef.current;
+    if (!list) return;
+    const contentEnd = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+    const viewportEnd = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+    setIsFarFromEnd(contentEnd - viewportEnd > JUMP_BUTTON_DISTANCE);
+    const lastVisibleRow = rows[list.computeVisibleIndices().endIndex];
+    if (lastVisibleRow) onLastVisibleChange(lastVisibleRow.message.id);
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        initialScrollIndex={unreadIndex === -1 ? undefined : unreadIndex}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        ListHeaderComponent={<HistoryStatus state={olderState} onRetry={onLoadOlder} />}
+        contentContainerStyle={styles.content}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        onStartReached={onLoadOlder}
+        onStartReachedThreshold={1}
+        onLoad={onLoad}
+        onScroll={reportPosition}
+        onCommitLayoutEffect={reportPosition}
+      />
+      {isFarFromEnd && (
+        <IconButton
+          icon="chevron-down"
+          label={t('jumpToLatest')}
+          badgeCount={unreadCount}
+          onPress={scrollToLatest}
+          style={styles.jumpButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  container: { flex: 1 },
+  content: { paddingBottom: spacing.sm },
+  jumpButton: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));

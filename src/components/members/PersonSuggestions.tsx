@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import type { Person } from '../../domain/members/people';
+import { spacing, useAppTheme } from '../../styles/theme';
+import { Avatar, Pill, Pressable, RowGroup, Text } from '../common';
+import { AddressAvatar } from './AddressAvatar';
+import { PERSON_AVATAR_SIZE, PersonRow } from './PersonRow';
+
+interface PersonSuggestionsProps {
+  people: readonly Person[];
+  hasQuery: boolean;
+  /** The address that is being added. */
+  busyEmail?: string | null;
+  onAdd: (person: Person) => void;
+}
+
+export function PersonSuggestions({
+  people,
+  hasQuery,
+  busyEmail,
+  onAdd,
+}: PersonSuggestionsProps): ReactElement | null {
+  const { t } = useTranslation('members');
+  const { colors } = useAppTheme();
+  if (people.length === 0) {
+    return hasQuery ? (
+      <Text variant="secondary" color="onSurfaceVariant" isCentered style={styles.noMatches}>
+        {t('noMatches')}
+      </Text>
+    ) : null;
+  }
+  return (
+    <RowGroup label={t('suggestions')} leadingWidth={PERSON_AVATAR_SIZE}>
+      {people.map((person) => {
+        const { email, name, userId, avatarUrl } = person;
+        return (
+          <Pressable
+            key={email}
+            aria-label={t('addPerson', { name: name || email })}
+            onPress={() => onAdd(person)}
+          >
+            <PersonRow
+              avatar={
+                name ? (
+                  <Avatar name={name} colorKey={userId ?? email} imageUrl={avatarUrl} />
+                ) : (
+                  <AddressAvatar />
+                )
+              }
+              title={name || email}
+              subtitle={name ? email : t('newAddress')}
+              trailing={
+                busyEmail === email ? (
+                  <ActivityIndicator color={colors.primary} />
+                ) : (
+                  <Pill label={t('add')} icon="plus" tone="primary" />
+                )
+              }
+            />
+          </Pressable>
+        );
+      })}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  noMatches: { paddingTop: spacing.gutter, paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,152 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+
+import { getRowShift } from '../../hooks/tasks/dragGeometry';
+import { useDragReorder } from '../../hooks/tasks/useDragReorder';
+import type { TaskListItem } from '../../hooks/tasks/useTaskSections';
+import { useTargetHighlight } from '../../hooks/useTargetHighlight';
+import { sizes, spacing } from '../../styles/theme';
+import { DoneSectionHeader, type DoneSectionHandlers } from './DoneSectionHeader';
+import { TaskRow, type TaskRowContext } from './TaskRow';
+
+const SHIFT_TRANSITION = { transitionProperty: 'transform', transitionDuration: 150 } as const;
+// Anchoring would make the viewport follow a task that is checked or dragged away.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface TaskRowsProps {
+  /** The open tasks, then the Done section. */
+  items: readonly TaskListItem[];
+  openCount: number;
+  context: TaskRowContext;
+  doneHandlers: DoneSectionHandlers;
+  targetTaskId?: string;
+  /** The list scrolls to this task when it appears. */
+  addedTaskId?: string;
+  bottomInset: number;
+  onMove: (taskId: string, targetId: string) => void;
+}
+
+function getItemKey(item: TaskListItem): string {
+  return 'type' in item ? item.type : item.id;
+}
+
+// A cell is recycled only within its type, so the handle of a running drag is never unmounted.
+function getItemType(item: TaskListItem): string {
+  if ('type' in item) return item.type;
+  return item.done ? 'doneTask' : 'openTask';
+}
+
+export function TaskRows({
+  items,
+  openCount,
+  context,
+  doneHandlers,
+  targetTaskId,
+  addedTaskId,
+  bottomInset,
+  onMove,
+}: TaskRowsProps): ReactElement {
+  const listRef = useRef<FlashListRef<TaskListItem>>(null);
+  const isMotionReduced = useReducedMotion();
+  const findIndex = (taskId?: string): number =>
+    taskId === undefined ? -1 : items.findIndex((item) => getItemKey(item) === taskId);
+  const { highlightedId, onLoad } = useTargetHighlight(
+    listRef,
+    targetTaskId,
+    findIndex(targetTaskId),
+  );
+  const { drag, liftedTop, dragHandlers } = useDragReorder({
+    listRef,
+    items,
+    movableCount: openCount,
+    getKey: getItemKey,
+    onMove,
+  });
+  const liftedItem = drag?.items[drag.fromIndex];
+  const liftedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: liftedTop.get() }] }));
+
+  const revealTask = useEffectEvent((taskId: string) => {
+    const index = findIndex(taskId);
+    const visible = listRef.current?.computeVisibleIndices();
+    if (!visible || (index > visible.startIndex && index < visible.endIndex)) return;
+    void listRef.current?.scrollToIndex({
+      index,
+      viewPosition: 1,
+      viewOffset: spacing.sm,
+      animated: true,
+    });
+  });
+  useEffect(() => {
+    if (addedTaskId !== undefined) revealTask(addedTaskId);
+  }, [addedTaskId]);
+
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<TaskListItem>) => (
+      <Animated.View
+        style={[
+          styles.cell,
+          { transform: [{ translateY: drag ? getRowShift(index, drag) : 0 }] },
+          drag && !isMotionReduced && SHIFT_TRANSITION,
+          drag?.fromIndex === index && styles.hidden,
+        ]}
+      >
+        {'type' in item ? (
+          <DoneSectionHeader section={item} canEdit={context.canEdit} handlers={doneHandlers} />
+        ) : (
+          <TaskRow
+            task={item}
+            context={context}
+            dragHandlers={dragHandlers}
+            emphasis={item.id === highlightedId ? 'highlighted' : undefined}
+          />
+        )}
+      </Animated.View>
+    ),
+    [context, doneHandlers, drag, dragHandlers, highlightedId, isMotionReduced],
+  );
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="task-list"
+        data={drag?.items ?? items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        contentContainerStyle={{ paddingBottom: spacing.md + bottomInset }}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        onLoad={onLoad}
+      />
+      {liftedItem && !('type' in liftedItem) && (
+        <Animated.View aria-hidden style={[styles.liftedLayer, liftedStyle]}>
+          <View style={styles.cell}>
+            <TaskRow
+              task={liftedItem}
+              context={context}
+              dragHandlers={dragHandlers}
+              emphasis="lifted"
+            />
+          </View>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  cell: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
+  hidden: { opacity: 0 },
+  liftedLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,43 @@
+import { useMemo, useState, useSyncExternalStore } from 'react';
+
+import { createMessageRows, type MessageRow } from '../../domain/chat/messageRows';
+import { isLive, type Membership } from '../../domain/entities';
+import { useEntities, useThreadView } from '../sync';
+import { useOlderEntities, type OlderEntitiesState } from '../useOlderEntities';
+
+interface Messages {
+  rows: readonly MessageRow[];
+  olderState: OlderEntitiesState;
+  loadOlder: () => Promise<void>;
+}
+
+export function useMessages({ threadId, userId, lastReadAt }: Membership): Messages {
+  const view = useThreadView(threadId);
+  const messages = useEntities(threadId, 'messages');
+  const { olderState, loadOlder } = useOlderEntities(threadId, 'messages');
+  const hasOlder = olderState !== 'none';
+  // A string, because a snapshot is compared by identity.
+  const pendingIdList = useSyncExternalStore(view.subscribe, () =>
+    view
+      .listEntities('messages')
+      .filter(({ id }) => view.isPending('messages', id))
+      .map(({ id }) => id)
+      .join(),
+  );
+  // The "New" divider marks what was unread on opening, and stays while that is being read.
+  const [opening] = useState(() => ({ lastReadAt, time: Date.now() }));
+
+  const rows = useMemo(() => {
+    const firstUnread = messages.find(
+      (message) =>
+        message.authorId !== userId &&
+        isLive(message) &&
+        message.sentAt > opening.lastReadAt &&
+        message.sentAt <= opening.time,
+    );
+    const pendingIds = new Set(pendingIdList.split(','));
+    return createMessageRows(messages, { firstUnreadId: firstUnread?.id, hasOlder, pendingIds });
+  }, [hasOlder, messages, opening, pendingIdList, userId]);
+
+  return { rows, olderState, loadOlder };
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDependencies } from '../../context/DependenciesContext';
+import { useSession } from '../../context/SessionContext';
+import { LIMITS } from '../../domain/limits';
+import type { Person } from '../../domain/members/people';
+import { addMember } from '../../services/members';
+import { describeAddResult } from '../../utils/describeAddResult';
+
+interface NewChat {
+  name: string;
+  setName: (name: string) => void;
+  nameError: string | null;
+  /** The people who are still to be added. */
+  people: readonly Person[];
+  selectPerson: (person: Person) => void;
+  deselectPerson: (email: string) => void;
+  /** Set once the chat exists, so that a retry only adds the remaining people. */
+  threadId: string | null;
+  isCreating: boolean;
+  error: string | null;
+  /**
+   * Resolves with the thread id when the chat has all its people, and otherwise with null.
+   * `typedPeople` were selected in the same event, so they are not in `people` yet.
+   */
+  createChat: (typedPeople: readonly Person[]) => Promise<string | null>;
+}
+
+export function useNewChat(): NewChat {
+  const { t } = useTranslation(['chat', 'common']);
+  const { firebase } = useDependencies();
+  const { syncClient } = useSession();
+  const [name, setName] = useState('');
+  const [people, setPeople] = useState<readonly Person[]>([]);
+  const [threadId, setThreadId] = useState<string | null>(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isCreating, setIsCreating] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+  const title = name.trim();
+  const excessLength = title.length - LIMITS.titleLength;
+
+  function deselectPerson(email: string): void {
+    setPeople((current) => current.filter((person) => person.email !== email));
+  }
+
+  function selectPerson(person: Person): void {
+    setPeople((current) => [...current.filter(({ email }) => email !== person.email), person]);
+  }
+
+  /** Returns the reason for the first failure, or null. */
+  async function addPeople(chatId: string, newMembers: readonly Person[]): Promise<string | null> {
+    for (const person of newMembers) {
+      await syncClient.waitUntilSynced(chatId);
+      const response = await addMember(firebase, chatId, person.email, 'editor');
+      if (response.status === 'threadFull' || response.status === 'rateLimited') {
+        return describeAddResult(response, person);
+      }
+      deselectPerson(person.email);
+    }
+    return null;
+  }
+
+  async function createChat(typedPeople: readonly Person[]): Promise<string | null> {
+    const newMembers = [...people, ...typedPeople];
+    setHasSubmitted(true);
+    if (title === '' || excessLength > 0) return null;
+    if (newMembers.length > 0 && !syncClient.status.getState().isOnline) {
+      setError(t('common:needsConnection'));
+      return null;
+    }
+
+    const chatId = threadId ?? syncClient.createThread('chat', title);
+    setThreadId(chatId);
+    setError(null);
+    setIsCreating(true);
+    const failure = await addPeople(chatId, newMembers).catch(() => t('newChat.addFailed'));
+    setError(failure);
+    setIsCreating(false);
+    return failure === null ? chatId : null;
+  }
+
+  function getNameError(): string | null {
+    if (excessLength > 0) return t('common:charactersOver', { count: excessLength });
+    return hasSubmitted && title === '' ? t('newChat.nameRequired') : null;
+  }
+
+  return {
+    name,
+    setName,
+    nameError: getNameError(),
+    people,
+    selectPerson,
+    deselectPerson,
+    threadId,
+    isCreating,
+    error,
+    createChat,
+  };
+}

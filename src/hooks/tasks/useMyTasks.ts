@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../context/SessionContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import type { Task } from '../../domain/entities';
+import { hasPermission } from '../../domain/permissions';
+import { groupByDueDate, type DueGroup } from '../../domain/tasks/dueDates';
+import { createSaveTask } from '../../domain/tasks/taskEdits';
+import { createExcerpt } from '../../domain/text';
+import { playHaptic } from '../../utils/haptics';
+import { useInbox } from '../sync';
+import { useNow } from '../useNow';
+import { useAssignedTasks } from './useAssignedTasks';
+
+export type MyTasksItem =
+  | { type: 'group'; key: string; group: DueGroup; count: number }
+  | { type: 'task'; key: string; task: Task; listTitle: string; canEdit: boolean };
+
+interface MyTasks {
+  isLoading: boolean;
+  items: readonly MyTasksItem[];
+  summary: string;
+  finishTask: (task: Task) => void;
+}
+
+export function useMyTasks(): MyTasks {
+  const { t } = useTranslation('tasks');
+  const { syncClient } = useSession();
+  const showSnackbar = useSnackbar();
+  const { isLoaded, itemsById } = useInbox();
+  const { isLoading, tasks } = useAssignedTasks();
+  const now = useNow();
+  const groups = useMemo(() => groupByDueDate(tasks, now), [now, tasks]);
+
+  const items = groups.flatMap(({ group, tasks: groupTasks }): MyTasksItem[] => [
+    { type: 'group', key: group, group, count: groupTasks.length },
+    ...groupTasks.map((task): MyTasksItem => {
+      const list = itemsById.get(task.threadId);
+      const canEdit = hasPermission(list?.membership, 'edit');
+      return {
+        type: 'task',
+        key: `${task.threadId}/${task.id}`,
+        task,
+        listTitle: list?.thread.title ?? '',
+        canEdit,
+      };
+    }),
+  ]);
+
+  function getSummary(): string {
+    if (tasks.length === 0) return t('mine.nothingOpen');
+    const summary = t('mine.summary', { count: tasks.length });
+    const overdueCount = groups.find(({ group }) => group === 'overdue')?.tasks.length;
+    return overdueCount ? t('mine.summaryWithOverdue', { summary, overdueCount }) : summary;
+  }
+
+  function finishTask({ threadId, id, text }: Task): void {
+    playHaptic('impact');
+    if (syncClient.submit(threadId, [createSaveTask(id, { done: true })]).status === 'refused')
+      return;
+    showSnackbar({
+      message: t('finished', { text: createExcerpt(text) }),
+      // Undo can come after the user has left this tab, when the list is no longer loaded.
+      onUndo: () =>
+        syncClient.readThread(threadId, () =>
+          syncClient.submit(threadId, [createSaveTask(id, { done: false })]),
+        ),
+    });
+  }
+
+  return { isLoading: isLoading || !isLoaded, items, summary: getSummary(), finishTask };
+}

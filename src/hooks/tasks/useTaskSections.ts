@@ -1,0 +1,61 @@
+import { useCallback, useEffect, useMemo, useState } from 'react';
+
+import type { Task } from '../../domain/entities';
+import { sortLiveTasks } from '../../domain/tasks/taskEdits';
+import { useEntities } from '../sync';
+
+const HOLD_DURATION_MS = 700;
+
+export interface DoneSection {
+  type: 'doneSection';
+  count: number;
+  isExpanded: boolean;
+}
+
+export type TaskListItem = Task | DoneSection;
+
+interface TaskSections {
+  /** The open tasks in their order, then the Done section with the latest first. */
+  items: readonly TaskListItem[];
+  openCount: number;
+  doneCount: number;
+  totalCount: number;
+  toggleDoneSection: () => void;
+  /** Keeps a task among the open ones briefly, so that rows don't move between quick checks. */
+  holdTask: (taskId: string) => void;
+}
+
+export function useTaskSections(threadId: string): TaskSections {
+  const tasks = useEntities(threadId, 'tasks');
+  const [isExpanded, setIsExpanded] = useState(true);
+  const [heldIds, setHeldIds] = useState<readonly string[]>([]);
+
+  useEffect(() => {
+    if (heldIds.length === 0) return;
+    const timer = setTimeout(() => setHeldIds([]), HOLD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [heldIds]);
+
+  const sections = useMemo(() => {
+    const liveTasks = sortLiveTasks(tasks);
+    const isInDoneSection = (task: Task): boolean => task.done && !heldIds.includes(task.id);
+    const openTasks = liveTasks.filter((task) => !isInDoneSection(task));
+    const doneTasks = liveTasks
+      .filter(isInDoneSection)
+      .sort((a, b) => (b.doneAt ?? 0) - (a.doneAt ?? 0));
+    const header: DoneSection = { type: 'doneSection', count: doneTasks.length, isExpanded };
+    const doneItems = isExpanded ? [header, ...doneTasks] : [header];
+    return {
+      items: doneTasks.length > 0 ? [...openTasks, ...doneItems] : openTasks,
+      openCount: openTasks.length,
+      doneCount: liveTasks.filter((task) => task.done).length,
+      totalCount: liveTasks.length,
+    };
+  }, [heldIds, isExpanded, tasks]);
+
+  return {
+    ...sections,
+    toggleDoneSection: useCallback(() => setIsExpanded((current) => !current), []),
+    holdTask: useCallback((taskId) => setHeldIds((ids) => [...ids, taskId]), []),
+  };
+}

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Banner,
+  EmptyState,
+  Screen,
+  SectionLabel,
+  Skeleton,
+  TabHeader,
+  Text,
+  threadTypeIcons,
+} from '../components/common';
+import { TaskCard } from '../components/tasks/TaskCard';
+import type { DueGroup } from '../domain/tasks/dueDates';
+import { useIsOnline } from '../hooks/sync';
+import { useMyTasks, type MyTasksItem } from '../hooks/tasks/useMyTasks';
+import { useOpenThread } from '../hooks/useOpenThread';
+import { sizes, spacing, type ColorName } from '../styles/theme';
+
+const GROUP_COLORS: Partial<Record<DueGroup, ColorName>> = { overdue: 'error', today: 'warning' };
+
+export function MyTasksScreen(): ReactElement {
+  const { t } = useTranslation('tasks');
+  const isOnline = useIsOnline();
+  const openThread = useOpenThread();
+  const { isLoading, items, summary, finishTask } = useMyTasks();
+  const isWaiting = isLoading && isOnline && items.length === 0;
+
+  function renderItem(item: MyTasksItem): ReactElement {
+    if (item.type === 'group') {
+      return (
+        <SectionLabel
+          label={t(`mine.group.${item.group}`)}
+          count={item.count}
+          color={GROUP_COLORS[item.group]}
+          style={styles.label}
+        />
+      );
+    }
+    const { task, listTitle, canEdit } = item;
+    return (
+      <TaskCard
+        task={task}
+        detail={
+          <Text
+            variant="secondary"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={styles.listTitle}
+          >
+            {listTitle}
+          </Text>
+        }
+        onDoneChange={canEdit ? () => finishTask(task) : undefined}
+        onPress={() => openThread(task.threadId, { collection: 'tasks', id: task.id })}
+      />
+    );
+  }
+
+  function renderContent(): ReactElement {
+    if (isWaiting) return <Skeleton />;
+    if (items.length === 0) {
+      return (
+        <EmptyState
+          {...threadTypeIcons.tasklist}
+          title={t('mine.emptyTitle')}
+          message={t('mine.emptyMessage')}
+        />
+      );
+    }
+    return (
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<TabHeader title={t('mine.title')} subtitle={isWaiting ? undefined : summary} />}
+    >
+      {!isOnline && <Banner icon="cloud-off-outline" message={t('mine.offline')} />}
+      {renderContent()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+  cell: {
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
+  label: { paddingTop: spacing.md, paddingBottom: 0 },
+  listTitle: { flexShrink: 1 },
+});

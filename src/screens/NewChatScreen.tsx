@@ -1,0 +1,151 @@
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  BottomBar,
+  Button,
+  Card,
+  ConfirmDialog,
+  FieldError,
+  Header,
+  Screen,
+  ScreenScrollView,
+  TextField,
+} from '../components/common';
+import { PersonSuggestions } from '../components/members/PersonSuggestions';
+import { SelectedPeople } from '../components/members/SelectedPeople';
+import { useSession } from '../context/SessionContext';
+import { suggestPeople, type Person } from '../domain/members/people';
+import { useNewChat } from '../hooks/chat/useNewChat';
+import { useKnownPeople } from '../hooks/members/useKnownPeople';
+import { spacing } from '../styles/theme';
+
+export function NewChatScreen(): ReactElement {
+  const { t } = useTranslation(['chat', 'members', 'common']);
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const chat = useNewChat();
+  const knownPeople = useKnownPeople();
+  const [query, setQuery] = useState('');
+  const [queryError, setQueryError] = useState<string | null>(null);
+  const [threadIdToOpen, setThreadIdToOpen] = useState<string | null>(null);
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  const hasQuery = query.trim() !== '';
+  const suggestions = suggestPeople(
+    knownPeople,
+    query,
+    [user, ...chat.people].map(({ email }) => email),
+  );
+  const hasInput = chat.name !== '' || chat.people.length > 0;
+
+  usePreventRemove(hasInput && chat.threadId === null, ({ data }) => setLeaveAction(data.action));
+  // An effect, so that the guard above is lifted before the screen is replaced.
+  useEffect(() => {
+    if (threadIdToOpen === null) return;
+    navigation.dispatch(StackActions.replace('Thread', { threadId: threadIdToOpen }));
+  }, [navigation, threadIdToOpen]);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    setQueryError(null);
+  }
+
+  function selectPerson(person: Person): void {
+    chat.selectPerson(person);
+    changeQuery('');
+  }
+
+  /** Takes what is typed as a selection. Returns null if it does not name exactly one person. */
+  function commitQuery(): Person[] | null {
+    const [person] = suggestions;
+    if (!hasQuery) return [];
+    if (!person || suggestions.length > 1) {
+      setQueryError(t(person ? 'newChat.ambiguous' : 'members:invalidEmail'));
+      return null;
+    }
+    selectPerson(person);
+    return [person];
+  }
+
+  async function createChat(): Promise<void> {
+    const typedPeople = commitQuery();
+    if (typedPeople) setThreadIdToOpen(await chat.createChat(typedPeople));
+  }
+
+  return (
+    <Screen header={<Header title={t('newChat.title')} />}>
+      <ScreenScrollView>
+        <Card style={styles.form}>
+          <TextField
+            autoFocus
+            label={t('newChat.name')}
+            placeholder={t('newChat.namePlaceholder')}
+            icon="forum-outline"
+            editable={chat.threadId === null}
+            value={chat.name}
+            error={chat.nameError}
+            onChangeText={chat.setName}
+          />
+          <TextField
+            label={t('newChat.members')}
+            placeholder={t('members:searchPlaceholder')}
+            icon="account-plus-outline"
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            submitBehavior="submit"
+            hint={chat.people.length === 0 ? t('newChat.hint') : undefined}
+            value={query}
+            error={queryError}
+            onChangeText={changeQuery}
+            onSubmitEditing={commitQuery}
+          />
+          {chat.people.length > 0 && (
+            <SelectedPeople people={chat.people} onRemove={chat.deselectPerson} />
+          )}
+        </Card>
+        <PersonSuggestions
+          people={suggestions}
+          hasQuery={hasQuery && queryError === null}
+          onAdd={selectPerson}
+        />
+      </ScreenScrollView>
+      <BottomBar>
+        {chat.error !== null && <FieldError message={chat.error} />}
+        <Button
+          label={t(
+            chat.error !== null && chat.threadId !== null ? 'common:retry' : 'newChat.create',
+          )}
+          isLoading={chat.isCreating}
+          onPress={createChat}
+        />
+        {chat.error !== null && chat.threadId !== null && (
+          <Button
+            variant="text"
+            label={t('newChat.openAnyway')}
+            onPress={() => setThreadIdToOpen(chat.threadId)}
+          />
+        )}
+      </BottomBar>
+      {leaveAction && (
+        <ConfirmDialog
+          isDestructive
+          title={t('common:discard.title')}
+          confirmLabel={t('common:discard.confirm')}
+          cancelLabel={t('common:discard.cancel')}
+          onConfirm={() => navigation.dispatch(leaveAction)}
+          onClose={() => setLeaveAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: spacing.gutter } });

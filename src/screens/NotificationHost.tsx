@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { NotificationBanner } from '../components/notifications/NotificationBanner';
+import type { PushNotification } from '../domain/api';
+import { useNotificationBanner } from '../hooks/notifications/useNotificationBanner';
+import { usePushRegistration } from '../hooks/notifications/usePushRegistration';
+import type { ThreadTarget } from '../navigation/routes';
+
+interface NotificationHostProps {
+  openThreadId: string | null;
+  onOpen: (threadId: string, target: ThreadTarget) => void;
+}
+
+/** Registers the device for notifications, and shows them over whichever screen is open. */
+export function NotificationHost({
+  openThreadId,
+  onOpen,
+}: NotificationHostProps): ReactElement | null {
+  const openTarget = ({ threadId, target }: PushNotification): void => onOpen(threadId, target);
+  const { notification, dismiss } = useNotificationBanner(openThreadId, openTarget);
+  usePushRegistration();
+
+  if (!notification) return null;
+  return (
+    <Portal>
+      <NotificationBanner
+        notification={notification}
+        onDismiss={dismiss}
+        onPress={() => {
+          dismiss();
+          openTarget(notification);
+        }}
+      />
+    </Portal>
+  );
+}

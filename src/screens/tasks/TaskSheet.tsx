@@ -1,0 +1,130 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LengthCounter } from '../../components/chat/LengthCounter';
+import {
+  BottomSheet,
+  FieldError,
+  IconButton,
+  InputFrame,
+  SectionLabel,
+  type IconName,
+} from '../../components/common';
+import { AssigneeField } from '../../components/tasks/AssigneeField';
+import { DueDateField } from '../../components/tasks/DueDateField';
+import { useSession } from '../../context/SessionContext';
+import type { Task } from '../../domain/entities';
+import { LIMITS } from '../../domain/limits';
+import { TASK_MOVES, type TaskMove } from '../../domain/tasks/taskEdits';
+import { useMembers } from '../../hooks/sync';
+import type { TaskActions } from '../../hooks/tasks/useTaskActions';
+import { useTaskText } from '../../hooks/tasks/useTaskText';
+import { spacing } from '../../styles/theme';
+
+const MOVE_ICONS: Record<TaskMove, IconName> = {
+  moveToTop: 'chevron-double-up',
+  moveUp: 'chevron-up',
+  moveDown: 'chevron-down',
+  moveToBottom: 'chevron-double-down',
+};
+
+interface TaskSheetProps {
+  task: Task;
+  actions: TaskActions;
+  onClose: () => void;
+}
+
+function TaskTextField({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation(['tasks', 'common']);
+  const { text, setText, saveText } = useTaskText(task);
+  const excessLength = text.trim().length - LIMITS.taskLength;
+  return (
+    <View style={styles.textField}>
+      <InputFrame
+        multiline
+        aria-label={t('sheet.text')}
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        value={text}
+        hasError={excessLength > 0}
+        onChangeText={setText}
+        onBlur={saveText}
+        style={styles.input}
+      />
+      {excessLength > 0 && (
+        <FieldError message={t('common:charactersOver', { count: excessLength })} />
+      )}
+      <LengthCounter text={text} limit={LIMITS.taskLength} />
+    </View>
+  );
+}
+
+/** Every change is saved as it is made. */
+export function TaskSheet({ task, actions, onClose }: TaskSheetProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const { user } = useSession();
+  const members = useMembers(task.threadId);
+
+  return (
+    <BottomSheet
+      title={t('sheet.title')}
+      onClose={onClose}
+      actions={
+        <IconButton
+          icon="trash-can-outline"
+          iconSize={21}
+          color="error"
+          label={t('sheet.delete')}
+          onPress={() => {
+            onClose();
+            actions.deleteTask(task.id);
+          }}
+        />
+      }
+    >
+      <View>
+        <TaskTextField task={task} />
+        <SectionLabel label={t('sheet.assignee')} />
+        <AssigneeField
+          members={members}
+          userId={user.id}
+          value={task.assigneeId}
+          onChange={(assigneeId) => actions.saveTask(task.id, { assigneeId })}
+        />
+        <SectionLabel label={t('sheet.dueDate')} style={styles.compactLabel} />
+        <DueDateField
+          value={task.dueDate}
+          onChange={(dueDate) => actions.saveTask(task.id, { dueDate })}
+        />
+        {!task.done && (
+          <View style={styles.positionRow}>
+            <SectionLabel label={t('sheet.position')} style={styles.positionLabel} />
+            {TASK_MOVES.map((move) => (
+              <IconButton
+                key={move}
+                variant="filled"
+                icon={MOVE_ICONS[move]}
+                label={t(move)}
+                onPress={() => actions.stepTask(task.id, move)}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  textField: { gap: 6 },
+  input: { maxHeight: 160, paddingVertical: spacing.md },
+  compactLabel: { paddingBottom: spacing.xs },
+  positionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.md,
+  },
+  positionLabel: { flex: 1, paddingTop: 0, paddingBottom: 0 },
+});

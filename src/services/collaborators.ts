@@ -1,0 +1,24 @@
+import { toPerson, type Person } from '../domain/members/people';
+import { isActiveMember } from '../domain/permissions';
+import type { SyncClient } from '../sync/types';
+
+/**
+ * The people who share a thread with the user, from the most recently active thread on. It reads
+ * the local store, and only the threads that have someone who was not found yet.
+ */
+export async function listCollaborators(syncClient: SyncClient): Promise<Person[]> {
+  const peopleById = new Map<string, Person>();
+  const isUnknown = (userId: string): boolean =>
+    userId !== syncClient.userId && !peopleById.has(userId);
+
+  for (const { thread } of syncClient.inbox.getState().items) {
+    if (!thread.memberIds.some(isUnknown)) continue;
+    const members = await syncClient.readThread(thread.id, (view) =>
+      view.listEntities('memberships'),
+    );
+    for (const member of members.filter(isActiveMember)) {
+      if (isUnknown(member.userId)) peopleById.set(member.userId, toPerson(member));
+    }
+  }
+  return [...peopleById.values()];
+}

@@ -1,0 +1,93 @@
+import { randomUUID } from 'expo-crypto';
+import { onAuthStateChanged } from 'firebase/auth';
+import { AppState } from 'react-native';
+
+import { pushNotificationSchema, type PushNotification } from '../../domain/api';
+import { getAccountKeyPrefix } from '../../sync/storage/accountStorage';
+import type { Unsubscribe } from '../../sync/types';
+import type { LocalStorage } from '../dependencies';
+import type { Firebase } from '../firebase';
+import { listenWithRetry } from '../listenWithRetry';
+import { queryPushNotifications } from '../queries';
+import { createListenerSet } from './listenerSet';
+import type { PushGateway, SystemNotifier } from './types';
+
+// Anything older is left to the unread badges.
+const MAX_NOTIFICATION_AGE_MS = 10 * 60_000;
+
+/** Delivers the documents that the server writes to `pushNotifications` while the app runs. */
+export function createFirestorePushGateway(
+  { auth, firestore }: Firebase,
+  storage: LocalStorage,
+  notifier: SystemNotifier,
+): PushGateway {
+  const receiveListeners = createListenerSet();
+  let registration: { userId: string; token: Promise<string> } | null = null;
+
+  function deliverNotification(notification: PushNotification): void {
+    if (AppState.currentState !== 'background') return receiveListeners.notify(notification);
+    // The user can withdraw the permission at any time; the badges still count the event.
+    notifier.showNotification(notification).catch(() => undefined);
+  }
+
+  function listen(
+    userId: string,
+    token: string,
+    cursorKey: string,
+    initialCursor: number,
+  ): Unsubscribe {
+    let cursor = initialCursor;
+    const getOldestTime = (): number => Date.now() - MAX_NOTIFICATION_AGE_MS;
+    return listenWithRetry(
+      () => queryPushNotifications(firestore, userId, token, Math.max(cursor, getOldestTime())),
+      (snapshot) => {
+        const notifications = snapshot
+          .docChanges()
+          .filter((change) => change.type === 'added')
+          .flatMap((change) => pushNotificationSchema.safeParse(change.doc.data()).data ?? []);
+        if (notifications.length === 0) return;
+        cursor = Math.max(cursor, ...notifications.map(({ createdAt }) => createdAt));
+        // A lost cursor only repeats the last minutes' notifications after a restart.
+        storage.setItem(cursorKey, String(cursor)).catch(() => undefined);
+        notifications
+          .filter(({ createdAt }) => createdAt > getOldestTime())
+          .forEach(deliverNotification);
+      },
+    );
+  }
+
+  /** Each account gets its own token on this installation, so no token ever changes accounts. */
+  async function startListening(userId: string): Promise<string> {
+    const tokenKey = `${getAccountKeyPrefix(userId)}push:installationToken`;
+    const cursorKey = `${getAccountKeyPrefix(userId)}push:cursor`;
+    const token = (await storage.getItem(tokenKey)) ?? randomUUID();
+    await storage.setItem(tokenKey, token);
+
+    const stopListening = listen(
+      userId,
+      token,
+      cursorKey,
+      Number(await storage.getItem(cursorKey)),
+    );
+    const stopObserving = onAuthStateChanged(auth, (user) => {
+      if (user?.uid === userId) return;
+      stopListening();
+      stopObserving();
+      if (registration?.userId === userId) registration = null;
+    });
+    return token;
+  }
+
+  return {
+    async register() {
+      if (!(await notifier.requestPermission())) return null;
+      await auth.authStateReady();
+      const userId = auth.currentUser?.uid;
+      if (userId === undefined) return null;
+      if (registration?.userId !== userId) registration = { userId, token: startListening(userId) };
+      return registration.token;
+    },
+    onReceive: receiveListeners.add,
+    onOpen: notifier.onOpen,
+  };
+}
