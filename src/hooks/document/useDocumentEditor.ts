@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 
 import { useSnackbar } from '../../context/SnackbarContext';
-import { isLive } from '../../domain/entities';
 import { createId } from '../../domain/ids';
 import { LIMITS } from '../../domain/limits';
 import { hasPermission } from '../../domain/permissions';
@@ -16,6 +15,7 @@ import { useCommentMarkers } from './useCommentMarkers';
 import { useEditorBridge, usePostedMessage, type EditorBridge } from './useEditorBridge';
 import { useEmbedPreviews } from './useEmbedPreviews';
 import { usePageSettings } from './usePageSettings';
+import { useRevealTarget } from './useRevealTarget';
 import { useSubmitEdits } from './useSubmitEdits';
 
 export type DocumentOverlay =
@@ -118,21 +118,7 @@ export function useDocumentEditor(threadId: string, target?: ThreadTarget): Docu
     }
   }
 
-  const revealTarget = useEffectEvent(({ collection, id }: ThreadTarget) => {
-    if (collection === 'blockComments') {
-      const comment = view.getEntity(collection, id);
-      if (comment) openComments(comment.targetId);
-    } else if (collection === 'blocks') {
-      const block = view.getEntity(collection, id);
-      if (block && isLive(block)) postMessage({ type: 'reveal', blockId: id });
-      else showSnackbar({ message: t('targetDeleted') });
-    }
-  });
-  const isLoaded = bridge.loadCount > 0;
-  useEffect(() => {
-    if (isLoaded && target) revealTarget(target);
-  }, [isLoaded, target]);
-
+  useRevealTarget(bridge, view, target, openComments);
   useEffect(
     () => navigation.addListener('blur', () => runCommand({ name: 'blur' })),
     [navigation, runCommand],

@@ -1,0 +1,75 @@
+import { getSchema } from '@tiptap/core';
+import { history } from '@tiptap/pm/history';
+import { EditorState, TextSelection, type Command, type Transaction } from '@tiptap/pm/state';
+
+import {
+  createDocumentJson,
+  getBlockId,
+  getNodeFields,
+} from '../../../src/editor/page/model/blockNodes';
+import { SCHEMA_EXTENSIONS } from '../../../src/editor/page/model/schemaExtensions';
+import { createBlockIdPlugin } from '../../../src/editor/page/sync/blockIdPlugin';
+import { createBlockSync } from '../../../src/editor/page/sync/blockSync';
+import { createLimitPlugin } from '../../../src/editor/page/sync/limitPlugin';
+import type { BlockEdit, BlockPatch, EditorBlock, LimitName } from '../../../src/editor/protocol';
+
+const schema = getSchema(SCHEMA_EXTENSIONS);
+
+export type PageModel = ReturnType<typeof createPageModel>;
+
+/** The editor page's state, plugins and synchronization, without a DOM. */
+export function createPageModel(blocks: EditorBlock[]) {
+  const edits: BlockEdit[] = [];
+  const exceededLimits: LimitName[] = [];
+  const blockSync = createBlockSync(blocks);
+  let state = EditorState.create({
+    doc: schema.nodeFromJSON(createDocumentJson(blocks)),
+    plugins: [
+      history(),
+      createBlockIdPlugin(),
+      createLimitPlugin((limit) => exceededLimits.push(limit)),
+    ],
+  });
+
+  function dispatch(transaction: Transaction) {
+    const oldDoc = state.doc;
+    state = state.apply(transaction);
+    const edit = blockSync.createEdit(oldDoc, state.doc);
+    if (edit) edits.push(edit);
+  }
+
+  function applyReceivedBlocks(composingId: string | null = null) {
+    const transaction = blockSync.createTransaction(state, composingId);
+    if (transaction) state = state.apply(transaction);
+  }
+
+  return {
+    edits,
+    exceededLimits,
+    dispatch,
+    applyReceivedBlocks,
+    getState: () => state,
+    listTexts: () => state.doc.children.map((node) => node.textContent),
+    listBlocks: () =>
+      state.doc.children.map((node) => ({ id: getBlockId(node), ...getNodeFields(node) })),
+    getCaret: () => ({
+      blockId: getBlockId(state.selection.$head.parent),
+      offset: state.selection.$head.parentOffset,
+    }),
+    runCommand: (command: Command) => command(state, dispatch),
+    typeText: (text: string) => dispatch(state.tr.insertText(text)),
+    setCaret(blockIndex: number, offset: number) {
+      const position = state.doc.resolve(0).posAtIndex(blockIndex) + 1 + offset;
+      dispatch(state.tr.setSelection(TextSelection.near(state.doc.resolve(position))));
+    },
+    receivePatch(patch: Partial<BlockPatch>, composingId: string | null = null) {
+      blockSync.receivePatch({
+        blocks: [],
+        deletedIds: [],
+        sequence: edits.at(-1)?.sequence ?? 0,
+        ...patch,
+      });
+      applyReceivedBlocks(composingId);
+    },
+  };
+}
