@@ -30,6 +30,7 @@ export const shadows = {
   card: '0 1px 2px rgba(0, 0, 0, 0.04)',
   raised: '0 6px 16px rgba(38, 124, 56, 0.28)',
   sheet: '0 -4px 16px rgba(0, 0, 0, 0.08)',
+  floating: '0 6px 20px rgba(0, 0, 0, 0.16)',
 } as const;
 
 export const TRANSITION_DURATION_MS = 220;

@@ -7,12 +7,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { spacing, useAppTheme } from '../../styles/theme';
+import { FocusScope } from './FocusScope';
+import { useRegisterOverlay } from './OverlayHost';
 
 interface OverlayProps {
   /** The accessible name of the dialog. */
@@ -41,16 +44,10 @@ export function Overlay({
   const dismiss = useEffectEvent(onDismiss);
 
   // Runs before the portal mounts its children, so an input with autoFocus keeps the keyboard.
-  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => void KeyboardController.dismiss(), []);
   useEffect(() => navigation?.addListener('blur', () => dismiss()), [navigation]);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(onDismiss);
+  useRegisterOverlay();
 
   return (
     <Portal>
@@ -67,24 +64,30 @@ export function Overlay({
             <Animated.View
               style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, backdropStyle]}
             />
-            <KeyboardAvoidingView
-              behavior="padding"
-              keyboardVerticalOffset={-insets.bottom}
-              style={styles.fill}
-            >
-              <View
-                style={[styles.content, styles[alignment], { paddingTop: insets.top + spacing.md }]}
+            <FocusScope onEscape={onDismiss}>
+              <KeyboardAvoidingView
+                behavior="padding"
+                keyboardVerticalOffset={-insets.bottom}
+                style={styles.fill}
               >
-                <Pressable
-                  testID="backdrop"
-                  aria-hidden
-                  tabIndex={-1}
-                  onPress={onDismiss}
-                  style={StyleSheet.absoluteFill}
-                />
-                {children}
-              </View>
-            </KeyboardAvoidingView>
+                <View
+                  style={[
+                    styles.content,
+                    styles[alignment],
+                    { paddingTop: insets.top + spacing.md },
+                  ]}
+                >
+                  <Pressable
+                    testID="backdrop"
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={onDismiss}
+                    style={StyleSheet.absoluteFill}
+                  />
+                  {children}
+                </View>
+              </KeyboardAvoidingView>
+            </FocusScope>
           </View>
         </NavigationRouteContext>
       </NavigationContext>

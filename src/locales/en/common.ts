@@ -27,14 +27,21 @@ export default {
     cancel: 'Keep editing',
   },
   recovery: {
-    title: 'Something went wrong',
-    message: 'Sheaf couldn’t show this screen. Your saved and pending changes are safe.',
-    action: 'Go to Inbox',
-  },
-  otherTab: {
-    title: 'Sheaf is open in another tab',
-    message: 'It works in one tab at a time, so that your offline changes stay safe.',
-    action: 'Use here',
+    renderError: {
+      title: 'Something went wrong',
+      message: 'Sheaf couldn’t show this screen. Your saved and pending changes are safe.',
+      action: 'Go to Inbox',
+    },
+    storageFailure: {
+      title: 'Couldn’t open your data',
+      message: 'Nothing was changed. Check that this device has free storage, and try again.',
+      action: 'Try again',
+    },
+    otherTab: {
+      title: 'Sheaf is open in another tab',
+      message: 'It works in one tab at a time, so that your offline changes stay safe.',
+      action: 'Use here',
+    },
   },
   threadType: {
     document: 'Document',

@@ -60,6 +60,7 @@ export default {
     clearFilter: 'Search all types',
     showMore: 'Show {{count}} more',
     truncated: 'Add a word to narrow down the other matches.',
-    incomplete: 'Some items couldn’t be searched.',
+    failed: 'Couldn’t search this device',
+    failedHint: 'Clear the search and try again.',
   },
 } as const;

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { InboxFilter } from '../../context/InboxContext';
+import { THREAD_TYPES } from '../../domain/entities';
+import { spacing } from '../../styles/theme';
+import { Chip } from '../common';
+
+const FILTERS: readonly InboxFilter[] = ['all', ...THREAD_TYPES];
+
+interface TypeFilterProps {
+  value: InboxFilter;
+  onChange: (filter: InboxFilter) => void;
+}
+
+export function TypeFilter({ value, onChange }: TypeFilterProps): ReactElement {
+  const { t } = useTranslation('inbox');
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.chips}
+    >
+      {FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          label={t(`filters.${filter}`)}
+          isSelected={filter === value}
+          onPress={() => onChange(filter)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The chips scroll to the screen's edges, and their touch targets overlap the header's padding.
+  scroller: { marginHorizontal: -spacing.gutter, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+});

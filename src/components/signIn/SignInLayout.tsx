@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { sizes, spacing } from '../../styles/theme';
+import { Screen, ScreenScrollView, Text } from '../common';
+import { AppMark } from '../common/AppMark';
+
+interface SignInLayoutProps {
+  title: string;
+  message: string;
+  /** Shown in bold under `message`. */
+  email?: string;
+  children: ReactNode;
+}
+
+export function SignInLayout({ title, message, email, children }: SignInLayoutProps): ReactElement {
+  // The mark gives up its space to the keyboard, so that the button stays visible on small phones.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  return (
+    <Screen background="surface">
+      <ScreenScrollView contentStyle={styles.content}>
+        <View style={styles.upperSpace} />
+        <View style={styles.introduction}>
+          {!isKeyboardVisible && <AppMark />}
+          <View style={styles.text}>
+            <Text role="heading" variant="screenTitle" isCentered style={styles.title}>
+              {title}
+            </Text>
+            <Text color="onSurfaceVariant" isCentered>
+              {message}
+            </Text>
+            {email !== undefined && (
+              <Text variant="rowTitle" isCentered>
+                {email}
+              </Text>
+            )}
+          </View>
+        </View>
+        <View style={styles.form}>{children}</View>
+        <View style={styles.lowerSpace} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { maxWidth: sizes.formWidth, paddingHorizontal: spacing.lg },
+  upperSpace: { flexGrow: 1 },
+  lowerSpace: { flexGrow: 2 },
+  introduction: { alignItems: 'center', gap: spacing.lg },
+  text: { alignSelf: 'stretch' },
+  title: { marginBottom: 6 },
+  form: { gap: spacing.gutter, marginTop: 28 },
+});

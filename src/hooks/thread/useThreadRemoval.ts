@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDependencies } from '../../context/DependenciesContext';
+import { useSession } from '../../context/SessionContext';
+import { useSnackbar } from '../../context/SnackbarContext';
+import type { Thread } from '../../domain/entities';
+import { deleteThread, leaveThread, restoreThread } from '../../services/members';
+
+export type RemovalAction = 'leave' | 'delete';
+
+interface ThreadRemoval {
+  isRemoving: boolean;
+  error: string | null;
+  removeThread: () => Promise<void>;
+}
+
+/** Leaves or deletes `thread`, after its pending edits have reached the server. */
+export function useThreadRemoval(
+  thread: Thread,
+  action: RemovalAction,
+  onRemoved: () => void,
+): ThreadRemoval {
+  const { t } = useTranslation(['thread', 'common']);
+  const { firebase } = useDependencies();
+  const { syncClient } = useSession();
+  const showSnackbar = useSnackbar();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+
+  async function undoDeletion(): Promise<void> {
+    const response = await restoreThread(firebase, thread.id).catch(() => null);
+    if (response?.status !== 'done') showSnackbar({ message: t('delete.restoreFailed') });
+  }
+
+  async function removeThread(): Promise<void> {
+    setIsRemoving(true);
+    setError(null);
+    try {
+      await syncClient.waitUntilSynced(thread.id);
+      await (action === 'leave' ? leaveThread : deleteThread)(firebase, thread.id);
+    } catch {
+      const { isOnline } = syncClient.status.getState();
+      setError(t(isOnline ? 'common:somethingWentWrong' : 'common:needsConnection'));
+      setIsRemoving(false);
+      return;
+    }
+    showSnackbar({
+      message: t(`${action}.done`, { title: thread.title }),
+      onUndo: action === 'delete' ? undoDeletion : undefined,
+    });
+    onRemoved();
+  }
+
+  return { isRemoving, error, removeThread };
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, TextField } from '../components/common';
+import { SignInLayout } from '../components/signIn/SignInLayout';
+import { MAX_DISPLAY_NAME_LENGTH } from '../domain/api';
+import { useDisplayNameForm } from '../hooks/signIn/useDisplayNameForm';
+
+/** The last step of a new user's sign-in. */
+export function DisplayNameScreen(): ReactElement {
+  const { t } = useTranslation('signIn');
+  const { name, error, changeName, saveName } = useDisplayNameForm();
+  return (
+    <SignInLayout title={t('name.title')} message={t('name.message')}>
+      <TextField
+        autoFocus
+        label={t('name.label')}
+        placeholder={t('name.placeholder')}
+        icon="account-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        value={name}
+        error={error}
+        onChangeText={changeName}
+        onSubmitEditing={saveName}
+      />
+      <Button label={t('name.submit')} onPress={saveName} />
+    </SignInLayout>
+  );
+}

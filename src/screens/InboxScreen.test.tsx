@@ -1,0 +1,105 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { ALEX, createSyncFixture, MAYA, renderScreen, type TestDevice } from '../../tests/support';
+import { InboxProvider } from '../context/InboxContext';
+import { InboxScreen } from './InboxScreen';
+
+const getRow = (title: string) => screen.getByRole('button', { name: new RegExp(`^${title}, `) });
+const pressButton = (name: string | RegExp) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+function renderInbox(device: TestDevice) {
+  return renderScreen(
+    <InboxProvider>
+      <InboxScreen />
+    </InboxProvider>,
+    device,
+  );
+}
+
+describe('InboxScreen', () => {
+  it('shows the empty state', async () => {
+    await renderInbox(await createSyncFixture().startDevice());
+
+    expect(screen.getByText('Nothing yet — create a document or chat')).toBeOnTheScreen();
+  });
+
+  it('does not claim to be empty before its first load', async () => {
+    await renderInbox(await createSyncFixture().startDevice(ALEX, { isConnected: false }));
+
+    expect(screen.getByText('Your Inbox isn’t on this device yet')).toBeOnTheScreen();
+  });
+
+  it('creates a document offline from the New sheet and opens it', async () => {
+    const device = await createSyncFixture().startDevice();
+    device.client.setConnected(false);
+    const { navigation } = await renderInbox(device);
+
+    await pressButton('New');
+    await pressButton('Document');
+
+    const [item] = device.client.inbox.getState().items;
+    expect(item?.thread.type).toBe('document');
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'Thread',
+      params: { threadId: item?.thread.id },
+    });
+  });
+
+  it('shows the last message and the unread count of a thread', async () => {
+    const fixture = createSyncFixture();
+    const threadId = await fixture.createThread('chat', { title: 'Design team', editors: [MAYA] });
+    await fixture.submitAs(MAYA, threadId, [
+      { type: 'sendMessage', id: 'message1', text: 'Icons are ready', mentionIds: [] },
+    ]);
+
+    await renderInbox(await fixture.startDevice());
+
+    expect(getRow('Design team')).toHaveAccessibleName(/1 unread, Maya: Icons are ready/);
+  });
+
+  it('filters by type', async () => {
+    const fixture = createSyncFixture();
+    await fixture.createThread('chat', { title: 'Design team' });
+    await fixture.createThread('tasklist', { title: 'Groceries' });
+    await renderInbox(await fixture.startDevice());
+
+    await pressButton('Chats');
+
+    expect(screen.getByText('Design team')).toBeOnTheScreen();
+    expect(screen.queryByText('Groceries')).toBeNull();
+  });
+
+  it('marks a thread that was renamed offline as pending', async () => {
+    const fixture = createSyncFixture();
+    await fixture.createThread('tasklist', { title: 'Groceries' });
+    await renderInbox(
+      await fixture.restartDevice(await fixture.startDevice(), { isConnected: false }),
+    );
+
+    fireEvent(getRow('Groceries'), 'longPress');
+    await pressButton('Rename');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Weekend shop');
+    await pressButton('Save');
+
+    expect(within(getRow('Weekend shop')).getByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('searches offline after a restart and opens the thread at the match', async () => {
+    const fixture = createSyncFixture();
+    const threadId = await fixture.createThread('tasklist', {
+      operations: [
+        { type: 'saveTask', id: 'task1', fields: { text: 'Buy crème fraîche', order: 1 } },
+      ],
+    });
+    const device = await fixture.restartDevice(await fixture.startDevice(), { isConnected: false });
+    const { navigation } = await renderInbox(device);
+
+    fireEvent.changeText(screen.getByLabelText('Search everything'), 'CREME');
+    fireEvent.press(await screen.findByText('Buy crème fraîche'));
+
+    expect(navigation.getCurrentRoute()?.params).toEqual({
+      threadId,
+      target: { collection: 'tasks', id: 'task1' },
+    });
+  });
+});

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Banner,
+  EmptyState,
+  Pressable,
+  Screen,
+  SearchField,
+  Skeleton,
+  TabHeader,
+} from '../components/common';
+import { InboxEmptyState } from '../components/inbox/InboxEmptyState';
+import { InboxList } from '../components/inbox/InboxList';
+import { InboxRow } from '../components/inbox/InboxRow';
+import { TypeFilter } from '../components/inbox/TypeFilter';
+import { useInboxCriteria } from '../context/InboxContext';
+import { useSession } from '../context/SessionContext';
+import { useInboxScreen } from '../hooks/inbox/useInboxScreen';
+import { useNewThread } from '../hooks/inbox/useNewThread';
+import { useIsOnline } from '../hooks/sync';
+import { useNow } from '../hooks/useNow';
+import { radii } from '../styles/theme';
+import { NewThreadSheet } from './inbox/NewThreadSheet';
+import { SearchResults } from './inbox/SearchResults';
+import { ThreadMenu } from './thread/ThreadMenu';
+import { UnsavedWorkBanners } from './thread/UnsavedWorkBanners';
+
+interface InboxScreenProps {
+  /** The thread that is open beside the Inbox, on a wide screen. */
+  selectedThreadId?: string | null;
+}
+
+export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): ReactElement {
+  const { t } = useTranslation('inbox');
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const isOnline = useIsOnline();
+  const { query, filter, setQuery, setFilter } = useInboxCriteria();
+  const { isLoaded, items, subtitle, openItem } = useInboxScreen(selectedThreadId);
+  const { createThread, openImport } = useNewThread();
+  const [menuThreadId, setMenuThreadId] = useState<string | null>(null);
+  const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
+  const now = useNow();
+
+  function renderContent(): ReactElement {
+    if (query.trim() !== '') return <SearchResults items={items} onOpen={openItem} />;
+    if (items.length > 0) {
+      return (
+        <InboxList
+          key={filter}
+          data={items}
+          keyExtractor={({ thread }) => thread.id}
+          renderItem={({ item }) => (
+            <InboxRow
+              item={item}
+              now={now}
+              isSelected={item.thread.id === selectedThreadId}
+              onOpen={openItem}
+              onOpenMenu={setMenuThreadId}
+            />
+          )}
+        />
+      );
+    }
+    if (isLoaded) {
+      return (
+        <InboxEmptyState
+          filter={filter}
+          onNew={() => setIsNewSheetOpen(true)}
+          onCreate={createThread}
+          onImport={openImport}
+        />
+      );
+    }
+    if (isOnline) return <Skeleton />;
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="warning"
+        title={t('unavailable.title')}
+        message={t('unavailable.message')}
+      />
+    );
+  }
+
+  const profileButton = (
+    <Pressable
+      aria-label={t('profile')}
+      onPress={() => navigation.navigate('EditProfile')}
+      style={styles.profileButton}
+    >
+      <Avatar name={user.displayName} colorKey={user.id} imageUrl={user.avatarUrl} />
+    </Pressable>
+  );
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('title')} subtitle={subtitle} actions={profileButton}>
+          <SearchField
+            placeholder={t('search.placeholder')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <TypeFilter value={filter} onChange={setFilter} />
+        </TabHeader>
+      }
+    >
+      {!isOnline && <Banner icon="cloud-off-outline" message={t('offline')} />}
+      <UnsavedWorkBanners />
+      {renderContent()}
+      <ThreadMenu threadId={menuThreadId} onClose={() => setMenuThreadId(null)} />
+      {isNewSheetOpen && <NewThreadSheet onClose={() => setIsNewSheetOpen(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ profileButton: { padding: 2, borderRadius: radii.round } });

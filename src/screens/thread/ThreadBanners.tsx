@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/common';
+import { useIsOnline } from '../../hooks/sync';
+import { useConflictNotice } from '../../hooks/thread/useConflictNotice';
+import { useColumnCount } from '../../hooks/useColumnCount';
+import type { InboxItem } from '../../sync/types';
+import { UnsavedWorkBanners } from './UnsavedWorkBanners';
+
+export function ThreadBanners({ item: { thread, membership } }: { item: InboxItem }): ReactElement {
+  const { t } = useTranslation('thread');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { hasConflict, dismissConflicts } = useConflictNotice(membership);
+  const [acknowledgedRole, setAcknowledgedRole] = useState(membership.role);
+  // The Inbox has its own offline banner.
+  const isInboxVisible = useColumnCount() > 1;
+
+  function reviewConflicts(): void {
+    dismissConflicts();
+    navigation.navigate('History', { threadId: thread.id });
+  }
+
+  return (
+    <>
+      {!isOnline && !isInboxVisible && (
+        <Banner
+          icon="cloud-off-outline"
+          message={t(thread.type === 'chat' ? 'banners.offlineChat' : 'banners.offline')}
+        />
+      )}
+      {hasConflict && (
+        <Banner
+          icon="account-edit-outline"
+          message={t('banners.conflict')}
+          action={{ label: t('banners.review'), onPress: reviewConflicts }}
+          onDismiss={dismissConflicts}
+        />
+      )}
+      {membership.role !== acknowledgedRole && (
+        <Banner
+          tone="document"
+          icon="account-key-outline"
+          message={t(`banners.role.${membership.role}`)}
+          onDismiss={() => setAcknowledgedRole(membership.role)}
+        />
+      )}
+      <UnsavedWorkBanners threadId={thread.id} />
+    </>
+  );
+}

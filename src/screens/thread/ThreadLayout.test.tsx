@@ -1,0 +1,153 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import {
+  ALEX,
+  createSyncFixture,
+  MAYA,
+  renderScreen,
+  TOM,
+  type TestDevice,
+} from '../../../tests/support';
+import { Text } from '../../components/common';
+import type { Operation } from '../../domain/operations/operation';
+import { deleteThread, leaveThread } from '../../services/members';
+import { ThreadLayout } from './ThreadLayout';
+
+jest.mock('../../services/members');
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const pressButton = (name: string) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+function createTaskEdit(text: string): Operation {
+  return { type: 'saveTask', id: 'task1', fields: { text, order: 1 } };
+}
+
+async function renderLayout(device: TestDevice, threadId: string) {
+  const result = await renderScreen(
+    <ThreadLayout threadId={threadId}>
+      <Text>Content</Text>
+    </ThreadLayout>,
+    device,
+  );
+  await screen.findByText('Content');
+  return result;
+}
+
+/** Opens, as `user`, a task list that Alex owns and Maya edits. */
+async function openSharedList(user = ALEX) {
+  const fixture = createSyncFixture();
+  const threadId = await fixture.createThread('tasklist', {
+    title: 'Groceries',
+    editors: [MAYA],
+    operations: [createTaskEdit('Milk')],
+  });
+  const device = await fixture.startDevice(user);
+  return { fixture, threadId, device, ...(await renderLayout(device, threadId)) };
+}
+
+function editOffline({ client }: TestDevice, threadId: string, text: string) {
+  return act(async () => {
+    client.setConnected(false);
+    client.submit(threadId, [createTaskEdit(text)]);
+  });
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('ThreadLayout', () => {
+  it('shows pending changes until they are saved', async () => {
+    const { device, threadId } = await openSharedList();
+
+    await editOffline(device, threadId, 'Oat milk');
+    expect(screen.getByText('1 change pending')).toBeOnTheScreen();
+
+    act(() => device.client.setConnected(true));
+    expect(await screen.findByText('Saved · 2 members')).toBeOnTheScreen();
+  });
+
+  it('marks other people’s changes as viewed', async () => {
+    const { device, threadId } = await openSharedList(MAYA);
+
+    await waitFor(() =>
+      expect(
+        device.client.inbox.getState().itemsById.get(threadId)?.membership.lastViewedAt,
+      ).toBeGreaterThan(0),
+    );
+    expect(device.client.inbox.getState().itemsById.get(threadId)?.unreadCount).toBe(0);
+  });
+
+  it('reports a conflict and leads to History', async () => {
+    const { fixture, device, threadId, navigation } = await openSharedList();
+    await editOffline(device, threadId, 'Oat milk');
+    await act(() => fixture.submitAs(MAYA, threadId, [createTaskEdit('Soy milk')]));
+
+    act(() => device.client.setConnected(true));
+    await screen.findByText('Changed by someone else');
+    await pressButton('Review');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('History');
+    expect(
+      screen.queryByText('Changed by someone else', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it('lets the user copy the text of a refused edit', async () => {
+    const { fixture, device, threadId } = await openSharedList(MAYA);
+    await editOffline(device, threadId, 'Oat milk');
+    await act(() => fixture.setMemberRole(threadId, MAYA.id, 'commenter'));
+    act(() => device.client.setConnected(true));
+    await screen.findByText('1 edit wasn’t saved');
+
+    await pressButton('View');
+    await pressButton('Copy all');
+
+    expect(setStringAsync).toHaveBeenCalledWith('Oat milk');
+  });
+
+  it('announces a new role and hides what it does not allow', async () => {
+    const { fixture, threadId } = await openSharedList(MAYA);
+
+    await act(() => fixture.setMemberRole(threadId, MAYA.id, 'commenter'));
+    await screen.findByText('You can now comment, but not edit');
+    await pressButton('More options');
+
+    expect(screen.getByRole('button', { name: 'Leave' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Rename|Delete/ })).toBeNull();
+  });
+
+  it('replaces the content when the user is removed', async () => {
+    const { fixture, threadId } = await openSharedList(MAYA);
+
+    await act(() => fixture.removeMember(threadId, MAYA.id));
+
+    expect(await screen.findByText('You don’t have access to this')).toBeOnTheScreen();
+    expect(screen.queryByText('Content')).toBeNull();
+  });
+
+  it('names the first editor as successor, and closes after the owner leaves', async () => {
+    const { fixture, threadId, navigation } = await openSharedList();
+    await act(() => fixture.addMember(threadId, TOM));
+    await act(() => fixture.setMemberRole(threadId, MAYA.id, 'commenter'));
+    await pressButton('More options');
+    await pressButton('Leave');
+    await screen.findByText(/Tom Okafor will become the owner/);
+
+    await pressButton('Leave');
+
+    await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
+    expect(leaveThread).toHaveBeenCalledWith(expect.anything(), threadId);
+  });
+
+  it('refuses to delete while offline', async () => {
+    const { device, threadId } = await openSharedList();
+    await editOffline(device, threadId, 'Oat milk');
+    await pressButton('More options');
+    await pressButton('Delete');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+    expect(deleteThread).not.toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,120 @@
+import { useRoute } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen, Skeleton, Text } from '../../components/common';
+import { useLoadState, useThread } from '../../hooks/sync';
+import { useMarkViewed } from '../../hooks/thread/useMarkViewed';
+import { useColumnCount } from '../../hooks/useColumnCount';
+import type { ThreadTarget } from '../../navigation/routes';
+import { defineStyles, spacing, useStyles } from '../../styles/theme';
+import type { InboxItem } from '../../sync/types';
+import { ChatPanel } from './ChatPanel';
+import { ChatSheet } from './ChatSheet';
+import { ThreadBanners } from './ThreadBanners';
+import { ThreadChatContext } from './ThreadChatContext';
+import { ThreadHeader, type ThreadHeaderOptions } from './ThreadHeader';
+import { ThreadOfflineState, ThreadUnavailable } from './ThreadUnavailable';
+
+const CHAT_COLUMN_WIDTH = 320;
+
+interface ThreadLayoutProps extends ThreadHeaderOptions {
+  threadId: string;
+  background?: 'background' | 'surface';
+  /** Shows the last message in a bar under the content, unless the chat is a column. */
+  isChatPeekVisible?: boolean;
+  /** Rendered once the thread's content has loaded. */
+  children: ReactNode;
+}
+
+/** The screen around every thread type: header, menu, banners, load states and chat. */
+export function ThreadLayout(props: ThreadLayoutProps): ReactElement {
+  const item = useThread(props.threadId);
+  return item ? (
+    <OpenThreadLayout {...props} item={item} />
+  ) : (
+    <ThreadUnavailable threadId={props.threadId} />
+  );
+}
+
+function useTargetMessageId(): string | undefined {
+  const { target } = (useRoute().params ?? {}) as { target?: ThreadTarget };
+  return target?.collection === 'messages' ? target.id : undefined;
+}
+
+function OpenThreadLayout({
+  threadId,
+  item,
+  background,
+  isChatPeekVisible = false,
+  children,
+  ...headerOptions
+}: ThreadLayoutProps & { item: InboxItem }): ReactElement {
+  const { t } = useTranslation('thread');
+  const styles = useStyles(createStyles);
+  const loadState = useLoadState(threadId);
+  const targetMessageId = useTargetMessageId();
+  const hasSideChat = item.thread.type !== 'chat';
+  const isChatDocked = useColumnCount() === 3 && hasSideChat;
+  const [isChatOpen, setIsChatOpen] = useState(targetMessageId !== undefined);
+  const threadChat = useMemo(
+    () => ({ isChatDocked, openChat: () => setIsChatOpen(true) }),
+    [isChatDocked],
+  );
+  useMarkViewed(item.membership);
+
+  return (
+    <ThreadChatContext value={threadChat}>
+      <Screen background={background} header={<ThreadHeader item={item} {...headerOptions} />}>
+        <View style={styles.columns}>
+          <View style={styles.content}>
+            <ThreadBanners item={item} />
+            <View style={styles.content}>
+              {loadState === 'ready' && children}
+              {loadState === 'loading' && (
+                <Skeleton variant={background === 'surface' ? 'text' : 'rows'} />
+              )}
+              {loadState === 'unavailable' && <ThreadOfflineState />}
+            </View>
+            {hasSideChat && !isChatDocked && (
+              <ChatSheet
+                threadId={threadId}
+                targetMessageId={targetMessageId}
+                isOpen={isChatOpen}
+                isPeekVisible={isChatPeekVisible}
+                onOpen={threadChat.openChat}
+                onClose={() => setIsChatOpen(false)}
+              />
+            )}
+          </View>
+          {isChatDocked && (
+            <View role="complementary" aria-label={t('actions.chat')} style={styles.chatColumn}>
+              <Text role="heading" variant="rowTitle" style={styles.chatTitle}>
+                {t('actions.chat')}
+              </Text>
+              <ChatPanel threadId={threadId} targetMessageId={targetMessageId} />
+            </View>
+          )}
+        </View>
+      </Screen>
+    </ThreadChatContext>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  columns: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1 },
+  chatColumn: {
+    width: CHAT_COLUMN_WIDTH,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
+  chatTitle: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+}));

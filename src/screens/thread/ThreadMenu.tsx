@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '../../components/common';
+import { EXPORT_FORMATS_BY_THREAD_TYPE } from '../../domain/export/formats';
+import { hasPermission } from '../../domain/permissions';
+import { useThread } from '../../hooks/sync';
+import { useThreadActions } from '../../hooks/thread/useThreadActions';
+import { ExportSheet } from './ExportSheet';
+import { ThreadActionDialog, type ThreadAction } from './ThreadActionDialog';
+
+interface ThreadMenuProps {
+  /** The thread whose menu is open, or null while it is closed. */
+  threadId: string | null;
+  /** Listed before the common actions. */
+  extraActions?: readonly (SheetAction | false)[];
+  onClose: () => void;
+  /** Called after the user left or deleted the thread. */
+  onRemoved?: () => void;
+}
+
+type FollowUp = { threadId: string; action: ThreadAction | 'export' };
+
+/** A thread's menu. It stays mounted while closed, since its dialogs outlive the menu itself. */
+export function ThreadMenu({
+  threadId,
+  extraActions = [],
+  onClose,
+  onRemoved,
+}: ThreadMenuProps): ReactElement {
+  const [followUp, setFollowUp] = useState<FollowUp | null>(null);
+  const closeFollowUp = (): void => setFollowUp(null);
+  return (
+    <>
+      {threadId !== null && (
+        <ThreadActionSheet
+          threadId={threadId}
+          extraActions={extraActions}
+          onSelect={(action) => setFollowUp({ threadId, action })}
+          onClose={onClose}
+        />
+      )}
+      {followUp?.action === 'export' && (
+        <ExportSheet threadId={followUp.threadId} onClose={closeFollowUp} />
+      )}
+      {followUp && followUp.action !== 'export' && (
+        <ThreadActionDialog
+          threadId={followUp.threadId}
+          action={followUp.action}
+          onClose={closeFollowUp}
+          onRemoved={onRemoved}
+        />
+      )}
+    </>
+  );
+}
+
+interface ThreadActionSheetProps {
+  threadId: string;
+  extraActions: readonly (SheetAction | false)[];
+  onSelect: (action: FollowUp['action']) => void;
+  onClose: () => void;
+}
+
+function ThreadActionSheet({
+  threadId,
+  extraActions,
+  onSelect,
+  onClose,
+}: ThreadActionSheetProps): ReactElement | null {
+  const { t } = useTranslation(['thread', 'common']);
+  const navigation = useNavigation();
+  const item = useThread(threadId);
+  const { setMuted, copyLink } = useThreadActions(threadId);
+  if (!item) return null;
+
+  const { thread, membership } = item;
+  const { isMuted } = membership;
+  const isChat = thread.type === 'chat';
+  const canExport = EXPORT_FORMATS_BY_THREAD_TYPE[thread.type].length > 0;
+
+  return (
+    <ActionSheet
+      title={thread.title}
+      subtitle={t(`common:threadType.${thread.type}`)}
+      onClose={onClose}
+      actions={[
+        ...extraActions,
+        hasPermission(membership, 'edit') && {
+          icon: 'pencil-outline',
+          label: t('actions.rename'),
+          onPress: () => onSelect('rename'),
+        },
+        {
+          icon: isChat ? 'account-multiple-outline' : 'account-plus-outline',
+          label: t(isChat ? 'actions.members' : 'actions.share'),
+          onPress: () => navigation.navigate('Members', { threadId }),
+        },
+        !isChat && {
+          icon: 'history',
+          label: t('actions.history'),
+          onPress: () => navigation.navigate('History', { threadId }),
+        },
+        canExport && {
+          icon: 'export-variant',
+          label: t('actions.export'),
+          onPress: () => onSelect('export'),
+        },
+        {
+          icon: isMuted ? 'bell-outline' : 'bell-off-outline',
+          label: t(isMuted ? 'actions.unmute' : 'actions.mute'),
+          onPress: () => setMuted(!isMuted),
+        },
+        { icon: 'link-variant', label: t('actions.copyLink'), onPress: copyLink },
+        {
+          icon: 'exit-to-app',
+          label: t('actions.leave'),
+          isDestructive: true,
+          onPress: () => onSelect('leave'),
+        },
+        hasPermission(membership, 'manage') && {
+          icon: 'trash-can-outline',
+          label: t('actions.delete'),
+          isDestructive: true,
+          onPress: () => onSelect('delete'),
+        },
+      ]}
+    />
+  );
+}
