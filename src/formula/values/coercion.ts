@@ -18,7 +18,7 @@ export function parseNumericText(text: string): number | undefined {
   const trimmed = text.trim();
   const value = DECIMAL_PATTERN.test(trimmed)
     ? Number(trimmed)
-    : (parseNumber(trimmed) ?? parseDate(trimmed) ?? parseTime(trimmed))?.v;
+    : (parseNumber(trimmed) ?? parseDate(trimmed) ?? parseTime(trimmed))?.value;
   return Number.isFinite(value) ? value : undefined;
 }
 
