@@ -9,6 +9,7 @@ import { Matrix } from '../values/matrix';
 import type { Value } from '../values/types';
 import type { Evaluator, FormulaCell } from '../workbook/model';
 import { reportProblem, type CompileContext, type Compiled, type Usage } from './context';
+import { compileIsOmitted } from './variables';
 
 const MAX_ARGUMENT_COUNT = 255;
 
@@ -94,9 +95,9 @@ export function compileFunctionCall(
   usage: Usage,
 ): Compiled {
   const definition = findFunction(name);
-  if (!definition || definition.kind === 'syntax') {
-    return reportProblem(context, { kind: 'unknownFunction', name });
-  }
+  if (!definition) return reportProblem(context, { kind: 'unknownFunction', name });
+  // The parser gives LET and LAMBDA their own node types.
+  if (definition.kind === 'syntax') return compileIsOmitted(context, argumentNodes);
   const parameters = matchParameters(definition, argumentNodes.length);
   if (!parameters) return reportProblem(context, { kind: 'argumentCount', name: definition.name });
 
@@ -112,6 +113,7 @@ export function compileFunctionCall(
     node ? context.compile(node, parameters[index]!.usage) : undefined,
   );
   context.program.isVolatile ||= definition.isVolatile;
+  context.program.hasSubtotal ||= ['SUBTOTAL', 'AGGREGATE'].includes(definition.name);
   return {
     evaluate: createEagerEvaluator(definition, parameters, operands),
     canBeArray:

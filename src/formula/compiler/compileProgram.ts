@@ -32,7 +32,13 @@ export function compileProgram(
     depth: 0,
     nodeCount: 0,
     recursion: { depth: 0 },
-    program: { precedents: [], depth: 1, isVolatile: false, problem: undefined },
+    program: {
+      precedents: [],
+      depth: 1,
+      isVolatile: false,
+      hasSubtotal: false,
+      problem: undefined,
+    },
     compile(node, usage) {
       if (context.depth >= MAX_SYNTAX_DEPTH) return reportProblem(context, { kind: 'syntax' });
       context.nodeCount++;
@@ -44,6 +50,6 @@ export function compileProgram(
     },
   };
   const { evaluate, canBeArray } = compileRoot(context, formula);
-  const { precedents, depth, isVolatile, problem } = context.program;
-  return { evaluate, precedents, depth, canSpill: canBeArray, isVolatile, problem };
+  const { precedents, depth, isVolatile, hasSubtotal, problem } = context.program;
+  return { evaluate, precedents, depth, canSpill: canBeArray, isVolatile, hasSubtotal, problem };
 }

@@ -65,10 +65,17 @@ function convertOptionalParameter(token: Token): Token {
   return name ? { type: tokenTypes.REF_NAMED, value: name } : token;
 }
 
+/** .xlsx files write _xlfn.LET(_xlpm.x, …), which the parser does not recognize as LET. */
+function removeFilePrefix(token: Token): Token {
+  const isName = token.type === tokenTypes.FUNCTION || token.type === tokenTypes.REF_NAMED;
+  return isName ? { ...token, value: token.value.replace(/^(_xl(fn|ws|pm)\.)+/i, '') } : token;
+}
+
 /** Throws if `formula` has a syntax error. */
 export function parseFormula(formula: string): AstExpression {
   let tokens = tokenize(formula, { negativeNumbers: true });
   if (formula.includes('[')) tokens = tokens.map(convertOptionalParameter);
+  if (formula.includes('_')) tokens = tokens.map(removeFilePrefix);
   if (tokens.length > MAX_GROUP_HEIGHT * 2) {
     tokens = collapseSigns(tokens.filter(({ type }) => type !== tokenTypes.FX_PREFIX));
     // A hoisted group would lose the names that are in scope around it.

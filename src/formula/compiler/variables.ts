@@ -15,8 +15,25 @@ export function findVariableSlot(context: CompileContext, name: string): number 
 
 export function compileVariable(context: CompileContext, name: string): Compiled {
   const slot = findVariableSlot(context, name);
-  if (slot < 0) return reportProblem(context, { kind: 'unknownName', name });
-  return { evaluate: (_cell, variables) => variables[slot] ?? null, canBeArray: true };
+  if (slot >= 0) {
+    return { evaluate: (_cell, variables) => variables[slot] ?? null, canBeArray: true };
+  }
+  return reportProblem(context, { kind: 'unknownName', name });
+}
+
+export function compileIsOmitted(
+  context: CompileContext,
+  argumentNodes: (AstExpression | null)[],
+): Compiled {
+  const [node] = argumentNodes;
+  if (!node || argumentNodes.length > 1) {
+    return reportProblem(context, { kind: 'argumentCount', name: 'ISOMITTED' });
+  }
+  const slot = node.type === 'ReferenceIdentifier' ? findVariableSlot(context, node.value) : -1;
+  return {
+    evaluate: (_cell, variables) => slot >= 0 && variables[slot] === undefined,
+    canBeArray: false,
+  };
 }
 
 function compileRequired(context: CompileContext, node: AstExpression | null): Compiled {

@@ -29,7 +29,7 @@ type LazyFunction = Signature & {
   createEvaluator(operands: Evaluator[]): Evaluator;
 };
 
-/** LET and LAMBDA bind names, so the compiler implements them. */
+/** LET, LAMBDA and ISOMITTED work on names, so the compiler implements them. */
 type SyntaxFunction = Signature & { kind: 'syntax' };
 
 export type FunctionDefinition = EagerFunction | LazyFunction | SyntaxFunction;
@@ -98,4 +98,10 @@ export function markVolatile(definition: EagerFunction): EagerFunction {
 /** Returns `definition` followed by a copy under each of its other names. */
 export function addAliases(definition: EagerFunction, ...names: string[]): EagerFunction[] {
   return [definition, ...names.map((name) => ({ ...definition, name }))];
+}
+
+/** Calls one function from another, without broadcasting. Throws error values. */
+export function callFunction(definition: EagerFunction, values: readonly Value[]): Value {
+  const { parameters, implementation } = definition;
+  return implementation(...values.map((value, index) => parameters[index]!.convert(value)));
 }

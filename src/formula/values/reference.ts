@@ -40,14 +40,20 @@ export class Reference implements Area {
     return new Reference(this.sheet, rowIndex, columnIndex, bottom, columnIndex + columnCount - 1);
   }
 
-  /** Whole columns and rows end at the workbook's array extent. */
+  /** As an array, a whole column ends at the workbook's array extent. */
+  getArrayRowCount(): number {
+    if (this.bottom < LAST_ROW_INDEX) return this.rowCount;
+    return Math.max(1, this.sheet.workbook.arrayRowCount - this.top);
+  }
+
+  getArrayColumnCount(): number {
+    if (this.right < LAST_COLUMN_INDEX) return this.columnCount;
+    return Math.max(1, this.sheet.workbook.arrayColumnCount - this.left);
+  }
+
   toMatrix(): Matrix {
-    const { arrayRowCount, arrayColumnCount } = this.sheet.workbook;
     return this.memoize('matrix', () =>
-      this.readMatrix(
-        this.bottom === LAST_ROW_INDEX ? arrayRowCount - this.top : this.rowCount,
-        this.right === LAST_COLUMN_INDEX ? arrayColumnCount - this.left : this.columnCount,
-      ),
+      this.readMatrix(this.getArrayRowCount(), this.getArrayColumnCount()),
     );
   }
 

@@ -26,6 +26,8 @@ export type Program = {
   depth: number;
   canSpill: boolean;
   isVolatile: boolean;
+  /** SUBTOTAL and AGGREGATE skip the cells whose formulas call either. */
+  hasSubtotal: boolean;
   problem: FormulaProblem | undefined;
 };
 

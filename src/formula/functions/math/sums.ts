@@ -1,10 +1,82 @@
-import { summarizeArguments } from '../collections';
-import { defineFunction } from '../definition';
-import { anyValue, repeated } from '../parameters';
+import { chargeWork } from '../../limits';
+import { toGrid } from '../../values/coercion';
+import { check, ERRORS, ErrorValue } from '../../values/errors';
+import type { Matrix } from '../../values/matrix';
+import type { Scalar } from '../../values/types';
+import { listNumberPairs, listNumbers, summarizeArguments, sumNumbers } from '../collections';
+import { defineFunction, type EagerFunction } from '../definition';
+import { callLibrary } from '../library';
+import { anyValue, grid, matrix, repeated, strictNumber } from '../parameters';
+
+export function multiplyNumbers(numbers: readonly number[]): number {
+  return numbers.length > 0 ? numbers.reduce((product, value) => product * value) : 0;
+}
+
+function sumProducts(...matrices: Matrix[]): Scalar {
+  const { rowCount, columnCount, values } = matrices[0]!;
+  for (const other of matrices) {
+    check(other.rowCount === rowCount && other.columnCount === columnCount, ERRORS.value);
+  }
+  chargeWork(values.length * matrices.length);
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) {
+    let product = 1;
+    for (let matrixIndex = 0; matrixIndex < matrices.length; matrixIndex++) {
+      const value = matrices[matrixIndex]!.values[index];
+      if (typeof value === 'number') product *= value;
+      else if (value instanceof ErrorValue) return value;
+      else product = 0;
+    }
+    sum += product;
+  }
+  return sum;
+}
+
+function definePairSum(name: string, description: string): EagerFunction {
+  return defineFunction(name, description, [grid('array_x'), grid('array_y')], (first, second) => {
+    const pairs = listNumberPairs(first, second);
+    return pairs[0].length > 0 ? callLibrary(name, ...pairs) : ERRORS.divideByZero;
+  });
+}
 
 export const SUM_FUNCTIONS = [
   defineFunction('SUM', 'Adds numbers.', [repeated(anyValue('number'))], (...values) => {
     const summary = summarizeArguments(values);
     return summary.error ?? summary.sum;
   }),
+  defineFunction('PRODUCT', 'Multiplies numbers.', [repeated(anyValue('number'))], (...values) =>
+    multiplyNumbers(listNumbers(values)),
+  ),
+  defineFunction(
+    'SUMSQ',
+    'Adds the squares of numbers.',
+    [repeated(anyValue('number'))],
+    (...values) => sumNumbers(listNumbers(values).map((value) => value * value)),
+  ),
+  defineFunction(
+    'SUMPRODUCT',
+    'Multiplies matching items of ranges and adds the results.',
+    [repeated(matrix('array'))],
+    sumProducts,
+  ),
+  definePairSum('SUMX2MY2', 'Adds the differences between the squares of matching items.'),
+  definePairSum('SUMX2PY2', 'Adds the squares of matching items in two ranges.'),
+  definePairSum('SUMXMY2', 'Adds the squared differences between matching items.'),
+  defineFunction(
+    'SERIESSUM',
+    'Adds the terms of a power series.',
+    [strictNumber('x'), strictNumber('n'), strictNumber('m'), anyValue('coefficients')],
+    (x, firstPower, step, coefficients) =>
+      callLibrary('SERIESSUM', x, firstPower, step, listNumbers([toGrid(coefficients)])),
+  ),
+  defineFunction(
+    'PERCENTOF',
+    'The share that some values make up of a total.',
+    [anyValue('subset'), anyValue('all')],
+    (subset, all) => {
+      const part = sumNumbers(listNumbers([subset]));
+      const total = sumNumbers(listNumbers([all]));
+      return total === 0 ? ERRORS.divideByZero : part / total;
+    },
+  ),
 ];

@@ -1,0 +1,103 @@
+import { chargeWork } from '../../limits';
+import { toNumber } from '../../values/coercion';
+import { check, ERRORS } from '../../values/errors';
+import type { Scalar, Value } from '../../values/types';
+import { listScalars } from '../collections';
+import { defineFunction } from '../definition';
+import {
+  createScalarParameter,
+  createValueParameter,
+  optional,
+  strictNumber,
+  toStrictNumber,
+} from '../parameters';
+import { checkSerial, getWeekdayIndex, MAX_SERIAL, strictDate } from './serial';
+
+/** Seven characters from Monday to Sunday, with "1" for a day off. */
+type Weekend = string;
+
+const DEFAULT_WEEKEND: Weekend = '0000011';
+
+function toWeekend(value: Scalar): Weekend {
+  if (typeof value === 'string') {
+    check(/^[01]{7}$/.test(value), ERRORS.value);
+    return value;
+  }
+  // 1–7 are pairs of days from Saturday and Sunday on, and 11–17 single days from Sunday on.
+  const code = Math.trunc(toNumber(value));
+  check((code >= 1 && code <= 7) || (code >= 11 && code <= 17));
+  const daysOff = code <= 7 ? [(code + 4) % 7, (code + 5) % 7] : [(code - 5) % 7];
+  return Array.from(DEFAULT_WEEKEND, (_, index) => (daysOff.includes(index) ? '1' : '0')).join('');
+}
+
+function toHolidays(value: Value): number[] {
+  const serials = listScalars([value]).filter((element) => element !== null);
+  return [...new Set(serials.map((element) => Math.floor(checkSerial(toStrictNumber(element)))))];
+}
+
+function isWorkingWeekday(serial: number, weekend: Weekend): boolean {
+  return weekend[getWeekdayIndex(serial)] === '0';
+}
+
+/** Counts whole weeks at once, so the time does not depend on the length of the span. */
+function countWorkdays(start: number, end: number, weekend: Weekend, holidays: number[]): number {
+  if (start > end) return -countWorkdays(end, start, weekend, holidays);
+  chargeWork(holidays.length + 7);
+  const weekCount = Math.floor((end - start + 1) / 7);
+  let count = weekCount * weekend.replace(/1/g, '').length;
+  for (let serial = start + weekCount * 7; serial <= end; serial++) {
+    if (isWorkingWeekday(serial, weekend)) count++;
+  }
+  return (
+    count -
+    holidays.filter((day) => day >= start && day <= end && isWorkingWeekday(day, weekend)).length
+  );
+}
+
+/** Bisects for the shortest span from `start` that holds the number of workdays. */
+function addWorkdays(start: number, offset: number, weekend: Weekend, holidays: number[]): number {
+  check(weekend.includes('0'), ERRORS.value);
+  const count = Math.abs(Math.floor(offset));
+  if (count === 0) return start;
+  const direction = Math.sign(offset);
+  let low = 1;
+  let high = Math.min((count + holidays.length) * 7, MAX_SERIAL + 1);
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const found = countWorkdays(start + direction, start + direction * middle, weekend, holidays);
+    if (Math.abs(found) < count) low = middle + 1;
+    else high = middle;
+  }
+  return checkSerial(start + direction * low);
+}
+
+const START = strictDate('start_date');
+const WEEKEND = optional(createScalarParameter('weekend', toWeekend), DEFAULT_WEEKEND);
+const HOLIDAYS = optional(createValueParameter('holidays', toHolidays), [] as number[]);
+
+export const WORKDAY_FUNCTIONS = [
+  defineFunction(
+    'NETWORKDAYS',
+    'The number of working days between two dates.',
+    [START, strictDate('end_date'), HOLIDAYS],
+    (start, end, holidays) => countWorkdays(start, end, DEFAULT_WEEKEND, holidays),
+  ),
+  defineFunction(
+    'NETWORKDAYS.INTL',
+    'The number of working days between two dates, with your own weekend.',
+    [START, strictDate('end_date'), WEEKEND, HOLIDAYS],
+    countWorkdays,
+  ),
+  defineFunction(
+    'WORKDAY',
+    'The date some working days from a date.',
+    [START, strictNumber('days'), HOLIDAYS],
+    (start, offset, holidays) => addWorkdays(start, offset, DEFAULT_WEEKEND, holidays),
+  ),
+  defineFunction(
+    'WORKDAY.INTL',
+    'The date some working days from a date, with your own weekend.',
+    [START, strictNumber('days'), WEEKEND, HOLIDAYS],
+    addWorkdays,
+  ),
+];

@@ -1,0 +1,117 @@
+import { toText } from '../../values/coercion';
+import { check, ERRORS } from '../../values/errors';
+import { defineFunction, type EagerFunction, type Parameter } from '../definition';
+import { callLibrary, callLibraryForText } from '../library';
+import {
+  bounded,
+  constrained,
+  createScalarParameter,
+  integer,
+  number,
+  optional,
+  strictInteger,
+} from '../parameters';
+
+type Base = { code: string; label: string; pattern: RegExp };
+
+const BASES: Base[] = [
+  { code: 'BIN', label: 'binary', pattern: /^[01]{0,10}$/ },
+  { code: 'OCT', label: 'octal', pattern: /^[0-7]{0,10}$/ },
+  { code: 'HEX', label: 'hexadecimal', pattern: /^[\da-f]{0,10}$/i },
+];
+const PLACES = optional(bounded(strictInteger('places'), 1, 10));
+const MAX_BIT_VALUE = 2 ** 48 - 1;
+const HALF_WORD = 2 ** 24;
+
+function declareDigits({ pattern }: Base): Parameter<string, false> {
+  return createScalarParameter('number', (value) => {
+    check(typeof value !== 'boolean', ERRORS.value);
+    const digits = toText(value);
+    check(pattern.test(digits));
+    return digits || '0';
+  });
+}
+
+function formatInBase(value: number, { code }: Base, placeCount: number | undefined): string {
+  return callLibraryForText(`DEC2${code}`, value, placeCount).toUpperCase();
+}
+
+function defineConversions(base: Base): EagerFunction[] {
+  const { code, label } = base;
+  const parseDigits = (digits: string): number => callLibrary(`${code}2DEC`, digits);
+  return [
+    defineFunction(
+      `${code}2DEC`,
+      `Converts a number from ${label} to decimal.`,
+      [declareDigits(base)],
+      parseDigits,
+    ),
+    defineFunction(
+      `DEC2${code}`,
+      `Converts a number from decimal to ${label}.`,
+      [strictInteger('number'), PLACES],
+      (value, placeCount) => formatInBase(value, base, placeCount),
+    ),
+    ...BASES.filter((target) => target !== base).map((target) =>
+      defineFunction(
+        `${code}2${target.code}`,
+        `Converts a number from ${label} to ${target.label}.`,
+        [declareDigits(base), PLACES],
+        (digits, placeCount) => formatInBase(parseDigits(digits), target, placeCount),
+      ),
+    ),
+  ];
+}
+
+const bits = (name: string): Parameter<number, false> =>
+  constrained(bounded(number(name), 0, MAX_BIT_VALUE), Number.isInteger);
+
+/** JavaScript's operators have 32 bits and Excel's have 48, so each half is done separately. */
+function defineBitwise(
+  name: string,
+  description: string,
+  combine: (first: number, second: number) => number,
+): EagerFunction {
+  return defineFunction(
+    name,
+    description,
+    [bits('number1'), bits('number2')],
+    (first, second) =>
+      combine(first / HALF_WORD, second / HALF_WORD) * HALF_WORD +
+      combine(first % HALF_WORD, second % HALF_WORD),
+  );
+}
+
+function shiftLeft(value: number, bitCount: number): number {
+  const result = Math.floor(value * 2 ** bitCount);
+  check(result <= MAX_BIT_VALUE);
+  return result;
+}
+
+const SHIFT = [bits('number'), bounded(integer('shift'), -53, 53)] as const;
+
+export const NUMBER_BASE_FUNCTIONS = [
+  ...BASES.flatMap(defineConversions),
+  defineBitwise(
+    'BITAND',
+    'The bits that are set in both numbers.',
+    (first, second) => first & second,
+  ),
+  defineBitwise(
+    'BITOR',
+    'The bits that are set in either number.',
+    (first, second) => first | second,
+  ),
+  defineBitwise(
+    'BITXOR',
+    'The bits that are set in only one of two numbers.',
+    (first, second) => first ^ second,
+  ),
+  defineFunction('BITLSHIFT', 'Shifts the bits of a number to the left.', SHIFT, shiftLeft),
+  defineFunction(
+    'BITRSHIFT',
+    'Shifts the bits of a number to the right.',
+    SHIFT,
+    (value, bitCount) => shiftLeft(value, -bitCount),
+  ),
+];

@@ -1,0 +1,103 @@
+import { chargeWork } from '../../limits';
+import { check, ERRORS } from '../../values/errors';
+import type { Matrix } from '../../values/matrix';
+import { listNumbers, numberList } from '../collections';
+import { checkSerial } from '../date/serial';
+import { defineFunction } from '../definition';
+import {
+  anyValue,
+  matrix,
+  number,
+  optional,
+  positive,
+  repeated,
+  strictNumber,
+  toStrictNumber,
+} from '../parameters';
+import { solveRate } from '../solver';
+
+type DatedFlows = { amounts: number[]; years: number[] };
+
+/** Discounts each amount over `times[index]` periods, by default its index. */
+function discountAmounts(rate: number, amounts: number[], times?: number[]): number {
+  chargeWork(amounts.length * 2);
+  return amounts.reduce(
+    (sum, amount, index) => sum + amount / (1 + rate) ** (times ? times[index]! : index),
+    0,
+  );
+}
+
+function hasBothSigns(amounts: number[]): boolean {
+  return amounts.some((amount) => amount > 0) && amounts.some((amount) => amount < 0);
+}
+
+function toDatedFlows(values: Matrix, dates: Matrix): DatedFlows {
+  check(values.values.length === dates.values.length);
+  const amounts = values.values.map(toStrictNumber);
+  const serials = dates.values.map((value) => Math.floor(checkSerial(toStrictNumber(value))));
+  const years = serials.map((serial) => (serial - serials[0]!) / 365);
+  check(years.every((year) => year >= 0));
+  return { amounts, years };
+}
+
+function getModifiedReturn(amounts: number[], financeRate: number, reinvestRate: number): number {
+  const costs = -discountAmounts(
+    financeRate,
+    amounts.map((amount) => Math.min(amount, 0)),
+  );
+  check(costs !== 0 && Number.isFinite(costs), ERRORS.divideByZero);
+  const lastIndex = amounts.length - 1;
+  const gains = discountAmounts(
+    reinvestRate,
+    amounts.map((amount) => Math.max(amount, 0)),
+    amounts.map((_, index) => index - lastIndex),
+  );
+  return (gains / costs) ** (1 / lastIndex) - 1;
+}
+
+export const CASH_FLOW_FUNCTIONS = [
+  defineFunction(
+    'NPV',
+    'What regular future cash flows are worth today.',
+    [number('rate'), repeated(anyValue('value'))],
+    (rate, ...values) => {
+      const amounts = listNumbers(values);
+      return rate === -1 ? ERRORS.divideByZero : discountAmounts(rate, amounts) / (1 + rate);
+    },
+  ),
+  defineFunction(
+    'IRR',
+    'The internal rate of return of regular cash flows.',
+    [numberList('values'), optional(number('guess'), 0.1)],
+    (amounts, guess) => {
+      check(guess > -1, ERRORS.value);
+      check(hasBothSigns(amounts));
+      return solveRate((rate) => discountAmounts(rate, amounts), guess);
+    },
+  ),
+  defineFunction(
+    'MIRR',
+    'The rate of return with separate rates for borrowing and reinvesting.',
+    [numberList('values'), number('finance_rate'), number('reinvest_rate')],
+    getModifiedReturn,
+  ),
+  defineFunction(
+    'XNPV',
+    'What cash flows on given dates are worth today.',
+    [positive(strictNumber('rate')), matrix('values'), matrix('dates')],
+    (rate, values, dates) => {
+      const { amounts, years } = toDatedFlows(values, dates);
+      return discountAmounts(rate, amounts, years);
+    },
+  ),
+  defineFunction(
+    'XIRR',
+    'The internal rate of return of cash flows on given dates.',
+    [matrix('values'), matrix('dates'), optional(strictNumber('guess'), 0.1)],
+    (values, dates, guess) => {
+      const { amounts, years } = toDatedFlows(values, dates);
+      check(guess > -1 && hasBothSigns(amounts));
+      return solveRate((rate) => discountAmounts(rate, amounts, years), guess);
+    },
+  ),
+];

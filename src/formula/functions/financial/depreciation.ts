@@ -1,0 +1,191 @@
+import { chargeWork } from '../../limits';
+import { check, ERRORS } from '../../values/errors';
+import { BASIS, BASIS_PARAMETER, getYearFraction } from '../date/dayCounts';
+import { strictDate } from '../date/serial';
+import { defineFunction } from '../definition';
+import { defineLibraryFunction } from '../library';
+import { roundToDigits } from '../math/rounding';
+import {
+  boolean,
+  bounded,
+  constrained,
+  integer,
+  nonNegative,
+  number,
+  optional,
+  positive,
+  strictInteger,
+  strictNumber,
+} from '../parameters';
+
+function depreciateFixedDeclining(
+  cost: number,
+  salvage: number,
+  life: number,
+  period: number,
+  monthCount: number,
+): number {
+  check(period <= (monthCount < 12 ? life + 1 : life));
+  if (cost === 0) return 0;
+  const rate = roundToDigits(1 - (salvage / cost) ** (1 / life), 3);
+  const first = (cost * rate * monthCount) / 12;
+  if (period < 2) return first;
+  const full = (cost - first) * (1 - rate) ** (Math.floor(period) - 2) * rate;
+  return Math.floor(period) > life ? (full * (12 - monthCount)) / 12 : full;
+}
+
+function depreciateDeclining(
+  cost: number,
+  salvage: number,
+  life: number,
+  period: number,
+  factor: number,
+): number {
+  check(period <= life);
+  const rate = Math.min(1, factor / life);
+  const bookValue = cost * (1 - rate) ** Math.max(0, period - 1);
+  return Math.max(0, Math.min(bookValue * rate, bookValue - salvage));
+}
+
+function depreciateVariableDeclining(
+  cost: number,
+  salvage: number,
+  life: number,
+  start: number,
+  end: number,
+  factor: number,
+  neverSwitches: boolean,
+): number {
+  check(start <= end && end <= life);
+  chargeWork(end);
+  let bookValue = cost;
+  let total = 0;
+  for (let period = 0; period < end; period++) {
+    const remaining = bookValue - salvage;
+    const declining = Math.max(0, Math.min((bookValue * factor) / life, remaining));
+    const amount = neverSwitches ? declining : Math.max(declining, remaining / (life - period));
+    total += amount * Math.max(0, Math.min(end, period + 1) - Math.max(start, period));
+    bookValue -= amount;
+  }
+  return total;
+}
+
+function depreciateFrenchLinear(
+  cost: number,
+  purchase: number,
+  firstPeriodEnd: number,
+  salvage: number,
+  period: number,
+  rate: number,
+  basis: number,
+): number {
+  check(purchase <= firstPeriodEnd && salvage <= cost);
+  const full = cost * rate;
+  const first = Math.min(
+    full * (getYearFraction(purchase, firstPeriodEnd, basis) || 1),
+    cost - salvage,
+  );
+  if (period === 0) return first;
+  return Math.max(0, Math.min(full, cost - salvage - first - full * (period - 1)));
+}
+
+function getFrenchCoefficient(life: number): number {
+  check(life >= 3 && !(life > 4 && life < 5));
+  if (life < 5) return 1.5;
+  return life <= 6 ? 2 : 2.5;
+}
+
+function depreciateFrenchDeclining(
+  cost: number,
+  purchase: number,
+  firstPeriodEnd: number,
+  salvage: number,
+  period: number,
+  rate: number,
+  basis: number,
+): number {
+  check(purchase <= firstPeriodEnd && salvage <= cost);
+  chargeWork(period);
+  const decliningRate = rate * getFrenchCoefficient(1 / rate);
+  const firstFraction = getYearFraction(purchase, firstPeriodEnd, basis);
+  const lastPeriod = Math.ceil(1 / rate) - (firstFraction > 0 ? 0 : 1) - 1;
+  let amount = Math.min(Math.round(cost * decliningRate * (firstFraction || 1)), cost - salvage);
+  let bookValue = cost;
+  for (let index = 1; index <= period; index++) {
+    bookValue -= amount;
+    if (bookValue < salvage || index > lastPeriod) return 0;
+    // The last two periods take half of the book value, and then the rest.
+    amount = bookValue * (index >= lastPeriod - 1 ? 1 / (lastPeriod - index + 1) : decliningRate);
+  }
+  return Math.round(amount);
+}
+
+const ASSET = [
+  nonNegative(number('cost')),
+  nonNegative(number('salvage')),
+  positive(number('life')),
+] as const;
+const PERIOD = positive(number('period'));
+const FACTOR = optional(positive(number('factor')), 2);
+const FRENCH_PARAMETERS = [
+  nonNegative(strictNumber('cost')),
+  strictDate('date_purchased'),
+  strictDate('first_period_end'),
+  nonNegative(strictNumber('salvage')),
+  nonNegative(strictInteger('period')),
+  positive(strictNumber('rate')),
+  constrained(BASIS_PARAMETER, (basis) => basis !== BASIS.actual360),
+] as const;
+
+export const DEPRECIATION_FUNCTIONS = [
+  defineLibraryFunction('SLN', 'The straight-line depreciation for one period.', [
+    number('cost'),
+    number('salvage'),
+    constrained(number('life'), (life) => life !== 0, ERRORS.divideByZero),
+  ]),
+  defineFunction(
+    'SYD',
+    'The sum-of-years’-digits depreciation for a period.',
+    [number('cost'), ASSET[1], ASSET[2], PERIOD],
+    (cost, salvage, life, period) => {
+      check(period <= life);
+      return ((cost - salvage) * (life - period + 1) * 2) / (life * (life + 1));
+    },
+  ),
+  defineFunction(
+    'DB',
+    'The fixed declining-balance depreciation for a period.',
+    [...ASSET, PERIOD, optional(bounded(integer('months'), 1, 12), 12)],
+    depreciateFixedDeclining,
+  ),
+  defineFunction(
+    'DDB',
+    'The double declining-balance depreciation for a period.',
+    [...ASSET, PERIOD, FACTOR],
+    depreciateDeclining,
+  ),
+  defineFunction(
+    'VDB',
+    'The declining-balance depreciation between two periods.',
+    [
+      ...ASSET,
+      nonNegative(number('start_period')),
+      number('end_period'),
+      FACTOR,
+      optional(boolean('no_switch'), false),
+    ],
+    depreciateVariableDeclining,
+  ),
+  defineFunction(
+    'AMORLINC',
+    'The straight-line depreciation for a period, in French accounting.',
+    FRENCH_PARAMETERS,
+    depreciateFrenchLinear,
+  ),
+  defineFunction(
+    'AMORDEGRC',
+    'The declining depreciation for a period, in French accounting.',
+    FRENCH_PARAMETERS,
+    depreciateFrenchDeclining,
+  ),
+];

@@ -1,0 +1,175 @@
+import { toNumber } from '../../values/coercion';
+import { check, ERRORS, ErrorValue } from '../../values/errors';
+import {
+  createColumnVector,
+  createMatrix,
+  createMatrixFromRows,
+  listRows,
+  transposeMatrix,
+  type Matrix,
+} from '../../values/matrix';
+import type { Grid, Scalar } from '../../values/types';
+import { chargeArray } from '../../limits';
+import { defineArrayFunction } from '../definition';
+import {
+  boolean,
+  bounded,
+  firstElement,
+  grid,
+  integer,
+  matrix,
+  optional,
+  positive,
+  repeated,
+  scalar,
+} from '../parameters';
+import { selectRows, transformAlongAxis } from './filtering';
+
+type Span = { start: number; length: number };
+
+/** A negative count is from the end. */
+function getTakenSpan(size: number, count = size): Span {
+  const length = Math.min(size, Math.abs(count));
+  return { start: count < 0 ? size - length : 0, length };
+}
+
+function getRemainingSpan(size: number, count = 0): Span {
+  return { start: Math.max(0, count), length: size - Math.abs(count) };
+}
+
+function sliceSpans(array: Grid, rows: Span, columns: Span): Grid {
+  check(rows.length > 0 && columns.length > 0, ERRORS.calculation);
+  return array.slice(rows.start, columns.start, rows.length, columns.length);
+}
+
+function padMatrix(array: Matrix, rowCount: number, columnCount: number, padding: Scalar): Matrix {
+  check(rowCount >= array.rowCount && columnCount >= array.columnCount, ERRORS.value);
+  return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
+    rowIndex < array.rowCount && columnIndex < array.columnCount
+      ? array.getValue(rowIndex, columnIndex)
+      : padding,
+  );
+}
+
+function stackVertically(...arrays: Matrix[]): Matrix {
+  const columnCount = Math.max(...arrays.map((array) => array.columnCount));
+  chargeArray(
+    arrays.reduce((count, array) => count + array.rowCount, 0),
+    columnCount,
+  );
+  return createMatrixFromRows(
+    arrays.flatMap((array) =>
+      listRows(padMatrix(array, array.rowCount, columnCount, ERRORS.notAvailable)),
+    ),
+  );
+}
+
+function chooseRows(array: Matrix, positions: Matrix[]): Matrix {
+  const rowIndexes = positions
+    .flatMap(({ values }) => values)
+    .map((value) => {
+      const position = Math.trunc(toNumber(value));
+      check(position !== 0 && Math.abs(position) <= array.rowCount, ERRORS.value);
+      return position > 0 ? position - 1 : array.rowCount + position;
+    });
+  return selectRows(array, rowIndexes);
+}
+
+/** `skipMode` 1 skips blanks, 2 errors and 3 both. */
+function flattenToColumn(array: Matrix, skipMode: number, isByColumn: boolean): Matrix {
+  const values = (isByColumn ? transposeMatrix(array) : array).values.filter(
+    (value) =>
+      !(skipMode % 2 === 1 && value === null) && !(skipMode >= 2 && value instanceof ErrorValue),
+  );
+  check(values.length > 0, ERRORS.calculation);
+  return createColumnVector(values);
+}
+
+function wrapRows(
+  { rowCount, columnCount, values }: Matrix,
+  width: number,
+  padding: Scalar,
+): Matrix {
+  check(rowCount === 1 || columnCount === 1, ERRORS.value);
+  return createMatrix(Math.ceil(values.length / width), width, (rowIndex, columnIndex) => {
+    const value = values[rowIndex * width + columnIndex];
+    return value === undefined ? padding : value;
+  });
+}
+
+const SIZE = [optional(integer('rows')), optional(integer('columns'))] as const;
+const PADDING = optional(firstElement(scalar('pad_with')), ERRORS.notAvailable);
+const FLATTENING = [
+  matrix('array'),
+  optional(bounded(integer('ignore'), 0, 3, ERRORS.value), 0),
+  optional(boolean('by_column'), false),
+] as const;
+const WRAPPING = [matrix('vector'), positive(integer('wrap_count')), PADDING] as const;
+
+export const RESHAPING_FUNCTIONS = [
+  defineArrayFunction('TRANSPOSE', 'Swaps rows and columns.', [matrix('array')], transposeMatrix),
+  defineArrayFunction(
+    'TAKE',
+    'Keeps the first or last rows and columns.',
+    [grid('array'), ...SIZE],
+    (array, rowCount, columnCount) =>
+      sliceSpans(
+        array,
+        getTakenSpan(array.rowCount, rowCount),
+        getTakenSpan(array.columnCount, columnCount),
+      ),
+  ),
+  defineArrayFunction(
+    'DROP',
+    'Leaves out the first or last rows and columns.',
+    [grid('array'), ...SIZE],
+    (array, rowCount, columnCount) =>
+      sliceSpans(
+        array,
+        getRemainingSpan(array.rowCount, rowCount),
+        getRemainingSpan(array.columnCount, columnCount),
+      ),
+  ),
+  defineArrayFunction(
+    'EXPAND',
+    'Pads a range to a number of rows and columns.',
+    [matrix('array'), ...SIZE, PADDING],
+    (array, rowCount, columnCount, padding) =>
+      padMatrix(array, rowCount ?? array.rowCount, columnCount ?? array.columnCount, padding),
+  ),
+  defineArrayFunction(
+    'VSTACK',
+    'Puts ranges under one another.',
+    [repeated(matrix('array'))],
+    stackVertically,
+  ),
+  defineArrayFunction(
+    'HSTACK',
+    'Puts ranges side by side.',
+    [repeated(matrix('array'))],
+    (...arrays) => transposeMatrix(stackVertically(...arrays.map(transposeMatrix))),
+  ),
+  defineArrayFunction(
+    'CHOOSEROWS',
+    'Picks rows by their numbers.',
+    [matrix('array'), repeated(matrix('row_number'))],
+    (array, ...positions) => chooseRows(array, positions),
+  ),
+  defineArrayFunction(
+    'CHOOSECOLS',
+    'Picks columns by their numbers.',
+    [matrix('array'), repeated(matrix('column_number'))],
+    (array, ...positions) => transformAlongAxis(array, true, (rows) => chooseRows(rows, positions)),
+  ),
+  defineArrayFunction('TOCOL', 'Lists a range in one column.', FLATTENING, flattenToColumn),
+  defineArrayFunction('TOROW', 'Lists a range in one row.', FLATTENING, (...values) =>
+    transposeMatrix(flattenToColumn(...values)),
+  ),
+  defineArrayFunction('WRAPROWS', 'Wraps a list into rows of a given length.', WRAPPING, wrapRows),
+  defineArrayFunction(
+    'WRAPCOLS',
+    'Wraps a list into columns of a given length.',
+    WRAPPING,
+    (...values) => transposeMatrix(wrapRows(...values)),
+  ),
+];

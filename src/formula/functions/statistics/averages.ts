@@ -1,0 +1,124 @@
+import { check, ERRORS } from '../../values/errors';
+import { createColumnVector } from '../../values/matrix';
+import { summarizeValues, type Summary } from '../../values/summary';
+import type { Scalar, Value } from '../../values/types';
+import {
+  listNumbers,
+  listValuesAsNumbers,
+  numberList,
+  summarizeArguments,
+  sumNumbers,
+} from '../collections';
+import { addAliases, defineArrayFunction, defineFunction, type EagerFunction } from '../definition';
+import { callLibrary } from '../library';
+import { anyValue, constrained, number, repeated } from '../parameters';
+
+export function getAverage({ sum, numberCount }: Summary): Scalar {
+  return numberCount > 0 ? sum / numberCount : ERRORS.divideByZero;
+}
+
+export function getMax({ max, numberCount }: Summary): number {
+  return numberCount > 0 ? max : 0;
+}
+
+export function getMin({ min, numberCount }: Summary): number {
+  return numberCount > 0 ? min : 0;
+}
+
+export function calculateMean(numbers: readonly number[]): number {
+  check(numbers.length > 0, ERRORS.divideByZero);
+  return sumNumbers(numbers) / numbers.length;
+}
+
+/** Returns the most frequent numbers in the order of their first appearance. */
+function listModes(values: Value[]): number[] {
+  const counts = new Map<number, number>();
+  let maxCount = 0;
+  for (const value of listNumbers(values)) {
+    const count = (counts.get(value) ?? 0) + 1;
+    counts.set(value, count);
+    maxCount = Math.max(maxCount, count);
+  }
+  check(maxCount > 1, ERRORS.notAvailable);
+  return [...counts.keys()].filter((value) => counts.get(value) === maxCount);
+}
+
+function listPositiveNumbers(values: Value[]): number[] {
+  const numbers = listNumbers(values);
+  check(numbers.length > 0 && numbers.every((value) => value > 0));
+  return numbers;
+}
+
+const NUMBERS = [repeated(anyValue('number'))] as const;
+const VALUES = [repeated(anyValue('value'))] as const;
+
+function defineSummary(
+  name: string,
+  description: string,
+  select: (summary: Summary) => Scalar,
+): EagerFunction {
+  return defineFunction(name, description, NUMBERS, (...values) => {
+    const summary = summarizeArguments(values);
+    return summary.error ?? select(summary);
+  });
+}
+
+function defineValueSummary(
+  name: string,
+  description: string,
+  select: (summary: Summary) => Scalar,
+): EagerFunction {
+  return defineFunction(name, description, VALUES, (...values) =>
+    select(summarizeValues(listValuesAsNumbers(values))),
+  );
+}
+
+export const AVERAGE_FUNCTIONS = [
+  defineFunction(
+    'COUNT',
+    'Counts the numbers.',
+    VALUES,
+    (...values) => summarizeArguments(values).numberCount,
+  ),
+  defineFunction(
+    'COUNTA',
+    'Counts the cells that are not empty.',
+    VALUES,
+    (...values) => summarizeArguments(values).valueCount,
+  ),
+  defineSummary('AVERAGE', 'The average of numbers.', getAverage),
+  defineSummary('MAX', 'The largest number.', getMax),
+  defineSummary('MIN', 'The smallest number.', getMin),
+  defineValueSummary('AVERAGEA', 'The average, counting text as 0 and TRUE as 1.', getAverage),
+  defineValueSummary('MAXA', 'The largest value, counting text as 0 and TRUE as 1.', getMax),
+  defineValueSummary('MINA', 'The smallest value, counting text as 0 and TRUE as 1.', getMin),
+  ...addAliases(
+    defineFunction(
+      'MODE.SNGL',
+      'The most common number.',
+      NUMBERS,
+      (...values) => listModes(values)[0]!,
+    ),
+    'MODE',
+  ),
+  defineArrayFunction('MODE.MULT', 'Lists all of the most common numbers.', NUMBERS, (...values) =>
+    createColumnVector(listModes(values)),
+  ),
+  defineFunction('GEOMEAN', 'The geometric mean of positive numbers.', NUMBERS, (...values) =>
+    Math.exp(calculateMean(listPositiveNumbers(values).map(Math.log))),
+  ),
+  defineFunction('HARMEAN', 'The harmonic mean of positive numbers.', NUMBERS, (...values) =>
+    callLibrary('HARMEAN', listPositiveNumbers(values)),
+  ),
+  defineFunction(
+    'TRIMMEAN',
+    'The average without the highest and lowest values.',
+    [numberList('array'), constrained(number('percent'), (percent) => percent >= 0 && percent < 1)],
+    (numbers, percent) => {
+      check(numbers.length > 0);
+      const trimmedCount = Math.floor((numbers.length * percent) / 2);
+      numbers.sort((first, second) => first - second);
+      return calculateMean(numbers.slice(trimmedCount, numbers.length - trimmedCount));
+    },
+  ),
+];

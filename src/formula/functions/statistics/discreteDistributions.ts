@@ -1,0 +1,161 @@
+import { beta, binomial, combinationln, gamma, poisson } from 'jstat';
+import { chargeWork } from '../../limits';
+import { check } from '../../values/errors';
+import { addAliases } from '../definition';
+import { bounded, constrained, number, optional, positive } from '../parameters';
+import {
+  count,
+  CUMULATIVE,
+  defineDistribution,
+  OPEN_PROBABILITY,
+  PROBABILITY,
+} from './distribution';
+
+const WORK_PER_TERM = 50;
+
+// jstat's own discrete distribution functions round to 10 decimal places or loop without a bound.
+function getBinomialCdf(successCount: number, trialCount: number, probability: number): number {
+  if (successCount >= trialCount) return 1;
+  return beta.cdf(1 - probability, trialCount - successCount, successCount + 1);
+}
+
+function sumTerms(first: number, last: number, getTerm: (index: number) => number): number {
+  chargeWork((last - first + 1) * WORK_PER_TERM);
+  let sum = 0;
+  for (let index = first; index <= last; index++) sum += getTerm(index);
+  return sum;
+}
+
+function invertBinomial(trialCount: number, probability: number, alpha: number): number {
+  let low = 0;
+  let high = trialCount;
+  while (low < high) {
+    chargeWork(WORK_PER_TERM);
+    const middle = Math.floor((low + high) / 2);
+    if (getBinomialCdf(middle, trialCount, probability) < alpha * (1 - 1e-14)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function evaluateHypergeometric(
+  successCount: number,
+  sampleSize: number,
+  populationSuccessCount: number,
+  populationSize: number,
+  isCumulative = false,
+): number {
+  check(sampleSize <= populationSize && populationSuccessCount <= populationSize);
+  const failureCount = populationSize - populationSuccessCount;
+  const first = Math.max(isCumulative ? 0 : successCount, sampleSize - failureCount);
+  const last = Math.min(successCount, sampleSize, populationSuccessCount);
+  if (first > last) return 0;
+  return sumTerms(first, last, (index) =>
+    Math.exp(
+      combinationln(populationSuccessCount, index) +
+        combinationln(failureCount, sampleSize - index) -
+        combinationln(populationSize, sampleSize),
+    ),
+  );
+}
+
+function evaluateNegativeBinomial(
+  failureCount: number,
+  successCount: number,
+  probability: number,
+  isCumulative = false,
+): number {
+  if (isCumulative) return beta.cdf(probability, successCount, failureCount + 1);
+  return probability * binomial.pdf(successCount - 1, failureCount + successCount - 1, probability);
+}
+
+function evaluatePoisson(eventCount: number, mean: number, isCumulative: boolean): number {
+  if (mean === 0) return +(isCumulative || eventCount === 0);
+  return isCumulative ? gamma.sf(mean, eventCount + 1, 1) : poisson.pdf(eventCount, mean);
+}
+
+const HYPERGEOMETRIC_PARAMETERS = [
+  count('sample_successes'),
+  count('sample_size'),
+  count('population_successes'),
+  count('population_size'),
+] as const;
+const NEGATIVE_BINOMIAL_PARAMETERS = [
+  count('failures'),
+  positive(count('successes')),
+  OPEN_PROBABILITY,
+] as const;
+
+export const DISCRETE_DISTRIBUTION_FUNCTIONS = [
+  ...addAliases(
+    defineDistribution(
+      'BINOM.DIST',
+      'The probability of a number of successes in a number of trials.',
+      [count('successes'), count('trials'), PROBABILITY, CUMULATIVE],
+      (successCount, trialCount, probability, isCumulative) => {
+        check(successCount <= trialCount);
+        return (isCumulative ? getBinomialCdf : binomial.pdf)(
+          successCount,
+          trialCount,
+          probability,
+        );
+      },
+    ),
+    'BINOMDIST',
+  ),
+  defineDistribution(
+    'BINOM.DIST.RANGE',
+    'The probability that the number of successes lies in a range.',
+    [count('trials'), PROBABILITY, count('successes'), optional(count('max_successes'))],
+    (trialCount, probability, first, last = first) => {
+      check(first <= last && last <= trialCount);
+      return sumTerms(first, last, (index) => binomial.pdf(index, trialCount, probability));
+    },
+  ),
+  ...addAliases(
+    defineDistribution(
+      'BINOM.INV',
+      'The fewest successes at which a probability is reached.',
+      [
+        count('trials'),
+        OPEN_PROBABILITY,
+        constrained(number('alpha'), (alpha) => alpha > 0 && alpha < 1),
+      ],
+      invertBinomial,
+    ),
+    'CRITBINOM',
+  ),
+  defineDistribution(
+    'HYPGEOM.DIST',
+    'The hypergeometric distribution.',
+    [...HYPERGEOMETRIC_PARAMETERS, CUMULATIVE],
+    evaluateHypergeometric,
+  ),
+  defineDistribution(
+    'HYPGEOMDIST',
+    'The probability of successes when drawing without replacement.',
+    HYPERGEOMETRIC_PARAMETERS,
+    evaluateHypergeometric,
+  ),
+  defineDistribution(
+    'NEGBINOM.DIST',
+    'The negative binomial distribution.',
+    [...NEGATIVE_BINOMIAL_PARAMETERS, CUMULATIVE],
+    evaluateNegativeBinomial,
+  ),
+  defineDistribution(
+    'NEGBINOMDIST',
+    'The probability of a number of failures before a number of successes.',
+    NEGATIVE_BINOMIAL_PARAMETERS,
+    evaluateNegativeBinomial,
+  ),
+  ...addAliases(
+    defineDistribution(
+      'POISSON.DIST',
+      'The Poisson distribution.',
+      [count('events'), bounded(number('mean'), 0, 1e10), CUMULATIVE],
+      evaluatePoisson,
+    ),
+    'POISSON',
+  ),
+];

@@ -1,0 +1,124 @@
+import { format } from 'numfmt';
+import { chargeWork } from '../../limits';
+import { parseNumericText, toNumber, toText } from '../../values/coercion';
+import { check, ERRORS, ErrorValue } from '../../values/errors';
+import { listRows, type Matrix } from '../../values/matrix';
+import type { Scalar } from '../../values/types';
+import { defineFunction } from '../definition';
+import { roundToDigits } from '../math/rounding';
+import {
+  boolean,
+  bounded,
+  integer,
+  matrix,
+  nonError,
+  number,
+  optional,
+  scalar,
+  text,
+  trailing,
+} from '../parameters';
+import { joinText } from './editing';
+
+const MAX_PATTERN_LENGTH = 255;
+const WORK_PER_FORMAT = 200;
+const FORMAT_OPTIONS = { nbsp: false, dateSpanLarge: false, dateErrorThrows: true };
+
+function formatValue(value: Exclude<Scalar, ErrorValue>, pattern: string): string {
+  check(pattern.length <= MAX_PATTERN_LENGTH, ERRORS.value);
+  if (typeof value === 'boolean') return toText(value);
+  const input = typeof value === 'string' ? (parseNumericText(value) ?? value) : (value ?? 0);
+  if (pattern === '') return typeof input === 'string' ? input : '';
+  chargeWork(WORK_PER_FORMAT);
+  try {
+    return format(pattern, input, FORMAT_OPTIONS);
+  } catch {
+    throw ERRORS.value;
+  }
+}
+
+function formatFixed(value: number, digitCount: number, omitsCommas: boolean): string {
+  const fraction = digitCount > 0 ? `.${'0'.repeat(digitCount)}` : '';
+  return formatValue(roundToDigits(value, digitCount), (omitsCommas ? '0' : '#,##0') + fraction);
+}
+
+function formatDollars(value: number, digitCount: number): string {
+  const amount = `$${formatFixed(Math.abs(value), digitCount, false)}`;
+  return value < 0 ? `(${amount})` : amount;
+}
+
+function parseLocalNumber(input: string, [decimalMark]: string, [groupMark]: string): number {
+  check(
+    decimalMark !== undefined && groupMark !== undefined && decimalMark !== groupMark,
+    ERRORS.value,
+  );
+  const compact = input.replace(/\s/g, '');
+  let length = compact.length;
+  while (compact[length - 1] === '%') length--;
+  const [whole = '', ...fractions] = compact.slice(0, length).split(decimalMark);
+  check(fractions.length <= 1 && !fractions[0]?.includes(groupMark), ERRORS.value);
+  const numeral = [whole.split(groupMark).join(''), ...fractions].join('.');
+  return compact === '' ? 0 : toNumber(numeral) / 100 ** (compact.length - length);
+}
+
+function describeValue(value: Scalar, isStrict: number): string {
+  if (value instanceof ErrorValue) return value.error;
+  return isStrict && typeof value === 'string' ? `"${value.replace(/"/g, '""')}"` : toText(value);
+}
+
+function describeArray(array: Matrix, isStrict: number): string {
+  const rows = listRows(array).map((row) =>
+    joinText(
+      row.map((value) => describeValue(value, isStrict)),
+      [isStrict ? ',' : ', '],
+    ),
+  );
+  return isStrict ? `{${joinText(rows, [';'])}}` : joinText(rows, [', ']);
+}
+
+const DECIMALS = trailing(bounded(integer('decimals'), -Infinity, 127, ERRORS.value), 2);
+const IS_STRICT = optional(bounded(integer('format'), 0, 1, ERRORS.value), 0);
+
+export const CONVERSION_FUNCTIONS = [
+  defineFunction(
+    'TEXT',
+    'Formats a number or date as text.',
+    [nonError('value'), text('format')],
+    formatValue,
+  ),
+  defineFunction(
+    'FIXED',
+    'Formats a number as text with fixed decimal places.',
+    [number('number'), DECIMALS, optional(boolean('no_commas'), false)],
+    formatFixed,
+  ),
+  defineFunction(
+    'DOLLAR',
+    'Formats a number as text in dollars.',
+    [number('number'), DECIMALS],
+    formatDollars,
+  ),
+  defineFunction('VALUE', 'Converts a text to a number.', [scalar('text')], (value) =>
+    typeof value === 'boolean' ? ERRORS.value : toNumber(value),
+  ),
+  defineFunction(
+    'NUMBERVALUE',
+    'Converts a text to a number, with the separators that you give.',
+    [text('text'), optional(text('decimal_separator'), '.'), optional(text('group_separator'))],
+    (input, decimalMark, groupMark) =>
+      parseLocalNumber(input, decimalMark, groupMark ?? (decimalMark[0] === ',' ? '.' : ',')),
+  ),
+  defineFunction(
+    'T',
+    'A value if it is text, and otherwise empty text.',
+    [nonError('value')],
+    (value) => (typeof value === 'string' ? value : ''),
+  ),
+  defineFunction('VALUETOTEXT', 'Any value as text.', [scalar('value'), IS_STRICT], describeValue),
+  defineFunction(
+    'ARRAYTOTEXT',
+    'The values of a range as one text.',
+    [matrix('array'), IS_STRICT],
+    describeArray,
+  ),
+];

@@ -1,0 +1,193 @@
+import { chargeText, chargeWork } from '../../limits';
+import { toText } from '../../values/coercion';
+import { ERRORS } from '../../values/errors';
+import type { Grid, Value } from '../../values/types';
+import { listGrids, listScalars } from '../collections';
+import { addAliases, defineFunction } from '../definition';
+import { callLibraryForText } from '../library';
+import {
+  anyValue,
+  boolean,
+  firstElement,
+  grid,
+  integer,
+  nonNegative,
+  number,
+  optional,
+  positive,
+  repeated,
+  text,
+  trailing,
+} from '../parameters';
+import { hasWildcards, searchWildcards } from '../wildcards';
+
+/** Checks the length before it builds the text. The delimiters are used in rotation. */
+export function joinText(parts: readonly string[], delimiters: readonly string[]): string {
+  chargeWork(parts.length);
+  const pieces: string[] = [];
+  let length = 0;
+  parts.forEach((part, index) => {
+    const piece = index > 0 ? delimiters[(index - 1) % delimiters.length] + part : part;
+    length += piece.length;
+    pieces.push(piece);
+  });
+  chargeText(length);
+  return pieces.join('');
+}
+
+function joinValues(delimiters: Grid, skipsEmpty: boolean, ...values: Value[]): string {
+  const scalars = skipsEmpty
+    ? listScalars(values)
+    : values.flatMap(listGrids).flatMap((range) => range.toMatrix().values);
+  const parts = scalars.map(toText).filter((part) => !skipsEmpty || part !== '');
+  return joinText(parts, delimiters.toMatrix().values.map(toText));
+}
+
+function substituteText(
+  input: string,
+  search: string,
+  replacement: string,
+  instance: number | undefined,
+): string {
+  if (search === '') return input;
+  const parts = input.split(search);
+  if (instance === undefined) return joinText(parts, [replacement]);
+  if (instance >= parts.length) return input;
+  return parts.slice(0, instance).join(search) + replacement + parts.slice(instance).join(search);
+}
+
+function capitalizeWords(input: string): string {
+  chargeWork(input.length);
+  let isInWord = false;
+  return Array.from(input, (character) => {
+    const converted = isInWord ? character.toLowerCase() : character.toUpperCase();
+    isInWord = character.toLowerCase() !== character.toUpperCase();
+    return converted;
+  }).join('');
+}
+
+function findText(search: string, input: string, start: number): Value {
+  const index = start > input.length + 1 ? -1 : input.indexOf(search, start - 1);
+  return index < 0 ? ERRORS.value : index + 1;
+}
+
+function searchText(pattern: string, input: string, start: number): Value {
+  if (!hasWildcards(pattern)) return findText(pattern.toLowerCase(), input.toLowerCase(), start);
+  const index = searchWildcards(pattern, input, start - 1);
+  return index < 0 ? ERRORS.value : index + 1;
+}
+
+function repeatText(input: string, count: number): string {
+  chargeText(input.length * Math.trunc(count));
+  return input && input.repeat(count);
+}
+
+const TEXT = text('text');
+const START = positive(integer('start'), ERRORS.value);
+const LENGTH = nonNegative(number('length'), ERRORS.value);
+const SEARCH_PARAMETERS = [text('find_text'), text('within_text'), trailing(START, 1)] as const;
+
+// The functions that end in B count bytes only in double-byte locales, and characters elsewhere.
+export const EDITING_FUNCTIONS = [
+  ...addAliases(
+    defineFunction('LEN', 'The number of characters in a text.', [TEXT], (input) => input.length),
+    'LENB',
+  ),
+  ...addAliases(
+    defineFunction(
+      'LEFT',
+      'The first characters of a text.',
+      [TEXT, trailing(LENGTH, 1)],
+      (input, length) => input.slice(0, length),
+    ),
+    'LEFTB',
+  ),
+  ...addAliases(
+    defineFunction(
+      'RIGHT',
+      'The last characters of a text.',
+      [TEXT, trailing(LENGTH, 1)],
+      (input, length) => input.substring(input.length - Math.trunc(length)),
+    ),
+    'RIGHTB',
+  ),
+  ...addAliases(
+    defineFunction(
+      'MID',
+      'Characters from the middle of a text.',
+      [TEXT, START, LENGTH],
+      (input, start, length) => input.slice(start - 1, start - 1 + length),
+    ),
+    'MIDB',
+  ),
+  ...addAliases(
+    defineFunction(
+      'REPLACE',
+      'Replaces the characters at a position in a text.',
+      [TEXT, START, LENGTH, text('new_text')],
+      (input, start, length, replacement) =>
+        input.slice(0, start - 1) + replacement + input.slice(start - 1 + length),
+    ),
+    'REPLACEB',
+  ),
+  ...addAliases(
+    defineFunction(
+      'FIND',
+      'The position of one text in another, matching case.',
+      SEARCH_PARAMETERS,
+      findText,
+    ),
+    'FINDB',
+  ),
+  ...addAliases(
+    defineFunction(
+      'SEARCH',
+      'The position of one text in another, ignoring case.',
+      SEARCH_PARAMETERS,
+      searchText,
+    ),
+    'SEARCHB',
+  ),
+  defineFunction(
+    'SUBSTITUTE',
+    'Replaces some text with other text.',
+    [
+      TEXT,
+      text('old_text'),
+      text('new_text'),
+      optional(positive(integer('instance'), ERRORS.value)),
+    ],
+    substituteText,
+  ),
+  defineFunction('UPPER', 'Changes text to capitals.', [TEXT], (input) => input.toUpperCase()),
+  defineFunction('LOWER', 'Changes text to lower case.', [TEXT], (input) => input.toLowerCase()),
+  defineFunction('PROPER', 'Starts each word with a capital.', [TEXT], capitalizeWords),
+  defineFunction('TRIM', 'Removes extra spaces from a text.', [TEXT], (input) =>
+    input.replace(/ +/g, ' ').replace(/^ | $/g, ''),
+  ),
+  defineFunction('CLEAN', 'Removes characters that cannot be printed.', [TEXT], (input) =>
+    callLibraryForText('CLEAN', input),
+  ),
+  defineFunction(
+    'EXACT',
+    'TRUE if two texts are the same, matching case.',
+    [text('text1'), text('text2')],
+    (first, second) => first === second,
+  ),
+  defineFunction(
+    'REPT',
+    'Repeats a text.',
+    [TEXT, nonNegative(number('times'), ERRORS.value)],
+    repeatText,
+  ),
+  defineFunction('CONCATENATE', 'Joins texts.', [repeated(TEXT)], (...parts) => parts.join('')),
+  defineFunction('CONCAT', 'Joins texts and ranges.', [repeated(anyValue('text'))], (...values) =>
+    joinText(listScalars(values).map(toText), ['']),
+  ),
+  defineFunction(
+    'TEXTJOIN',
+    'Joins texts with a separator between them.',
+    [grid('separator'), firstElement(boolean('ignore_empty')), repeated(anyValue('text'))],
+    joinValues,
+  ),
+];
