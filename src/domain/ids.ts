@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Returns a uniformly distributed integer in [0, exclusiveMaximum). */
 export type RandomSource = (exclusiveMaximum: number) => number;

@@ -10,7 +10,13 @@ const REMEMBERED_TARGET_COUNT = 100;
 const GROUP_LOST_LENGTH = 200_000;
 
 /** Kinds whose entry keeps growing over consecutive batches. They carry no lost values. */
-const CONTINUING_KINDS: readonly ChangeKind[] = ['edited', 'added', 'moved', 'formatted'];
+const CONTINUING_KINDS: readonly ChangeKind[] = [
+  'edited',
+  'added',
+  'moved',
+  'formatted',
+  'threadRenamed',
+];
 /** Kinds that share an entry within one batch, such as clearing all finished tasks. */
 const BATCH_KINDS: readonly ChangeKind[] = ['checked', 'unchecked', 'deleted', 'restored'];
 

@@ -29,6 +29,6 @@ export function storeResponse(
     }
     const [isStored] = await Promise.all([replica.persist(), inbox.persist()]);
     // Otherwise a restart would show the thread without these edits, and invite overwriting them.
-    if (!isStored) await scheduler.runTask(replica.evict);
+    if (!isStored) await scheduler.createWriter('cache', replica.evict)();
   });
 }

@@ -128,7 +128,7 @@ export function createThreadReplica(
     );
 
   return {
-    loading: scheduler.runTask(load),
+    loading: scheduler.runRead(load),
     isLoaded: () => isLoaded,
     getEntity: (collection, id) => getCollection(collection).get(id),
     listEntities: (collection) => [...getCollection(collection).values()],

@@ -86,10 +86,10 @@ export function createThreadView(options: ViewOptions): ProjectedThreadView {
 
   function refresh(keys: readonly EntityKey[]): void {
     // A pending cell applies only once its sheet is there.
-    const hasSheet = keys.some(
-      ({ collection, id }) => collection === 'sheets' && getEntity(collection, id) === undefined,
-    );
-    const allKeys = hasSheet ? [...keys, ...queue.listTargetKeys(threadId)] : keys;
+    const waitingKeys = keys.some(({ collection }) => collection === 'sheets')
+      ? queue.listTargetKeys(threadId).filter((key) => !getOverlay(key.collection).has(key.id))
+      : [];
+    const allKeys = [...keys, ...waitingKeys];
     projectEntities(allKeys);
     emitter.emit(allKeys);
   }

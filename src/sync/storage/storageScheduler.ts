@@ -9,7 +9,7 @@ export type Evictor = (priority: WritePriority) => Promise<boolean>;
 
 /** Runs storage tasks one at a time, so that the order of writes is the order of the calls. */
 export type StorageScheduler = {
-  runTask<Result>(task: () => Promise<Result>): Promise<Result>;
+  runRead<Result>(read: () => Promise<Result>): Promise<Result>;
   /**
    * Returns a function that runs `write` and resolves to whether it succeeded. Calls made before
    * the write starts share it. A write that fails is repeated after each eviction.
@@ -54,7 +54,7 @@ export function createStorageScheduler(): StorageScheduler {
   }
 
   return {
-    runTask,
+    runRead: runTask,
     createWriter(priority, write) {
       let scheduledWrite: Promise<boolean> | null = null;
       return () => {
