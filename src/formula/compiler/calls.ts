@@ -42,11 +42,17 @@ function createEagerEvaluator(
     .filter(({ isRepeated }) => !isRepeated)
     .map(({ defaultValue }) => defaultValue);
 
+  const validatedIndexes = parameters.flatMap(({ validate }, index) => (validate ? [index] : []));
+
   // Coerces `values` in place.
   function invoke(values: unknown[], cell: FormulaCell): Value {
     try {
       for (let index = 0; index < argumentCount; index++) {
         values[index] = parameters[index]!.convert(values[index] as Value | undefined);
+      }
+      for (let position = 0; position < validatedIndexes.length; position++) {
+        const index = validatedIndexes[position]!;
+        if (values[index] !== undefined) parameters[index]!.validate?.(values[index]);
       }
       for (let index = 0; index < defaults.length; index++) values.push(defaults[index]);
       const result = needsCell ? implementation(cell, ...values) : implementation(...values);

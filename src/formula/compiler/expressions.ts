@@ -12,7 +12,7 @@ import type { Scalar, Value } from '../values/types';
 import type { Evaluator } from '../workbook/model';
 import { compileFunctionCall } from './calls';
 import { reportProblem, type CompileContext, type Compiled, type Usage } from './context';
-import { applyOperator, OPERATORS, type Operator } from './operators';
+import { applyOperator, FINAL_OPERATORS, OPERATORS, type Operator } from './operators';
 import { combineReferences, getSpillReference, intersectImplicitly } from './referenceOperators';
 import { compileReference } from './references';
 import {
@@ -71,7 +71,8 @@ function compileOperatorChain(context: CompileContext, root: AstExpression): Com
     if (node.type === 'UnaryExpression' && node.operator === '%') {
       steps.push({ operator: OPERATORS['/'], operand: compileConstant(100) });
     } else if (node.type === 'BinaryExpression' && node.operator in OPERATORS) {
-      const operator = OPERATORS[node.operator as keyof typeof OPERATORS];
+      const operators = node === root && context.depth === 1 ? FINAL_OPERATORS : OPERATORS;
+      const operator = operators[node.operator as keyof typeof OPERATORS];
       steps.push({ operator, operand: context.compile(node.arguments[1]!, 'value') });
     } else break;
     node = node.arguments[0]!;

@@ -12,16 +12,17 @@ type ScalarOperation = (left: Scalar, right: Scalar) => Scalar;
 /** `applyToNumbers` is the fast path, which skips coercion and broadcasting. */
 export type Operator = { applyToNumbers: NumericOperation; applyToScalars: ScalarOperation };
 
-/** Like Excel, gives 0 when the sum is only the rounding error of its operands. */
-function addNumbers(left: number, right: number): Scalar {
+/** Gives 0 when the sum is only the rounding error of its operands. */
+function addAndSnapToZero(left: number, right: number): Scalar {
   const sum = left + right;
   const ratio = sum / left;
-  if (ratio < 1e-15 && ratio > -1e-15) return 0;
-  return sum - sum === 0 ? sum : ERRORS.number;
+  return ratio < 1e-15 && ratio > -1e-15 ? 0 : normalizeNumber(sum);
 }
 
 export function raiseToPower(base: number, exponent: number): number | ErrorValue {
   if (base === 0 && exponent <= 0) return exponent === 0 ? ERRORS.number : ERRORS.divideByZero;
+  // A negative power is the reciprocal of a positive one, which may underflow.
+  if (exponent < 0 && base ** -exponent === 0) return ERRORS.divideByZero;
   const isOddRoot = base < 0 && Math.abs((1 / exponent) % 2) === 1;
   return normalizeNumber(isOddRoot ? -((-base) ** exponent) : base ** exponent);
 }
@@ -68,8 +69,8 @@ function concatenate(left: Scalar, right: Scalar): Scalar {
 }
 
 export const OPERATORS = {
-  '+': createArithmetic(addNumbers),
-  '-': createArithmetic((left, right) => addNumbers(left, -right)),
+  '+': createArithmetic((left, right) => normalizeNumber(left + right)),
+  '-': createArithmetic((left, right) => normalizeNumber(left - right)),
   '*': createArithmetic((left, right) => normalizeNumber(left * right)),
   '/': createArithmetic((left, right) =>
     right === 0 ? ERRORS.divideByZero : normalizeNumber(left / right),
@@ -83,6 +84,13 @@ export const OPERATORS = {
   '>': createComparison((order) => order > 0),
   '>=': createComparison((order) => order >= 0),
 } satisfies Record<string, Operator>;
+
+/** Like Excel, hides rounding error only in the last operation of a formula. */
+export const FINAL_OPERATORS: typeof OPERATORS = {
+  ...OPERATORS,
+  '+': createArithmetic(addAndSnapToZero),
+  '-': createArithmetic((left, right) => addAndSnapToZero(left, -right)),
+};
 
 export function applyOperator({ applyToScalars }: Operator, left: Value, right: Value): Value {
   const first = dereference(left);

@@ -13,7 +13,7 @@ function listReferences(value: Value): readonly Reference[] | undefined {
 
 function mergeBounds(references: readonly Reference[], isIntersection: boolean): Value {
   const { sheet } = references[0]!;
-  if (references.some((reference) => reference.sheet !== sheet)) return ERRORS.value;
+
   const [pickStart, pickEnd] = isIntersection ? [Math.max, Math.min] : [Math.min, Math.max];
   const top = pickStart(...references.map((reference) => reference.top));
   const left = pickStart(...references.map((reference) => reference.left));
@@ -37,6 +37,7 @@ export function combineReferences(
   const first = listReferences(left);
   const second = listReferences(right);
   if (!first || !second) return ERRORS.value;
+  if (first[0]?.sheet !== second[0]?.sheet) return ERRORS.value;
   if (first.length * second.length > MAX_AREA_COUNT) return ERRORS.number;
   chargeWork(first.length * second.length);
   if (operator === ',') return new ReferenceUnion([...first, ...second]);

@@ -55,6 +55,7 @@ export function parseCriterion(input: Scalar): Criterion {
   const operand = parseOperand(input.slice(operator.length));
   const isOrderSatisfied = ORDER_TESTS[operator];
   if (isOrderSatisfied) {
+    if (operand === '') return { matches: () => false };
     const type = typeof operand;
     return {
       matches: (value) =>

@@ -11,6 +11,8 @@ export type Parameter<Argument = unknown, IsRepeated extends boolean = boolean> 
   defaultValue?: Argument;
   /** `value` is undefined for an empty argument, as in F(1,,3). Throws an error value to refuse. */
   convert(value: Value | undefined): Argument;
+  /** Runs after every argument is converted, because Excel reports a wrong type first. */
+  validate?(argument: Argument): void;
 };
 
 type Signature = { name: string; description: string; parameters: readonly Parameter[] };

@@ -42,11 +42,22 @@ export function toStrictNumber(value: Scalar): number {
   return toNumber(value);
 }
 
-export const strictNumber = (name: string): Single<number> =>
-  createScalarParameter(name, toStrictNumber);
+/** They also refuse an empty argument, unless it is optional. */
+export function createStrictParameter(
+  name: string,
+  transform: (value: number) => number,
+): Single<number> {
+  const convert = (value: Value | undefined): number => {
+    check(value !== undefined, ERRORS.notAvailable);
+    return transform(toStrictNumber(value as Scalar));
+  };
+  return { ...number(name), convert };
+}
+
+export const strictNumber = (name: string): Single<number> => createStrictParameter(name, Number);
 
 export const strictInteger = (name: string): Single<number> =>
-  createScalarParameter(name, (value) => Math.trunc(toStrictNumber(value)));
+  createStrictParameter(name, Math.trunc);
 
 export const text = (name: string): Single<string> => createScalarParameter(name, toText);
 
@@ -128,12 +139,11 @@ export function constrained<Argument>(
   isValid: (value: Argument) => boolean,
   error: ErrorValue = ERRORS.number,
 ): Single<Argument> {
-  const convert = (value: Value | undefined): Argument => {
-    const argument = parameter.convert(value);
+  const validate = (argument: Argument): void => {
+    parameter.validate?.(argument);
     check(isValid(argument), error);
-    return argument;
   };
-  return { ...parameter, convert };
+  return { ...parameter, validate };
 }
 
 export const positive = (parameter: Single<number>, error?: ErrorValue): Single<number> =>

@@ -9,7 +9,7 @@ export function hasWildcards(pattern: string): boolean {
 
 function parseSegments(pattern: string): Segment[] {
   const segments: Segment[] = [[]];
-  for (const token of pattern.toLowerCase().match(/~[*?~]|[^]/g) ?? []) {
+  for (const token of pattern.toLowerCase().match(/~[^]|[^~]/g) ?? []) {
     if (token === '*') segments.push([]);
     else segments[segments.length - 1]!.push(token === '?' ? undefined : token.slice(-1));
   }

@@ -6,10 +6,16 @@ import type { Grid, Scalar, Value } from './types';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const MAX_NUMERIC_TEXT_LENGTH = 255;
+const MIN_NORMAL_NUMBER = 2 ** -1022;
 
 /** Rounds to the 15 significant digits that Excel keeps. */
 export function roundToPrecision(value: number): number {
   return Number.isInteger(value) ? value : Number(value.toPrecision(15));
+}
+
+/** Excel ignores spaces around a number, but not before a date. */
+function parseDateTime(text: string): { value: number } | undefined {
+  return (text[0] === ' ' ? undefined : parseDate(text.trim())) ?? parseTime(text.trim());
 }
 
 /** Reads a number, percentage, amount of money, date or time. */
@@ -18,7 +24,7 @@ export function parseNumericText(text: string): number | undefined {
   const trimmed = text.trim();
   const value = DECIMAL_PATTERN.test(trimmed)
     ? Number(trimmed)
-    : (parseNumber(trimmed) ?? parseDate(trimmed) ?? parseTime(trimmed))?.value;
+    : (parseNumber(trimmed) ?? parseDateTime(text))?.value;
   return Number.isFinite(value) ? value : undefined;
 }
 
@@ -97,7 +103,8 @@ export function toGrid(value: Value): Grid {
   return new Matrix(1, 1, [value]);
 }
 
-/** Replaces what a cell cannot hold: NaN, an infinity and negative zero. */
+/** Replaces what an Excel cell cannot hold: NaN, an infinity, a subnormal and negative zero. */
 export function normalizeNumber(value: number): number | ErrorValue {
-  return Number.isFinite(value) ? value + 0 : ERRORS.number;
+  if (value < MIN_NORMAL_NUMBER && value > -MIN_NORMAL_NUMBER) return 0;
+  return value < Infinity && value > -Infinity ? value : ERRORS.number;
 }

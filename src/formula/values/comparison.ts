@@ -24,7 +24,7 @@ function compareText(left: string, right: string): number {
 function getTypeRank(value: Scalar): number {
   if (typeof value === 'number') return 0;
   if (typeof value === 'string') return 1;
-  return typeof value === 'boolean' ? 2 : 3;
+  return typeof value === 'boolean' ? 2 : 3 + (value?.typeNumber ?? 0);
 }
 
 function getBlankEquivalent(other: Scalar): Scalar {

@@ -3,19 +3,23 @@
  * capturing a stack trace would dominate the time of a column of failed lookups.
  */
 export class ErrorValue {
-  constructor(readonly error: string) {}
+  /** `typeNumber` is the result of ERROR.TYPE, and the order in which errors sort. */
+  constructor(
+    readonly error: string,
+    readonly typeNumber?: number,
+  ) {}
 }
 
 export const ERRORS = {
-  null: new ErrorValue('#NULL!'),
-  divideByZero: new ErrorValue('#DIV/0!'),
-  value: new ErrorValue('#VALUE!'),
-  reference: new ErrorValue('#REF!'),
-  name: new ErrorValue('#NAME?'),
-  number: new ErrorValue('#NUM!'),
-  notAvailable: new ErrorValue('#N/A'),
-  spill: new ErrorValue('#SPILL!'),
-  calculation: new ErrorValue('#CALC!'),
+  null: new ErrorValue('#NULL!', 1),
+  divideByZero: new ErrorValue('#DIV/0!', 2),
+  value: new ErrorValue('#VALUE!', 3),
+  reference: new ErrorValue('#REF!', 4),
+  name: new ErrorValue('#NAME?', 5),
+  number: new ErrorValue('#NUM!', 6),
+  notAvailable: new ErrorValue('#N/A', 7),
+  spill: new ErrorValue('#SPILL!', 9),
+  calculation: new ErrorValue('#CALC!', 14),
   circular: new ErrorValue('#CIRC'),
   syntax: new ErrorValue('#ERROR!'),
 };

@@ -1,17 +1,18 @@
 import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
-import { getEqualityKey } from '../../values/comparison';
+
 import { check, ERRORS } from '../../values/errors';
 import { listRows } from '../../values/matrix';
 import type { Grid, Scalar, Value } from '../../values/types';
 import { parseCriterion, type Criterion } from '../criteria';
 import { defineFunction, type EagerFunction } from '../definition';
 import { applyAggregate } from '../math/subtotals';
-import { firstElement, grid, nonError } from '../parameters';
+import { grid } from '../parameters';
+import { describeValue } from '../text/conversion';
 
-function findField(headers: Scalar[], field: Scalar): number {
-  if (typeof field !== 'string') return Math.trunc(toNumber(field)) - 1;
-  return headers.findIndex((header) => getEqualityKey(header) === getEqualityKey(field));
+function findHeader(headers: Scalar[], name: Scalar): number {
+  const toKey = (value: Scalar): string => describeValue(value, 0).toLowerCase();
+  return headers.findIndex((header) => toKey(header) === toKey(name));
 }
 
 /** In a criteria range, text without an operator matches whatever begins with it. */
@@ -31,7 +32,7 @@ function filterRecords(headers: Scalar[], records: Scalar[][], criteria: Grid): 
   const alternatives = criteriaRows.map((row) =>
     row.flatMap((input, index) => {
       if (input === null || input === '') return [];
-      const fieldIndex = findField(headers, String(criteriaHeaders[index]));
+      const fieldIndex = findHeader(headers, criteriaHeaders[index] ?? null);
       return [{ fieldIndex, criterion: parseDatabaseCriterion(input) }];
     }),
   );
@@ -52,12 +53,18 @@ function defineDatabaseFunction(
   return defineFunction(
     name,
     description,
-    [grid('database'), firstElement(nonError('field')), grid('criteria')],
-    (database, field, criteria) => {
+    [grid('database'), grid('field'), grid('criteria')],
+    (database, fieldCell, criteria) => {
+      check(
+        database.rowCount > 1 && fieldCell.rowCount * fieldCell.columnCount === 1,
+        ERRORS.value,
+      );
+      const field = fieldCell.getValue(0, 0);
       const [headers = [], ...records] = listRows(database.toMatrix());
       const matches = filterRecords(headers, records, criteria);
       if (field === null && name.startsWith('DCOUNT')) return matches.length;
-      const fieldIndex = findField(headers, field);
+      const fieldIndex =
+        typeof field === 'string' ? findHeader(headers, field) : Math.trunc(toNumber(field)) - 1;
       check(fieldIndex >= 0 && fieldIndex < headers.length, ERRORS.value);
       return summarize(matches.map((record) => record[fieldIndex] ?? null));
     },

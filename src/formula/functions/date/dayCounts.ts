@@ -85,7 +85,7 @@ function getDateDifference(startSerial: number, endSerial: number, unit: string)
     case 'MD':
       return endSerial - toSerial(start.year, start.month + monthCount, start.day);
     case 'YD':
-      return toSerial(end.year - yearCount, end.month, end.day) - startSerial;
+      return endSerial - toSerial(start.year + yearCount, start.month, start.day);
     default:
       throw ERRORS.number;
   }

@@ -1,7 +1,7 @@
 import { toNumber } from '../../values/coercion';
 import { check } from '../../values/errors';
 import type { Parameter } from '../definition';
-import { createScalarParameter, toStrictNumber } from '../parameters';
+import { constrained, createScalarParameter, createStrictParameter } from '../parameters';
 
 // Serial numbers follow Excel's 1900 system, in which day 60 is the nonexistent 29 February 1900.
 // Only UTC arithmetic is used, so no result depends on the time zone.
@@ -15,7 +15,7 @@ export const UNIX_EPOCH_SERIAL = 25_569;
 const FALSE_LEAP_DAY_SERIAL = 60;
 
 export function checkSerial(serial: number): number {
-  check(serial >= 0 && serial < MAX_SERIAL + 1);
+  check(isSerial(serial));
   return serial;
 }
 
@@ -34,7 +34,7 @@ export function toCalendarDate(serial: number): CalendarDate {
 }
 
 export function countDaysInMonth(year: number, month: number): number {
-  return toSerial(year, month + 1, 1) - toSerial(year, month, 1);
+  return (Date.UTC(year, month, 1) - Date.UTC(year, month - 1, 1)) / MS_PER_DAY;
 }
 
 export function isLastDayOfMonth({ year, month, day }: CalendarDate): boolean {
@@ -59,9 +59,16 @@ export function getWeekdayIndex(serial: number): number {
   return (((serial + 5) % 7) + 7) % 7;
 }
 
+function isSerial(serial: number): boolean {
+  return serial >= 0 && serial < MAX_SERIAL + 1;
+}
+
 /** A parameter that takes a date and drops its time. */
 export const date = (name: string): Parameter<number, false> =>
-  createScalarParameter(name, (value) => Math.floor(checkSerial(toNumber(value))));
+  constrained(
+    createScalarParameter(name, (value) => Math.floor(toNumber(value))),
+    isSerial,
+  );
 
 export const strictDate = (name: string): Parameter<number, false> =>
-  createScalarParameter(name, (value) => Math.floor(checkSerial(toStrictNumber(value))));
+  constrained(createStrictParameter(name, Math.floor), isSerial);

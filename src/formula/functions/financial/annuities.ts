@@ -1,4 +1,3 @@
-import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
 import { check, ERRORS } from '../../values/errors';
 import { defineFunction, type EagerFunction } from '../definition';
@@ -8,7 +7,6 @@ import {
   number,
   optional,
   positive,
-  strictInteger,
   strictNumber,
 } from '../parameters';
 import { solveRate } from '../solver';
@@ -119,7 +117,7 @@ function findRate(
 function defineCumulative(
   name: string,
   description: string,
-  getPart: typeof getInterestPayment,
+  select: (principal: number, total: number) => number,
 ): EagerFunction {
   return defineFunction(
     name,
@@ -128,17 +126,19 @@ function defineCumulative(
       positive(strictNumber('rate')),
       positive(strictNumber('periods')),
       positive(strictNumber('present_value')),
-      strictInteger('start_period'),
-      strictInteger('end_period'),
+      strictNumber('start_period'),
+      strictNumber('end_period'),
       constrained(strictNumber('type'), (type) => type === 0 || type === 1),
     ],
     (rate, periodCount, present, start, end, type) => {
       check(start >= 1 && start <= end && end <= periodCount);
-      chargeWork((end - start + 1) * 10);
-      let sum = 0;
-      for (let step = 0; step <= end - start; step++)
-        sum += getPart(rate, start + step, periodCount, present, 0, type);
-      return sum;
+      const payment = getPayment(rate, periodCount, present, 0, type);
+      const first = Math.ceil(start);
+      const count = Math.floor(end) - first + 1;
+      // The principal parts are a geometric series, except that a first payment in advance has no interest.
+      const firstPart = payment * (1 + rate) ** (first - 1 - periodCount);
+      const correction = first === 1 && type === 1 ? payment - firstPart : 0;
+      return select(firstPart * getAnnuityFactor(rate, count, 0) + correction, payment * count);
     },
   );
 }
@@ -212,11 +212,11 @@ export const ANNUITY_FUNCTIONS = [
   defineCumulative(
     'CUMIPMT',
     'The interest paid on a loan between two periods.',
-    getInterestPayment,
+    (principal, total) => total - principal,
   ),
   defineCumulative(
     'CUMPRINC',
     'The principal paid on a loan between two periods.',
-    getPrincipalPayment,
+    (principal) => principal,
   ),
 ];

@@ -116,11 +116,17 @@ function createOddFirstBond(
   const regular = createRegularBond(firstCouponDate, maturity, rate, redemption, frequency, basis);
   const measure = (start: number, end: number): number =>
     countPeriods(start, end, firstCouponDate, frequency, basis);
+  const { end, length, remainingCount } = findCouponPeriod(
+    settlement,
+    firstCouponDate,
+    frequency,
+    basis,
+  );
   return {
     ...regular,
     firstCoupon: regular.coupon * measure(issue, firstCouponDate),
     couponCount: regular.couponCount + 1,
-    firstCouponTime: measure(settlement, firstCouponDate),
+    firstCouponTime: remainingCount - 1 + countDays(settlement, end, basis) / length,
     accruedInterest: regular.coupon * measure(issue, settlement),
     isSimpleInterest: false,
   };
@@ -187,7 +193,9 @@ function getAccruedInterest(
     frequency,
     basis,
   );
-  let periodCount = countDays(Math.max(issue, current.start), settlement, basis) / current.length;
+  // The last, partial period is measured against the length of the first coupon's period.
+  const length = getPeriodLength(anchorStart, firstInterest, frequency, basis);
+  let periodCount = countDays(Math.max(issue, current.start), settlement, basis) / length;
   if (issue < current.start) {
     const earlier = countPeriods(issue, current.start, firstInterest, frequency, basis);
     const first = findCouponPeriod(issue, firstInterest, frequency, basis);

@@ -12,6 +12,7 @@ import {
   positive,
   repeated,
   strictNumber,
+  throwIfError,
   toStrictNumber,
 } from '../parameters';
 import { solveRate } from '../solver';
@@ -22,7 +23,8 @@ type DatedFlows = { amounts: number[]; years: number[] };
 function discountAmounts(rate: number, amounts: number[], times?: number[]): number {
   chargeWork(amounts.length * 2);
   return amounts.reduce(
-    (sum, amount, index) => sum + amount / (1 + rate) ** (times ? times[index]! : index),
+    (sum, amount, index) =>
+      amount === 0 ? sum : sum + amount / (1 + rate) ** (times ? times[index]! : index),
     0,
   );
 }
@@ -86,6 +88,7 @@ export const CASH_FLOW_FUNCTIONS = [
     'What cash flows on given dates are worth today.',
     [positive(strictNumber('rate')), matrix('values'), matrix('dates')],
     (rate, values, dates) => {
+      check(values.values.every((value) => typeof throwIfError(value) === 'number'));
       const { amounts, years } = toDatedFlows(values, dates);
       return discountAmounts(rate, amounts, years);
     },

@@ -25,24 +25,6 @@ import {
   throwIfError,
 } from '../parameters';
 
-/** In the order of ERROR.TYPE's numbers. */
-const ERROR_CODES = [
-  '#NULL!',
-  '#DIV/0!',
-  '#VALUE!',
-  '#REF!',
-  '#NAME?',
-  '#NUM!',
-  '#N/A',
-  '#GETTING_DATA',
-  '#SPILL!',
-  '#CONNECT!',
-  '#BLOCKED!',
-  '#UNKNOWN!',
-  '#FIELD!',
-  '#CALC!',
-];
-
 function defineTypeTest(
   name: string,
   description: string,
@@ -168,7 +150,7 @@ export const INFORMATION_FUNCTIONS = [
   defineFunction('TYPE', 'A number for the kind of a value.', [anyValue('value')], getTypeNumber),
   defineFunction('ERROR.TYPE', 'A number for the kind of an error.', [scalar('error')], (value) => {
     check(value instanceof ErrorValue, ERRORS.notAvailable);
-    return ERROR_CODES.indexOf(value.error) + 1 || ERRORS.notAvailable;
+    return value.typeNumber ?? ERRORS.notAvailable;
   }),
   defineCellFunction(
     'SHEET',

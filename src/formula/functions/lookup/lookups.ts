@@ -35,8 +35,8 @@ function isVector({ rowCount, columnCount }: Grid): boolean {
 }
 
 /** `matchType` is MATCH's: 0 for an exact match, or the sort order. */
-function findMatch(vector: Grid, target: Scalar, matchType: number): number {
-  if (target === null) return -1;
+function findMatch(vector: Grid, value: Scalar, matchType: number): number {
+  const target = value ?? 0;
   if (matchType === 0) return findWithWildcards(vector, target);
   return findInSorted(vector, target, matchType > 0 ? 1 : -1);
 }

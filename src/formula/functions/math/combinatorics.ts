@@ -1,5 +1,5 @@
 import { chargeWork } from '../../limits';
-import { check } from '../../values/errors';
+import { check, ERRORS } from '../../values/errors';
 import type { Value } from '../../values/types';
 import { listScalars } from '../collections';
 import { defineFunction } from '../definition';
@@ -42,6 +42,7 @@ function listNaturalNumbers(values: Value[]): number[] {
   const numbers = listScalars(values)
     .filter((value) => value !== null)
     .map(toStrictNumber);
+  check(numbers.length > 0, ERRORS.value);
   check(numbers.every((value) => value >= 0 && value <= MAX_EXACT_INTEGER));
   return numbers.map(Math.trunc);
 }

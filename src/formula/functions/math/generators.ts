@@ -1,3 +1,4 @@
+import { normalizeNumber } from '../../values/coercion';
 import { check, ERRORS } from '../../values/errors';
 import { createMatrix, type Matrix } from '../../values/matrix';
 import { defineArrayFunction, defineFunction, markVolatile, type Parameter } from '../definition';
@@ -25,7 +26,7 @@ function createRandomArray(
 ): Matrix {
   check(min <= max, ERRORS.value);
   return createMatrix(rowCount, columnCount, () =>
-    isInteger ? pickInteger(min, max) : min + Math.random() * (max - min),
+    normalizeNumber(isInteger ? pickInteger(min, max) : min + Math.random() * (max - min)),
   );
 }
 
@@ -41,10 +42,8 @@ export const GENERATOR_FUNCTIONS = [
     'Fills cells with a sequence of numbers.',
     [...SIZE, optional(number('start'), 1), optional(number('step'), 1)],
     (rowCount, columnCount, start, step) =>
-      createMatrix(
-        rowCount,
-        columnCount,
-        (rowIndex, columnIndex) => start + step * (rowIndex * columnCount + columnIndex),
+      createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
+        normalizeNumber(start + step * (rowIndex * columnCount + columnIndex)),
       ),
   ),
   ...[

@@ -1,4 +1,5 @@
 import { chargeWork } from '../../limits';
+import { normalizeNumber } from '../../values/coercion';
 import { check, ERRORS } from '../../values/errors';
 import { createMatrix, createMatrixFromRows, listRows, type Matrix } from '../../values/matrix';
 import { defineArrayFunction, defineFunction } from '../definition';
@@ -46,9 +47,11 @@ function multiplyMatrices(left: Matrix, right: Matrix): Matrix {
   const rightRows = listNumericRows(right);
   chargeWork(left.values.length * right.columnCount);
   return createMatrix(left.rowCount, right.columnCount, (rowIndex, columnIndex) =>
-    leftRows[rowIndex]!.reduce(
-      (sum, value, index) => sum + value * rightRows[index]![columnIndex]!,
-      0,
+    normalizeNumber(
+      leftRows[rowIndex]!.reduce(
+        (sum, value, index) => sum + value * rightRows[index]![columnIndex]!,
+        0,
+      ),
     ),
   );
 }
@@ -68,7 +71,9 @@ export const MATRIX_FUNCTIONS = [
   ),
   defineArrayFunction('MINVERSE', 'The inverse of a square matrix.', [matrix('array')], (input) => {
     const { inverse } = invertRows(listNumericRows(input));
-    return inverse ? createMatrixFromRows(inverse) : ERRORS.number;
+    return inverse
+      ? createMatrixFromRows(inverse.map((row) => row.map(normalizeNumber)))
+      : ERRORS.number;
   }),
   defineArrayFunction(
     'MUNIT',

@@ -2,7 +2,7 @@ import { chargeWork } from '../../limits';
 import { toGrid, toScalar } from '../../values/coercion';
 import { check, ERRORS, ErrorValue } from '../../values/errors';
 import { createColumnVector } from '../../values/matrix';
-import { Reference } from '../../values/reference';
+import { Reference, ReferenceUnion } from '../../values/reference';
 import type { Grid, Scalar, Value } from '../../values/types';
 import { getColumn } from '../../workbook/model';
 import { listGrids } from '../collections';
@@ -69,7 +69,9 @@ function calculateSubtotal(functionNumber: number, ...ranges: Value[]): Value {
 
 function calculateAggregate(functionNumber: number, options: number, ...operands: Value[]): Value {
   const isRanked = functionNumber >= FIRST_RANKED_FUNCTION_NUMBER;
-  check(!isRanked || operands.length === 2, ERRORS.value);
+  const isReference = (value: Value): boolean =>
+    value instanceof Reference || value instanceof ReferenceUnion;
+  check(isRanked ? operands.length === 2 : operands.every(isReference), ERRORS.value);
   const skipsErrors = options % 4 >= 2;
   const values = (isRanked ? [toGrid(operands[0] ?? null)] : operands.flatMap(listGrids))
     .flatMap((grid) => listValues(grid, options < 4))

@@ -1,9 +1,10 @@
-import { lognormal, normal, studentt } from 'jstat';
+import { lognormal, normal } from 'jstat';
 import { check, ERRORS } from '../../values/errors';
 import { addAliases } from '../definition';
 import { defineLibraryFunction } from '../library';
 import { constrained, integer, number, positive } from '../parameters';
 import { CUMULATIVE, defineDistribution, OPEN_PROBABILITY } from './distribution';
+import { invertStudentT } from './samplingDistributions';
 
 const MOMENTS = [number('mean'), positive(number('standard_deviation'))] as const;
 const CONFIDENCE_PARAMETERS = [
@@ -94,7 +95,7 @@ export const NORMAL_DISTRIBUTION_FUNCTIONS = [
     CONFIDENCE_PARAMETERS,
     (alpha, deviation, size) => {
       check(size > 1, ERRORS.divideByZero);
-      return (-studentt.inv(alpha / 2, size - 1) * deviation) / Math.sqrt(size);
+      return (-invertStudentT(alpha / 2, size - 1) * deviation) / Math.sqrt(size);
     },
   ),
 ];

@@ -1,7 +1,7 @@
-import { centralF, chisquare, studentt } from 'jstat';
+import { beta, centralF, chisquare, studentt } from 'jstat';
 import { chargeWork } from '../../limits';
 import { addAliases } from '../definition';
-import { bounded, constrained, integer, nonNegative, number } from '../parameters';
+import { bounded, constrained, integer, nonNegative, number, positive } from '../parameters';
 import {
   CUMULATIVE,
   defineDistribution,
@@ -25,6 +25,14 @@ function invertRightTail(getTail: (x: number) => number, probability: number): n
     else high = middle;
   }
   return Math.exp(low);
+}
+
+/** jstat's inverse works from the tail, which loses digits near the median. */
+export function invertStudentT(probability: number, degrees: number): number {
+  const centralProbability = 2 * probability - 1;
+  if (Math.abs(centralProbability) > 0.5) return studentt.inv(probability, degrees);
+  const ratio = beta.inv(Math.abs(centralProbability), 0.5, degrees / 2);
+  return Math.sign(centralProbability) * Math.sqrt((degrees * ratio) / (1 - ratio));
 }
 
 const X = nonNegative(number('x'));
@@ -128,14 +136,14 @@ export const SAMPLING_DISTRIBUTION_FUNCTIONS = [
     'T.INV',
     'The inverse of the t-distribution.',
     [OPEN_PROBABILITY, DEGREES],
-    studentt.inv,
+    invertStudentT,
   ),
   ...addAliases(
     defineDistribution(
       'T.INV.2T',
       'The inverse of both tails of the t-distribution.',
-      [RIGHT_PROBABILITY, DEGREES],
-      (probability, degrees) => -studentt.inv(probability / 2, degrees),
+      [bounded(positive(number('probability')), 0, 2), DEGREES],
+      (probability, degrees) => -invertStudentT(probability / 2, degrees),
     ),
     'TINV',
   ),

@@ -9,6 +9,7 @@ import { roundToDigits } from '../math/rounding';
 import {
   boolean,
   bounded,
+  firstElement,
   integer,
   matrix,
   nonError,
@@ -61,7 +62,7 @@ function parseLocalNumber(input: string, [decimalMark]: string, [groupMark]: str
   return compact === '' ? 0 : toNumber(numeral) / 100 ** (compact.length - length);
 }
 
-function describeValue(value: Scalar, isStrict: number): string {
+export function describeValue(value: Scalar, isStrict: number): string {
   if (value instanceof ErrorValue) return value.error;
   return isStrict && typeof value === 'string' ? `"${value.replace(/"/g, '""')}"` : toText(value);
 }
@@ -111,7 +112,7 @@ export const CONVERSION_FUNCTIONS = [
   defineFunction(
     'T',
     'A value if it is text, and otherwise empty text.',
-    [nonError('value')],
+    [firstElement(nonError('value'))],
     (value) => (typeof value === 'string' ? value : ''),
   ),
   defineFunction('VALUETOTEXT', 'Any value as text.', [scalar('value'), IS_STRICT], describeValue),

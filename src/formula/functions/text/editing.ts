@@ -16,6 +16,7 @@ import {
   optional,
   positive,
   repeated,
+  strictInteger,
   text,
   trailing,
 } from '../parameters';
@@ -155,7 +156,7 @@ export const EDITING_FUNCTIONS = [
       TEXT,
       text('old_text'),
       text('new_text'),
-      optional(positive(integer('instance'), ERRORS.value)),
+      optional(positive(strictInteger('instance'), ERRORS.value)),
     ],
     substituteText,
   ),
@@ -187,7 +188,11 @@ export const EDITING_FUNCTIONS = [
   defineFunction(
     'TEXTJOIN',
     'Joins texts with a separator between them.',
-    [grid('separator'), firstElement(boolean('ignore_empty')), repeated(anyValue('text'))],
+    [
+      grid('separator'),
+      { ...optional(firstElement(boolean('ignore_empty')), true), isOptional: false },
+      repeated(anyValue('text')),
+    ],
     joinValues,
   ),
 ];

@@ -84,10 +84,14 @@ function defineTextPart(
       optional(scalar('if_not_found'), ERRORS.notAvailable),
     ],
     (input, delimiters, instance, ignoresCase, matchesEnd, ifNotFound) => {
+      // An empty delimiter matches at once, at the end from which the search starts.
+      const origin = instance < 0 ? input.length : 0;
+      if (instance !== 0 && delimiters.includes(''))
+        return select(input, { start: origin, end: origin });
       check(instance !== 0 && Math.abs(instance) <= Math.max(1, input.length), ERRORS.value);
       const matches = findDelimiters(input, delimiters, ignoresCase);
       if (instance < 0) matches.reverse();
-      const edge = instance < 0 ? 0 : input.length;
+      const edge = input.length - origin;
       if (matchesEnd) matches.push({ start: edge, end: edge });
       const match = matches[Math.abs(instance) - 1];
       return match ? select(input, match) : ifNotFound;
