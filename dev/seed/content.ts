@@ -17,8 +17,8 @@ function createContent(text: string | TextRun[]): string {
   return serializeRuns(typeof text === 'string' ? [{ text }] : text);
 }
 
-export function createHeading(text: string, level: 1 | 2 = 2): BlockDraft {
-  return { kind: 'heading', level, content: createContent(text) };
+export function createHeading(text: string): BlockDraft {
+  return { kind: 'heading', level: 2, content: createContent(text) };
 }
 
 export function createParagraph(text: string | TextRun[]): BlockDraft {

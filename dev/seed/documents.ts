@@ -25,7 +25,6 @@ export async function seedLaunchPlan({ alex, maya, tom, ines }: Team): Promise<s
       ],
     ),
     ...listBlockOperations([
-      createHeading('Spring launch plan', 1),
       createParagraph([
         { text: 'We open the beta on ' },
         { text: '3 March', bold: true },
@@ -53,7 +52,6 @@ export async function seedLaunchPlan({ alex, maya, tom, ines }: Team): Promise<s
 export async function seedWeeklyNotes({ alex, maya, tom }: Team): Promise<string> {
   const threadId = await createSharedThread([tom, alex, maya], 'document', 'Weekly notes');
   const blocks = listBlockOperations([
-    createHeading('Weekly notes', 1),
     createHeading('Updates'),
     createListItem('Support answered 94% of questions within a day'),
     createListItem('The new onboarding is with the translators'),

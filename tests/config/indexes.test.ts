@@ -37,6 +37,7 @@ const CLIENT_QUERIES: Record<keyof typeof queries, unknown[]> = {
     queries.queryPage(firestore, { kind: 'page', collection, threadId, until: 0, limit: 1 }),
   ),
   queryContacts: [queries.queryContacts(firestore, 'user')],
+  queryImportJob: [queries.queryImportJob(firestore, 'user', 'job')],
   queryInvitations: [queries.queryInvitations(firestore, threadId)],
   queryPushNotifications: [queries.queryPushNotifications(firestore, 'user', 'token', 0)],
 };

@@ -7,7 +7,7 @@ const PAGE_SIZE = 400;
 export function queryByField<Collection extends LookupCollection>(
   collection: Collection,
   field: LookupField<Collection>,
-  operator: '==' | '<=' | 'in',
+  operator: '==' | '<=',
   value: unknown,
 ): Query {
   return firestore.collection(collection).where(field, operator, value);

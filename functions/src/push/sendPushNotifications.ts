@@ -1,5 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import type { DeviceToken, PushNotification, User } from '../../../src/domain/api';
+import type { PushNotification, User } from '../../../src/domain/api';
 import type { Membership } from '../../../src/domain/entities';
 import { isActiveMember } from '../../../src/domain/permissions';
 import { createExcerpt } from '../../../src/domain/text';
@@ -10,33 +10,21 @@ import { deleteDocuments, queryByField } from '../common/queries';
 import { type CommittedBatch, listDeliveries, listPushEvents, type PushEvent } from './pushEvents';
 
 const PUSH_TEXT_LENGTH = 200;
-const MAX_IN_FILTER_VALUE_COUNT = 30;
+// Users write their own tokens, and one user's excess must not stall everyone's messages.
+const MAX_DEVICES_PER_USER = 50;
 
 interface Device {
   token: string;
   user: User;
 }
 
-async function readDeviceTokens(userIds: string[]): Promise<DeviceToken[]> {
-  const reads = [];
-  for (let start = 0; start < userIds.length; start += MAX_IN_FILTER_VALUE_COUNT) {
-    const values = userIds.slice(start, start + MAX_IN_FILTER_VALUE_COUNT);
-    reads.push(queryByField('deviceTokens', 'userId', 'in', values).get());
-  }
-  const results = await Promise.all(reads);
-  return results.flatMap(({ docs }) => docs.map((snapshot) => snapshot.data() as DeviceToken));
-}
-
-async function readDevices(userIds: string[]): Promise<Device[]> {
-  const tokens = await readDeviceTokens(userIds);
-  if (tokens.length === 0) return [];
-  const users = await firestore.getAll(
-    ...tokens.map(({ userId }) => firestore.collection('users').doc(userId)),
-  );
-  return tokens.flatMap(({ token }, index) => {
-    const user = users[index]?.data() as User | undefined;
-    return user ? [{ token, user }] : [];
-  });
+async function readDevices(userId: string): Promise<Device[]> {
+  const [userSnapshot, tokens] = await Promise.all([
+    firestore.collection('users').doc(userId).get(),
+    queryByField('deviceTokens', 'userId', '==', userId).limit(MAX_DEVICES_PER_USER).get(),
+  ]);
+  const user = userSnapshot.data() as User | undefined;
+  return user ? tokens.docs.map(({ id }) => ({ token: id, user })) : [];
 }
 
 async function composePushNotifications(
@@ -54,7 +42,7 @@ async function composePushNotifications(
   if (!actor) return [];
 
   const recipients = members.filter((member) => member !== actor && !member.isMuted);
-  const devices = await readDevices(recipients.map(({ userId }) => userId));
+  const devices = (await Promise.all(recipients.map(({ userId }) => readDevices(userId)))).flat();
   const now = Date.now();
   return devices.flatMap(({ token, user }) =>
     listDeliveries(events, user).map(({ event, kind }, index) => ({
