@@ -1,0 +1,48 @@
+import { deleteApp } from 'firebase/app';
+import { connectAuthEmulator, inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+
+import type { Account } from '../../dev/client';
+import { AUTH_URL, getFirebaseSettings, LOOPBACK_HOST, PORTS } from '../../dev/settings';
+import { createId } from '../../src/domain/ids';
+import { createFirebase, type Firebase } from '../../src/services/firebase';
+import { createSyncTransport } from '../../src/services/syncTransport';
+import { openSyncClient } from '../../src/sync/openSyncClient';
+import type { SyncTransport } from '../../src/sync/ports';
+import { createMemoryStorage } from './memoryStorage';
+
+export function connectToEmulators(): Firebase {
+  const settings = getFirebaseSettings(LOOPBACK_HOST);
+  const firebase = createFirebase(settings, inMemoryPersistence, createId());
+  connectAuthEmulator(firebase.auth, AUTH_URL, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.firestore, LOOPBACK_HOST, PORTS.firestore);
+  return firebase;
+}
+
+export type EmulatorDevice = Awaited<ReturnType<typeof startEmulatorDevice>>;
+
+/** The app's sync client and Firebase transport in Node, signed in as `account`. */
+export async function startEmulatorDevice(
+  account: Account,
+  overrides: Partial<SyncTransport> = {},
+) {
+  const { userId, displayName, email } = account;
+  const firebase = connectToEmulators();
+  await signInWithCustomToken(firebase.auth, account.customToken);
+  const storage = createMemoryStorage();
+  const client = await openSyncClient({
+    profile: { userId, displayName, email, avatarUrl: null },
+    storage,
+    transport: { ...createSyncTransport(firebase, userId), ...overrides },
+  });
+  client.setConnected(true);
+  return {
+    client,
+    firebase,
+    storage,
+    async stop() {
+      await client.stop();
+      await deleteApp(firebase.auth.app);
+    },
+  };
+}
