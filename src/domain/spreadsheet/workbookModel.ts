@@ -39,7 +39,7 @@ export type CalculatedCell = {
  * The sheets of one thread in A1 terms. Chunks are decoded and formulas calculated on demand.
  * A `sheetId` parameter must name a live sheet.
  */
-export type WorkbookModel = Omit<Calculation, 'refreshCell'> & {
+export type WorkbookModel = Omit<Calculation, 'refreshCell' | 'refreshVolatileCells'> & {
   locale: string;
   getLayout(): WorkbookLayout;
   /** The stored content of a cell. Calculates nothing. */
@@ -69,8 +69,12 @@ export function createWorkbookModel(
   for (const cell of entities.cells) store.setCell(cell.id, cell);
   let layout = createWorkbookLayout(entities.sheets);
   let calculation: Calculation | null = null;
+  let hasNewInput = false;
 
   function getCalculation(): Calculation {
+    // As in Excel, an edit updates NOW and RAND: once, however many cells it changed.
+    if (hasNewInput) calculation?.refreshVolatileCells();
+    hasNewInput = false;
     return (calculation ??= createCalculation(layout, store));
   }
 
@@ -116,7 +120,7 @@ export function createWorkbookModel(
     peekValue: (sheetId, position) => getCalculation().peekValue(sheetId, position),
     calculateRange: (sheetId, range, timeoutMs) =>
       getCalculation().calculateRange(sheetId, range, timeoutMs),
-    refreshVolatileCells: () => calculation?.refreshVolatileCells(),
+    getSpillArea: (sheetId, position) => getCalculation().getSpillArea(sheetId, position),
     getBounds: (sheetId) => store.getBounds(getSheetOrThrow(layout, sheetId)),
     getCell,
     getUsedSize,
@@ -140,6 +144,7 @@ export function createWorkbookModel(
       store.setCell(cellId, cell);
       if (position && getContent(position.sheetId, position).raw !== previousRaw) {
         calculation?.refreshCell(position.sheetId, position);
+        hasNewInput = true;
       }
     },
   };
