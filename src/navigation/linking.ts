@@ -18,8 +18,9 @@ function parseTarget(text: string): ThreadTarget | undefined {
   return targetSchema.safeParse({ collection, id }).data;
 }
 
-function stringifyTarget(target: ThreadTarget): string {
-  return `${target.collection}.${target.id}`;
+function stringifyTarget(target: ThreadTarget | undefined): string {
+  // React Navigation omits a query parameter whose value is "undefined".
+  return target ? `${target.collection}.${target.id}` : 'undefined';
 }
 
 const targetParam = { parse: { target: parseTarget }, stringify: { target: stringifyTarget } };

@@ -32,7 +32,7 @@ const DESTINATION_ROUTES = [
 
 const EmptyScreen = () => <View />;
 
-function createTestDependencies(device: TestDevice | null): Dependencies {
+export function createTestDependencies(device: TestDevice | null): Dependencies {
   return {
     // A test that reaches Firebase mocks the service module that it goes through.
     firebase: {} as Firebase,

@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable as NativePressable,
   StyleSheet,
   View,
+  type GestureResponderEvent,
   type PressableProps as NativePressableProps,
   type StyleProp,
   type ViewStyle,
@@ -19,7 +20,31 @@ export interface PressableProps extends Omit<NativePressableProps, 'style' | 'ch
   children?: ReactNode;
 }
 
-/** A button with press, hover and focus states, and haptic feedback on a long press. */
+/** Adds haptic feedback to a long press, and treats a right click in a browser as one. */
+function useLongPress(onLongPress: PressableProps['onLongPress']): NativePressableProps {
+  const wasLongPressed = useRef(false);
+  if (!onLongPress) return {};
+
+  const handlers = {
+    onLongPress: (event: GestureResponderEvent) => {
+      wasLongPressed.current = true;
+      playHaptic('impact');
+      onLongPress(event);
+    },
+    onTouchEnd: (event: GestureResponderEvent) => {
+      // A browser would turn the release into a click on the sheet that the long press opened.
+      if (wasLongPressed.current) event.preventDefault();
+      wasLongPressed.current = false;
+    },
+    onContextMenu: (event: GestureResponderEvent) => {
+      event.preventDefault();
+      onLongPress(event);
+    },
+  };
+  return handlers;
+}
+
+/** A button with press, hover and focus states. */
 export function Pressable({
   style,
   children,
@@ -28,6 +53,7 @@ export function Pressable({
 }: PressableProps): ReactElement {
   const { colors } = useAppTheme();
   const [isHovered, setIsHovered] = useState(false);
+  const longPressProps = useLongPress(onLongPress);
   const borderRadius = StyleSheet.flatten(style)?.borderRadius;
 
   return (
@@ -37,13 +63,7 @@ export function Pressable({
       {...pressableProps}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      onLongPress={
-        onLongPress &&
-        ((event) => {
-          playHaptic('impact');
-          onLongPress(event);
-        })
-      }
+      {...longPressProps}
       // A browser draws its keyboard focus ring with the outline properties.
       style={[
         { outlineColor: colors.primary },
