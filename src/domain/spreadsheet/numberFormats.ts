@@ -116,3 +116,7 @@ export function changeDecimalCount(
     digit ? pattern : text,
   );
 }
+
+export function getDefaultCurrencySymbol(locale: string): string {
+  return getLocale(locale)?.currency ?? '$';
+}

@@ -1,3 +1,4 @@
+import { normalizeText } from '../search';
 import { formatValue } from './displayText';
 import { clipRange, listPositions, type GridRange, type SheetPosition } from './range';
 import { getSheetOrThrow, getSheetSize } from './sheetLayout';
@@ -68,29 +69,22 @@ export function* summarizeRange(
   return summary;
 }
 
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** The cells whose shown text or input contains `query`, ignoring case and accents. */
 export function* findCells(
   model: WorkbookModel,
   sheetIds: readonly string[],
   query: string,
 ): SlicedTask<SheetPosition[]> {
-  const foldedQuery = foldText(query);
+  const normalizedQuery = normalizeText(query);
   const matches: SheetPosition[] = [];
   const wholeSheet = { top: 0, left: 0, bottom: Infinity, right: Infinity };
-  for (const sheetId of foldedQuery === '' ? [] : sheetIds) {
+  for (const sheetId of normalizedQuery === '' ? [] : sheetIds) {
     yield* scanRange(model, sheetId, wholeSheet, (position) => {
       if (matches.length >= MAXIMUM_MATCH_COUNT) return false;
       const { numberFormat } = model.getContent(sheetId, position).format;
       const text = formatValue(model.getValue(sheetId, position), numberFormat, model.locale);
       const searchedText = `${text}\n${model.getInput(sheetId, position)}`;
-      if (foldText(searchedText).includes(foldedQuery)) matches.push(position);
+      if (normalizeText(searchedText).includes(normalizedQuery)) matches.push(position);
       return true;
     });
   }

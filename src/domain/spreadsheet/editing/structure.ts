@@ -31,9 +31,13 @@ export function planLineInsertion(
   return { operations: [{ type: 'insertLines', id: target.sheetId, axis, lineIds, beforeId }] };
 }
 
-export function planLineDeletion(target: EditTarget, { axis, first, last }: LineSpan): EditPlan {
-  const lineIds = listIndexes(first, last).map(getTargetSheet(target)[axis].getId);
-  return { operations: [{ type: 'deleteLines', id: target.sheetId, axis, lineIds }] };
+export function listLineIds(target: EditTarget, { axis, first, last }: LineSpan): string[] {
+  return listIndexes(first, last).map(getTargetSheet(target)[axis].getId);
+}
+
+export function planLineDeletion(target: EditTarget, span: LineSpan): EditPlan {
+  const lineIds = listLineIds(target, span);
+  return { operations: [{ type: 'deleteLines', id: target.sheetId, axis: span.axis, lineIds }] };
 }
 
 export function clampColumnWidth(width: number): number {

@@ -15,6 +15,7 @@ export const FIRST_CELL: GridPosition = { rowIndex: 0, columnIndex: 0 };
 export type EditorState = {
   /** The structure that the positions and the references below refer to. */
   layout: WorkbookLayout;
+  /** Names no sheet of `layout` while the thread is loading or has none. */
   sheetId: string;
   selection: Selection;
   session: EditSession | null;
@@ -47,16 +48,11 @@ export type NavigationCommand =
 
 export type EditorCommand = TextCommand | NavigationCommand;
 
-export function createEditorState(
-  layout: WorkbookLayout,
-  sheetId: string,
-  position: GridPosition = FIRST_CELL,
-): EditorState {
-  const selection = selectCell(position);
+export function createEditorState(layout: WorkbookLayout, preferredSheetId?: string): EditorState {
   return {
     layout,
-    sheetId,
-    selection,
+    sheetId: preferredSheetId ?? layout.sheets[0]?.id ?? '',
+    selection: selectCell(FIRST_CELL),
     session: null,
     rowStartColumnIndex: null,
     navigationCount: 0,

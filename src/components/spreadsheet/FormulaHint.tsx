@@ -1,0 +1,81 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  canPickReference,
+  getNamePrefix,
+  getTextBeforeCaret,
+  type EditedText,
+} from '../../domain/spreadsheet/editor/editedText';
+import { findEnclosingCall } from '../../domain/spreadsheet/editor/formulaSyntax';
+import {
+  getParameterIndex,
+  listFunctionsByPrefix,
+  listParameterLabels,
+} from '../../domain/spreadsheet/editor/functionSearch';
+import { findFunctionInfo, type FunctionInfo } from '../../formula';
+import { Chip, Text } from '../common';
+import { StatusLine, StatusRow } from './StatusLine';
+
+const SUGGESTION_COUNT = 6;
+
+type FormulaHintProps = {
+  edited: EditedText;
+  /** Absent while the function keyboard lists the matches itself. */
+  onSuggestionPress?(functionInfo: FunctionInfo): void;
+};
+
+/** Matching functions while a name is typed, and else the argument that the caret is in. */
+export function FormulaHint({ edited, onSuggestionPress }: FormulaHintProps): ReactElement {
+  const { t } = useTranslation('spreadsheet');
+  const namePrefix = getNamePrefix(edited);
+  const suggestions = namePrefix === '' ? [] : listFunctionsByPrefix(namePrefix);
+  if (onSuggestionPress && suggestions.length > 0) {
+    return (
+      <StatusRow>
+        {suggestions.slice(0, SUGGESTION_COUNT).map((functionInfo) => (
+          <Chip
+            key={functionInfo.name}
+            label={functionInfo.name}
+            background="primaryContainer"
+            onPress={() => onSuggestionPress(functionInfo)}
+          />
+        ))}
+      </StatusRow>
+    );
+  }
+
+  const call = findEnclosingCall(getTextBeforeCaret(edited));
+  const functionInfo = call && findFunctionInfo(call.functionName);
+  if (!call || !functionInfo) {
+    const isPicking = canPickReference(edited);
+    return (
+      <StatusLine icon={isPicking ? 'gesture-tap' : 'function-variant'}>
+        {t(isPicking ? 'hints.pick' : 'hints.continue')}
+      </StatusLine>
+    );
+  }
+
+  const currentIndex = getParameterIndex(functionInfo, call.argumentIndex);
+  return (
+    <StatusLine icon="function-variant">
+      <Text variant="secondary" weight="semibold">
+        {functionInfo.name}
+      </Text>
+      (
+      {listParameterLabels(functionInfo).map((label, index) => (
+        <Fragment key={index}>
+          {index > 0 && ', '}
+          {index === currentIndex ? (
+            <Text testID="current-argument" variant="secondary" weight="bold" color="primary">
+              {label}
+            </Text>
+          ) : (
+            label
+          )}
+        </Fragment>
+      ))}
+      )
+    </StatusLine>
+  );
+}

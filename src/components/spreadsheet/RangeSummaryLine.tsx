@@ -1,0 +1,66 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatValue, type GridRange } from '../../domain/spreadsheet';
+import { getNumberFormatKind } from '../../domain/spreadsheet/numberFormats';
+import { summarizeRange } from '../../domain/spreadsheet/scanning';
+import { useSlicedTask } from '../../hooks/spreadsheet/useSlicedTask';
+import type { WorkbookSnapshot } from '../../hooks/spreadsheet/workbookStore';
+import { Text } from '../common';
+import { StatusLine, StatusRow } from './StatusLine';
+
+const SUMMARY_DIGIT_COUNT = 7;
+
+type RangeSummaryLineProps = GridRange & { workbook: WorkbookSnapshot; sheetId: string };
+
+export function RangeSummaryLine({
+  workbook,
+  sheetId,
+  top,
+  left,
+  bottom,
+  right,
+}: RangeSummaryLineProps): ReactElement {
+  const { t } = useTranslation('spreadsheet');
+  const summary = useSlicedTask(
+    useCallback(
+      () => summarizeRange(workbook.model, sheetId, { top, left, bottom, right }),
+      [workbook, sheetId, top, left, bottom, right],
+    ),
+  );
+  if (!summary) return <StatusLine icon="sigma">{t('summary.calculating')}</StatusLine>;
+
+  const { sum, numberCount, valueCount, numberFormat } = summary;
+  const { locale } = workbook.model;
+  const format = getNumberFormatKind(numberFormat) === 'date' ? null : numberFormat;
+  const average = format
+    ? sum / numberCount
+    : Number((sum / numberCount).toPrecision(SUMMARY_DIGIT_COUNT));
+  const figures = [
+    ...(numberCount > 0
+      ? ([
+          ['sum', formatValue(sum, format, locale)],
+          ['average', formatValue(average, numberFormat, locale)],
+        ] as const)
+      : []),
+    ['count', formatValue(valueCount, '#,##0', locale)] as const,
+  ];
+  return (
+    <StatusRow>
+      {figures.map(([name, text]) => (
+        <Text
+          key={name}
+          variant="secondary"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.4}
+          style={{ marginRight: 6 }}
+        >
+          {t(`summary.${name}`)}{' '}
+          <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.4}>
+            {text}
+          </Text>
+        </Text>
+      ))}
+    </StatusRow>
+  );
+}

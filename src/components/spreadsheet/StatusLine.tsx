@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import {
+  defineStyles,
+  spacing,
+  tones,
+  useAppTheme,
+  useStyles,
+  type Tone,
+} from '../../styles/theme';
+import { Icon, Text, type IconName } from '../common';
+
+type StatusLineProps = { icon: IconName; tone?: Tone; children: ReactNode };
+
+/** A sentence about the selection, between the grid and the formula bar. */
+export function StatusLine({ icon, tone = 'neutral', children }: StatusLineProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const { colors } = useAppTheme();
+  const { foreground, background } = tones[tone];
+  return (
+    <View
+      role="status"
+      style={[styles.line, tone !== 'neutral' && { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} size={16} color={foreground} />
+      <Text
+        variant="secondary"
+        color={foreground}
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+/** Like `StatusLine`, for a row of items that scrolls when it does not fit. */
+export function StatusRow({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <ScrollView
+      horizontal
+      role="status"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scroller}
+      contentContainerStyle={styles.items}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => {
+  const frame = {
+    borderTopWidth: 1,
+    borderTopColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  };
+  return {
+    line: {
+      ...frame,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.md,
+      paddingVertical: 7,
+    },
+    text: { flex: 1 },
+    scroller: { ...frame, flexGrow: 0, flexShrink: 0 },
+    items: {
+      flexGrow: 1,
+      alignItems: 'center',
+      gap: spacing.sm,
+      minHeight: 32,
+      paddingHorizontal: spacing.md,
+    },
+  };
+});

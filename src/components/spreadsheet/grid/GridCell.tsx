@@ -1,0 +1,98 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, Text, View, type GestureResponderEvent, type TextStyle } from 'react-native';
+
+import { formatCellLabel, type CellDisplay, type GridPosition } from '../../../domain/spreadsheet';
+import { MAXIMUM_GRID_FONT_SCALE } from '../../../hooks/spreadsheet/useGridViewport';
+import { i18n } from '../../../locales';
+import { CELL_PADDING, type GridStyles } from './gridStyles';
+
+const LONG_PRESS_DELAY_MS = 400;
+/** More than the widest cell shows. Laying out the rest of a long text would only cost time. */
+const MAXIMUM_DRAWN_LENGTH = 200;
+
+export type CellHandlers = {
+  onPress(position: GridPosition, isExtending: boolean): void;
+  onLongPress(position: GridPosition): void;
+};
+
+type GridCellProps = CellDisplay &
+  GridPosition & {
+    width: number;
+    /** The width of the empty cells to the right that long text may cover. */
+    overflowWidth: number;
+    isActive: boolean;
+    handlers: CellHandlers;
+    styles: GridStyles;
+  };
+
+/** Only a browser's events carry modifier keys. */
+export function hasShiftKey({ nativeEvent }: GestureResponderEvent): boolean {
+  return 'shiftKey' in nativeEvent && nativeEvent.shiftKey === true;
+}
+
+function getFontStyle({ isBold, isItalic, styles }: GridCellProps): TextStyle | undefined {
+  if (isItalic) return isBold ? styles.boldItalic : styles.italic;
+  return isBold ? styles.bold : undefined;
+}
+
+function describeCell(label: string, text: string, { hasComment, hasNote }: CellDisplay): string {
+  const parts = [
+    label,
+    text,
+    hasComment && i18n.t('spreadsheet:grid.hasComment'),
+    hasNote && i18n.t('spreadsheet:grid.hasNote'),
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+export const GridCell = memo(function GridCell(props: GridCellProps): ReactElement {
+  const {
+    rowIndex,
+    columnIndex,
+    kind,
+    width,
+    overflowWidth,
+    fillColor,
+    textColor,
+    handlers,
+    styles,
+  } = props;
+  const position = { rowIndex, columnIndex };
+  const label = formatCellLabel(position);
+  const text = kind === 'calculating' ? '…' : props.text.slice(0, MAXIMUM_DRAWN_LENGTH);
+  return (
+    <Pressable
+      role="button"
+      testID={`cell-${label}`}
+      tabIndex={-1}
+      aria-label={describeCell(label, text, props)}
+      aria-selected={props.isActive}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onPress={(event) => handlers.onPress(position, hasShiftKey(event))}
+      onLongPress={() => handlers.onLongPress(position)}
+      style={[styles.cell, fillColor && styles.fills[fillColor], { width }]}
+    >
+      {text !== '' && (
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAXIMUM_GRID_FONT_SCALE}
+          style={[
+            styles.text,
+            styles[props.alignment],
+            getFontStyle(props),
+            textColor && styles.textColors[textColor],
+            kind !== 'text' && kind !== 'empty' && styles[kind],
+            overflowWidth > 0 && [
+              styles.overflowingText,
+              { width: width + overflowWidth - 2 * CELL_PADDING },
+            ],
+          ]}
+        >
+          {text}
+        </Text>
+      )}
+      {props.hasComment && <View style={styles.commentMarker} />}
+      {props.hasNote && <View style={styles.noteMarker} />}
+    </Pressable>
+  );
+});
