@@ -23,7 +23,7 @@ import { useContacts } from '../hooks/contacts/useContacts';
 import { useStartChat } from '../hooks/contacts/useStartChat';
 import { useIsOnline } from '../hooks/sync';
 import { useCopyText } from '../hooks/useCopyText';
-import { listContactRows, searchContacts } from '../services/contacts/contactList';
+import { listContactRows, searchContacts } from '../domain/contacts/contactList';
 import { ContactDialog } from './contacts/ContactDialog';
 
 export function ContactsScreen(): ReactElement {

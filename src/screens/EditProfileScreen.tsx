@@ -18,10 +18,11 @@ import { useSnackbar } from '../context/SnackbarContext';
 import { MAX_DISPLAY_NAME_LENGTH } from '../domain/api';
 import { useProfileForm } from '../hooks/settings/useProfileForm';
 import { useIsOnline } from '../hooks/sync';
-import { sizes, spacing } from '../styles/theme';
+import { sizes, spacing, useAppTheme } from '../styles/theme';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const { user } = useSession();
   const isOnline = useIsOnline();
@@ -82,6 +83,7 @@ export function EditProfileScreen(): ReactElement {
         />
         <TextField
           readOnly
+          style={{ color: colors.onSurfaceVariant }}
           label={t('profile.email')}
           icon="lock-outline"
           value={user.email}

@@ -55,7 +55,6 @@ export function ImportContactsScreen(): ReactElement {
       case 'done': {
         const { counts, fileName } = state;
         const notes = [
-          t('import.source', { fileName }),
           counts.skippedCount > 0 && t('import.skippedNote'),
           counts.mergedCount > 0 && t('import.mergedNote'),
         ];
@@ -66,7 +65,7 @@ export function ImportContactsScreen(): ReactElement {
               counts.mergedCount > 0 ? 'import.summaryWithMerged' : 'import.summary',
               counts,
             )}
-            message={notes.filter(Boolean).join(' ')}
+            message={notes.filter(Boolean).join(' ') || fileName}
             action={{ label: t('import.viewContacts'), onPress: () => navigation.goBack() }}
             secondaryAction={{ label: t('import.importAnother'), onPress: resetImport }}
           />

@@ -13,11 +13,11 @@ export const PRINT_COLORS = {
 } as const;
 
 export const CELL_TEXT_COLORS: Record<CellColor, string> = {
-  gray: '#666e76',
-  red: '#c92a2a',
-  orange: '#c2570c',
-  yellow: '#8a7400',
-  green: '#267c38',
+  gray: '#565e66',
+  red: '#b82020',
+  orange: '#9e4a00',
+  yellow: '#7a6000',
+  green: '#1e6b2c',
   blue: '#1864ab',
   purple: '#6741d9',
 };
@@ -26,8 +26,8 @@ export const CELL_FILL_COLORS: Record<CellColor, string> = {
   gray: '#e9ecef',
   red: '#ffe3e3',
   orange: '#ffe8cc',
-  yellow: '#fff9bf',
+  yellow: '#fff3bf',
   green: '#d3f9d8',
-  blue: '#d0ebff',
-  purple: '#e5dbff',
+  blue: '#dcefff',
+  purple: '#ebe4ff',
 };

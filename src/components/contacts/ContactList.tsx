@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Contact } from '../../domain/api';
-import type { ContactListRow } from '../../services/contacts/contactList';
+import type { ContactListRow } from '../../domain/contacts/contactList';
 import { sizes, spacing } from '../../styles/theme';
 import { SectionLabel } from '../common';
 import { ContactRow } from './ContactRow';

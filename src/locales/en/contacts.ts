@@ -54,7 +54,6 @@ export default {
     importing: 'Importing contacts',
     summary: '{{addedCount}} added, {{skippedCount}} skipped',
     summaryWithMerged: '{{addedCount}} added, {{skippedCount}} skipped, {{mergedCount}} merged',
-    source: 'From {{fileName}}.',
     skippedNote: 'Skipped entries have no valid email address.',
     mergedNote: 'Merged entries repeat an address that you already have.',
     interrupted: {

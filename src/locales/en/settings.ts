@@ -71,8 +71,8 @@ export default {
     effects: {
       account: { title: 'Your account is erased', subtitle: 'With your profile and contacts' },
       messages: {
-        title: 'Your messages and comments go',
-        subtitle: 'For everyone, in every thread',
+        title: 'What you said is erased',
+        subtitle: 'Messages and comments, for everyone',
       },
       sharedWork: { title: 'Shared work stays', subtitle: 'Your edits remain, without your name' },
     },
@@ -80,7 +80,7 @@ export default {
     outcome: {
       transferred: 'Passes to {{name}}',
       deleted: 'Deleted, since only you are in it',
-      deletedFromTrash: 'Deleted from Trash',
+      deletedFromTrash: 'Deleted, since it’s in Trash',
     },
     unknownSuccessor: 'another member',
     showMore: 'Show {{count}} more',

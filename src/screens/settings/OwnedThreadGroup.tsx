@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, Row, RowGroup } from '../../components/common';
+import { Row, RowGroup } from '../../components/common';
 import { threadTypeIcons } from '../../components/common/ThreadTypeTile';
 import { useOwnedThreads } from '../../hooks/settings/useOwnedThreads';
 
@@ -24,13 +24,6 @@ export function OwnedThreadGroup(): ReactElement | null {
           subtitle={t(`deleteData.outcome.${outcome}`, {
             name: successorName || t('deleteData.unknownSuccessor'),
           })}
-          trailing={
-            outcome === 'transferred' ? (
-              <Icon name="account-arrow-right-outline" size={20} color="onSurfaceVariant" />
-            ) : (
-              <Icon name="trash-can-outline" size={20} color="error" />
-            )
-          }
         />
       ))}
       {hiddenCount > 0 && (

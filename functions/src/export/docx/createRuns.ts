@@ -6,10 +6,9 @@ import {
   TextRun as Run,
 } from 'docx';
 import type { TextRun } from '../../../../src/domain/inlineContent';
-import { PRINT_COLORS } from '../colors';
 import { hasRightToLeftScript } from '../print/direction';
 import { toXmlText } from '../xmlText';
-import { CODE_FONT } from './styles';
+import { STYLE_IDS } from './styles';
 
 // From a right-to-left letter to the last one before the next left-to-right letter.
 const RIGHT_TO_LEFT_SPAN =
@@ -21,9 +20,7 @@ function toRunOptions({ bold, italic, underline, strike, code, href }: TextRun):
     italics: italic,
     underline: underline && { type: 'single' },
     strike,
-    font: code && CODE_FONT,
-    shading: code && { type: 'clear', fill: PRINT_COLORS.codeBackground },
-    style: href && 'Hyperlink',
+    style: code ? STYLE_IDS.code : href && 'Hyperlink',
   };
 }
 

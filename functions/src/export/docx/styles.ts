@@ -4,13 +4,14 @@ import { TEXT_STYLES, type TextStyle } from '../print/pageStyle';
 
 // Word documents don't embed their fonts, so these are ones that every system has.
 const TEXT_FONT = 'Arial';
-export const CODE_FONT = 'Courier New';
+const CODE_FONT = 'Courier New';
 
 export const STYLE_IDS = {
   caption: 'Caption',
   tableText: 'TableText',
   footer: 'Footer',
   checkedItem: 'CheckedItem',
+  code: 'VerbatimChar',
 } as const;
 
 /** Word measures in twentieths of a point. */
@@ -56,6 +57,14 @@ export const DOCUMENT_STYLES: IStylesOptions = {
     listParagraph: createStyle({ ...TEXT_STYLES.listItem, spaceBefore: 0 }),
     hyperlink: { run: { color: PRINT_COLORS.link, underline: {} } },
   },
+  characterStyles: [
+    // Pandoc's name for inline code, which converters recognize.
+    {
+      id: STYLE_IDS.code,
+      name: 'Verbatim Char',
+      run: { font: CODE_FONT, shading: { type: 'clear', fill: PRINT_COLORS.codeBackground } },
+    },
+  ],
   paragraphStyles: [
     { id: 'Normal', name: 'Normal', quickFormat: true },
     {

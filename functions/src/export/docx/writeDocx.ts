@@ -58,7 +58,7 @@ function createFooter({ title, pageSize }: PrintDocument): Footer {
     tabStops: [{ type: 'right', position: toTwips(getContentWidth(pageSize)) }],
     children: [
       ...createRuns([{ text: createExcerpt(title, FOOTER_TITLE_LENGTH) }]),
-      ...[new Tab(), PageNumber.CURRENT, ' / ', PageNumber.TOTAL_PAGES].map(
+      ...[new Tab(), PageNumber.CURRENT, ' of ', PageNumber.TOTAL_PAGES].map(
         (child) => new TextRun({ children: [child] }),
       ),
     ],

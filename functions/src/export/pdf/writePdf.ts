@@ -25,7 +25,7 @@ function drawFooters(pdf: PDFKit.PDFDocument, { title, pageSize }: PrintDocument
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     pdf.switchToPage(pageIndex);
     drawText(createExcerpt(title, FOOTER_TITLE_LENGTH), 'left');
-    drawText(`${pageIndex + 1} / ${pageCount}`, 'right');
+    drawText(`${pageIndex + 1} of ${pageCount}`, 'right');
   }
 }
 

@@ -1,6 +1,6 @@
-import type { Contact } from '../../domain/api';
-import { getContactLabel } from '../../domain/contacts/contact';
-import { matchesTerms, normalizeText, parseTerms } from '../../domain/search.ts';
+import type { Contact } from '../api';
+import { getContactLabel } from './contact';
+import { matchesTerms, normalizeText, parseTerms } from '../search';
 
 const OTHER_SECTION = '#';
 

@@ -1,0 +1,192 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createSyncFixture, MAYA, renderScreen } from '../../tests/support';
+import { createContact } from '../domain/contacts/contact';
+import { writeCachedContacts } from '../services/contacts/contactCache';
+import { fetchContacts, listenToContacts } from '../services/contacts/contactReads';
+import { deleteContact, saveContact, saveContacts } from '../services/contacts/contactWrites';
+import { addMember } from '../services/members';
+import { ContactsScreen } from './ContactsScreen';
+import { ImportContactsScreen } from './ImportContactsScreen';
+
+jest.mock('../services/contacts/contactReads');
+jest.mock('../services/contacts/contactWrites');
+jest.mock('../services/members');
+
+const MAYA_CONTACT = createContact('alex', { name: MAYA.displayName, email: MAYA.email }, 'vcf');
+const EMILE_CONTACT = createContact('alex', { name: 'Émile', email: 'er@example.com' }, 'manual');
+
+async function renderContacts(
+  contacts = [MAYA_CONTACT, EMILE_CONTACT],
+  fixture = createSyncFixture(),
+) {
+  jest.mocked(listenToContacts).mockImplementation((_firebase, _ownerId, { onContacts }) => {
+    void Promise.resolve(contacts).then(onContacts);
+    return () => {};
+  });
+  const device = await fixture.startDevice();
+  return { device, ...(await renderScreen(<ContactsScreen />, device)) };
+}
+
+async function chooseAction(contactName: string, action: string) {
+  fireEvent.press(await screen.findByText(contactName));
+  const button = await screen.findByText(action);
+  await act(async () => fireEvent.press(button));
+}
+
+async function submitEmail(email: string) {
+  fireEvent.changeText(await screen.findByLabelText('Email address'), email);
+  await act(async () => fireEvent.press(screen.getByText('Save')));
+}
+
+beforeEach(() => {
+  for (const mock of [saveContact, saveContacts, deleteContact, addMember])
+    jest.mocked(mock).mockReset();
+});
+
+describe('Contacts', () => {
+  it('leads from the empty state to the import', async () => {
+    const { navigation } = await renderContacts([]);
+
+    fireEvent.press(await screen.findByText('Import address book'));
+
+    expect(navigation.getCurrentRoute()?.name).toBe('ImportContacts');
+  });
+
+  it('searches without regard to accents', async () => {
+    await renderContacts();
+
+    fireEvent.changeText(await screen.findByLabelText('Search contacts'), 'emile');
+
+    expect(await screen.findByText('Émile')).toBeOnTheScreen();
+    expect(screen.queryByText('Maya Chen')).toBeNull();
+  });
+
+  it('shows the cached list offline', async () => {
+    jest.mocked(listenToContacts).mockReturnValue(() => {});
+    const device = await createSyncFixture().startDevice(undefined, { isConnected: false });
+    await writeCachedContacts(device.storage, 'alex', [MAYA_CONTACT]);
+
+    await renderScreen(<ContactsScreen />, device);
+
+    expect(await screen.findByText('Maya Chen')).toBeOnTheScreen();
+  });
+
+  it('saves a new contact with a normalized address', async () => {
+    await renderContacts();
+    fireEvent.press(screen.getByLabelText('Add a contact'));
+
+    await submitEmail(' Tom@Example.com ');
+
+    expect(jest.mocked(saveContact).mock.calls[0]?.[1]).toMatchObject({
+      email: 'tom@example.com',
+      source: 'manual',
+    });
+    expect(screen.queryByText('New contact')).toBeNull();
+  });
+
+  it.each([
+    ['tom@', 'Enter an address like name@example.com'],
+    ['MAYA@example.com', 'This address is already saved as Maya Chen'],
+  ])('refuses the address %s', async (email, expectedError) => {
+    await renderContacts();
+    fireEvent.press(screen.getByLabelText('Add a contact'));
+
+    await submitEmail(email);
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(saveContact).not.toHaveBeenCalled();
+  });
+
+  it('keeps the typed text when saving needs a connection', async () => {
+    const { device } = await renderContacts();
+    await chooseAction('Émile', 'Edit');
+    act(() => device.client.setConnected(false));
+
+    await submitEmail('emile@example.com');
+
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('emile@example.com')).toBeOnTheScreen();
+  });
+
+  it('restores a deleted contact with Undo', async () => {
+    await renderContacts();
+    await chooseAction('Émile', 'Delete');
+
+    fireEvent.press(await screen.findByText('Undo'));
+
+    await waitFor(() => expect(saveContact).toHaveBeenCalledWith({}, EMILE_CONTACT));
+    expect(deleteContact).toHaveBeenCalledWith({}, EMILE_CONTACT.id);
+  });
+
+  it('starts a chat and invites a contact who has no account', async () => {
+    jest.mocked(addMember).mockResolvedValue({ status: 'invited' });
+    const { device, navigation } = await renderContacts();
+
+    await chooseAction('Émile', 'Start a chat');
+
+    expect(await screen.findByText(/we emailed an invitation/)).toBeOnTheScreen();
+    const threadId = device.client.inbox.getState().items[0]?.thread.id;
+    expect(addMember).toHaveBeenCalledWith({}, threadId, 'er@example.com', 'editor');
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Thread', params: { threadId } });
+  });
+
+  it('opens the existing chat with a contact', async () => {
+    const fixture = createSyncFixture();
+    const threadId = await fixture.createThread('chat', { editors: [MAYA] });
+    const { navigation } = await renderContacts([MAYA_CONTACT], fixture);
+
+    await chooseAction('Maya Chen', 'Start a chat');
+
+    await waitFor(() => expect(navigation.getCurrentRoute()?.params).toMatchObject({ threadId }));
+  });
+});
+
+describe('Import address book', () => {
+  function formatCards(...emails: string[]) {
+    return emails
+      .map((email) => `BEGIN:VCARD\nVERSION:3.0\nFN:Name\nEMAIL:${email}\nEND:VCARD\n`)
+      .join('');
+  }
+
+  async function importText(text: string) {
+    jest.mocked(fetchContacts).mockResolvedValue([MAYA_CONTACT]);
+    const device = await createSyncFixture().startDevice();
+    const { dependencies } = await renderScreen(<ImportContactsScreen />, device);
+    jest.mocked(dependencies.fileGateway.pickFile).mockResolvedValue({
+      name: 'contacts.vcf',
+      size: text.length,
+      readBytes: async () => new TextEncoder().encode(text),
+      upload: jest.fn(),
+    });
+    await act(async () => fireEvent.press(screen.getByText('Choose a file')));
+  }
+
+  it('check 10: reports the added and skipped entries', async () => {
+    await importText(
+      formatCards('a@example.com', 'b@example.com', 'c@example.com', 'd@example.com', ''),
+    );
+
+    expect(await screen.findByText('4 added, 1 skipped')).toBeOnTheScreen();
+  });
+
+  it('reports merged entries when there are some', async () => {
+    await importText(formatCards('a@example.com', 'A@example.com', MAYA.email));
+
+    expect(await screen.findByText('1 added, 0 skipped, 2 merged')).toBeOnTheScreen();
+  });
+
+  it('refuses a file that is not an address book', async () => {
+    await importText('Shopping list');
+
+    expect(await screen.findByText('Could not read this file')).toBeOnTheScreen();
+  });
+
+  it('repeats an interrupted import without asking for the file again', async () => {
+    jest.mocked(saveContacts).mockRejectedValueOnce(new Error('unavailable'));
+    await importText(formatCards('a@example.com'));
+
+    await act(async () => fireEvent.press(screen.getByText('Try again')));
+
+    expect(await screen.findByText('1 added, 0 skipped')).toBeOnTheScreen();
+  });
+});
