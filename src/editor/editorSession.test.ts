@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import {
   createTextOperation,
   listBlockOperations,
+  PAGE_SETTINGS,
   toContent,
 } from '../../tests/support/editor/blocks';
 import { createPageModel, type PageModel } from '../../tests/support/editor/pageModel';
@@ -22,15 +23,7 @@ import { isLive } from '../domain/entities';
 import { sortByOrder } from '../domain/order';
 import { openEditorSession, toEditorBlock } from './editorSession';
 import { splitBlock, toggleStyle } from './page/editing/blockCommands';
-import type { BlockPatch, PageSettings } from './protocol';
-
-const SETTINGS: PageSettings = {
-  isEditable: true,
-  isDark: false,
-  fontScale: 1,
-  colors: {},
-  labels: { title: '', body: '', placeholder: '' },
-};
+import type { BlockPatch } from './protocol';
 
 /** A page and a session whose messages wait until the test delivers them. */
 async function openEditor(device: TestDevice, threadId: string) {
@@ -39,7 +32,7 @@ async function openEditor(device: TestDevice, threadId: string) {
   let page!: PageModel;
   const session = openEditorSession({
     view,
-    settings: SETTINGS,
+    settings: PAGE_SETTINGS,
     submit: (operations) => device.client.submit(threadId, operations),
     postMessage(message) {
       if (message.type === 'load') page = createPageModel(message.blocks);

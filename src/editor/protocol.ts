@@ -133,6 +133,7 @@ const hostMessageSchema = z.discriminatedUnion('type', [
   defineMessage('title', { title: z.string() }),
   defineMessage('previews', { previews: z.array(embedPreviewSchema) }),
   defineMessage('markers', { markers: z.array(commentMarkerSchema) }),
+  defineMessage('selectTitle', {}),
   defineMessage('reveal', { blockId: idSchema }),
   defineMessage('command', { command: commandSchema }),
 ]);

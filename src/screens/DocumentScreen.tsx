@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../components/common';
+import { Banner, Button } from '../components/common';
 import { EditorToolbar } from '../components/document/EditorToolbar';
 import { useDependencies } from '../context/DependenciesContext';
 import { EDITOR_PAGE_HTML } from '../editor/pageHtml.generated';
 import { useDocumentEditor } from '../hooks/document/useDocumentEditor';
+import { useColumnCount } from '../hooks/useColumnCount';
 import type { ThreadContentProps } from '../navigation/routes';
 import { DocumentOverlays } from './document/DocumentOverlays';
 import { ThreadLayout } from './thread/ThreadLayout';
@@ -15,6 +16,17 @@ export function DocumentScreen({ threadId, target }: ThreadContentProps): ReactE
   const { EditorHost } = useDependencies();
   const editor = useDocumentEditor(threadId, target);
   const { hostRef, canEdit, focusedField, selection } = editor;
+
+  // An iPhone's keyboard has no key that hides it.
+  const isPhone = useColumnCount() === 1;
+  const doneButton = (
+    <Button
+      key="done"
+      variant="text"
+      label={t('done')}
+      onPress={() => editor.runCommand({ name: 'blur' })}
+    />
+  );
 
   function openLinkEditor(href: string | null): void {
     editor.openOverlay(
@@ -26,7 +38,7 @@ export function DocumentScreen({ threadId, target }: ThreadContentProps): ReactE
     <ThreadLayout
       threadId={threadId}
       background="surface"
-      actions={['share', 'history']}
+      actions={isPhone && focusedField ? [doneButton] : ['share', 'history']}
       menuActions={[
         canEdit && {
           icon: 'table-plus',

@@ -37,7 +37,6 @@ function describeTarget(event: ChangeEvent, sheetName?: string): string {
   if (targetCollection === 'cells' || targetCollection === 'cellComments') {
     return describeCells(event, sheetName);
   }
-  if (targetCollection === 'blockComments') return t('target.blocks', { count: 1 });
   if (kind.startsWith('rows') || kind.startsWith('columns')) {
     const axis = kind.startsWith('rows') ? 'rows' : 'columns';
     const target = t(`target.${axis}`, { count: Math.max(lineIds.length, 1) });

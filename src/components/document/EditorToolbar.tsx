@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import type { BlockStyle, EditorCommand, MarkName, SelectionState } from '../../editor/protocol';
-import { defineStyles, sizes, spacing, useStyles } from '../../styles/theme';
+import { sizes, spacing } from '../../styles/theme';
 import { BottomBar, SegmentedControl } from '../common';
 import type { IconName } from '../common/Icon';
 import { ToolbarButton } from './ToolbarButton';
 
 const TEXT_STYLES = ['paragraph', 'heading1', 'heading2', 'heading3'] as const;
+const BAR_PADDING = 6;
+const FULL_ROW_WIDTH = 8 * sizes.touchTarget + 2 * BAR_PADDING;
+const MAXIMUM_WIDTH = 480;
 
 interface EditorToolbarProps {
   selection: SelectionState;
@@ -27,7 +31,7 @@ export function EditorToolbar({
   onComment,
 }: EditorToolbarProps): ReactElement {
   const { t } = useTranslation('document', { keyPrefix: 'toolbar' });
-  const styles = useStyles(createStyles);
+  const isNarrow = useWindowDimensions().width < FULL_ROW_WIDTH;
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   function renderMarkButton(mark: MarkName, icon: IconName): ReactElement {
@@ -67,82 +71,72 @@ export function EditorToolbar({
     );
   }
 
+  const italicButton = renderMarkButton('italic', 'format-italic');
+
   return (
     <View role="toolbar" aria-label={t('label')}>
       <BottomBar style={styles.bar}>
         {isPanelOpen && (
-          <View style={styles.panel}>
-            <View style={styles.styleControl}>
-              <SegmentedControl<BlockStyle>
-                label={t('textStyle')}
-                options={TEXT_STYLES.map((value) => ({ value, label: t(value) }))}
-                value={selection.style ?? 'paragraph'}
-                onChange={(style) => onCommand({ name: 'toggleStyle', style })}
-              />
+          <>
+            <View style={[styles.row, styles.styleRow]}>
+              <View style={styles.styleControl}>
+                <SegmentedControl<BlockStyle>
+                  label={t('textStyle')}
+                  options={TEXT_STYLES.map((value) => ({ value, label: t(value) }))}
+                  value={selection.style ?? 'paragraph'}
+                  onChange={(style) => onCommand({ name: 'toggleStyle', style })}
+                />
+              </View>
+              {renderCommandButton('outdent', 'format-indent-decrease', selection.canOutdent)}
+              {renderCommandButton('indent', 'format-indent-increase', selection.canIndent)}
             </View>
-            <View style={styles.panelRow}>
+            <View style={styles.row}>
+              {isNarrow && italicButton}
               {renderMarkButton('underline', 'format-underline')}
               {renderMarkButton('strike', 'format-strikethrough-variant')}
               {renderMarkButton('code', 'code-tags')}
+              <ToolbarButton
+                icon="link-variant"
+                label={t('link')}
+                isActive={selection.href !== null}
+                onPress={onLink}
+              />
               {renderStyleButton('numberedList', 'format-list-numbered')}
-              {renderCommandButton('outdent', 'format-indent-decrease', selection.canOutdent)}
-              {renderCommandButton('indent', 'format-indent-increase', selection.canIndent)}
               {renderCommandButton('redo', 'redo', selection.canRedo)}
             </View>
-          </View>
+            <Divider />
+          </>
         )}
         <View style={styles.row}>
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="always"
-            showsHorizontalScrollIndicator={false}
-            contentContainerStyle={styles.scrollingButtons}
-          >
-            <ToolbarButton
-              icon="format-letter-case"
-              label={t('textStyle')}
-              isActive={isPanelOpen}
-              onPress={() => setIsPanelOpen(!isPanelOpen)}
-            />
-            {renderMarkButton('bold', 'format-bold')}
-            {renderMarkButton('italic', 'format-italic')}
-            {renderStyleButton('bulletList', 'format-list-bulleted')}
-            {renderStyleButton('checklist', 'format-list-checks')}
-            <ToolbarButton icon="table-plus" label={t('insertSheet')} onPress={onInsertSheet} />
-            <ToolbarButton icon="comment-plus-outline" label={t('comment')} onPress={onComment} />
-            <ToolbarButton
-              icon="link-variant"
-              label={t('link')}
-              isActive={selection.href !== null}
-              onPress={onLink}
-            />
-          </ScrollView>
-          <View style={styles.divider} />
-          {renderCommandButton('undo', 'undo', selection.canUndo)}
           <ToolbarButton
-            icon="keyboard-close-outline"
-            label={t('done')}
-            onPress={() => onCommand({ name: 'blur' })}
+            icon="format-letter-case"
+            label={t('moreFormats')}
+            isActive={isPanelOpen}
+            onPress={() => setIsPanelOpen(!isPanelOpen)}
           />
+          {renderMarkButton('bold', 'format-bold')}
+          {!isNarrow && italicButton}
+          {renderStyleButton('bulletList', 'format-list-bulleted')}
+          {renderStyleButton('checklist', 'format-list-checks')}
+          <ToolbarButton icon="table-plus" label={t('insertSheet')} onPress={onInsertSheet} />
+          <ToolbarButton icon="comment-plus-outline" label={t('comment')} onPress={onComment} />
+          {renderCommandButton('undo', 'undo', selection.canUndo)}
         </View>
       </BottomBar>
     </View>
   );
 }
 
-const createStyles = defineStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   bar: {
     width: '100%',
-    maxWidth: sizes.contentWidth,
+    maxWidth: MAXIMUM_WIDTH,
     alignSelf: 'center',
-    gap: 0,
-    paddingHorizontal: 6,
+    gap: spacing.xs,
+    paddingHorizontal: BAR_PADDING,
     paddingVertical: spacing.xs,
   },
-  panel: { gap: spacing.xs, paddingVertical: spacing.xs },
-  styleControl: { paddingHorizontal: 2 },
-  panelRow: { flexDirection: 'row', justifyContent: 'space-between' },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  scrollingButtons: { flexGrow: 1, justifyContent: 'space-between' },
-  divider: { width: 1, height: 24, backgroundColor: colors.outlineVariant },
-}));
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  styleRow: { gap: spacing.xs, paddingTop: spacing.xs },
+  styleControl: { flex: 1 },
+});

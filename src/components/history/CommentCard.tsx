@@ -34,5 +34,6 @@ export function CommentCard({ location, onPress, ...bylineProps }: CommentCardPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.sm },
-  pill: { maxWidth: '50%' },
+  // Shortens before the name and the time wrap.
+  pill: { flexShrink: 1000, minWidth: 64 },
 });

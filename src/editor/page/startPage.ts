@@ -65,6 +65,8 @@ function loadDocument({ blocks, settings }: LoadMessage): (message: HostMessage)
         return applySettings(message.settings);
       case 'title':
         return titleField.setTitle(message.title);
+      case 'selectTitle':
+        return titleField.selectText();
       case 'previews':
         return sheetPreviews.setPreviews(message.previews);
       case 'markers':
@@ -88,4 +90,6 @@ export function startPage(): void {
     window.addEventListener(eventName, (event) => event.preventDefault());
   }
   postMessage({ type: 'ready' });
+  // Decodes the font while the host reads the blocks, so that the text is laid out once.
+  void document.fonts.load('1em Inter');
 }

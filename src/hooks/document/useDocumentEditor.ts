@@ -16,6 +16,7 @@ import { useEditorBridge, usePostedMessage, type EditorBridge } from './useEdito
 import { useEmbedPreviews } from './useEmbedPreviews';
 import { usePageSettings } from './usePageSettings';
 import { useRevealTarget } from './useRevealTarget';
+import { useSelectNewTitle } from './useSelectNewTitle';
 import { useSubmitEdits } from './useSubmitEdits';
 
 export type DocumentOverlay =
@@ -119,6 +120,7 @@ export function useDocumentEditor(threadId: string, target?: ThreadTarget): Docu
   }
 
   useRevealTarget(bridge, view, target, openComments);
+  useSelectNewTitle(bridge, view, canEdit);
   useEffect(
     () => navigation.addListener('blur', () => runCommand({ name: 'blur' })),
     [navigation, runCommand],

@@ -4,6 +4,7 @@ import { getPlainText } from '../../domain/inlineContent';
 import type { WorkbookModel } from '../../domain/spreadsheet';
 import { i18n } from '../../locales';
 import type { ThreadView } from '../../sync/types';
+import { getBlockExcerpt } from '../../utils/describeBlock';
 import { describeActor, describeChange, type ChangeEvent } from '../../utils/describeChange';
 
 export type HistorySource = { view: ThreadView; workbook: WorkbookModel; userId: string };
@@ -47,12 +48,16 @@ export function getEntryKey({ targetCollection, targetId }: ChangeLogEntry): Ent
   return { collection: targetCollection, id: targetId };
 }
 
-/** A change to an embed reads as a change to its spreadsheet. */
-function resolveEmbed(view: ThreadView, entry: ChangeLogEntry): ChangeLogEntry {
-  const isOneBlock = entry.targetCollection === 'blocks' && entry.count === 1;
-  const sheetId = isOneBlock ? view.getEntity('blocks', entry.targetId)?.sheetId : null;
-  const sheet = sheetId ? view.getEntity('sheets', sheetId) : undefined;
-  return sheet ? { ...entry, targetCollection: 'sheets', excerpt: sheet.name } : entry;
+/** Names the text that a comment is on, and reads a change to an embed as one to its sheet. */
+function resolveTarget(view: ThreadView, entry: ChangeLogEntry): ChangeLogEntry {
+  const { targetCollection, targetId, count } = entry;
+  if (targetCollection === 'blockComments') {
+    const blockId = view.getEntity(targetCollection, targetId)?.targetId ?? '';
+    return { ...entry, excerpt: getBlockExcerpt(view, blockId) };
+  }
+  const isEmbed = targetCollection === 'blocks' && view.getEntity('blocks', targetId)?.sheetId;
+  if (!isEmbed || count > 1) return entry;
+  return { ...entry, targetCollection: 'sheets', excerpt: getBlockExcerpt(view, targetId) };
 }
 
 function formatLostText(
@@ -73,7 +78,7 @@ export function describeEntry(source: HistorySource, entry: ChangeLogEntry): Ent
   const cellId = findCellId(view, getEntryKey(entry));
   const event: ChangeEvent = {
     type: 'change',
-    change: resolveEmbed(view, entry),
+    change: resolveTarget(view, entry),
     actorId: entry.actorId,
     actorName: getName(entry.actorId),
     subjectName: getName(entry.subjectId),

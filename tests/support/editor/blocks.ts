@@ -3,7 +3,15 @@ import type { BlockFields } from '../../../src/domain/fields';
 import { serializeRuns } from '../../../src/domain/inlineContent';
 import type { Operation } from '../../../src/domain/operations/operation';
 import { getInitialOrder } from '../../../src/domain/order';
-import type { EditorBlock } from '../../../src/editor/protocol';
+import type { EditorBlock, PageSettings } from '../../../src/editor/protocol';
+
+export const PAGE_SETTINGS: PageSettings = {
+  isEditable: true,
+  isDark: false,
+  fontScale: 1,
+  colors: {},
+  labels: { title: 'Title', body: 'Document text', placeholder: '' },
+};
 
 /** A paragraph's text, or the fields of any block with `text` for its content. */
 export type BlockDraft = string | (Partial<BlockFields> & { text?: string });

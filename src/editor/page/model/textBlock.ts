@@ -24,7 +24,7 @@ export function isListItem({ kind }: BlockFormat): boolean {
 }
 
 const NUMBER_STYLES = ['decimal', 'lower-alpha', 'lower-roman'];
-const BULLET_STYLES = ['disc', 'circle', 'square'];
+const BULLETS = ['•', '–'];
 
 /** Items are siblings, so each depth has a CSS counter that every shallower item resets. */
 function createItemStyle({ kind, depth, ordered }: BlockFormat): string {
@@ -35,7 +35,7 @@ function createItemStyle({ kind, depth, ordered }: BlockFormat): string {
   }
   const marker = isNumbered
     ? `counter(depth${depth}, ${NUMBER_STYLES[depth % NUMBER_STYLES.length]}) "."`
-    : `counter(bullet, ${BULLET_STYLES[depth % BULLET_STYLES.length]})`;
+    : `"${BULLETS[depth % BULLETS.length]}"`;
   return [
     `--depth: ${depth}`,
     `--marker: ${marker}`,

@@ -5,6 +5,7 @@ import { createElement } from './elements';
 export type TitleField = {
   element: HTMLElement;
   setTitle(title: string): void;
+  selectText(): void;
   applySettings(settings: PageSettings): void;
 };
 
@@ -53,6 +54,10 @@ export function createTitleField(
     setTitle(title) {
       storedTitle = title;
       if (!hasTyped) showText(title);
+    },
+    selectText() {
+      input.focus();
+      input.select();
     },
     applySettings({ isEditable, labels }) {
       input.readOnly = !isEditable;

@@ -1,0 +1,157 @@
+import { serializeRuns } from '../../src/domain/inlineContent';
+import type { Operation } from '../../src/domain/operations/operation';
+import {
+  createSharedDocument,
+  getEditor,
+  placeCaretAfter,
+  tapToolbar,
+} from '../acceptance/support/document';
+import type { BlockDraft } from '../support/editor/blocks';
+import {
+  captureScreen,
+  createAccount,
+  createThread,
+  DESKTOP,
+  expect,
+  sendMessage,
+  submitOperations,
+  test,
+} from './support';
+
+const INTRODUCTION = serializeRuns([
+  { text: 'We open the beta on ' },
+  { text: '3 March', bold: true },
+  { text: ' to the first 200 teams, then widen it each week.' },
+]);
+
+const BLOCKS: BlockDraft[] = [
+  'We open the beta on 10 March to the first 50 teams.',
+  { kind: 'heading', level: 2, text: 'Before the beta' },
+  { kind: 'checklist', text: 'Finish the welcome emails' },
+  { kind: 'checklist', text: 'Agree on pricing' },
+  { kind: 'checklist', text: 'Record the demo' },
+  { kind: 'heading', level: 2, text: 'Budget' },
+  { kind: 'sheetEmbed', sheetId: 'costs' },
+  { kind: 'heading', level: 1, text: 'Rollout' },
+  {
+    kind: 'list',
+    ordered: true,
+    text: 'Invite the waiting list, oldest sign-ups first, in weekly waves',
+  },
+  { kind: 'list', ordered: true, depth: 1, text: 'Design teams' },
+  { kind: 'list', ordered: true, depth: 1, text: 'Everyone else' },
+  { kind: 'list', depth: 2, text: 'Keep a day free for support' },
+  { kind: 'list', ordered: true, text: 'Publish the announcement' },
+  { kind: 'heading', level: 3, text: 'Notes' },
+  {
+    content: serializeRuns([
+      { text: 'Switch on ' },
+      { text: 'beta_access', code: true },
+      { text: ' only', italic: true },
+      { text: ' after the ' },
+      { text: 'status page', href: 'https://example.com' },
+      { text: ' is live.' },
+    ]),
+  },
+  { kind: 'list', text: 'Привет, γειά σου' },
+  {
+    kind: 'list',
+    depth: 1,
+    text: 'https://example.com/a/very/long/address/that/has/no/spaces/in/it/at/all',
+  },
+  { kind: 'list', ordered: true, text: 'A new list starts at one' },
+  'An old idea that we dropped.',
+];
+
+const COSTS = [
+  ['Item', 'Planned', 'Spent'],
+  ['Video', '4000', '4350'],
+  ['Ads', '6500', '1200'],
+  ['Total', '=SUM(B2:B3)', '=SUM(C2:C3)'],
+];
+
+const SHEET_OPERATIONS: Operation[] = [
+  { type: 'saveSheet', id: 'costs', fields: { name: 'Launch costs', order: 1 } },
+  ...COSTS.flatMap((row, rowIndex) =>
+    row.map((raw, columnIndex): Operation => {
+      const alignment = columnIndex > 0 ? 'right' : 'left';
+      const format = { bold: rowIndex % 3 === 0, numberFormat: '$#,##0', alignment } as const;
+      return {
+        type: 'saveCell',
+        id: `costs-${'ABC'[columnIndex]}${rowIndex + 1}`,
+        fields: { raw, format },
+      };
+    }),
+  ),
+];
+
+test('document, comments and History', async ({ openApp }) => {
+  const { alex, maya, threadId } = await createSharedDocument(BLOCKS, SHEET_OPERATIONS);
+  await submitOperations(maya, threadId, [
+    { type: 'saveBlock', id: 'b2', fields: { checked: true } },
+    { type: 'deleteEntity', collection: 'blocks', id: 'b18', baseVersion: 1 },
+    {
+      type: 'addComment',
+      collection: 'cellComments',
+      id: 'c1',
+      targetId: 'costs-C2',
+      body: 'This is $350 over. Does it include the voice-over?',
+      mentionIds: [],
+    },
+    {
+      type: 'addComment',
+      collection: 'blockComments',
+      id: 'c2',
+      targetId: 'b3',
+      body: '@Alex can we settle this before Friday?',
+      mentionIds: [alex.userId],
+    },
+    { type: 'saveBlock', id: 'b0', fields: { content: INTRODUCTION }, baseVersion: 0 },
+  ]);
+  await sendMessage(maya, threadId, 'Can we move the beta up a week?');
+  const page = await openApp(alex, { threadId });
+  const editor = getEditor(page);
+
+  await placeCaretAfter(page, 'Record the demo');
+  await captureScreen(page, 'document-editing');
+  await tapToolbar(page, 'More formats');
+  await captureScreen(page, 'document-formats');
+  await tapToolbar(page, 'Link');
+  await captureScreen(page, 'document-link');
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+
+  await page.getByRole('button', { name: 'Review' }).tap();
+  await expect(page.getByText('Maya replaced your edit')).toBeVisible();
+  await captureScreen(page, 'history');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await captureScreen(page, 'document');
+
+  await editor.getByRole('button', { name: '1 comment' }).tap();
+  await page.getByPlaceholder('Add a comment').fill('Yes, I have two options ready.');
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).tap();
+  await captureScreen(page, 'document-comments');
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await editor.getByText('A new list starts').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'document-lists');
+
+  await alex.call('setMemberRole', { threadId, userId: maya.userId, role: 'commenter' });
+  const commenterPage = await openApp(maya, { threadId });
+  await commenterPage.getByRole('button', { name: 'Dismiss' }).tap();
+  await captureScreen(commenterPage, 'document-commenter');
+  await getEditor(commenterPage).getByText('Budget').tap();
+  await captureScreen(commenterPage, 'document-no-comments');
+
+  const desktopPage = await openApp(alex, { threadId, ...DESKTOP });
+  await getEditor(desktopPage).getByText('Budget').click();
+  await captureScreen(desktopPage, 'document-desktop');
+});
+
+test('empty document', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const page = await openApp(alex, {
+    threadId: await createThread(alex, 'document', 'Untitled document'),
+  });
+  await expect(getEditor(page)).toBeVisible();
+  await captureScreen(page, 'document-empty');
+});
