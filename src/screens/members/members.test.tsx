@@ -1,0 +1,240 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ALEX, createSyncFixture, MAYA, renderScreen, TOM } from '../../../tests/support';
+import type { AddMemberResponse } from '../../domain/api';
+import type { RootScreenProps } from '../../navigation/routes';
+import * as members from '../../services/members';
+import { MembersScreen } from '../MembersScreen';
+import { NewChatScreen } from '../NewChatScreen';
+
+jest.mock('../../services/members');
+jest.mock('../../hooks/contacts/useContacts', () => {
+  const state = { isLoaded: true, contacts: [{ name: 'Inês Silva', email: 'ines@example.com' }] };
+  return { useContacts: () => state };
+});
+
+const {
+  addMember,
+  leaveThread,
+  listenToInvitations,
+  removeMember,
+  setMemberRole,
+  withdrawInvitation,
+} = jest.mocked(members);
+const FIREBASE = expect.anything();
+
+const getSearchField = () => screen.getByPlaceholderText('Name or email address');
+const pressButton = (name: string | RegExp) =>
+  fireEvent.press(screen.getByRole('button', { name }));
+
+async function pickPerson(query: string, name: string) {
+  fireEvent.changeText(getSearchField(), query);
+  fireEvent.press(await screen.findByRole('button', { name: `Add ${name}` }));
+}
+
+async function createFixtureWithCollaborator() {
+  const fixture = createSyncFixture();
+  await fixture.createThread('chat', { editors: [TOM] });
+  return fixture;
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  addMember.mockResolvedValue({ status: 'added', userId: 'someone' });
+  setMemberRole.mockResolvedValue({ status: 'done' });
+  listenToInvitations.mockReturnValue(() => {});
+});
+
+describe('Share', () => {
+  async function openMembers(user = ALEX) {
+    const fixture = await createFixtureWithCollaborator();
+    const threadId = await fixture.createThread('document', { title: 'Plan', editors: [MAYA] });
+    const device = await fixture.startDevice(user);
+    const props = { route: { params: { threadId } } } as RootScreenProps<'Members'>;
+    const { navigation } = await renderScreen(<MembersScreen {...props} />, device);
+    await screen.findByText('Members · 2');
+    return { fixture, threadId, device, navigation };
+  }
+
+  it('adds a collaborator found by name, with the chosen role', async () => {
+    const { threadId } = await openMembers();
+    fireEvent.press(screen.getByRole('radio', { name: 'Can comment' }));
+    await pickPerson('oka', 'Tom Okafor');
+
+    expect(await screen.findByText('Tom Okafor was added')).toBeOnTheScreen();
+    expect(addMember).toHaveBeenCalledWith(FIREBASE, threadId, TOM.email, 'commenter');
+  });
+
+  it('finds a contact', async () => {
+    await openMembers();
+    fireEvent.changeText(getSearchField(), 'ines');
+    expect(screen.getByRole('button', { name: 'Add Inês Silva' })).toBeOnTheScreen();
+  });
+
+  it('invites a typed address on Return', async () => {
+    addMember.mockResolvedValue({ status: 'invited' });
+    await openMembers();
+    fireEvent.changeText(getSearchField(), 'Sam@Example.com');
+    fireEvent(getSearchField(), 'submitEditing');
+    expect(await screen.findByText('Invitation sent to sam@example.com')).toBeOnTheScreen();
+  });
+
+  it('refuses an incomplete address without a request', async () => {
+    await openMembers();
+    fireEvent.changeText(getSearchField(), 'sam@');
+    fireEvent(getSearchField(), 'submitEditing');
+    expect(screen.getByText(/^Enter a full email address/)).toBeOnTheScreen();
+    expect(addMember).not.toHaveBeenCalled();
+  });
+
+  it.each<[AddMemberResponse, RegExp]>([
+    [{ status: 'alreadyMember' }, /already a member/],
+    [{ status: 'threadFull' }, /up to 200 people/],
+    [{ status: 'rateLimited', retryAfterMs: 90_000 }, /Try again in 2 minutes/],
+  ])('explains %j and keeps the address', async (response, expectedMessage) => {
+    addMember.mockResolvedValue(response);
+    await openMembers();
+    await pickPerson('sam@example.com', 'sam@example.com');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(getSearchField()).toHaveDisplayValue('sam@example.com');
+  });
+
+  it('needs a connection', async () => {
+    const { device } = await openMembers();
+    act(() => device.client.setConnected(false));
+    await pickPerson('tom', 'Tom Okafor');
+    expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+  });
+
+  it('changes a role', async () => {
+    const { threadId } = await openMembers();
+    pressButton('Change role of Maya Chen, Editor');
+    pressButton(/^Commenter/);
+
+    expect(await screen.findByText('Maya Chen can now only comment')).toBeOnTheScreen();
+    expect(setMemberRole).toHaveBeenCalledWith(FIREBASE, threadId, MAYA.id, 'commenter');
+  });
+
+  it('reports a failed role change', async () => {
+    setMemberRole.mockRejectedValue(new Error('internal'));
+    await openMembers();
+    pressButton('Change role of Maya Chen, Editor');
+    pressButton(/^Commenter/);
+    expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+  });
+
+  it('removes a member after asking', async () => {
+    const { threadId } = await openMembers();
+    pressButton('Change role of Maya Chen, Editor');
+    pressButton('Remove from this document');
+    expect(removeMember).not.toHaveBeenCalled();
+    pressButton('Remove');
+
+    await screen.findByText('Maya Chen was removed');
+    expect(removeMember).toHaveBeenCalledWith(FIREBASE, threadId, MAYA.id);
+  });
+
+  it('lists a pending invitation and withdraws it', async () => {
+    const { threadId } = await openMembers();
+    const [, , listener] = listenToInvitations.mock.lastCall!;
+    act(() =>
+      listener([
+        {
+          id: 'i1',
+          threadId,
+          email: 'sam@example.com',
+          role: 'editor',
+          invitedBy: ALEX.id,
+          createdAt: 1,
+        },
+      ]),
+    );
+    expect(screen.getByText('Joins as an editor at sign-in')).toBeOnTheScreen();
+
+    pressButton('Withdraw the invitation to sam@example.com');
+
+    await screen.findByText('Invitation withdrawn');
+    expect(withdrawInvitation).toHaveBeenCalledWith(FIREBASE, threadId, 'sam@example.com');
+  });
+
+  it('shows other members the list without any way to manage it', async () => {
+    await openMembers(MAYA);
+    expect(screen.queryByPlaceholderText('Name or email address')).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Change role/ })).toBeNull();
+    expect(listenToInvitations).not.toHaveBeenCalled();
+  });
+
+  it('lets a member leave', async () => {
+    const { threadId, navigation } = await openMembers(MAYA);
+    pressButton('Leave this document');
+    pressButton('Leave');
+
+    await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
+    expect(leaveThread).toHaveBeenCalledWith(FIREBASE, threadId);
+  });
+});
+
+describe('New group chat', () => {
+  async function openForm(name = 'Book club') {
+    const device = await (await createFixtureWithCollaborator()).startDevice();
+    const { navigation } = await renderScreen(<NewChatScreen />, device);
+    fireEvent.changeText(screen.getByLabelText('Name'), name);
+    return {
+      device,
+      navigation,
+      listChats: () =>
+        device.client.inbox.getState().items.filter(({ thread }) => thread.title === name),
+      waitForThreadScreen: () =>
+        waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Thread')),
+    };
+  }
+
+  it('creates the chat with the picked person and a still typed address, and opens it', async () => {
+    const { listChats, waitForThreadScreen } = await openForm();
+    await pickPerson('tom', 'Tom Okafor');
+    fireEvent.changeText(getSearchField(), 'sam@example.com');
+    pressButton('Create chat');
+
+    await waitForThreadScreen();
+    const threadId = listChats()[0]?.thread.id;
+    expect(addMember.mock.calls).toEqual([
+      [FIREBASE, threadId, TOM.email, 'editor'],
+      [FIREBASE, threadId, 'sam@example.com', 'editor'],
+    ]);
+  });
+
+  it('asks for a name', async () => {
+    await openForm('');
+    pressButton('Create chat');
+    expect(await screen.findByText('Give the chat a name.')).toBeOnTheScreen();
+  });
+
+  it('creates nothing offline when it has members to add', async () => {
+    const { device, listChats } = await openForm();
+    await pickPerson('tom', 'Tom Okafor');
+    act(() => device.client.setConnected(false));
+    pressButton('Create chat');
+
+    expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+    expect(listChats()).toEqual([]);
+  });
+
+  it('retries a failed addition in the same chat', async () => {
+    addMember.mockRejectedValueOnce(new Error('internal'));
+    const { listChats, waitForThreadScreen } = await openForm();
+    await pickPerson('tom', 'Tom Okafor');
+    pressButton('Create chat');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+    await waitForThreadScreen();
+    expect(listChats()).toHaveLength(1);
+  });
+
+  it('asks before discarding the form', async () => {
+    await openForm();
+    pressButton('Back');
+    expect(await screen.findByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+});

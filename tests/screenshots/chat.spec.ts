@@ -1,0 +1,92 @@
+import { seedSampleData } from '../../dev/seed';
+import { countUserDocuments } from '../acceptance/support/pushes';
+import {
+  captureScreen,
+  createThread,
+  createUniqueEmail,
+  expect,
+  getThreadPath,
+  goOffline,
+  longPress,
+  sendMessage,
+  test,
+} from './support';
+
+test('group chat', async ({ openApp }) => {
+  const { team, threadIds } = await seedSampleData();
+  const page = await openApp(team.alex, { threadId: threadIds.designChat });
+  const input = page.getByRole('textbox', { name: 'Message' });
+  await expect(page.getByTestId('message').first()).toBeVisible();
+  await goOffline(page);
+  await input.fill('On the train, will do it now');
+  await page.getByRole('button', { name: 'Send' }).tap();
+  await captureScreen(page, 'chat-offline');
+
+  await input.fill(
+    'The brief is at https://example.com/brief and it is a long one, so take your time @',
+  );
+  await captureScreen(page, 'chat-mention');
+
+  await longPress(page.getByText('On the train, will do it now').last());
+  await captureScreen(page, 'chat-menu');
+
+  await page.getByRole('button', { name: 'Edit' }).tap();
+  await input.fill('A long message. '.repeat(240));
+  await captureScreen(page, 'chat-editing');
+});
+
+test('chat beside a document, an empty chat and a notification', async ({ openApp }) => {
+  const { team, threadIds } = await seedSampleData();
+  const emptyChatId = await createThread(team.alex, 'chat', 'Book club');
+  const page = await openApp(team.alex, {
+    threadId: threadIds.launchPlan,
+    permissions: ['notifications'],
+  });
+  await page.getByRole('button', { name: 'Open chat' }).waitFor();
+  await captureScreen(page, 'chat-peek');
+  await page.getByRole('button', { name: 'Open chat' }).tap();
+  await captureScreen(page, 'chat-sheet');
+
+  await expect.poll(() => countUserDocuments('deviceTokens', team.alex.userId)).toBe(1);
+  await page.goto(getThreadPath(emptyChatId));
+  await page.getByText('No messages yet').waitFor();
+  await sendMessage(
+    team.tom,
+    threadIds.designChat,
+    '@Alex can you look at the icons before lunch?',
+    [team.alex],
+  );
+  await page.getByTestId('notification-banner').waitFor();
+  await captureScreen(page, 'chat-empty-notification');
+});
+
+test('Share, Members and New group chat', async ({ openApp }) => {
+  const { team, threadIds } = await seedSampleData();
+  const threadId = await createThread(team.alex, 'document', 'Spring launch plan');
+  await team.alex.call('addMember', { threadId, email: team.maya.email, role: 'editor' });
+  await team.alex.call('addMember', { threadId, email: team.ines.email, role: 'commenter' });
+  await team.alex.call('addMember', { threadId, email: createUniqueEmail('Sam'), role: 'editor' });
+  const page = await openApp(team.alex, { threadId });
+  await page.getByRole('button', { name: 'Share' }).tap();
+  await page.getByText('Invited · 1').waitFor();
+  await captureScreen(page, 'share');
+
+  await page.getByRole('textbox', { name: 'Name or email address' }).fill('to');
+  await captureScreen(page, 'share-search');
+  await page.getByRole('button', { name: /^Change role of Maya/ }).tap();
+  await captureScreen(page, 'share-role');
+
+  await page.goto('/');
+  await page.getByRole('button', { name: 'New', exact: true }).tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Group chat/ })
+    .tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Book club');
+  await page.getByRole('button', { name: 'Add Maya Chen' }).tap();
+  await captureScreen(page, 'new-chat');
+
+  const memberPage = await openApp(team.tom, { threadId: threadIds.launchPlan });
+  await memberPage.getByRole('button', { name: 'Share' }).tap();
+  await captureScreen(memberPage, 'members-read-only');
+});

@@ -1,0 +1,48 @@
+import { seedSampleData } from '../../dev/seed';
+import { getTask, holdDrag } from '../acceptance/support/lists';
+import { captureScreen, createAccount, createThread, test } from './support';
+
+test('task list and My tasks', async ({ openApp }) => {
+  const { team, threadIds } = await seedSampleData();
+  const page = await openApp(team.alex, { threadId: threadIds.groceries });
+  await getTask(page, 'Lemons').waitFor();
+  await captureScreen(page, 'tasks');
+
+  await holdDrag(getTask(page, 'Lemons').getByTestId('drag-handle'), 215, () =>
+    captureScreen(page, 'tasks-dragging'),
+  );
+
+  await page.getByRole('button', { name: /^Birthday cake/ }).tap();
+  await page.getByRole('radio', { name: 'You' }).tap();
+  await captureScreen(page, 'task-sheet');
+  await page
+    .getByRole('button', { name: /Yesterday/ })
+    .last()
+    .tap();
+  await captureScreen(page, 'task-date-picker');
+
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'My tasks' }).tap();
+  await getTask(page, 'Coffee beans').waitFor();
+  await captureScreen(page, 'my-tasks');
+
+  await team.alex.call('setMemberRole', {
+    threadId: threadIds.groceries,
+    userId: team.tom.userId,
+    role: 'commenter',
+  });
+  const commenterPage = await openApp(team.tom, { threadId: threadIds.groceries });
+  await getTask(commenterPage, 'Lemons').waitFor();
+  await captureScreen(commenterPage, 'tasks-commenter');
+});
+
+test('no tasks', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const page = await openApp(alex, { threadId: await createThread(alex, 'tasklist', 'Weekend') });
+  await page.getByText('Nothing on this list yet').waitFor();
+  await captureScreen(page, 'tasks-empty');
+
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('tab', { name: 'My tasks' }).tap();
+  await captureScreen(page, 'my-tasks-empty');
+});
