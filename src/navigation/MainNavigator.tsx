@@ -20,6 +20,7 @@ import { ImportContactsScreen } from '../screens/ImportContactsScreen';
 import { TrashScreen } from '../screens/TrashScreen';
 import { DeleteDataScreen } from '../screens/DeleteDataScreen';
 import { EditProfileScreen } from '../screens/EditProfileScreen';
+import { EmbeddedSheetScreen } from '../screens/EmbeddedSheetScreen';
 import { useAppTheme, type AppTheme } from '../styles/theme';
 import { createLinking } from './linking';
 import type { RootStackParamList } from './routes';
@@ -71,6 +72,7 @@ export function MainNavigator({ initialState }: { initialState?: InitialState })
             <Stack.Screen name="Trash" component={TrashScreen} />
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="EmbeddedSheet" component={EmbeddedSheetScreen} />
           </Stack.Navigator>
         </OverlayHost>
       </InboxProvider>

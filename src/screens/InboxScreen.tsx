@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Avatar,
   Banner,
@@ -21,12 +21,15 @@ import { useSession } from '../context/SessionContext';
 import { useInboxScreen } from '../hooks/inbox/useInboxScreen';
 import { useNewThread } from '../hooks/inbox/useNewThread';
 import { useIsOnline } from '../hooks/sync';
+import { useColumnCount } from '../hooks/useColumnCount';
 import { useNow } from '../hooks/useNow';
 import { radii } from '../styles/theme';
 import { NewThreadSheet } from './inbox/NewThreadSheet';
 import { SearchResults } from './inbox/SearchResults';
 import { ThreadMenu } from './thread/ThreadMenu';
 import { UnsavedWorkBanners } from './thread/UnsavedWorkBanners';
+
+const SHORT_WINDOW_HEIGHT = 480;
 
 interface InboxScreenProps {
   /** The thread that is open beside the Inbox, on a wide screen. */
@@ -44,6 +47,8 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
   const [menuThreadId, setMenuThreadId] = useState<string | null>(null);
   const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
   const now = useNow();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isSidebar = useColumnCount() > 1;
 
   function renderContent(): ReactElement {
     if (query.trim() !== '') return <SearchResults items={items} onOpen={openItem} />;
@@ -99,13 +104,18 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
   return (
     <Screen
       header={
-        <TabHeader title={t('title')} subtitle={subtitle} actions={profileButton}>
+        <TabHeader
+          title={t('title')}
+          subtitle={subtitle}
+          actions={profileButton}
+          isTitleHidden={isShort}
+        >
           <SearchField
             placeholder={t('search.placeholder')}
             value={query}
             onChangeText={setQuery}
           />
-          <TypeFilter value={filter} onChange={setFilter} />
+          <TypeFilter value={filter} isWrapped={isSidebar && !isShort} onChange={setFilter} />
         </TabHeader>
       }
     >

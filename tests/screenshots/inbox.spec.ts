@@ -170,6 +170,9 @@ test('tablet and desktop', async ({ openApp }) => {
   await page.getByText('Lemons').waitFor();
   await captureScreen(page, 'tablet-thread');
 
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreen(page, 'phone-landscape');
+
   await page.setViewportSize(DESKTOP.viewport);
   await getRow(page, 'Spring launch plan').tap();
   await page.frameLocator('iframe').getByText('The launch video').waitFor();

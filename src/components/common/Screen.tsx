@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing, useAppTheme } from '../../styles/theme';
+import { useAppTheme } from '../../styles/theme';
 
 interface ScreenProps {
   /** A `Header` or `TabHeader`. */
@@ -33,35 +33,4 @@ export function Screen({ header, background = 'background', children }: ScreenPr
   );
 }
 
-interface ScreenScrollViewProps {
-  contentStyle?: StyleProp<ViewStyle>;
-  children: ReactNode;
-}
-
-/** Scrolling content inside the gutter, centred at a readable width. */
-export function ScreenScrollView({ contentStyle, children }: ScreenScrollViewProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.scrollContent,
-        { paddingBottom: bottom + spacing.xl },
-        contentStyle,
-      ]}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  scrollContent: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
-    padding: spacing.gutter,
-  },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -7,16 +7,24 @@ interface TabHeaderProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
+  /** Gives the title row's space to the content, on a phone in landscape. */
+  isTitleHidden?: boolean;
   /** Shown under the title, for example a search field. */
   children?: ReactNode;
 }
 
 /** The large header of a tab's screen. */
-export function TabHeader({ title, subtitle, actions, children }: TabHeaderProps): ReactElement {
+export function TabHeader({
+  title,
+  subtitle,
+  actions,
+  isTitleHidden,
+  children,
+}: TabHeaderProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.header}>
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, isTitleHidden && styles.hidden]}>
         <View style={styles.titles}>
           <Text role="heading" variant="screenTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
@@ -43,5 +51,6 @@ const createStyles = defineStyles(({ colors }) => ({
     borderBottomColor: colors.outlineVariant,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 50 },
+  hidden: { display: 'none' },
   titles: { flex: 1 },
 }));

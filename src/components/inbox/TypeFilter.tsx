@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { InboxFilter } from '../../context/InboxContext';
 import { THREAD_TYPES } from '../../domain/entities';
 import { spacing } from '../../styles/theme';
@@ -10,11 +10,23 @@ const FILTERS: readonly InboxFilter[] = ['all', ...THREAD_TYPES];
 
 interface TypeFilterProps {
   value: InboxFilter;
+  /** Wraps the chips instead of scrolling them, which a mouse cannot do. */
+  isWrapped: boolean;
   onChange: (filter: InboxFilter) => void;
 }
 
-export function TypeFilter({ value, onChange }: TypeFilterProps): ReactElement {
+export function TypeFilter({ value, isWrapped, onChange }: TypeFilterProps): ReactElement {
   const { t } = useTranslation('inbox');
+  const chips = FILTERS.map((filter) => (
+    <Chip
+      key={filter}
+      label={t(`filters.${filter}`)}
+      isSelected={filter === value}
+      onPress={() => onChange(filter)}
+    />
+  ));
+
+  if (isWrapped) return <View style={styles.wrapped}>{chips}</View>;
   return (
     <ScrollView
       horizontal
@@ -23,14 +35,7 @@ export function TypeFilter({ value, onChange }: TypeFilterProps): ReactElement {
       style={styles.scroller}
       contentContainerStyle={styles.chips}
     >
-      {FILTERS.map((filter) => (
-        <Chip
-          key={filter}
-          label={t(`filters.${filter}`)}
-          isSelected={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
+      {chips}
     </ScrollView>
   );
 }
@@ -38,5 +43,6 @@ export function TypeFilter({ value, onChange }: TypeFilterProps): ReactElement {
 const styles = StyleSheet.create({
   // The chips scroll to the screen's edges, and their touch targets overlap the header's padding.
   scroller: { marginHorizontal: -spacing.gutter, marginVertical: -spacing.xs },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -spacing.xs },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

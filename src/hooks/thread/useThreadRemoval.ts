@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import type { Thread } from '../../domain/entities';
 import { deleteThread, leaveThread, restoreThread } from '../../services/members';
+import { useOnlineAction } from '../useOnlineAction';
 
 export type RemovalAction = 'leave' | 'delete';
 
@@ -20,12 +20,11 @@ export function useThreadRemoval(
   action: RemovalAction,
   onRemoved: () => void,
 ): ThreadRemoval {
-  const { t } = useTranslation(['thread', 'common']);
+  const { t } = useTranslation('thread');
   const { firebase } = useDependencies();
   const { syncClient } = useSession();
   const showSnackbar = useSnackbar();
-  const [isRemoving, setIsRemoving] = useState(false);
-  const [error, setError] = useState<string | null>(null);
+  const { isRunning, error, runAction } = useOnlineAction();
 
   async function undoDeletion(): Promise<void> {
     const response = await restoreThread(firebase, thread.id).catch(() => null);
@@ -33,17 +32,11 @@ export function useThreadRemoval(
   }
 
   async function removeThread(): Promise<void> {
-    setIsRemoving(true);
-    setError(null);
-    try {
+    const failure = await runAction(async () => {
       await syncClient.waitUntilSynced(thread.id);
       await (action === 'leave' ? leaveThread : deleteThread)(firebase, thread.id);
-    } catch {
-      const { isOnline } = syncClient.status.getState();
-      setError(t(isOnline ? 'common:somethingWentWrong' : 'common:needsConnection'));
-      setIsRemoving(false);
-      return;
-    }
+    });
+    if (failure !== null) return;
     showSnackbar({
       message: t(`${action}.done`, { title: thread.title }),
       onUndo: action === 'delete' ? undoDeletion : undefined,
@@ -51,5 +44,5 @@ export function useThreadRemoval(
     onRemoved();
   }
 
-  return { isRemoving, error, removeThread };
+  return { isRemoving: isRunning, error, removeThread };
 }

@@ -75,7 +75,7 @@ export default {
   noAccess: {
     header: 'Not available',
     title: 'You don’t have access to this',
-    message: 'It may have been deleted, or not shared with {{email}}. Ask its owner to add you.',
+    message: 'It may have been deleted. If not, ask its owner to share it with {{email}}.',
     action: 'Go to Inbox',
   },
   inTrash: {

@@ -1,10 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Header, Screen, Skeleton } from '../../components/common';
 import { useSession } from '../../context/SessionContext';
 import { useInbox, useIsOnline } from '../../hooks/sync';
 import { UnsavedWorkBanners } from './UnsavedWorkBanners';
+
+// A thread that was just shared or imported can reach the Inbox shortly after its link is opened.
+const ARRIVAL_TIMEOUT_MS = 1500;
 
 export function ThreadOfflineState(): ReactElement {
   const { t } = useTranslation('thread');
@@ -26,6 +29,13 @@ export function ThreadUnavailable({ threadId }: { threadId: string }): ReactElem
   const { isLoaded, trash } = useInbox();
   const isOnline = useIsOnline();
   const deletedThread = trash.find((thread) => thread.id === threadId);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const isLoading = isOnline && (!isLoaded || !hasTimedOut);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasTimedOut(true), ARRIVAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function renderState(): ReactElement {
     if (deletedThread) {
@@ -40,7 +50,7 @@ export function ThreadUnavailable({ threadId }: { threadId: string }): ReactElem
       );
     }
     if (!isOnline) return <ThreadOfflineState />;
-    if (!isLoaded) return <Skeleton variant="text" />;
+    if (isLoading) return <Skeleton variant="text" />;
     return (
       <EmptyState
         icon="lock-outline"
@@ -55,7 +65,7 @@ export function ThreadUnavailable({ threadId }: { threadId: string }): ReactElem
     );
   }
 
-  const title = deletedThread?.title ?? t(isLoaded ? 'noAccess.header' : 'common:loading');
+  const title = deletedThread?.title ?? t(isLoading ? 'common:loading' : 'noAccess.header');
   return (
     <Screen header={<Header title={title} />}>
       <UnsavedWorkBanners threadId={threadId} />
