@@ -8,5 +8,5 @@ export function checkFormula(
   sheetNames: readonly string[] = [],
 ): FormulaProblem | undefined {
   const { sheets } = createWorkbookState(['', ...sheetNames].map((name) => ({ name, rows: [] })));
-  return compileProgram(formula, sheets[0]!, 0, 0).problem;
+  return compileProgram(formula, sheets[0]!, 0, 0).program.problem;
 }

@@ -1,16 +1,16 @@
 import { MAX_FORMULA_LENGTH } from '../limits';
-import type { Program, Sheet } from '../workbook/model';
+import type { CompiledFormula, Sheet } from '../workbook/model';
 import { reportProblem, type CompileContext, type Compiled } from './context';
 import { compileNode } from './expressions';
 import { parseFormula } from './parsing';
 
 const MAX_SYNTAX_DEPTH = 512;
 
-function compileRoot(context: CompileContext, formula: string): Compiled {
+function compileRoot(context: CompileContext, formula: string, constants: number[]): Compiled {
   if (formula.length > MAX_FORMULA_LENGTH) return reportProblem(context, { kind: 'tooLong' });
   let root;
   try {
-    root = parseFormula(formula);
+    root = parseFormula(formula, constants);
   } catch {
     return reportProblem(context, { kind: 'syntax' });
   }
@@ -23,7 +23,7 @@ export function compileProgram(
   sheet: Sheet,
   rowIndex: number,
   columnIndex: number,
-): Program {
+): CompiledFormula {
   const context: CompileContext = {
     sheet,
     rowIndex,
@@ -49,7 +49,19 @@ export function compileProgram(
       return compiled;
     },
   };
-  const { evaluate, canBeArray } = compileRoot(context, formula);
+  const constants: number[] = [];
+  const { evaluate, canBeArray } = compileRoot(context, formula, constants);
   const { precedents, depth, isVolatile, hasSubtotal, problem } = context.program;
-  return { evaluate, precedents, depth, canSpill: canBeArray, isVolatile, hasSubtotal, problem };
+  return {
+    program: {
+      evaluate,
+      precedents,
+      depth,
+      canSpill: canBeArray,
+      isVolatile,
+      hasSubtotal,
+      problem,
+    },
+    constants,
+  };
 }

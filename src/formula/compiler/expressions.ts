@@ -29,6 +29,10 @@ function compileConstant(value: Value, canBeArray = false): Compiled {
   return { evaluate: () => value, canBeArray };
 }
 
+function compileNumber(slot: number): Compiled {
+  return { evaluate: (cell) => cell.constants[slot]!, canBeArray: false };
+}
+
 function getLiteralValue(node: AstExpression): Scalar {
   if (node.type === 'ErrorLiteral') return findError(node.value) ?? ERRORS.value;
   if (node.type !== 'Literal') return ERRORS.value;
@@ -125,6 +129,9 @@ function compileCall(context: CompileContext, node: CallExpression, usage: Usage
 export function compileNode(context: CompileContext, node: AstExpression, usage: Usage): Compiled {
   switch (node.type) {
     case 'Literal':
+      return typeof node.value === 'number'
+        ? compileNumber(node.value)
+        : compileConstant(node.value);
     case 'ErrorLiteral':
       return compileConstant(getLiteralValue(node));
     case 'ArrayExpression':

@@ -71,9 +71,28 @@ function removeFilePrefix(token: Token): Token {
   return isName ? { ...token, value: token.value.replace(/^(_xl(fn|ws|pm)\.)+/i, '') } : token;
 }
 
-/** Throws if `formula` has a syntax error. */
-export function parseFormula(formula: string): AstExpression {
-  let tokens = tokenize(formula, { negativeNumbers: true });
+/** Replaces each number outside an array constant with its slot in `constants`. */
+function extractConstants(tokens: Token[], constants: number[]): Token[] {
+  const result: Token[] = [];
+  let isInArray = false;
+  for (const token of tokens) {
+    if (isOperator(token, '{}')) isInArray = token.value === '{';
+    const value = token.type === tokenTypes.NUMBER && !isInArray ? Number(token.value) : undefined;
+    if (value === undefined) {
+      result.push(token);
+      continue;
+    }
+    if (!Number.isFinite(value)) throw new RangeError(`Numeral ${token.value} is out of range`);
+    if (token.value[0] === '-') result.push(createOperator('-'));
+    result.push({ type: tokenTypes.NUMBER, value: String(constants.length) });
+    constants.push(Math.abs(value));
+  }
+  return result;
+}
+
+/** Appends the formula's numbers to `constants`. Throws if `formula` has a syntax error. */
+export function parseFormula(formula: string, constants: number[]): AstExpression {
+  let tokens = extractConstants(tokenize(formula, { negativeNumbers: true }), constants);
   if (formula.includes('[')) tokens = tokens.map(convertOptionalParameter);
   if (formula.includes('_')) tokens = tokens.map(removeFilePrefix);
   if (tokens.length > MAX_GROUP_HEIGHT * 2) {

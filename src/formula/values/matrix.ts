@@ -20,6 +20,10 @@ export class Matrix {
     );
   }
 
+  getFirstColumn(): Matrix {
+    return this.columnCount === 1 ? this : this.slice(0, 0, this.rowCount, 1);
+  }
+
   toMatrix(): Matrix {
     return this;
   }

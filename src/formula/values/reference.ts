@@ -14,6 +14,7 @@ export class Reference implements Area {
   /** True for a range like A$1:A7, whose copies down a column are prefixes of one another. */
   isExpanding = false;
   private cache: Map<string, unknown> | undefined = undefined;
+  private firstColumn: Reference | undefined = undefined;
   private readCount = 0;
   /** The number of leading columns that are known to be calculated. */
   private calculatedColumnCount = 0;
@@ -84,7 +85,14 @@ export class Reference implements Area {
     return result;
   }
 
-  clearCache(): void {
+  /** The slice keeps its lookup index while only the other columns change. */
+  getFirstColumn(): Reference {
+    if (this.columnCount === 1) return this;
+    return (this.firstColumn ??= this.slice(0, 0, this.rowCount, 1));
+  }
+
+  clearCache(changedColumnIndex: number): void {
+    if (changedColumnIndex === this.left) this.firstColumn = undefined;
     this.cache = undefined;
     this.readCount = 0;
     this.calculatedColumnCount = 0;

@@ -57,8 +57,7 @@ function summarizePrefix({ sheet, top, left, rowCount }: Reference): Summary {
     const index = summaries.length;
     // Reading may calculate a formula that extends the same list, but never past `index`.
     const value = readCell(column, top + index);
-    const summary = createSummary();
-    if (index > 0) addSummary(summary, summaries[index - 1]!);
+    const summary = index > 0 ? { ...summaries[index - 1]! } : createSummary();
     addValue(summary, value);
     summaries[index] = summary;
   }

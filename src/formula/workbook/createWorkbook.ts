@@ -72,10 +72,11 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
     if (progress?.areaKey !== areaKey) progress = { areaKey, rowIndex: top };
     state.deadline = Date.now() + timeoutMs;
     try {
+      const columns: Column[] = [];
+      for (let index = left; index <= right; index++) columns.push(getColumn(sheet, index));
       for (; progress.rowIndex <= bottom; progress.rowIndex++) {
-        for (let columnIndex = left; columnIndex <= right; columnIndex++) {
-          settleCell(getColumn(sheet, columnIndex), progress.rowIndex);
-        }
+        for (let index = 0; index < columns.length; index++)
+          settleCell(columns[index]!, progress.rowIndex);
       }
       progress = undefined;
       return true;

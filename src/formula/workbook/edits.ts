@@ -1,6 +1,6 @@
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
 import type { CellInput } from '../types';
-import { getFormulaText } from './inputs';
+import { getFormulaText, parseConstant } from './inputs';
 import {
   markChanged,
   markDirty,
@@ -23,9 +23,9 @@ function growArrayExtent(
   workbook.arrayColumnCount = Math.max(workbook.arrayColumnCount, columnCount);
   for (const sheet of workbook.sheets) {
     for (const node of sheet.rangeNodesByKey.values()) {
-      const { bottom, right } = node.reference;
+      const { left, bottom, right } = node.reference;
       if (bottom === LAST_ROW_INDEX || right === LAST_COLUMN_INDEX) {
-        markRangeChanged(invalidation, node);
+        markRangeChanged(invalidation, node, left);
       }
     }
   }
@@ -53,7 +53,9 @@ export function applyEdit(
     removeSpill(invalidation, previous);
   }
   (column.edits ??= new Map()).set(rowIndex, input);
-  column.values[rowIndex] = undefined;
+  const isConstant =
+    typeof input !== 'object' && input !== '' && getFormulaText(input) === undefined;
+  column.values[rowIndex] = isConstant ? parseConstant(input) : undefined;
   column.blankRun = undefined;
   sheet.usedRowCount = Math.max(sheet.usedRowCount, rowIndex + 1);
   sheet.usedColumnCount = Math.max(sheet.usedColumnCount, columnIndex + 1);
@@ -64,7 +66,5 @@ export function applyEdit(
     retryBlockedSpills(invalidation, sheet, area);
   }
   // A new formula may spill, and a cleared cell may make room for a formula that is still unread.
-  if (input === null || input === '' || getFormulaText(input) !== undefined) {
-    workbook.spillCandidates.push({ column, rowIndex });
-  }
+  if (!isConstant) workbook.spillCandidates.push({ column, rowIndex });
 }

@@ -90,8 +90,12 @@ export function removeSpill(invalidation: Invalidation, anchor: FormulaCell): vo
   retryBlockedSpills(invalidation, sheet, spill.area);
 }
 
-export function markRangeChanged(invalidation: Invalidation, node: RangeNode): void {
-  node.reference.clearCache();
+export function markRangeChanged(
+  invalidation: Invalidation,
+  node: RangeNode,
+  columnIndex: number,
+): void {
+  node.reference.clearCache(columnIndex);
   for (const dependent of node.dependents) {
     if (dependent.state === 'removed') node.dependents.delete(dependent);
     else markDirty(invalidation, dependent);
@@ -133,7 +137,7 @@ function markRangesChanged(invalidation: Invalidation, column: Column, rowIndexe
       if (reference.bottom < firstRowIndex || reference.top > lastRowIndex) continue;
       if (reference.left > column.index || reference.right < column.index) continue;
       if (!containsAnyRow(reference, sortedRowIndexes)) continue;
-      markRangeChanged(invalidation, node);
+      markRangeChanged(invalidation, node, column.index);
       if (node.dependents.size === 0) unusedNodes.push(node);
     }
   }

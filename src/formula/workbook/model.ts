@@ -31,12 +31,14 @@ export type Program = {
   problem: FormulaProblem | undefined;
 };
 
+/** `constants` holds the numbers that are written in the formula, which its program reads by slot. */
+export type CompiledFormula = { program: Program; constants: readonly number[] };
+
 export type FormulaState = 'dirty' | 'calculating' | 'clean' | 'circular' | 'removed';
 
-export type FormulaCell = {
+export type FormulaCell = CompiledFormula & {
   column: Column;
   rowIndex: number;
-  program: Program;
   state: FormulaState;
   /** The shared references of the large precedents, by index. Undefined until first calculated. */
   ranges: readonly (Reference | undefined)[] | undefined;
@@ -82,7 +84,7 @@ export type Sheet = {
   /** The extent of the inputs and spills. It never shrinks. */
   usedRowCount: number;
   usedColumnCount: number;
-  programsByShape: Map<string, Program>;
+  formulasByShape: Map<string, CompiledFormula>;
   rangeNodesByKey: Map<string, RangeNode>;
   /** The ranges that span too many columns to be listed in each. */
   wideRangeNodes: RangeNode[];
@@ -110,7 +112,7 @@ export type WorkbookState = {
   workSinceClockCheck: number;
   /** Loads or calculates a cell whose value is undefined. */
   resolveCell(column: Column, rowIndex: number): Scalar;
-  compileFormula(formula: string, column: Column, rowIndex: number): Program;
+  compileFormula(formula: string, column: Column, rowIndex: number): CompiledFormula;
 };
 
 function createColumn(sheet: Sheet, index: number): Column {

@@ -7,14 +7,7 @@ import type { Scalar } from '../values/types';
 import { checkDeadline } from './deadline';
 import { linkPrecedents } from './dependencies';
 import { convertCellValue, getFormulaText, getInput, parseConstant } from './inputs';
-import {
-  readCell,
-  type Column,
-  type FormulaCell,
-  type Program,
-  type Variables,
-  type WorkbookState,
-} from './model';
+import type { Column, FormulaCell, Program, Variables, WorkbookState } from './model';
 import { queueSpillCandidates } from './spillDiscovery';
 import { queueSpill, writeSpill } from './spills';
 
@@ -39,8 +32,17 @@ function loadCell(column: Column, rowIndex: number): FormulaCell | undefined {
   const input = getInput(column, rowIndex);
   const formula = getFormulaText(input);
   if (formula !== undefined) {
-    const program = applyFallback(workbook.compileFormula(formula, column, rowIndex), input);
-    const cell: FormulaCell = { column, rowIndex, program, state: 'dirty', ranges: undefined };
+    const compiled = workbook.compileFormula(formula, column, rowIndex);
+    const program = applyFallback(compiled.program, input);
+    const { constants } = compiled;
+    const cell: FormulaCell = {
+      column,
+      rowIndex,
+      program,
+      constants,
+      state: 'dirty',
+      ranges: undefined,
+    };
     column.formulas[rowIndex] = cell;
     return cell;
   }
@@ -114,7 +116,7 @@ function calculateCell(column: Column, rowIndex: number): void {
   const { workbook } = column.sheet;
   workbook.callDepth = 0;
   try {
-    readCell(column, rowIndex);
+    resolveCell(column, rowIndex);
   } catch (signal) {
     handleSignal(workbook, signal);
     drainStack(workbook);
@@ -124,10 +126,6 @@ function calculateCell(column: Column, rowIndex: number): void {
 /** Discards the unfinished work of a time slice. Its finished cells stay calculated. */
 export function abandonStack({ stack }: WorkbookState): void {
   while (stack.length > 0) stack.pop()!.state = 'dirty';
-}
-
-function hasSpillWork(workbook: WorkbookState): boolean {
-  return workbook.pendingSpills.length > 0 || workbook.spillCandidates.length > 0;
 }
 
 /** An item leaves its queue only when it is done, so that a timeout loses nothing. */
@@ -157,7 +155,8 @@ function settleSpills(workbook: WorkbookState): void {
 
 /** Returns undefined unless the value is final. */
 export function peekCell(column: Column, rowIndex: number): Scalar | undefined {
-  if (hasSpillWork(column.sheet.workbook)) return undefined;
+  const { pendingSpills, spillCandidates } = column.sheet.workbook;
+  if (pendingSpills.length > 0 || spillCandidates.length > 0) return undefined;
   const value = column.values[rowIndex];
   if (value !== undefined) return value;
   return column.formulas[rowIndex]?.state === 'circular' ? ERRORS.circular : undefined;
@@ -166,12 +165,12 @@ export function peekCell(column: Column, rowIndex: number): Scalar | undefined {
 /** Returns the final value of a cell. Throws TIMEOUT_SIGNAL when the workbook's deadline passes. */
 export function settleCell(column: Column, rowIndex: number): Scalar {
   const { workbook } = column.sheet;
-  let value = peekCell(column, rowIndex);
-  while (value === undefined) {
-    if (workbook.stack.length > 0) drainStack(workbook);
-    if (hasSpillWork(workbook)) settleSpills(workbook);
-    calculateCell(column, rowIndex);
-    value = peekCell(column, rowIndex);
+  const { stack, pendingSpills, spillCandidates } = workbook;
+  for (;;) {
+    if (stack.length > 0) drainStack(workbook);
+    if (pendingSpills.length > 0 || spillCandidates.length > 0) settleSpills(workbook);
+    if (column.values[rowIndex] === undefined) calculateCell(column, rowIndex);
+    const value = peekCell(column, rowIndex);
+    if (value !== undefined) return value;
   }
-  return value;
 }

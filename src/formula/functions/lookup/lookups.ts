@@ -23,7 +23,6 @@ import {
   findInSorted,
   findNearest,
   findWithWildcards,
-  getFirstColumn,
   getFirstRow,
 } from './search';
 
@@ -67,7 +66,7 @@ function lookUpVertically(
   isSorted: boolean,
 ): Scalar {
   if (columnNumber > table.columnCount) return ERRORS.reference;
-  const index = findMatch(getFirstColumn(table), target, +isSorted);
+  const index = findMatch(table.getFirstColumn(), target, +isSorted);
   return index < 0 ? ERRORS.notAvailable : table.getValue(index, columnNumber - 1);
 }
 
@@ -89,7 +88,7 @@ function lookUpSorted(target: Scalar, table: Grid, results: Grid | undefined): S
       ? lookUpHorizontally(target, table, table.rowCount, true)
       : lookUpVertically(target, table, table.columnCount, true);
   }
-  const index = findMatch(isWide ? getFirstRow(table) : getFirstColumn(table), target, 1);
+  const index = findMatch(isWide ? getFirstRow(table) : table.getFirstColumn(), target, 1);
   const isInside =
     isVector(results) && index >= 0 && index < results.rowCount * results.columnCount;
   if (!isInside) return ERRORS.notAvailable;

@@ -8,11 +8,6 @@ import { createWildcardMatcher, hasWildcards } from '../wildcards';
 // Each search takes a single row or column, and returns a zero-based index or -1.
 
 /** Keeps the slice, and with it the slice's index, for as long as `table` is unchanged. */
-export function getFirstColumn(table: Grid): Grid {
-  if (table.columnCount === 1) return table;
-  return memoize(table, 'firstColumn', () => table.slice(0, 0, table.rowCount, 1));
-}
-
 export function getFirstRow(table: Grid): Grid {
   if (table.rowCount === 1) return table;
   return memoize(table, 'firstRow', () => table.slice(0, 0, 1, table.columnCount));
