@@ -1,24 +1,20 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { importRequestSchema } from '../../../src/domain/import/importJob';
-import { IMPORT_LIMITS } from '../../../src/domain/import/limits';
 import { defineCallable, defineHttpFunction, parseRequest } from '../common/defineFunction';
 import { queryByField, readDocuments } from '../common/queries';
 import { HOUR_MS } from '../common/rateLimit';
+import { IMPORT_FUNCTION_OPTIONS } from './functionOptions';
 import { createFailedJob, createPendingJob, saveJob } from './jobs/jobStore';
 import { discardStaging } from './jobs/staging';
 
 /** Takes the file as the raw body, since 25 MB in base64 would exceed the request limit. */
-export const importFile = defineHttpFunction(
-  async (request, response, caller) => {
-    const importRequest = parseRequest(importRequestSchema, request.query);
-    const { runImport } = await import('./jobs/runImport');
-    // An empty request has no `rawBody`.
-    response.json(await runImport(caller.id, importRequest, request.rawBody ?? Buffer.alloc(0)));
-  },
-  // One file an instance: a workbook at the limit takes gigabytes to parse.
-  { memory: '8GiB', concurrency: 1, timeoutSeconds: IMPORT_LIMITS.timeoutSeconds },
-);
+export const importFile = defineHttpFunction(async (request, response, caller) => {
+  const importRequest = parseRequest(importRequestSchema, request.query);
+  const { runImport } = await import('./jobs/runImport');
+  // An empty request has no `rawBody`.
+  response.json(await runImport(caller.id, importRequest, request.rawBody ?? Buffer.alloc(0)));
+}, IMPORT_FUNCTION_OPTIONS);
 
 /** Works before, during and after the upload. Returns the job, which is done if it came too late. */
 export const cancelImport = defineCallable(importRequestSchema, (request, caller) =>

@@ -26,8 +26,10 @@ function findColumns(headerRow: readonly string[]): ColumnIndexes {
   );
   const findIndexes = (pattern: RegExp): number[] =>
     headers.flatMap((header, index) => (pattern.test(header) ? [index] : []));
+  // "E-mail Address" precedes "E-mail 2 Address", wherever their columns are.
+  const getRank = (index: number): number => Number(headerRow[index]?.replace(/\D/g, ''));
   return {
-    email: findIndexes(COLUMN_PATTERNS.email),
+    email: findIndexes(COLUMN_PATTERNS.email).sort((left, right) => getRank(left) - getRank(right)),
     fullName: findIndexes(COLUMN_PATTERNS.fullName),
     givenName: findIndexes(COLUMN_PATTERNS.givenName),
     middleName: findIndexes(COLUMN_PATTERNS.middleName),

@@ -55,12 +55,18 @@ function detectDelimiter(text: string): string {
   return (isConsistent && DELIMITERS[rowCounts.indexOf(bestRowCount)]) || ',';
 }
 
+/** People who type a table put a space after every delimiter, before an opening quote too. */
+function includePadding(delimiter: string, text: string): string {
+  const isPadded = /[,;]/.test(delimiter) && !new RegExp(`${delimiter}(?! )`).test(text);
+  return isPadded ? `${delimiter} ` : delimiter;
+}
+
 /** Parses at most `rowLimit` rows of `text`, which has LF line ends. Every field stays a string. */
 export function parseDelimitedText(text: string, rowLimit: number): DelimitedText {
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(text) ?? [];
   const body = text.slice(separatorLine.length);
   const delimiter = declaredDelimiter ?? detectDelimiter(body);
-  const { data, errors, meta } = parseRows(body, delimiter, rowLimit);
+  const { data, errors, meta } = parseRows(body, includePadding(delimiter, body), rowLimit);
   const unclosedQuote = errors.find((error) => error.code === 'MissingQuotes');
   return {
     rows: data,

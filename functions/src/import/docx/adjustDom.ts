@@ -1,5 +1,5 @@
 import { type Document, type Element, isTag, Text } from 'domhandler';
-import { findAll, getElementsByTagName, prependChild, removeElement } from 'domutils';
+import { findAll, getElementsByTagName, prependChild, removeElement, textContent } from 'domutils';
 
 const NOTE_ID = /^(?:foot|end)note-(?!ref-)/;
 const NOTE_BACK_LINK = /^#(?:foot|end)note-ref-/;
@@ -13,7 +13,8 @@ function convertNotesToParagraphs(document: Document): void {
     findAll(({ attribs }) => NOTE_BACK_LINK.test(attribs.href ?? ''), note.children).forEach(
       removeElement,
     );
-    prependChild(note.children.find(isTag) ?? note, new Text(`[${index + 1}]`));
+    const separator = textContent(note).startsWith(' ') ? '' : ' ';
+    prependChild(note.children.find(isTag) ?? note, new Text(`[${index + 1}]${separator}`));
   });
 }
 

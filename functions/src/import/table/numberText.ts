@@ -14,7 +14,7 @@ const SPACE = '[ \\u00A0\\u202F]';
 const AMOUNT_PATTERN = new RegExp(
   `^(?<prefix>[-−+(]?(?:${CURRENCY}${SPACE}?[-−(]?)?)` +
     `(?<numeral>[.,]?\\d(?:[\\d.,'’ \\u00A0\\u202F]*\\d)?)(?<exponent>[Ee][-+]?\\d{1,2})?` +
-    `(?<suffix>\\)?(?:${SPACE}?(?:%|${CURRENCY}))?\\)?)$`,
+    `(?<suffix>[-)]?(?:${SPACE}?(?:%|${CURRENCY}))?\\)?)$`,
   'u',
 );
 
@@ -39,7 +39,7 @@ function createIntegerCode(integerPart: string, groupSeparator: string | undefin
 
 function createExponentCode(exponent: string): string {
   const digitsCode = exponent.replace(/\D/g, '').replace(/\d/g, '0');
-  return exponent && `${exponent.charAt(0)}${exponent.includes('+') ? '+' : '-'}${digitsCode}`;
+  return exponent && `E${exponent.includes('+') ? '+' : '-'}${digitsCode}`;
 }
 
 /** Both signs get a section, so that the format still fits after the value is edited. */
@@ -67,8 +67,10 @@ export function parseNumberText(
   const isTelephoneNumber = prefix === '+' && fraction === '' && !hasUnit;
   const isProductCode = /^e\d/i.test(exponent) && fraction === '';
   const hasUnpairedParenthesis = prefix.includes('(') !== suffix.includes(')');
+  // Accounting programs write 15.25- for a negative amount, and people write 5- for a range.
+  const isOpenRange = suffix.startsWith('-') && fraction === '';
   if (integerDigits.length > MAXIMUM_DIGIT_COUNT) return null;
-  if (isTelephoneNumber || isProductCode || hasUnpairedParenthesis) return null;
+  if (isTelephoneNumber || isProductCode || isOpenRange || hasUnpairedParenthesis) return null;
 
   const power = Number(exponent.slice(1)) - (suffix.includes('%') ? 2 : 0);
   const magnitude = Number(`${integerDigits}.${fraction}e${power}`);
@@ -78,7 +80,7 @@ export function parseNumberText(
     createExponentCode(exponent);
   const locale = decimalSeparator === ',' && /[.,]/.test(numeral) ? DECIMAL_COMMA_LOCALE : '';
   return {
-    value: /[-−(]/.test(prefix) ? -magnitude : magnitude,
+    value: /[-−(]/.test(prefix) || suffix.startsWith('-') ? -magnitude : magnitude,
     numberFormat: locale + createSignedCode(code, { prefix, suffix }),
   };
 }

@@ -10,10 +10,10 @@ const HUE_RANGES: readonly [CellColor, number][] = [
   ['orange', 42],
   ['yellow', 70],
   ['green', 165],
-  ['blue', 255],
+  ['blue', 245],
   ['purple', 330],
 ];
-const MINIMUM_CHROMA = 16;
+const MINIMUM_CHROMA = 18;
 const WHITE_THRESHOLD = 250;
 const BLACK_THRESHOLD = 72;
 

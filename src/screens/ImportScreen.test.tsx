@@ -1,0 +1,181 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createSyncFixture, renderScreen } from '../../tests/support';
+import type { ImportJob } from '../domain/import/importJob';
+import { IMPORT_LIMITS } from '../domain/import/limits';
+import type { PickedFile } from '../services/files';
+import { cancelImport, importFile } from '../services/importFile';
+import { ImportScreen } from './ImportScreen';
+
+jest.mock('../services/importFile', () => ({ importFile: jest.fn(), cancelImport: jest.fn() }));
+
+const FILE: PickedFile = { name: 'Plan.docx', size: 2048, readBytes: jest.fn(), upload: jest.fn() };
+
+function createJob(fields: Partial<ImportJob>): ImportJob {
+  return {
+    id: 'alex_request',
+    userId: 'alex',
+    threadId: fields.threads?.[0]?.id ?? null,
+    format: 'docx',
+    state: fields.failure ? 'failed' : 'done',
+    savedFraction: null,
+    error: null,
+    failure: null,
+    threads: [],
+    warnings: [],
+    createdAt: 0,
+    ...fields,
+  };
+}
+
+async function renderImportScreen() {
+  const fixture = createSyncFixture();
+  const id = await fixture.createThread('document', { title: 'Plan' });
+  const device = await fixture.startDevice();
+  const { dependencies, navigation } = await renderScreen(<ImportScreen />, device);
+
+  async function chooseFile(fields: Partial<PickedFile> = {}) {
+    jest.mocked(dependencies.fileGateway.pickFile).mockResolvedValue({ ...FILE, ...fields });
+    await pressButton('Choose a file');
+  }
+  const thread = { id, type: 'document' as const, title: 'Plan' };
+  return { device, dependencies, navigation, thread, chooseFile };
+}
+
+function pressButton(name: string) {
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+function getLastImportCall() {
+  const [, , attempt, observer] = jest.mocked(importFile).mock.lastCall!;
+  return { attempt, ...observer };
+}
+
+beforeEach(() => {
+  jest
+    .mocked(importFile)
+    .mockReset()
+    .mockReturnValue(new Promise(() => {}));
+  jest.mocked(cancelImport).mockResolvedValue(createJob({ failure: { cause: 'cancelled' } }));
+});
+
+it('shows the progress of the upload', async () => {
+  const { chooseFile } = await renderImportScreen();
+  await chooseFile();
+
+  act(() => getLastImportCall().onProgress({ stage: 'uploading', fraction: 0.4 }));
+
+  expect(screen.getByText('Plan.docx')).toBeOnTheScreen();
+  expect(screen.getByText('40%')).toBeOnTheScreen();
+});
+
+it('opens the new thread at once when nothing was left out', async () => {
+  const { chooseFile, navigation, thread } = await renderImportScreen();
+  jest.mocked(importFile).mockResolvedValue(createJob({ threads: [thread] }));
+
+  await chooseFile();
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Thread',
+    params: { threadId: thread.id },
+  });
+});
+
+it('names what was left out before it opens the thread', async () => {
+  const { chooseFile, navigation, thread } = await renderImportScreen();
+  const warnings = [{ kind: 'images' as const, count: 3 }];
+  jest.mocked(importFile).mockResolvedValue(createJob({ threads: [thread], warnings }));
+
+  await chooseFile();
+  expect(screen.getByText('3 images')).toBeOnTheScreen();
+  await pressButton('Open document');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('Thread');
+});
+
+it('does not open a thread that the Inbox has not received', async () => {
+  const { chooseFile, navigation, thread } = await renderImportScreen();
+  jest.mocked(importFile).mockResolvedValue(createJob({ threads: [{ ...thread, id: 'late' }] }));
+
+  await chooseFile();
+
+  expect(screen.getByRole('button', { name: 'Open document' })).toBeBusy();
+  expect(navigation.getCurrentRoute()?.name).toBe('ScreenUnderTest');
+});
+
+it.each([
+  [{ size: IMPORT_LIMITS.fileByteCount + 1 }, 'The file is larger than 25 MB.'],
+  [{ name: 'Scan.pdf' }, /^Sheaf imports \.docx/],
+])('refuses a file with %o before uploading it', async (fields, cause) => {
+  const { chooseFile } = await renderImportScreen();
+
+  await chooseFile(fields);
+
+  expect(screen.getByText('Could not read this file')).toBeOnTheScreen();
+  expect(screen.getByText(cause)).toBeOnTheScreen();
+  expect(importFile).not.toHaveBeenCalled();
+});
+
+it('names the limit that the server refused a file for', async () => {
+  const { chooseFile } = await renderImportScreen();
+  const failure = { cause: 'tooManyRows' as const, limit: 5000 };
+  jest.mocked(importFile).mockResolvedValue(createJob({ failure }));
+
+  await chooseFile();
+
+  expect(screen.getByText(/up to 5,000 rows/)).toBeOnTheScreen();
+});
+
+it('retries an interrupted import under the same request id', async () => {
+  const { chooseFile } = await renderImportScreen();
+  jest.mocked(importFile).mockRejectedValueOnce(new Error('The connection was lost'));
+  await chooseFile();
+  const { requestId } = getLastImportCall().attempt;
+
+  await pressButton('Try again');
+
+  expect(importFile).toHaveBeenCalledTimes(2);
+  expect(getLastImportCall().attempt.requestId).toBe(requestId);
+});
+
+it('stops the upload and the job on Cancel', async () => {
+  const { chooseFile } = await renderImportScreen();
+  await chooseFile();
+
+  await pressButton('Cancel');
+
+  const { signal, attempt } = getLastImportCall();
+  expect(signal.aborted).toBe(true);
+  expect(cancelImport).toHaveBeenLastCalledWith(expect.anything(), attempt);
+  expect(screen.getByText('Import cancelled')).toBeOnTheScreen();
+});
+
+it('asks before leaving stops an import', async () => {
+  const { chooseFile, navigation } = await renderImportScreen();
+  await chooseFile();
+
+  await pressButton('Back');
+  expect(getLastImportCall().signal.aborted).toBe(false);
+  await pressButton('Stop');
+
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
+  expect(getLastImportCall().signal.aborted).toBe(true);
+});
+
+it('says so when the picker cannot deliver a file', async () => {
+  const { dependencies } = await renderImportScreen();
+  jest.mocked(dependencies.fileGateway.pickFile).mockRejectedValue(new Error('Not downloaded'));
+
+  await pressButton('Choose a file');
+
+  expect(screen.getByText(/couldn’t be opened/)).toBeOnTheScreen();
+});
+
+it('needs a connection', async () => {
+  const { device } = await renderImportScreen();
+
+  act(() => device.client.setConnected(false));
+
+  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeDisabled();
+});

@@ -1,0 +1,141 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, ConfirmDialog, Header, Screen, ScreenScrollView } from '../components/common';
+import type { ButtonProps } from '../components/common/Button';
+import { ImportActions } from '../components/import/ImportActions';
+import { ImportIntro } from '../components/import/ImportIntro';
+import { ImportOutcome } from '../components/import/ImportOutcome';
+import { ImportProgressCard } from '../components/import/ImportProgressCard';
+import { ImportSummary } from '../components/import/ImportSummary';
+import { type ImportController, useImport } from '../hooks/import/useImport';
+import { type ImportNavigation, useImportNavigation } from '../hooks/import/useImportNavigation';
+import { useIsOnline } from '../hooks/sync';
+import { useOpenThread } from '../hooks/useOpenThread';
+import { describeFailure } from '../utils/describeImport';
+
+type SectionProps = ImportController & ImportNavigation & { isOnline: boolean };
+
+function ImportContent({ state, canOpenThreads }: SectionProps): ReactElement {
+  const { t } = useTranslation('import');
+  const openThread = useOpenThread();
+  if (state.status === 'idle') return <ImportIntro />;
+
+  const { file } = state.attempt;
+  switch (state.status) {
+    case 'running':
+      return <ImportProgressCard file={file} progress={state.progress} />;
+    case 'done':
+      return (
+        <ImportSummary
+          file={file}
+          job={state.job}
+          canOpenThreads={canOpenThreads}
+          onOpenThread={openThread}
+        />
+      );
+    case 'refused':
+      return (
+        <ImportOutcome
+          icon="file-alert-outline"
+          tone="error"
+          title={t('failureTitle')}
+          message={describeFailure(state.failure)}
+          file={file}
+        />
+      );
+    case 'interrupted':
+      return (
+        <ImportOutcome
+          icon="cloud-alert-outline"
+          tone="warning"
+          title={t('interrupted.title')}
+          message={t('interrupted.message')}
+          file={file}
+        />
+      );
+  }
+}
+
+function ImportFooter(props: SectionProps): ReactElement {
+  const { state, isPicking, isOnline, canOpenThreads, pickFile, retry, cancel } = props;
+  const { t } = useTranslation(['import', 'common']);
+  const navigation = useNavigation();
+  const createPickAction = (label: string): ButtonProps => ({
+    label,
+    isLoading: isPicking,
+    isDisabled: !isOnline,
+    onPress: pickFile,
+  });
+
+  switch (state.status) {
+    case 'idle':
+      return (
+        <ImportActions
+          action={{ ...createPickAction(t('chooseFile')), icon: 'folder-open-outline' }}
+        />
+      );
+    case 'running': {
+      const isLoading = state.isCancelling;
+      const label = isLoading ? t('progress.cancelling') : t('common:cancel');
+      return <ImportActions action={{ label, variant: 'secondary', isLoading, onPress: cancel }} />;
+    }
+    case 'refused':
+      return <ImportActions action={createPickAction(t('chooseAnotherFile'))} />;
+    case 'interrupted':
+      return (
+        <ImportActions
+          action={{ label: t('common:retry'), isDisabled: !isOnline, onPress: retry }}
+          secondaryAction={createPickAction(t('chooseAnotherFile'))}
+        />
+      );
+    case 'done': {
+      const [firstThread, secondThread] = state.job.threads;
+      const action =
+        firstThread && !secondThread
+          ? {
+              label: t(`summary.open.${firstThread.type}`),
+              isLoading: !canOpenThreads,
+              onPress: props.openFirstThread,
+            }
+          : {
+              label: t('summary.openInbox'),
+              onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' })),
+            };
+      return (
+        <ImportActions action={action} secondaryAction={createPickAction(t('importAnotherFile'))} />
+      );
+    }
+  }
+}
+
+export function ImportScreen(): ReactElement {
+  const { t } = useTranslation(['import', 'common']);
+  const controller = useImport();
+  const importNavigation = useImportNavigation(controller);
+  const isOnline = useIsOnline();
+  const { leaveRequest } = importNavigation;
+  const sectionProps = { ...controller, ...importNavigation, isOnline };
+
+  return (
+    <Screen header={<Header title={t('title')} />}>
+      {!isOnline && <Banner icon="cloud-off-outline" message={t('common:needsConnection')} />}
+      <ScreenScrollView key={controller.state.status}>
+        <ImportContent {...sectionProps} />
+      </ScreenScrollView>
+      <ImportFooter {...sectionProps} />
+      {leaveRequest && (
+        <ConfirmDialog
+          title={t('leave.title')}
+          message={t('leave.message')}
+          confirmLabel={t('leave.confirm')}
+          cancelLabel={t('leave.cancel')}
+          isDestructive
+          onConfirm={leaveRequest.confirm}
+          onClose={leaveRequest.dismiss}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './convert';
+export * from './enexFiles';
+export * from './officeFiles';
