@@ -28,7 +28,7 @@ export async function dragByTouch(locator: Locator, offset: Point, holdMs = 0) {
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
+  // The session ends with the page. Detaching it would also end the offline emulation.
 }
 
 export function longPress(locator: Locator) {
