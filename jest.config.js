@@ -63,8 +63,9 @@ function defineNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
-    // These export only an `import` condition.
+    // Jest cannot resolve the `exports` of these.
     moduleNameMapper: {
+      '^@borgar/zip$': resolvePackageFile('@borgar/zip', 'dist/index.js'),
       '^@jsfkit/(utils|types)$': resolvePackageFile('@jsfkit', '$1/dist/index.js'),
     },
     modulePathIgnorePatterns: IGNORED_DIRECTORIES,
@@ -79,7 +80,14 @@ function defineNativeProject(displayName, platform, testMatch) {
     testMatch,
     preset: `jest-expo/${platform}`,
     modulePathIgnorePatterns: IGNORED_DIRECTORIES,
-    moduleNameMapper: FIREBASE_NODE_BUILDS,
+    moduleNameMapper: {
+      ...FIREBASE_NODE_BUILDS,
+      // The source file, which Metro picks too: the CommonJS build has no worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$': resolvePackageFile(
+        'react-native-gesture-handler',
+        'src/components/ReanimatedSwipeable',
+      ),
+    },
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNative.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${NATIVE_SOURCE_PACKAGES.join('|')})`],
   };

@@ -3,11 +3,14 @@ import * as z from 'zod';
 import { idSchema } from './ids';
 import { contentSchema } from './inlineContent';
 import { LIMITS } from './limits';
+import { replaceLoneSurrogates } from './text';
 
 // The fields that users edit. Forms, the device and the server all validate with these schemas.
 
+const storableTextSchema = z.string().overwrite(replaceLoneSurrogates);
+
 function createTextSchema(maximumLength: number): z.ZodString {
-  return z.string().trim().min(1).max(maximumLength);
+  return storableTextSchema.trim().min(1).max(maximumLength);
 }
 
 export const titleSchema = createTextSchema(LIMITS.titleLength);
@@ -60,7 +63,7 @@ export type CellColor = (typeof CELL_COLORS)[number];
 export const cellFormatSchema = z
   .strictObject({
     /** An Excel number format code; "@" is plain text. */
-    numberFormat: z.string().min(1).max(255).nullable(),
+    numberFormat: storableTextSchema.min(1).max(255).nullable(),
     bold: z.boolean().nullable(),
     italic: z.boolean().nullable(),
     alignment: z.enum(['left', 'center', 'right']).nullable(),
@@ -72,9 +75,9 @@ export type CellFormat = z.infer<typeof cellFormatSchema>;
 
 export const cellFieldsSchema = z.strictObject({
   /** Locale-independent input: "=" starts a formula on stable ids, and "'" forces text. */
-  raw: z.string().max(LIMITS.cellTextLength),
+  raw: storableTextSchema.max(LIMITS.cellTextLength),
   /** Merged into the cell's format key by key. */
   format: cellFormatSchema,
-  note: z.string().max(LIMITS.cellNoteLength),
+  note: storableTextSchema.max(LIMITS.cellNoteLength),
 });
 export type CellFields = z.infer<typeof cellFieldsSchema>;

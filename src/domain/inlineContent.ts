@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from './limits';
-import { getByteCount } from './text';
+import { getByteCount, replaceLoneSurrogates } from './text';
 
 const ALLOWED_LINK = /^(?:https?:\/\/|mailto:|sheaf:\/\/)\S+$/i;
 
@@ -64,6 +64,7 @@ function isValidContent(content: string): boolean {
 
 export const contentSchema = z
   .string()
+  .overwrite(replaceLoneSurrogates)
   .refine((content) => getByteCount(content) <= LIMITS.blockByteCount, {
     message: `content exceeds ${LIMITS.blockByteCount} bytes`,
     abort: true,

@@ -23,6 +23,18 @@ jest.mock('react-native-webview', () => {
   return { __esModule: true, default: View, WebView: View };
 });
 
+// A build embeds app.json, from which expo-linking takes the app's scheme.
+jest.mock('expo-constants', () => {
+  const constants = jest.requireActual('expo-constants');
+  const expoConfig = require('../../app.json').expo;
+  const executionEnvironment = constants.ExecutionEnvironment.Bare;
+  return {
+    ...constants,
+    __esModule: true,
+    default: { ...constants.default, expoConfig, executionEnvironment },
+  };
+});
+
 // FlashList mounts rows by measured size: a phone's screen, and rows of 60 points.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -2,9 +2,8 @@ import { DEFAULT_NOTIFICATION_SETTINGS, type User } from '../../src/domain/api';
 import { getMemberProfile } from '../../src/domain/createEntities';
 import type { Role, ThreadType } from '../../src/domain/entities';
 import { createId } from '../../src/domain/ids';
-import { LIMITS } from '../../src/domain/limits';
 import { listNewThreadOperations } from '../../src/domain/newThread';
-import type { BatchRequest } from '../../src/domain/operations/batch';
+import { selectBatchItems, type BatchRequest } from '../../src/domain/operations/batch';
 import type { Operation } from '../../src/domain/operations/operation';
 import { openSyncClient } from '../../src/sync/openSyncClient';
 import { SYSTEM_RUNTIME } from '../../src/sync/runtime';
@@ -80,14 +79,14 @@ export function createSyncFixture() {
 
   /** Applies operations on the server, as another device of `user` that saw only `baseVersion`. */
   async function submitAs(user: User, threadId: string, operations: readonly Operation[]) {
-    for (let start = 0; start < operations.length; start += LIMITS.batchOperationCount) {
-      const batch = operations
-        .slice(start, start + LIMITS.batchOperationCount)
-        .map((operation) => ({ id: createId(), operation }));
+    const remaining = new Set(operations.map((operation) => ({ id: createId(), operation })));
+    while (remaining.size > 0) {
+      const batch = selectBatchItems(remaining);
       const request = { threadId, deviceId: user.id, batchId: createId(), operations: batch };
-      const { refusals } = await handleBatchInMemory(database, request, getMemberProfile(user));
-      const [reason] = Object.values(refusals);
+      const response = await handleBatchInMemory(database, request, getMemberProfile(user));
+      const [reason] = Object.values(response.refusals);
       if (reason) throw new Error(`An operation of ${user.id} was refused: ${reason}`);
+      for (const item of batch) if (!response.deferredIds.includes(item.id)) remaining.delete(item);
     }
   }
 

@@ -1,3 +1,4 @@
+import { isLive } from '../../src/domain/entities';
 import { getPlainText } from '../../src/domain/inlineContent';
 import { LIMITS } from '../../src/domain/limits';
 import { createSyncFixture, MAYA, openThread } from '../support/syncFixture';
@@ -181,4 +182,34 @@ describe('an edit that the server refuses', () => {
 
     expect(listMessageTexts()).toEqual(['Hello']);
   });
+});
+
+it('deletes blocks that together exceed what one transaction can write', async () => {
+  const { client, device, fixture, threadId, waitUntilDrained } = await openSharedDocument();
+  const blocks = Array.from({ length: 20 }, (_, index) =>
+    addBlock(`large${index}`, 'x'.repeat(90_000)),
+  );
+  client.submit(threadId, blocks);
+  await waitUntilDrained();
+  device.network.sentBatches.length = 0;
+
+  client.submit(
+    threadId,
+    blocks.map(({ id }) => ({ type: 'deleteEntity', collection: 'blocks', id })),
+  );
+  await waitUntilDrained();
+
+  expect(device.network.sentBatches.map(({ operations }) => operations.length)).toEqual([
+    20, 14, 8, 2,
+  ]);
+  expect(fixture.database.listEntities('blocks', threadId).filter(isLive)).toHaveLength(1);
+});
+
+it('replaces half of an emoji, which Firestore cannot store', async () => {
+  const { client, threadId, listMessageTexts, waitUntilDrained } = await openSharedDocument();
+
+  client.submit(threadId, [sendMessage('m1', '😀 and 😀'.slice(0, -1))]);
+  await waitUntilDrained();
+
+  expect(listMessageTexts()).toEqual(['😀 and \uFFFD']);
 });

@@ -1,10 +1,5 @@
 import type { MemberProfile } from '../../../src/domain/createEntities';
-import {
-  formatEntityKey,
-  getRecordKey,
-  type EntityKey,
-  type EntityRecord,
-} from '../../../src/domain/entities';
+import type { EntityKey } from '../../../src/domain/entities';
 import { LIMITS } from '../../../src/domain/limits';
 import { applyOperation, listReadKeys } from '../../../src/domain/operations/applyOperation';
 import type { BatchRequest, BatchResponse } from '../../../src/domain/operations/batch';
@@ -13,9 +8,9 @@ import {
   operationSchema,
   type Operation,
 } from '../../../src/domain/operations/operation';
-import type { OperationContext } from '../../../src/domain/operations/result';
 import { isActiveMember } from '../../../src/domain/permissions';
 import { createChangeLogEntries, type TimedChange } from './changeLog';
+import { createEntityTable, removeDuplicateKeys, type EntityTable } from './entityTable';
 import type {
   BatchScope,
   BatchTransaction,
@@ -23,6 +18,9 @@ import type {
   TransactionStore,
 } from './transactionStore';
 
+// Small operations can rewrite large entities. In UTF-16 code units, this keeps a commit with its
+// change log entries under Firestore's 10 MiB.
+const COMMIT_LENGTH = 1_000_000;
 const REMEMBERED_BATCH_COUNT = 100;
 const REMEMBERED_OUTCOME_COUNT = 2 * LIMITS.batchOperationCount;
 
@@ -38,35 +36,7 @@ type Batch = {
 /** `operations` are those that were applied, now or by an earlier delivery of the batch. */
 export type AppliedBatch = { response: BatchResponse; operations: ValidOperation[] };
 
-type EntityTable = {
-  getEntity: OperationContext['getEntity'];
-  write(record: EntityRecord): void;
-  listRecords(keys: readonly EntityKey[]): EntityRecord[];
-  writtenKeys: EntityKey[];
-};
-
-function removeDuplicateKeys(keys: readonly EntityKey[]): EntityKey[] {
-  return [...new Map(keys.map((key) => [formatEntityKey(key), key])).values()];
-}
-
-/** The entities that the transaction read, with its writes applied. */
-function createEntityTable(storedRecords: readonly EntityRecord[]): EntityTable {
-  const records = new Map(
-    storedRecords.map((record) => [formatEntityKey(getRecordKey(record)), record]),
-  );
-  const writtenKeys: EntityKey[] = [];
-  return {
-    getEntity: (collection, id) =>
-      records.get(formatEntityKey({ collection, id }))?.entity as never,
-    write(record) {
-      records.set(formatEntityKey(getRecordKey(record)), record);
-      writtenKeys.push(getRecordKey(record));
-    },
-    listRecords: (keys) =>
-      removeDuplicateKeys(keys).flatMap((key) => records.get(formatEntityKey(key)) ?? []),
-    writtenKeys,
-  };
-}
+type BatchOutcome = Omit<BatchResponse, 'serverTime'> & { applied: ValidOperation[] };
 
 /** Applies the operations that have no outcome yet, and returns the next idempotency record. */
 function applyNewOperations(
@@ -79,14 +49,17 @@ function applyNewOperations(
   const changes: TimedChange[] = [];
   // Each operation gets a later time than the device's previous one, which orders its messages.
   let now = Math.max(store.getTime() - 1, previous?.lastAppliedAt ?? 0);
+  let commitLength = 0;
 
   for (const { id, operation } of operations) {
+    if (commitLength > COMMIT_LENGTH) break;
     if (outcomes.some((outcome) => outcome.id === id)) continue;
     now += 1;
     const context = { ...scope, now, profile, getEntity: table.getEntity };
     const result = applyOperation(operation, context);
     outcomes.push({ id, refusal: result.status === 'refused' ? result.reason : null });
     if (result.status === 'refused') continue;
+    commitLength += JSON.stringify(result).length;
     result.records.forEach(table.write);
     changes.push(...result.changes.map((change) => ({ change, context })));
   }
@@ -106,7 +79,7 @@ async function runBatch(
   batch: Batch,
   transaction: BatchTransaction,
   store: TransactionStore,
-): Promise<Pick<BatchResponse, 'refusals' | 'records'>> {
+): Promise<BatchOutcome> {
   const { threadId, userId } = batch.scope;
   const membershipKey: EntityKey = { collection: 'memberships', id: userId };
   const operations = batch.operations.map(({ operation }) => operation);
@@ -123,20 +96,27 @@ async function runBatch(
     transaction.write(idempotency, table.listRecords(table.writtenKeys));
   }
 
-  const operationIds = new Set(batch.operations.map(({ id }) => id));
-  const refusals = Object.fromEntries(
-    idempotency.outcomes.flatMap(({ id, refusal }) =>
-      refusal && operationIds.has(id) ? [[id, refusal]] : [],
-    ),
-  );
-  const targetKeys = operations.map((operation) => getTargetKey(operation, threadId, userId));
+  const outcomes = new Map(idempotency.outcomes.map(({ id, refusal }) => [id, refusal]));
+  const refusals: BatchResponse['refusals'] = {};
+  for (const { id } of batch.operations) {
+    const refusal = outcomes.get(id);
+    if (refusal) refusals[id] = refusal;
+  }
+  const targetKeys = batch.operations
+    .filter(({ id }) => outcomes.has(id))
+    .map(({ operation }) => getTargetKey(operation, threadId, userId));
   const needsMembership =
     Object.keys(refusals).length > 0 || operations.some(({ type }) => type === 'createThread');
   const responseKeys = [
     ...(isMember ? [...targetKeys, ...table.writtenKeys] : []),
     ...(needsMembership ? [membershipKey] : []),
   ];
-  return { refusals, records: table.listRecords(responseKeys) };
+  return {
+    refusals,
+    deferredIds: batch.operations.map(({ id }) => id).filter((id) => !outcomes.has(id)),
+    records: table.listRecords(responseKeys),
+    applied: batch.operations.filter(({ id }) => isMember && outcomes.get(id) === null),
+  };
 }
 
 /** Applies a batch in one transaction, or answers it again if it was already applied. */
@@ -155,14 +135,14 @@ export async function applyBatch(
   });
 
   const serverTime = store.getTime();
-  const { refusals, records } =
+  const { applied, refusals, ...outcome } =
     operations.length === 0
-      ? { refusals: {}, records: [] }
+      ? { applied: [], refusals: {}, deferredIds: [], records: [] }
       : await store.runTransaction(scope, (transaction) =>
           runBatch({ scope, profile, batchId, operations }, transaction, store),
         );
   return {
-    response: { serverTime, refusals: { ...refusals, ...invalidOperations }, records },
-    operations: operations.filter(({ id }) => !Object.hasOwn(refusals, id)),
+    response: { ...outcome, serverTime, refusals: { ...refusals, ...invalidOperations } },
+    operations: applied,
   };
 }

@@ -1,16 +1,15 @@
-import { signInWithCustomToken, signOut as signOutOfAuth } from 'firebase/auth';
+import { signInWithCustomToken } from 'firebase/auth';
 import { doc, enableNetwork, getDocFromServer } from 'firebase/firestore';
 
 import { userSchema, type User } from '../../domain/api';
 import { getMemberProfile } from '../../domain/createEntities';
 import { createEmitter } from '../../sync/emitter';
 import { openSyncClient } from '../../sync/openSyncClient';
-import { eraseAccountStorage } from '../../sync/storage/accountStorage';
 import type { Observable, SyncClient, Unsubscribe } from '../../sync/types';
 import type { Dependencies } from '../dependencies';
-import { deleteDeviceToken } from '../push/deviceTokens';
 import { createSyncTransport } from '../syncTransport';
-import { loadStoredUser, removeStoredUser, saveStoredUser } from './storedUser';
+import { eraseAccount, eraseReplacedAccount, wasErasureInterrupted } from './eraseAccount';
+import { loadStoredUser, saveStoredUser } from './storedUser';
 import { watchAccount, watchConnection } from './watchAccount';
 
 export type Session = { user: User; syncClient: SyncClient };
@@ -35,7 +34,7 @@ export type SessionManager = Observable<SessionState> & {
 };
 
 export function createSessionManager(dependencies: Dependencies): SessionManager {
-  const { firebase, storage, storageLock, fileGateway } = dependencies;
+  const { firebase, storage, storageLock } = dependencies;
   const emitter = createEmitter();
   let state: SessionState = { status: 'loading' };
   let watchers: Unsubscribe[] = [];
@@ -88,15 +87,10 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
 
   async function endSession({ keepUnsent }: { keepUnsent: boolean }): Promise<void> {
     if (state.status !== 'signedIn') return;
-    const userId = state.user.id;
+    const { user } = state;
     await closeSession({ status: 'loading' });
     try {
-      await deleteDeviceToken(firebase, storage, userId);
-      // The stored user goes last: until then, a restart finds no credentials and erases again.
-      await signOutOfAuth(firebase.auth);
-      await eraseAccountStorage(storage, userId, { keepUnsent });
-      await fileGateway.deleteCachedFiles();
-      await removeStoredUser(storage);
+      await eraseAccount(dependencies, user, { keepUnsent });
     } finally {
       setState({ status: 'signedOut' });
     }
@@ -114,8 +108,9 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
       hasLock ||= await storageLock.acquire({ shouldTakeOver, onRelease: releaseStore });
       if (!hasLock) return setState({ status: 'inOtherTab' });
       const user = await loadStoredUser(storage);
-      if (user) await openSession(user);
-      else setState({ status: 'signedOut' });
+      if (user && !(await wasErasureInterrupted(storage))) return await openSession(user);
+      if (user) await eraseAccount(dependencies, user, { keepUnsent: false });
+      setState({ status: 'signedOut' });
     } catch (error) {
       setState({ status: 'failed', error });
     }
@@ -127,6 +122,7 @@ export function createSessionManager(dependencies: Dependencies): SessionManager
     await enableNetwork(firebase.firestore);
     const snapshot = await getDocFromServer(doc(firebase.firestore, 'users', authUser.uid));
     const user = userSchema.parse(snapshot.data());
+    await eraseReplacedAccount(storage, user);
     await saveStoredUser(storage, user);
     await openSession(user);
   }

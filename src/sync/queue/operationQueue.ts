@@ -1,10 +1,8 @@
 import { formatEntityKey, type EntityKey } from '../../domain/entities';
 import { createId } from '../../domain/ids';
-import { LIMITS } from '../../domain/limits';
-import type { BatchResponse } from '../../domain/operations/batch';
+import { selectBatchItems, type BatchResponse } from '../../domain/operations/batch';
 import { getTargetKey, type Operation } from '../../domain/operations/operation';
 import type { RefusalReason } from '../../domain/operations/result';
-import { getByteCount } from '../../domain/text';
 import { createEmitter } from '../emitter';
 import { getOrCreate } from '../maps';
 import type { Runtime } from '../ports';
@@ -27,7 +25,7 @@ export type OperationQueue = {
   keepRefused(threadId: string, operations: readonly Operation[], reason: RefusalReason): void;
   /** The unanswered batch of the thread, or else a new one, which is marked `sent`. */
   takeBatch(threadId: string): Batch | null;
-  settleBatch(threadId: string, batch: Batch, refusals: BatchResponse['refusals']): void;
+  settleBatch(threadId: string, batch: Batch, response: BatchResponse): void;
   /** Resolves to false if storage is full. */
   persist(): Promise<boolean>;
   listThreadIds(): string[];
@@ -52,19 +50,11 @@ type QueueOptions = {
   runtime: Runtime;
 };
 
-/** The oldest operations that fit in one batch, and at least one. */
+/** The oldest operations that fit in one batch. A batch that was sent takes in no later ones. */
 function selectBatchOperations(operations: Iterable<PendingOperation>): PendingOperation[] {
-  const selected: PendingOperation[] = [];
-  let byteCount = 0;
-  for (const pending of operations) {
-    byteCount += getByteCount(JSON.stringify(pending.operation));
-    const [first] = selected;
-    const isFull =
-      selected.length === LIMITS.batchOperationCount || byteCount > LIMITS.batchByteCount;
-    if (first && (isFull || pending.batchId !== first.batchId)) break;
-    selected.push(pending);
-  }
-  return selected;
+  const selected = selectBatchItems(operations);
+  const endIndex = selected.findIndex(({ batchId }) => batchId !== selected[0]?.batchId);
+  return endIndex < 0 ? selected : selected.slice(0, endIndex);
 }
 
 export async function openOperationQueue(options: QueueOptions): Promise<OperationQueue> {
@@ -169,8 +159,12 @@ export async function openOperationQueue(options: QueueOptions): Promise<Operati
       }
       return { batchId, operations };
     },
-    settleBatch(threadId, { operations }, refusals) {
+    settleBatch(threadId, { operations }, { refusals, deferredIds }) {
       for (const pending of operations) {
+        if (deferredIds.includes(pending.id)) {
+          stored.set(pending.id, Object.assign(pending, { batchId: undefined }));
+          continue;
+        }
         removeFromIndex(pending);
         const reason = refusals[pending.id];
         if (reason && isEdit(pending)) markRefused(pending, reason);

@@ -11,12 +11,15 @@ export function getAccountKeyPrefix(userId: string): string {
   return `sheaf${SEPARATOR}${userId}${SEPARATOR}`;
 }
 
-/** With `keepUnsent`, queued operations and drafts stay for the account's next sign-in. */
+/**
+ * With `keepUnsent`, queued operations and drafts stay for the account's next sign-in. Resolves to
+ * whether anything stayed.
+ */
 export async function eraseAccountStorage(
   storage: KeyValueStorage,
   userId: string,
   { keepUnsent }: { keepUnsent: boolean },
-): Promise<void> {
+): Promise<boolean> {
   const prefix = getAccountKeyPrefix(userId);
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const listKeys = (...groups: string[]): string[] =>
@@ -30,6 +33,7 @@ export async function eraseAccountStorage(
     const removedKeys = erasedKeys.filter((key) => !keptKeys.has(key));
     if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
   }
+  return hasUnsent;
 }
 
 /** One account's values, in groups that are read whole. */
