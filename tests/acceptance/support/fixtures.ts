@@ -1,7 +1,7 @@
 import { type BrowserContextOptions, expect, type Page, test as base } from '@playwright/test';
 import type { Account } from '../../../dev/client';
 import { getThreadPath, loadApp } from './app';
-import { createDevicePage } from './browser';
+import { closeDevicePage, createDevicePage } from './browser';
 
 export interface OpenAppOptions extends BrowserContextOptions {
   /** Opens this thread instead of the Inbox. */
@@ -25,10 +25,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
       return page;
     });
 
-    for (const page of pages) {
-      await page.context().unrouteAll({ behavior: 'ignoreErrors' });
-      await page.context().close();
-    }
+    for (const page of pages) await closeDevicePage(page);
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },
 });
