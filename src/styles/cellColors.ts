@@ -31,8 +31,8 @@ export function getCellPalette(isDark: boolean): CellPalette {
   return isDark ? darkPalette : lightPalette;
 }
 
-/** The colour that a formula's reference has in the formula bar and on the grid. */
-export function getReferenceColor(colorIndex: number, isDark: boolean): string {
+/** The colours that a formula's reference has in the formula bar and on the grid. */
+export function getReferenceColors(colorIndex: number, isDark: boolean): CellPalette[CellColor] {
   const color = REFERENCE_COLORS[colorIndex % REFERENCE_COLORS.length] ?? 'blue';
-  return getCellPalette(isDark)[color].text;
+  return getCellPalette(isDark)[color];
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, Text as NativeText, View } from 'react-native';
 
 import type { ReferenceHighlight } from '../../domain/spreadsheet/editor/formulaSyntax';
-import { getReferenceColor } from '../../styles/cellColors';
+import { getReferenceColors } from '../../styles/cellColors';
 import { useAppTheme } from '../../styles/theme';
 import { Text, TextInput, type TextInputProps } from '../common';
 
@@ -15,7 +15,7 @@ type FormulaTextProps = { text: string; highlights: readonly ReferenceHighlight[
 function colorReferences({ text, highlights }: FormulaTextProps, isDark: boolean): ReactNode[] {
   const parts = highlights.flatMap(({ start, end, colorIndex }, index) => [
     text.slice(highlights[index - 1]?.end ?? 0, start),
-    <NativeText key={start} style={{ color: getReferenceColor(colorIndex, isDark) }}>
+    <NativeText key={start} style={{ color: getReferenceColors(colorIndex, isDark).text }}>
       {text.slice(start, end)}
     </NativeText>,
   ]);

@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatValue, type GridRange } from '../../domain/spreadsheet';
 import { getNumberFormatKind } from '../../domain/spreadsheet/numberFormats';
@@ -32,15 +33,19 @@ export function RangeSummaryLine({
 
   const { sum, numberCount, valueCount, numberFormat } = summary;
   const { locale } = workbook.model;
-  const format = getNumberFormatKind(numberFormat) === 'date' ? null : numberFormat;
-  const average = format
-    ? sum / numberCount
-    : Number((sum / numberCount).toPrecision(SUMMARY_DIGIT_COUNT));
+  const kind = getNumberFormatKind(numberFormat);
+  const isPlainNumber = kind === 'automatic' || kind === 'number';
+  // A sum of dates is no date, and an average of whole numbers needs decimals.
+  const sumText = formatValue(sum, kind === 'date' ? null : numberFormat, locale);
+  const average = sum / numberCount;
+  const averageText = isPlainNumber
+    ? formatValue(Number(average.toPrecision(SUMMARY_DIGIT_COUNT)), null, locale)
+    : formatValue(average, numberFormat, locale);
   const figures = [
     ...(numberCount > 0
       ? ([
-          ['sum', formatValue(sum, format, locale)],
-          ['average', formatValue(average, numberFormat, locale)],
+          ['sum', sumText],
+          ['average', averageText],
         ] as const)
       : []),
     ['count', formatValue(valueCount, '#,##0', locale)] as const,
@@ -53,7 +58,7 @@ export function RangeSummaryLine({
           variant="secondary"
           color="onSurfaceVariant"
           maxFontSizeMultiplier={1.4}
-          style={{ marginRight: 6 }}
+          style={styles.figure}
         >
           {t(`summary.${name}`)}{' '}
           <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.4}>
@@ -64,3 +69,5 @@ export function RangeSummaryLine({
     </StatusRow>
   );
 }
+
+const styles = StyleSheet.create({ figure: { marginRight: 6 } });

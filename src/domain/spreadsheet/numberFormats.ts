@@ -20,6 +20,10 @@ type NumberFormat = CellFormat['numberFormat'];
 const SHORT_DATE_FORMAT_ID = 14;
 const TIME_FORMAT_ID = 20;
 
+/** The source of a regular expression. */
+export const CURRENCY_SYMBOL = '[$£¥\\u20A0-\\u20BF]';
+const CURRENCY_FORMAT_PATTERN = new RegExp(`${CURRENCY_SYMBOL}|"[A-Za-z.]{2,4}"`);
+
 const MAXIMUM_DECIMAL_COUNT = 10;
 /** Quoted text, escapes and bracketed modifiers, or else the last digit with its decimals. */
 const DECIMALS_PATTERN = /"[^"]*"|[\\_*].|\[[^\]]*\]|[Ee][+-]0+|(0)(?:\.[0#]*)?(?![0#,])/g;
@@ -96,7 +100,7 @@ export function getNumberFormatKind(numberFormat: NumberFormat): NumberFormatKin
   if (type === 'general') return 'automatic';
   if (type === 'date' || type === 'datetime') return 'date';
   if (type === 'time' || type === 'percent' || type === 'text' || type === 'currency') return type;
-  return /"[^"]+"/.test(numberFormat) ? 'currency' : 'number';
+  return CURRENCY_FORMAT_PATTERN.test(numberFormat) ? 'currency' : 'number';
 }
 
 /** `numberFormat` with `change` more decimal places than it shows for `value`. */

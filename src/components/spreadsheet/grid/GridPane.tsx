@@ -57,12 +57,25 @@ export function GridPane({ scene, range, mountedRange }: GridPaneProps): ReactEl
     bottom: mountedRange.bottom + 1,
     right: mountedRange.right + 1,
   };
+  const outlines = marks.outlines
+    .filter((outline) => countCells(intersectRanges(outline.range, mountedRange)) > 0)
+    .map((outline) => {
+      const { left, top, ...extent } = getRectangle(
+        geometry,
+        intersectRanges(outline.range, outlinedRange),
+      );
+      return { outline, frame: { ...extent, left: left - pane.left, top: top - pane.top } };
+    });
 
   return (
     <View
       onTouchStart={drag.reset}
       style={[styles.pane, { width: pane.width, height: pane.height }]}
     >
+      {outlines.map(
+        ({ outline: { fill }, frame }, index) =>
+          fill && <View key={index} style={[styles.outline, frame, { backgroundColor: fill }]} />,
+      )}
       <GestureDetector gesture={pickGesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <GestureDetector gesture={mouseGesture} touchAction="auto">
@@ -88,16 +101,9 @@ export function GridPane({ scene, range, mountedRange }: GridPaneProps): ReactEl
           </GestureDetector>
         </View>
       </GestureDetector>
-      {marks.outlines.map((outline, index) => {
-        if (countCells(intersectRanges(outline.range, mountedRange)) === 0) return null;
-        const rectangle = getRectangle(geometry, intersectRanges(outline.range, outlinedRange));
-        const frame = {
-          ...rectangle,
-          left: rectangle.left - pane.left,
-          top: rectangle.top - pane.top,
-        };
-        return <RangeOutlineView key={index} outline={outline} frame={frame} styles={styles} />;
-      })}
+      {outlines.map(({ outline, frame }, index) => (
+        <RangeOutlineView key={index} outline={outline} frame={frame} styles={styles} />
+      ))}
       <SelectionHandle scene={scene} paneRange={range} corner="start" />
       <SelectionHandle scene={scene} paneRange={range} corner="end" />
     </View>

@@ -33,9 +33,12 @@ export function SelectionHandle({ scene, paneRange, corner }: SelectionHandlePro
   const { left, top, width, height } = getRectangle(geometry, range);
   const clamp = (coordinate: number, start: number, length: number): number =>
     Math.min(Math.max(coordinate, start + DOT_RADIUS), start + length - DOT_RADIUS);
+  // Whole rows and columns have no corners, so their handles sit on the middle of an edge.
+  const x = kind === 'rows' ? left + width / 2 : left + (isStart ? 0 : width - 1);
+  const y = kind === 'columns' ? top + height / 2 : top + (isStart ? 0 : height - 1);
   const origin = {
-    x: clamp(isStart ? left : left + width - 1, pane.left, pane.width) - sizes.touchTarget / 2,
-    y: clamp(isStart ? top : top + height - 1, pane.top, pane.height) - sizes.touchTarget / 2,
+    x: clamp(x, pane.left, pane.width) - sizes.touchTarget / 2,
+    y: clamp(y, pane.top, pane.height) - sizes.touchTarget / 2,
   };
 
   const startDrag = useStableCallback((touch: Point) => {
@@ -48,9 +51,12 @@ export function SelectionHandle({ scene, paneRange, corner }: SelectionHandlePro
     });
   });
   // The target is larger than its dot and covers parts of four cells, which stay tappable.
-  const pressCell = useStableCallback(({ x, y }: Point) => {
+  const pressCell = useStableCallback((touch: Point) => {
     drag.reset();
-    handlers.onPress(findPosition(geometry, { x: origin.x + x, y: origin.y + y }), false);
+    handlers.onPress(
+      findPosition(geometry, { x: origin.x + touch.x, y: origin.y + touch.y }),
+      false,
+    );
   });
   const gesture = useMemo(
     () =>

@@ -78,7 +78,9 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
   const onPress = useStableCallback((position: GridPosition, isExtending: boolean) => {
     if (!drag.hasDragged()) props.onCellPress(position, isExtending);
   });
+  const wasLongPressed = useRef(false);
   const onLongPress = useStableCallback((position: GridPosition) => {
+    wasLongPressed.current = true;
     if (!drag.hasDragged()) props.onCellLongPress(position);
   });
   const handlers = useMemo(() => ({ onPress, onLongPress }), [onPress, onLongPress]);
@@ -148,6 +150,9 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
   return (
     <View
       testID="sheet-grid"
+      onTouchStart={() => void (wasLongPressed.current = false)}
+      // A browser would follow the touch with a click on the backdrop of the sheet that it opened.
+      onTouchEnd={(event) => wasLongPressed.current && event.preventDefault()}
       style={layoutStyles.grid}
       onLayout={({ nativeEvent }) => setMeasuredExtent(nativeEvent.layout)}
     >

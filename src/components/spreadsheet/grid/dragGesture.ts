@@ -18,10 +18,9 @@ export function createDragGesture({ onTouch, onStart, onMove, onEnd }: DragHandl
   let touch = { x: 0, y: 0, absoluteX: 0, absoluteY: 0 };
   const move = ({ absoluteX, absoluteY }: typeof touch): void =>
     onMove({ x: absoluteX - touch.absoluteX, y: absoluteY - touch.absoluteY });
-  return Gesture.Pan()
-    .runOnJS(true)
-    .maxPointers(1)
-    .minDistance(6)
+  // Callbacks chained directly to `Gesture.Pan()` are compiled to worklets, which copy `touch`.
+  const gesture = Gesture.Pan().runOnJS(true).maxPointers(1).minDistance(6);
+  return gesture
     .onBegin((event) => {
       touch = event;
       onTouch?.();

@@ -4,7 +4,7 @@ import { canPickReference } from '../../../domain/spreadsheet/editor/editedText'
 import { getVisibleSheet, type EditorState } from '../../../domain/spreadsheet/editor/editorState';
 import type { ReferenceHighlight } from '../../../domain/spreadsheet/editor/formulaSyntax';
 import { getSelectedRange } from '../../../domain/spreadsheet/editor/selection';
-import { getReferenceColor } from '../../../styles/cellColors';
+import { getReferenceColors } from '../../../styles/cellColors';
 import type { AppTheme } from '../../../styles/theme';
 import type { GridMarks, RangeOutline } from './gridScene';
 
@@ -25,9 +25,9 @@ export function createGridMarks(
     .filter(({ sheetId }) => sheetId === sheet.id)
     .map(({ range, colorIndex }) => ({
       range,
-      color: getReferenceColor(colorIndex, dark),
+      color: getReferenceColors(colorIndex, dark).text,
+      fill: getReferenceColors(colorIndex, dark).fill,
       borderWidth: session ? 1.5 : 0,
-      isTinted: true,
     }));
   if (isActiveSheet && countCells(selectedRange) > 1) {
     outlines.push({ range: selectedRange, color, borderWidth: 1, isTinted: true });
@@ -56,7 +56,7 @@ export function createGridMarks(
     activeCell,
     selection: session.pickedSelection ?? (isActiveSheet ? selection : null),
     handleColor:
-      picked && session.pickedSelection ? getReferenceColor(picked.colorIndex, dark) : null,
+      picked && session.pickedSelection ? getReferenceColors(picked.colorIndex, dark).text : null,
     outlines,
     isPicking: canPickReference(session.edited),
   };

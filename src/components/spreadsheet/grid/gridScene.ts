@@ -10,6 +10,9 @@ export type RangeOutline = {
   range: GridRange;
   color: string;
   borderWidth: number;
+  /** Drawn under the cells. */
+  fill?: string;
+  /** Drawn over the cells, so that it shows on filled ones too. */
   isTinted?: boolean;
   isDashed?: boolean;
   /** Covers the cell with the text being typed. */

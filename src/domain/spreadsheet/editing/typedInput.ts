@@ -4,15 +4,15 @@ import type { CellFormat } from '../../fields';
 import {
   createCurrencyFormat,
   createDecimalPattern,
+  CURRENCY_SYMBOL,
   getDecimalSeparator,
   getNumberFormatKind,
   getShortDateFormat,
 } from '../numberFormats';
 import { isFormula, parseLiteral, serializeInput, serializeLiteral } from '../rawInput';
 
-const CURRENCY = '[$£¥\\u20A0-\\u20BF]';
-const LEADING_CURRENCY_PATTERN = new RegExp(`^(-?)(${CURRENCY})\\s*(.+)$`);
-const TRAILING_CURRENCY_PATTERN = new RegExp(`^(.*\\S)\\s?(${CURRENCY})$`);
+const LEADING_CURRENCY_PATTERN = new RegExp(`^(-?)(${CURRENCY_SYMBOL})\\s*(.+)$`);
+const TRAILING_CURRENCY_PATTERN = new RegExp(`^(.*\\S)\\s?(${CURRENCY_SYMBOL})$`);
 /** Codes with leading zeros, phone numbers, digits past a double's precision and spans like 1-2. */
 const IDENTIFIER_PATTERN = /^(?:0\d+|\+\d{7,}|\d{16,}|\d+-\d+)$/;
 /** No number or date is longer, so longer text skips the parsers. */

@@ -1,0 +1,189 @@
+import {
+  createTestWorkbook,
+  parsePosition,
+  parseRange,
+  SHEET_ID,
+} from '../../../../tests/support/workbook';
+import { selectCell } from '../editor/selection';
+import { listPositions } from '../range';
+import { planCellEdits, type EditPlan } from './cellEdits';
+import { formatClipboardText, parseClipboardText, planTextPaste } from './clipboardText';
+import { getPasteRange, planBlockPaste, planFill, readBlock } from './copying';
+import { planMove } from './moving';
+import { createSumFormula, planFormat, planSelectionSort } from './selectionEdits';
+import { planLineDeletion, planLineInsertion } from './structure';
+import { createUndoStep, listUndoOperations } from './undo';
+
+type TestWorkbook = ReturnType<typeof createTestWorkbook>;
+
+const BUDGET = [
+  ['Item', 'Qty', 'Double'],
+  ['Trains', 4, '=B2*2'],
+  ['Flights', { input: 2, note: 'Return', format: { bold: true } }, '=B3*2'],
+  ['Meals', 8, '=B4*2'],
+  ['Total', '=SUM(B2:B4)', '=SUM(C2:C4)'],
+];
+
+function readInputs({ model }: TestWorkbook, range: string) {
+  return listPositions(parseRange(range)).map((position) => model.getInput(SHEET_ID, position));
+}
+
+function selectInWorkbook({ target }: TestWorkbook, label: string) {
+  return { ...target, selection: selectCell(parsePosition(label)) };
+}
+
+describe('fill and paste', () => {
+  it('fills down with relative references adjusted', () => {
+    const workbook = createTestWorkbook([[1, '=A1*$A$1']]);
+    workbook.applyPlan(planFill(workbook.target, parseRange('B1:B3'), 'down'));
+    expect(readInputs(workbook, 'B2:B3')).toEqual(['=A2*$A$1', '=A3*$A$1']);
+  });
+
+  it('fills a single cell from the one to its left', () => {
+    const workbook = createTestWorkbook([[1], ['=A1']]);
+    workbook.applyPlan(planFill(workbook.target, parseRange('B2'), 'right'));
+    expect(readInputs(workbook, 'B2')).toEqual(['=B1']);
+  });
+
+  it('repeats a copied block over a larger selection', () => {
+    const workbook = createTestWorkbook([['x'], ['=A1']]);
+    const block = readBlock(workbook.target, parseRange('A1:A2'));
+    const range = getPasteRange(parseRange('C1:C5'), { rowCount: 2, columnCount: 1 });
+    workbook.applyPlan(planBlockPaste(workbook.target, range, block));
+    expect(readInputs(workbook, 'C1:C5')).toEqual(['x', '=C1', 'x', '=C3', '']);
+  });
+
+  it('keeps references on their cells after cut and paste', () => {
+    const workbook = createTestWorkbook([[1, '=A1+C1', 5, '=B1']]);
+    const source = { sheetId: SHEET_ID, range: parseRange('A1:B1') };
+    workbook.applyPlan(
+      planMove(workbook.model, source, { ...parsePosition('A3'), sheetId: SHEET_ID }),
+    );
+    expect(readInputs(workbook, 'A1:D1')).toEqual(['', '', '5', '=B3']);
+    expect(readInputs(workbook, 'A3:B3')).toEqual(['1', '=A3+C1']);
+  });
+
+  it('names the sheet in references after a move to another one', () => {
+    const workbook = createTestWorkbook(
+      [[1, '=A1', '=B1']],
+      [{ id: 'other', name: 'Other', rows: [] }],
+    );
+    const source = { sheetId: SHEET_ID, range: parseRange('B1') };
+    workbook.applyPlan(
+      planMove(workbook.model, source, { ...parsePosition('A1'), sheetId: 'other' }),
+    );
+    expect([workbook.getCell('A1', 'other').input, workbook.getCell('C1').input]).toEqual([
+      '=First!A1',
+      '=Other!A1',
+    ]);
+  });
+
+  it('reads text from another app as typed input', () => {
+    const { target, applyPlan, getCell } = createTestWorkbook();
+    applyPlan(planTextPaste(target, parseRange('A1'), '12%\t007\r\n"two\nlines"\t$5\r\n').plan);
+    expect(['A1', 'B1', 'A2', 'B2'].map((label) => getCell(label).value)).toEqual([
+      0.12,
+      '007',
+      'two\nlines',
+      5,
+    ]);
+  });
+
+  it('keeps a stray quotation mark in pasted text', () => {
+    expect(parseClipboardText('"Big" one\t2\nnext\t3')).toEqual([
+      ['"Big" one', '2'],
+      ['next', '3'],
+    ]);
+  });
+
+  it('copies text so that another app does not run it as a formula', () => {
+    const { target } = createTestWorkbook([["'=1+1", '=1/3', 'a\tb']]);
+    expect(formatClipboardText(target, parseRange('A1:C1'))).toBe(
+      `'=1+1\t0.333333333333333\t"a\tb"`,
+    );
+  });
+
+  it.each([
+    ['A5000', '1\n2', 'outsideSheet'],
+    ['A1:Z1000', '1', 'tooManyCells'],
+    ['A1', `=${'1+'.repeat(4_000)}1`, 'formulaTooLong'],
+  ])('refuses a paste at %s that does not fit', (range, text, problem) => {
+    expect(planTextPaste(createTestWorkbook().target, parseRange(range), text).plan).toEqual({
+      problem,
+    });
+  });
+});
+
+describe('actions on the selection', () => {
+  it('sorts the table around a cell, leaving its header and total rows', () => {
+    const workbook = createTestWorkbook(BUDGET);
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'B3'), 'descending'));
+    expect(readInputs(workbook, 'A1:A5')).toEqual(['Item', 'Meals', 'Trains', 'Flights', 'Total']);
+  });
+
+  it('moves formulas, formats and notes with their sorted row', () => {
+    const workbook = createTestWorkbook(BUDGET);
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A2'), 'ascending'));
+    expect(workbook.getCell('B2')).toMatchObject({
+      value: 2,
+      note: 'Return',
+      format: { bold: true },
+    });
+    expect(workbook.getCell('C2')).toMatchObject({ input: '=B2*2', value: 4 });
+  });
+
+  it('formats a column past its data', () => {
+    const workbook = createTestWorkbook(BUDGET);
+    const target = selectInWorkbook(workbook, 'B1');
+    workbook.applyPlan(
+      planFormat(
+        { ...target, selection: { ...target.selection, kind: 'columns' } },
+        { italic: true },
+      ),
+    );
+    expect(workbook.getCell('B50').format.italic).toBe(true);
+  });
+
+  it('sums the numbers above the active cell', () => {
+    const workbook = createTestWorkbook(BUDGET.slice(0, -1));
+    expect(createSumFormula(selectInWorkbook(workbook, 'C5'))).toBe('=SUM(C2:C4)');
+  });
+});
+
+describe('undo', () => {
+  function applyUndoablePlan(workbook: TestWorkbook, plan: EditPlan) {
+    const step = createUndoStep('operations' in plan ? plan.operations : [], workbook.model);
+    workbook.applyPlan(plan);
+    return () => workbook.applyOperations(...listUndoOperations(step, workbook.model));
+  }
+
+  it.each<[string, (workbook: TestWorkbook) => EditPlan]>([
+    ['a paste', ({ target }) => planTextPaste(target, parseRange('A1:C3'), 'x').plan],
+    ['a sort', (workbook) => planSelectionSort(selectInWorkbook(workbook, 'A2'), 'ascending')],
+    [
+      'an insertion',
+      ({ target }) => planLineInsertion(target, { axis: 'columns', first: 1, last: 1 }, 'before'),
+    ],
+    ['a deletion', ({ target }) => planLineDeletion(target, { axis: 'rows', first: 1, last: 2 })],
+  ])('reverts %s', (_name, createPlan) => {
+    const workbook = createTestWorkbook(BUDGET);
+    const inputs = readInputs(workbook, 'A1:D6');
+    const undo = applyUndoablePlan(workbook, createPlan(workbook));
+    expect(readInputs(workbook, 'A1:D6')).not.toEqual(inputs);
+    undo();
+    expect(readInputs(workbook, 'A1:D6')).toEqual(inputs);
+  });
+
+  it('leaves a cell that someone else has changed since', () => {
+    const workbook = createTestWorkbook([[1, 2]]);
+    const undo = applyUndoablePlan(
+      workbook,
+      planTextPaste(workbook.target, parseRange('A1'), '8\t9').plan,
+    );
+    workbook.applyPlan(
+      planCellEdits(workbook.target, [{ position: parsePosition('B1'), input: 'theirs' }]),
+    );
+    undo();
+    expect(readInputs(workbook, 'A1:B1')).toEqual(['1', 'theirs']);
+  });
+});

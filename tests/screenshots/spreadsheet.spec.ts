@@ -1,0 +1,98 @@
+import { seedTripBudget } from '../../dev/seed/spreadsheets';
+import { getButton, getCell, selectKeyboard, tapButtons } from '../acceptance/support/spreadsheet';
+import {
+  captureScreen,
+  createAccount,
+  DESKTOP,
+  dragByTouch,
+  longPress,
+  shareThread,
+  test,
+} from './support';
+
+async function createTripBudget() {
+  const alex = await createAccount('Alex Rivera');
+  const tom = await createAccount('Tom Okafor');
+  return { alex, threadId: await seedTripBudget({ alex, tom, maya: tom, ines: tom }) };
+}
+
+test('spreadsheet keyboards', async ({ openApp }) => {
+  const { alex, threadId } = await createTripBudget();
+  const page = await openApp(alex, { threadId });
+  await getCell(page, 'D7').tap();
+  await captureScreen(page, 'spreadsheet-selected');
+
+  await getCell(page, 'D7').tap();
+  await captureScreen(page, 'spreadsheet-numeric');
+  await tapButtons(page, 'Cancel edit');
+
+  await getCell(page, 'B7').tap();
+  await selectKeyboard(page, 'Functions');
+  await captureScreen(page, 'spreadsheet-functions');
+  await tapButtons(page, 'Search');
+  await page.getByPlaceholder('Search by name').fill('average');
+  await captureScreen(page, 'spreadsheet-function-search');
+  await page.getByPlaceholder('Search by name').fill('sumif');
+  await page.getByPlaceholder('Search by name').press('Enter');
+  await dragByTouch(getCell(page, 'B2'), { x: 0, y: 160 });
+  await tapButtons(page, 'Comma');
+  await getCell(page, 'C3').tap();
+  await captureScreen(page, 'spreadsheet-picking');
+
+  await tapButtons(page, 'Backspace', 'Backspace', 'Confirm');
+  await selectKeyboard(page, 'Move');
+  await captureScreen(page, 'spreadsheet-error-and-move');
+
+  await selectKeyboard(page, 'ABC');
+  await page.getByRole('textbox', { name: 'Formula bar' }).fill('=SU');
+  await captureScreen(page, 'spreadsheet-text');
+
+  await selectKeyboard(page, '123');
+  await page.setViewportSize({ width: 740, height: 360 });
+  await captureScreen(page, 'spreadsheet-landscape');
+});
+
+test('spreadsheet ranges, formats and comments', async ({ openApp }) => {
+  const { alex, threadId } = await createTripBudget();
+  const page = await openApp(alex, { threadId });
+  await getCell(page, 'C2').tap();
+  await dragByTouch(page.getByTestId('selection-handle-end'), { x: 0, y: 160 });
+  await captureScreen(page, 'spreadsheet-range');
+
+  await tapButtons(page, 'Format');
+  await page.getByRole('radio', { name: 'Fill, yellow' }).tap();
+  await page.getByRole('radio', { name: 'Text color, red' }).tap();
+  await captureScreen(page, 'spreadsheet-format');
+
+  await tapButtons(page, 'Close formatting', 'More cell actions');
+  await captureScreen(page, 'spreadsheet-actions');
+  await tapButtons(page, 'Freeze first row', 'Column B');
+  await captureScreen(page, 'spreadsheet-column');
+
+  await longPress(getCell(page, 'C3'));
+  await tapButtons(page, 'Add a note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Per night, with the city tax.');
+  await tapButtons(page, 'Save');
+  await captureScreen(page, 'spreadsheet-comments');
+
+  await tapButtons(page, 'Close', 'Add sheet');
+  await page.getByRole('tab', { name: 'Sheet2' }).tap();
+  await captureScreen(page, 'spreadsheet-tab-menu');
+  await tapButtons(page, 'Close', 'More cell actions', 'Find');
+  await page.getByRole('textbox', { name: 'Find in cells' }).fill('112');
+  await captureScreen(page, 'spreadsheet-find');
+});
+
+test('spreadsheet for a commenter and on a desktop', async ({ openApp }) => {
+  const { alex, threadId } = await createTripBudget();
+  const ines = await createAccount('Ines Silva');
+  await shareThread(alex, threadId, ines, 'commenter');
+  const phone = await openApp(ines, { threadId });
+  await getCell(phone, 'D3').tap();
+  await captureScreen(phone, 'spreadsheet-commenter');
+
+  const desktop = await openApp(alex, { ...DESKTOP, threadId });
+  await getCell(desktop, 'D7').click();
+  await getButton(desktop, 'Copy').waitFor();
+  await captureScreen(desktop, 'spreadsheet-desktop');
+});
