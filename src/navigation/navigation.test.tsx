@@ -14,6 +14,7 @@ import { SessionRouter } from './SessionRouter';
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `sheaf://${path.replace(/^\//, '')}`,
 }));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('../screens/ContactsScreen', () => ({ ContactsScreen: () => null }));
 jest.mock('../screens/SettingsScreen');
 

@@ -71,6 +71,13 @@ test('the desktop client has links, history, keyboard input and one active tab',
     await expect(page.getByRole('textbox', { name: 'Add a task' })).toBeVisible();
   });
 
+  await test.step('search runs beside the open thread', async () => {
+    await page.getByRole('textbox', { name: 'Search everything' }).fill('milk');
+    await expect(
+      page.getByRole('button', { name: 'Alex Rivera Two things first, milk', exact: true }),
+    ).toBeVisible();
+  });
+
   await test.step('a second tab takes over the stored data', async () => {
     const secondPage = await page.context().newPage();
     await secondPage.goto(getThreadPath(listId));

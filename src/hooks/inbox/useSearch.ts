@@ -1,5 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
+import { registerLocale } from '../../domain/spreadsheet/numberFormats';
 import {
   searchThreads,
   type SearchIndex,
@@ -18,6 +21,8 @@ interface SearchState {
 /** Searches `items`. The text that it has read stays in memory until the caller unmounts. */
 export function useSearch(query: string, items: readonly InboxItem[]): SearchState {
   const { syncClient } = useSession();
+  const [locale] = useState(() => registerLocale(getLocales()[0]));
+  const isFocused = useIsFocused();
   const [index] = useState<SearchIndex>(() => new WeakMap());
   const [state, setState] = useState<SearchState & { query: string }>({
     results: [],
@@ -26,6 +31,8 @@ export function useSearch(query: string, items: readonly InboxItem[]): SearchSta
   });
 
   useEffect(() => {
+    // Otherwise each edit to an opened result would read its thread again.
+    if (!isFocused) return;
     const controller = new AbortController();
     const { signal } = controller;
 
@@ -40,7 +47,7 @@ export function useSearch(query: string, items: readonly InboxItem[]): SearchSta
 
     const timer = setTimeout(() => {
       const onProgress = (results: SearchResult[]): void => publishResults(results, 'searching');
-      searchThreads(query, items, { syncClient, index, signal, onProgress }).then(
+      searchThreads(query, items, { syncClient, index, locale, signal, onProgress }).then(
         (results) => publishResults(results, 'done'),
         () => publishResults([], 'failed'),
       );
@@ -50,7 +57,7 @@ export function useSearch(query: string, items: readonly InboxItem[]): SearchSta
       clearTimeout(timer);
       controller.abort();
     };
-  }, [query, items, syncClient, index]);
+  }, [query, items, syncClient, index, locale, isFocused]);
 
   return { results: state.results, status: state.query === query ? state.status : 'searching' };
 }

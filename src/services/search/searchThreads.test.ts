@@ -13,6 +13,7 @@ function runSearch({ client }: TestDevice, query: string, index: SearchIndex = n
   const options = {
     syncClient: client,
     index,
+    locale: 'en-US',
     signal: new AbortController().signal,
     onProgress: () => {},
   };

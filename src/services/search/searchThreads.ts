@@ -7,7 +7,7 @@ import {
   parseTerms,
   type TextSegment,
 } from '../../domain/search';
-import { listSearchEntries, type SearchEntry } from './searchEntries';
+import { listSearchSections, type SearchEntry } from './searchEntries';
 
 export const MAX_MATCHES_PER_THREAD = 20;
 const YIELD_INTERVAL_MS = 16;
@@ -30,29 +30,46 @@ interface IndexedEntry extends SearchEntry {
 }
 
 /** Normalized text by Inbox item. An item is replaced when its thread changes. */
-export type SearchIndex = WeakMap<InboxItem, IndexedEntry[]>;
+export type SearchIndex = WeakMap<InboxItem, Promise<IndexedEntry[]>>;
 
 interface SearchOptions {
   syncClient: Pick<SyncClient, 'readThread'>;
   index: SearchIndex;
+  /** Formats the numbers and dates in cells. */
+  locale: string;
   signal: AbortSignal;
   /** Receives the results so far during a long search. */
   onProgress: (results: SearchResult[]) => void;
 }
 
-async function loadEntries(
-  item: InboxItem,
-  { syncClient, index }: SearchOptions,
+/** Ends the current task, so that typing and rendering continue. Resolves to the next deadline. */
+async function yieldToEventLoop(): Promise<number> {
+  await new Promise((resolve) => setTimeout(resolve));
+  return Date.now() + YIELD_INTERVAL_MS;
+}
+
+async function indexThread(
+  threadId: string,
+  { syncClient, locale }: SearchOptions,
 ): Promise<IndexedEntry[]> {
-  const cachedEntries = index.get(item);
-  if (cachedEntries) return cachedEntries;
-  const entries = await syncClient.readThread(item.thread.id, listSearchEntries);
-  const indexedEntries = entries.map((entry) => ({
-    ...entry,
-    normalizedText: normalizeText(entry.text),
-  }));
-  index.set(item, indexedEntries);
-  return indexedEntries;
+  const sections = await syncClient.readThread(threadId, (view) =>
+    listSearchSections(view, locale),
+  );
+  const entries: IndexedEntry[] = [];
+  let deadline = Date.now() + YIELD_INTERVAL_MS;
+  for (const section of sections) {
+    for (const entry of section) {
+      entries.push({ ...entry, normalizedText: normalizeText(entry.text) });
+      if (Date.now() > deadline) deadline = await yieldToEventLoop();
+    }
+  }
+  return entries;
+}
+
+function loadEntries(item: InboxItem, options: SearchOptions): Promise<IndexedEntry[]> {
+  const entries = options.index.get(item) ?? indexThread(item.thread.id, options);
+  options.index.set(item, entries);
+  return entries;
 }
 
 function searchThread(
@@ -93,7 +110,7 @@ export async function searchThreads(
   const terms = parseTerms(query);
   if (terms.length === 0) return [];
   const results: SearchResult[] = [];
-  let lastYieldTime = Date.now();
+  let deadline = Date.now() + YIELD_INTERVAL_MS;
 
   for (const item of items) {
     const entries = await loadEntries(item, options);
@@ -101,11 +118,9 @@ export async function searchThreads(
     const result = searchThread(item.thread, entries, terms);
     if (result) results.push(result);
 
-    if (Date.now() - lastYieldTime > YIELD_INTERVAL_MS) {
+    if (Date.now() > deadline) {
       options.onProgress(rankResults(results));
-      // A macrotask, so that typing and rendering continue during the search.
-      await new Promise((resolve) => setTimeout(resolve));
-      lastYieldTime = Date.now();
+      deadline = await yieldToEventLoop();
     }
   }
   return rankResults(results);
