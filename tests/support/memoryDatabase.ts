@@ -79,6 +79,7 @@ export function createMemoryDatabase(runtime: Runtime, beforeCommit = async () =
 
   return {
     store,
+    idempotencyRecords,
     runtime,
     getEntity,
     listRecords,
