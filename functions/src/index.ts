@@ -1,5 +1,6 @@
 export { requestCode } from './auth/requestCode';
 export { verifyCode } from './auth/verifyCode';
+export { importContacts } from './contacts/importContacts';
 export { exportThread } from './export';
 export { addMember } from './members/addMember';
 export { copyProfileToMemberships } from './members/copyProfile';

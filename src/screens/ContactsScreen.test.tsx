@@ -1,15 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSyncFixture, MAYA, renderScreen } from '../../tests/support';
+import type { AddressBook } from '../domain/contacts/addressBook';
 import { createContact } from '../domain/contacts/contact';
+import { planContactImport } from '../domain/contacts/planContactImport';
 import { writeCachedContacts } from '../services/contacts/contactCache';
-import { fetchContacts, listenToContacts } from '../services/contacts/contactReads';
-import { deleteContact, saveContact, saveContacts } from '../services/contacts/contactWrites';
+import { listenToContacts } from '../services/contacts/contactReads';
+import { deleteContact, saveContact } from '../services/contacts/contactWrites';
+import { callFunction } from '../services/firebase';
 import { addMember } from '../services/members';
 import { ContactsScreen } from './ContactsScreen';
 import { ImportContactsScreen } from './ImportContactsScreen';
 
 jest.mock('../services/contacts/contactReads');
 jest.mock('../services/contacts/contactWrites');
+jest.mock('../services/firebase');
 jest.mock('../services/members');
 
 const MAYA_CONTACT = createContact('alex', { name: MAYA.displayName, email: MAYA.email }, 'vcf');
@@ -39,8 +43,7 @@ async function submitEmail(email: string) {
 }
 
 beforeEach(() => {
-  for (const mock of [saveContact, saveContacts, deleteContact, addMember])
-    jest.mocked(mock).mockReset();
+  for (const mock of [saveContact, deleteContact, addMember]) jest.mocked(mock).mockReset();
 });
 
 describe('Contacts', () => {
@@ -142,6 +145,13 @@ describe('Contacts', () => {
 });
 
 describe('Import address book', () => {
+  beforeEach(() => {
+    jest.mocked(callFunction).mockImplementation(async (_firebase, _name, request) => ({
+      status: 'done',
+      counts: planContactImport((request as AddressBook).entries, [MAYA_CONTACT]),
+    }));
+  });
+
   function formatCards(...emails: string[]) {
     return emails
       .map((email) => `BEGIN:VCARD\nVERSION:3.0\nFN:Name\nEMAIL:${email}\nEND:VCARD\n`)
@@ -149,7 +159,6 @@ describe('Import address book', () => {
   }
 
   async function importText(text: string) {
-    jest.mocked(fetchContacts).mockResolvedValue([MAYA_CONTACT]);
     const device = await createSyncFixture().startDevice();
     const { dependencies } = await renderScreen(<ImportContactsScreen />, device);
     jest.mocked(dependencies.fileGateway.pickFile).mockResolvedValue({
@@ -182,7 +191,7 @@ describe('Import address book', () => {
   });
 
   it('repeats an interrupted import without asking for the file again', async () => {
-    jest.mocked(saveContacts).mockRejectedValueOnce(new Error('unavailable'));
+    jest.mocked(callFunction).mockRejectedValueOnce(new Error('unavailable'));
     await importText(formatCards('a@example.com'));
 
     await act(async () => fireEvent.press(screen.getByText('Try again')));

@@ -6,13 +6,13 @@ import {
   Avatar,
   Banner,
   Button,
-  ConfirmDialog,
   FieldError,
   Header,
   Screen,
   ScreenScrollView,
   TextField,
 } from '../components/common';
+import { DiscardDialog } from '../components/common/DiscardDialog';
 import { useSession } from '../context/SessionContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { MAX_DISPLAY_NAME_LENGTH } from '../domain/api';
@@ -98,12 +98,9 @@ export function EditProfileScreen(): ReactElement {
         />
       </ScreenScrollView>
       {blockedAction && (
-        <ConfirmDialog
-          isDestructive
+        <DiscardDialog
           title={t('profile.discardTitle')}
-          confirmLabel={t('common:discard.confirm')}
-          cancelLabel={t('common:discard.cancel')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
+          onDiscard={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
       )}

@@ -47,7 +47,7 @@ export function ImportContactsScreen(): ReactElement {
       case 'importing':
         return (
           <EmptyState
-            illustration={<ImportProgress progress={state.progress} />}
+            illustration={<ImportProgress />}
             title={t('import.importing')}
             message={state.fileName}
           />
@@ -128,12 +128,12 @@ function Directions(): ReactElement {
   );
 }
 
-function ImportProgress({ progress }: { progress: number }): ReactElement {
+function ImportProgress(): ReactElement {
   return (
     <>
       <ContactsIllustration />
       <View style={styles.progressFrame}>
-        <ProgressBar progress={progress} indeterminate={progress === 0} style={styles.progress} />
+        <ProgressBar indeterminate style={styles.progress} />
       </View>
     </>
   );

@@ -1,4 +1,8 @@
 import type { z } from 'zod';
+import type {
+  importContactsRequestSchema,
+  ImportContactsResponse,
+} from '../contacts/importRequest';
 import type { cancelImportRequestSchema, ImportJob } from '../import/importJob';
 import type {
   AddMemberResponse,
@@ -40,5 +44,6 @@ export interface CallableContracts {
   deleteThread: Contract<typeof threadRequestSchema, DoneResponse>;
   restoreThread: Contract<typeof threadRequestSchema, RestoreThreadResponse>;
   cancelImport: Contract<typeof cancelImportRequestSchema, ImportJob>;
+  importContacts: Contract<typeof importContactsRequestSchema, ImportContactsResponse>;
   deleteAccount: Contract<typeof deleteAccountRequestSchema, DoneResponse>;
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useDependencies } from '../../context/DependenciesContext';
-import { useSession } from '../../context/SessionContext';
 import type { ContactImportCounts } from '../../domain/contacts/planContactImport';
 import {
   type AddressBookRefusal,
@@ -12,7 +11,7 @@ const EXTENSIONS = ['.vcf', '.csv'];
 
 export type AddressBookImportState =
   | { step: 'idle' }
-  | { step: 'importing'; fileName: string; progress: number }
+  | { step: 'importing'; fileName: string }
   | { step: 'done'; fileName: string; counts: ContactImportCounts }
   | { step: 'refused'; reason: AddressBookRefusal }
   | { step: 'interrupted'; file: PickedFile };
@@ -26,18 +25,15 @@ interface AddressBookImport {
 
 export function useAddressBookImport(): AddressBookImport {
   const { firebase, fileGateway } = useDependencies();
-  const { user } = useSession();
   const [state, setState] = useState<AddressBookImportState>({ step: 'idle' });
 
   async function importFile(file: PickedFile): Promise<void> {
     const fileName = file.name;
-    const showProgress = (progress: number): void =>
-      setState({ step: 'importing', fileName, progress });
-    showProgress(0);
-    const result = await importAddressBook(firebase, user.id, file, showProgress).catch(() => null);
+    setState({ step: 'importing', fileName });
+    const result = await importAddressBook(firebase, file).catch(() => null);
     if (!result) setState({ step: 'interrupted', file });
-    else if (result.status === 'refused') setState({ step: 'refused', reason: result.reason });
-    else setState({ step: 'done', fileName, counts: result.counts });
+    else if (result.status === 'done') setState({ step: 'done', fileName, counts: result.counts });
+    else setState({ step: 'refused', reason: result.status });
   }
 
   async function chooseFile(): Promise<void> {

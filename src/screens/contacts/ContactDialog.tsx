@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { ConfirmDialog, Dialog, FieldError, TextField } from '../../components/common';
+import { Dialog, FieldError, TextField } from '../../components/common';
+import { DiscardDialog } from '../../components/common/DiscardDialog';
 import { DialogActions } from '../../components/common/Dialog';
 import { type Contact, MAX_CONTACT_NAME_LENGTH } from '../../domain/api';
 import { useContactForm } from '../../hooks/contacts/useContactForm';
@@ -25,14 +26,7 @@ export function ContactDialog({ contact, onClose }: ContactDialogProps): ReactEl
         <ContactForm contact={contact} onEditedChange={setIsEdited} onClose={onClose} />
       </Dialog>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          isDestructive
-          title={t('common:discard.title')}
-          confirmLabel={t('common:discard.confirm')}
-          cancelLabel={t('common:discard.cancel')}
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { getDocsFromServer, onSnapshot, type QuerySnapshot } from 'firebase/firestore';
+import { onSnapshot } from 'firebase/firestore';
 import type { Contact } from '../../domain/api';
 import type { Unsubscribe } from '../../sync/types';
 import type { Firebase } from '../firebase';
@@ -11,15 +11,6 @@ export interface ContactsObserver {
   onError(): void;
 }
 
-function listContacts(snapshot: QuerySnapshot): Contact[] {
-  return snapshot.docs.map((document) => document.data() as Contact);
-}
-
-/** Rejects when the server is unreachable. */
-export async function fetchContacts(firebase: Firebase, ownerId: string): Promise<Contact[]> {
-  return listContacts(await getDocsFromServer(queryContacts(firebase.firestore, ownerId)));
-}
-
 export function listenToContacts(
   firebase: Firebase,
   ownerId: string,
@@ -30,7 +21,8 @@ export function listenToContacts(
     { includeMetadataChanges: true },
     (snapshot) => {
       // Offline, the SDK reports an empty list from its memory cache.
-      if (!snapshot.metadata.fromCache) onContacts(listContacts(snapshot));
+      if (snapshot.metadata.fromCache) return;
+      onContacts(snapshot.docs.map((document) => document.data() as Contact));
     },
     onError,
   );

@@ -1,48 +1,28 @@
 import { parseAddressBook } from '../../domain/contacts/addressBook';
-import { createContact, MAX_CONTACT_COUNT } from '../../domain/contacts/contact';
-import {
-  type ContactImportCounts,
-  planContactImport,
-} from '../../domain/contacts/planContactImport';
+import { type ImportContactsResponse, MAX_ENTRY_COUNT } from '../../domain/contacts/importRequest';
 import { IMPORT_LIMITS } from '../../domain/import/limits';
 import type { PickedFile } from '../files';
-import type { Firebase } from '../firebase';
-import { fetchContacts } from './contactReads';
-import { saveContacts } from './contactWrites';
+import { callFunction, type Firebase } from '../firebase';
 
-export type AddressBookRefusal = 'fileTooLarge' | 'unreadable' | 'tooManyContacts';
+const IMPORT_TIMEOUT_MS = 130_000;
 
 export type AddressBookImportResult =
-  | { status: 'done'; counts: ContactImportCounts }
-  | { status: 'refused'; reason: AddressBookRefusal };
+  ImportContactsResponse | { status: 'fileTooLarge' | 'unreadable' };
 
-/** Parses `file` on the device and saves its contacts. Rejects when the server is unreachable. */
+export type AddressBookRefusal = Exclude<AddressBookImportResult['status'], 'done'>;
+
+/**
+ * Parses `file` on the device, so that only its names and addresses reach the server. Rejects when
+ * the server is unreachable.
+ */
 export async function importAddressBook(
   firebase: Firebase,
-  ownerId: string,
   file: Pick<PickedFile, 'size' | 'readBytes'>,
-  onProgress?: (fraction: number) => void,
 ): Promise<AddressBookImportResult> {
-  if (file.size > IMPORT_LIMITS.fileByteCount) return { status: 'refused', reason: 'fileTooLarge' };
+  if (file.size > IMPORT_LIMITS.fileByteCount) return { status: 'fileTooLarge' };
   const bytes = await file.readBytes().catch(() => null);
   const addressBook = bytes && parseAddressBook(bytes);
-  if (!addressBook) return { status: 'refused', reason: 'unreadable' };
-
-  // Not the cached list: merging against a stale one would overwrite a name edited elsewhere.
-  const existingContacts = await fetchContacts(firebase, ownerId);
-  const { addedContacts, updatedContacts, ...counts } = planContactImport(
-    addressBook.entries,
-    existingContacts,
-  );
-  if (existingContacts.length + counts.addedCount > MAX_CONTACT_COUNT) {
-    return { status: 'refused', reason: 'tooManyContacts' };
-  }
-  const contacts = [
-    ...addedContacts.map((fields) => createContact(ownerId, fields, addressBook.source)),
-    ...updatedContacts,
-  ];
-  await saveContacts(firebase, contacts, (savedCount) =>
-    onProgress?.(savedCount / contacts.length),
-  );
-  return { status: 'done', counts };
+  if (!addressBook) return { status: 'unreadable' };
+  if (addressBook.entries.length > MAX_ENTRY_COUNT) return { status: 'tooManyContacts' };
+  return callFunction(firebase, 'importContacts', addressBook, IMPORT_TIMEOUT_MS);
 }

@@ -78,8 +78,17 @@ export function layOutText(
     return pdf.widthOfString(text);
   }
 
-  function measureFragments(fragments: readonly Fragment[]): number {
-    return fragments.reduce((width, fragment) => width + measureFragment(fragment), 0);
+  // Subtracts the trailing spaces, since measuring the trimmed text would shape the word twice.
+  function measureWord({ fragments }: Word): { width: number; visibleWidth: number } {
+    let width = 0;
+    let visibleWidth = 0;
+    for (const fragment of fragments) {
+      width += measureFragment(fragment);
+      const visibleLength = fragment.text.trimEnd().length;
+      const spaces = { ...fragment, text: fragment.text.slice(visibleLength) };
+      if (visibleLength > 0) visibleWidth = width - measureFragment(spaces);
+    }
+    return { width, visibleWidth };
   }
 
   function createLine(logicalFragments: readonly Fragment[]): Line {
@@ -98,16 +107,16 @@ export function layOutText(
     lineWidth = 0;
   }
 
-  function appendWord(word: Word, visibleWidth = measureFragments(trimEnd(word.fragments))): void {
+  function appendWord(word: Word, { width, visibleWidth } = measureWord(word)): void {
     if (lineWidth > 0 && lineWidth + visibleWidth > maximumWidth) startLine();
     lines.at(-1)?.push(...word.fragments);
-    lineWidth += measureFragments(word.fragments);
+    lineWidth += width;
     if (word.endsLine) startLine();
   }
 
   for (const word of splitWords(runs.map(normalizeRun))) {
-    const visibleWidth = measureFragments(trimEnd(word.fragments));
-    if (visibleWidth <= maximumWidth) appendWord(word, visibleWidth);
+    const size = measureWord(word);
+    if (size.visibleWidth <= maximumWidth) appendWord(word, size);
     else for (const clusterWord of splitIntoClusterWords(word)) appendWord(clusterWord);
   }
   return lines.map(createLine);
