@@ -68,6 +68,14 @@ test('the chat does not move while someone reads older messages', async ({ openA
     await expect(getMessage('Hello')).toBeInViewport({ ratio: 1 });
   });
 
+  await test.step('the latest message stays visible while the composer grows', async () => {
+    const input = page.getByRole('textbox', { name: 'Message' });
+    await input.fill('One\nTwo\nThree\nFour @');
+    await page.getByRole('button', { name: 'Mention Maya Chen' }).waitFor();
+    await expect(getMessage('Hello')).toBeInViewport({ ratio: 1 });
+    await input.clear();
+  });
+
   await test.step('older messages load above the one being read', async () => {
     await expect(async () => {
       await list.evaluate((element) => (element.scrollTop = 0));

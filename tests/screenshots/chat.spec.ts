@@ -18,7 +18,7 @@ test('group chat', async ({ openApp }) => {
   const input = page.getByRole('textbox', { name: 'Message' });
   await expect(page.getByTestId('message').first()).toBeVisible();
   await goOffline(page);
-  await input.fill('On the train, will do it now');
+  await input.fill('Added. Going through a tunnel');
   await page.getByRole('button', { name: 'Send' }).tap();
   await captureScreen(page, 'chat-offline');
 
@@ -27,7 +27,7 @@ test('group chat', async ({ openApp }) => {
   );
   await captureScreen(page, 'chat-mention');
 
-  await longPress(page.getByText('On the train, will do it now').last());
+  await longPress(page.getByTestId('message').getByText('Added. Going through a tunnel'));
   await captureScreen(page, 'chat-menu');
 
   await page.getByRole('button', { name: 'Edit' }).tap();
@@ -42,7 +42,7 @@ test('chat beside a document, an empty chat and a notification', async ({ openAp
     threadId: threadIds.launchPlan,
     permissions: ['notifications'],
   });
-  await page.getByRole('button', { name: 'Open chat' }).waitFor();
+  await page.frameLocator('iframe').getByText('Before the beta').waitFor();
   await captureScreen(page, 'chat-peek');
   await page.getByRole('button', { name: 'Open chat' }).tap();
   await captureScreen(page, 'chat-sheet');

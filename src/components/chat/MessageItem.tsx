@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { getFirstName } from '../../domain/names';
 import type { MessageRow } from '../../domain/chat/messageRows';
@@ -64,6 +64,8 @@ function MessageBody({
           role={undefined}
           accessibilityActions={[{ name: 'longpress', label: t('messageOptions') }]}
           onAccessibilityAction={openMenu}
+          // A mouse and a keyboard have no long press.
+          onPress={Platform.OS === 'web' ? openMenu : undefined}
           onLongPress={openMenu}
           style={[styles.bubble, isOwn && styles.ownBubble]}
         >

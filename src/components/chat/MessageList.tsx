@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MessageRow } from '../../domain/chat/messageRows';
+import { getDistanceFromEnd, useStayAtEnd } from '../../hooks/chat/useStayAtEnd';
 import type { OlderEntitiesState } from '../../hooks/useOlderEntities';
 import { useTargetHighlight } from '../../hooks/useTargetHighlight';
 import { defineStyles, shadows, spacing, useStyles } from '../../styles/theme';
@@ -59,6 +60,8 @@ export function MessageList({
   const targetIndex = rows.findIndex((row) => row.message.id === targetMessageId);
   const { highlightedId, onLoad } = useTargetHighlight(listRef, targetMessageId, targetIndex);
 
+  const stayAtEnd = useStayAtEnd(listRef);
+
   const scrollToLatest = useCallback(() => listRef.current?.scrollToEnd({ animated: true }), []);
   useImperativeHandle(ref, () => ({ scrollToLatest }), [scrollToLatest]);
 
@@ -72,15 +75,13 @@ export function MessageList({
   function reportPosition(): void {
     const list = listRef.current;
     if (!list) return;
-    const contentEnd = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
-    const viewportEnd = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
-    setIsFarFromEnd(contentEnd - viewportEnd > JUMP_BUTTON_DISTANCE);
+    setIsFarFromEnd(getDistanceFromEnd(list, list.getWindowSize().height) > JUMP_BUTTON_DISTANCE);
     const lastVisibleRow = rows[list.computeVisibleIndices().endIndex];
     if (lastVisibleRow) onLastVisibleChange(lastVisibleRow.message.id);
   }
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={stayAtEnd}>
       <FlashList
         ref={listRef}
         testID="message-list"

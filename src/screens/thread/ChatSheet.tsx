@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 
 import { ChatPeekBar } from '../../components/chat/ChatPeekBar';
 import { BottomSheet } from '../../components/common';
@@ -56,6 +57,7 @@ export function ChatSheet({
           height="full"
           onClose={onClose}
         >
+          <Divider bold />
           <ChatPanel threadId={threadId} targetMessageId={targetMessageId} />
         </BottomSheet>
       )}

@@ -46,5 +46,4 @@ export async function holdDrag(handle: Locator, y: number, whileHeld: () => Prom
   }
   await whileHeld();
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
 }
