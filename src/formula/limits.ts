@@ -1,4 +1,4 @@
-import { ERRORS } from './values/errors';
+import { ERRORS, ErrorValue } from './values/errors';
 
 export const MAX_FORMULA_LENGTH = 8000;
 export const MAX_TEXT_LENGTH = 32_767;
@@ -8,6 +8,7 @@ export const LAST_COLUMN_INDEX = 2 ** 14 - 1;
 
 /** One unit is about one array element or loop iteration. */
 const MAX_WORK_PER_FORMULA = 6_000_000;
+const WORK_PER_THROW = 20;
 
 /** Aborts the whole formula. It is not an error value, so IFERROR cannot catch it and continue. */
 export const WORK_LIMIT_SIGNAL = { signal: 'workLimit' };
@@ -30,4 +31,21 @@ export function chargeArray(rowCount: number, columnCount: number): void {
 export function chargeText(length: number): void {
   if (length > MAX_TEXT_LENGTH) throw ERRORS.value;
   chargeWork(length >> 3);
+}
+
+/** A search may compare most of `pattern` at every position of `text`. */
+export function chargeSearch(pattern: string, text: string): void {
+  chargeWork(Math.floor((pattern.length * text.length) / 64));
+}
+
+export function foldCase(text: string): string {
+  if (text.length > 64) chargeWork(text.length >> 3);
+  return text.toLowerCase();
+}
+
+/** Returns a caught error value and rethrows anything else. Throwing is slow, so it is charged. */
+export function recoverError(thrown: unknown): ErrorValue {
+  if (!(thrown instanceof ErrorValue)) throw thrown;
+  chargeWork(WORK_PER_THROW);
+  return thrown;
 }

@@ -1,10 +1,10 @@
 import type { AstExpression } from '@borgar/fx';
 import type { EagerFunction, FunctionDefinition, Parameter } from '../functions/definition';
 import { findFunction } from '../functions/table';
-import { chargeText } from '../limits';
+import { chargeText, chargeWork, recoverError } from '../limits';
 import { broadcast, getBroadcastValue } from '../values/broadcast';
 import { dereference, normalizeNumber, toScalar } from '../values/coercion';
-import { recoverError } from '../values/errors';
+
 import { Matrix } from '../values/matrix';
 import type { Value } from '../values/types';
 import type { Evaluator, FormulaCell } from '../workbook/model';
@@ -12,6 +12,7 @@ import { reportProblem, type CompileContext, type Compiled, type Usage } from '.
 import { compileIsOmitted } from './variables';
 
 const MAX_ARGUMENT_COUNT = 255;
+const WORK_PER_CALL = 10;
 
 /** Returns the parameter of each argument, or undefined if `argumentCount` is invalid. */
 function matchParameters(
@@ -48,7 +49,9 @@ function createEagerEvaluator(
   function invoke(values: unknown[], cell: FormulaCell): Value {
     try {
       for (let index = 0; index < argumentCount; index++) {
-        values[index] = parameters[index]!.convert(values[index] as Value | undefined);
+        const value = values[index] as Value | undefined;
+        if (typeof value === 'string') chargeWork(value.length >> 3);
+        values[index] = parameters[index]!.convert(value);
       }
       for (let position = 0; position < validatedIndexes.length; position++) {
         const index = validatedIndexes[position]!;
@@ -69,6 +72,7 @@ function createEagerEvaluator(
       parameters[index]!.isScalar && value instanceof Matrix ? value : undefined,
     );
     return broadcast(arrays, (rowIndex, columnIndex) => {
+      chargeWork(WORK_PER_CALL + argumentCount);
       const elements = arrays.map((array, index) =>
         array ? getBroadcastValue(array, rowIndex, columnIndex) : values[index],
       );
@@ -108,8 +112,9 @@ export function compileFunctionCall(
   if (!parameters) return reportProblem(context, { kind: 'argumentCount', name: definition.name });
 
   if (definition.kind === 'lazy') {
-    // The branch that is taken becomes the result, so it is used as the call is.
-    const operands = argumentNodes.map((node) => node && context.compile(node, usage));
+    // A branch becomes the result, so it stays a reference if the caller may need one.
+    const operandUsage = usage === 'value' ? 'value' : 'reference';
+    const operands = argumentNodes.map((node) => node && context.compile(node, operandUsage));
     return {
       evaluate: definition.createEvaluator(operands.map((one) => one?.evaluate ?? OMITTED_OPERAND)),
       canBeArray: operands.some((operand) => operand?.canBeArray),

@@ -1,8 +1,8 @@
-import { chargeText } from '../limits';
+import { chargeText, foldCase, recoverError } from '../limits';
 import { broadcast, getBroadcastValue } from '../values/broadcast';
 import { coerceNumber, dereference, normalizeNumber, toText } from '../values/coercion';
 import { compareNumbers, compareScalars } from '../values/comparison';
-import { ERRORS, ErrorValue, recoverError } from '../values/errors';
+import { ERRORS, ErrorValue } from '../values/errors';
 import { Matrix } from '../values/matrix';
 import type { Scalar, Value } from '../values/types';
 
@@ -53,7 +53,7 @@ function createEquality(isEqualExpected: boolean): Operator {
     ...comparison,
     applyToScalars: (left, right) =>
       typeof left === 'string' && typeof right === 'string'
-        ? (left.toLowerCase() === right.toLowerCase()) === isEqualExpected
+        ? (foldCase(left) === foldCase(right)) === isEqualExpected
         : comparison.applyToScalars(left, right),
   };
 }

@@ -11,10 +11,10 @@ const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(\$?)([a-z]{1,3})(\$?)([1-9]\d*)(?![${WORD_CHARACTERS}(!]|\.[^:])`,
     String.raw`\d+\.?:\.?\$?\d+`, // Whole rows.
-    String.raw`(\d{1,20}(?:\.\d{1,20})?)(?![${WORD_CHARACTERS}.!:])`,
+    String.raw`((?:\d{0,20}\.)?\d{1,20}(?:e[+-]?\d{1,2})?)(?![${WORD_CHARACTERS}.!:])`,
     STRING,
     "'[^']*'", // A quoted sheet name.
-    `{(?:${STRING}|[^"{}])*}`, // An array constant.
+    String.raw`\{(?:${STRING}|[^"{}])*\}`, // An array constant.
     `[${WORD_CHARACTERS}.]+`,
   ].join('|'),
   'gi',

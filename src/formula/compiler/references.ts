@@ -1,4 +1,4 @@
-import { parseA1Ref, type RangeA1 } from '@borgar/fx';
+import { parseA1Range, parseA1Ref, type RangeA1, type ReferenceA1 } from '@borgar/fx';
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
 import { ReferenceUnion } from '../values/reference';
 import { trimReference } from '../values/trimming';
@@ -12,6 +12,14 @@ import {
   type Sheet,
 } from '../workbook/model';
 import { reportProblem, type CompileContext, type Compiled, type Usage } from './context';
+
+export function parseReference(text: string): ReferenceA1 | undefined {
+  // parseA1Range is several times faster, since it does not look for a sheet name.
+  const range = /^[$a-z]+[$\d]+$/i.test(text) ? parseA1Range(text) : undefined;
+  if (range) return { range };
+  const parsed = parseA1Ref(text, { allowNamed: false });
+  return parsed && 'range' in parsed ? parsed : undefined;
+}
 
 /** Whole rows and columns stay absolute, because the shape key keeps their text. */
 function createRelativeArea(context: CompileContext, sheet: Sheet, range: RangeA1): RelativeArea {
@@ -57,8 +65,8 @@ function createCellReader(area: RelativeArea): Evaluator {
 }
 
 export function compileReference(context: CompileContext, text: string, usage: Usage): Compiled {
-  const parsed = parseA1Ref(text, { allowNamed: false });
-  if (!parsed || !('range' in parsed)) {
+  const parsed = parseReference(text);
+  if (!parsed) {
     return reportProblem(context, { kind: 'unknownName', name: text });
   }
   const { range, context: prefix = [] } = parsed;

@@ -1,4 +1,4 @@
-import { chargeWork } from '../limits';
+import { chargeWork, foldCase } from '../limits';
 import { parseBoolean, parseNumericText } from '../values/coercion';
 import { compareScalars } from '../values/comparison';
 import { check, ERRORS, findError } from '../values/errors';
@@ -24,7 +24,7 @@ const ORDER_TESTS: Record<string, (order: number) => boolean> = {
 
 /** An equality criterion treats the text "5" as the number 5. */
 function getCriterionKey(value: Scalar): Scalar {
-  return typeof value === 'string' ? (parseNumericText(value) ?? value.toLowerCase()) : value;
+  return typeof value === 'string' ? (parseNumericText(value) ?? foldCase(value)) : value;
 }
 
 function parseOperand(text: string): Scalar {
@@ -41,8 +41,8 @@ function createEqualityCriterion(operand: Scalar): Criterion {
     const matchesPattern = createWildcardMatcher(operand);
     return { matches: (value) => typeof value === 'string' && matchesPattern(value) };
   }
-  const key = operand.toLowerCase();
-  return { key, matches: (value) => typeof value === 'string' && value.toLowerCase() === key };
+  const key = foldCase(operand);
+  return { key, matches: (value) => typeof value === 'string' && foldCase(value) === key };
 }
 
 /** Parses a criterion such as 5, ">=10", "<>done" or "app*". */

@@ -1,4 +1,4 @@
-import { chargeWork } from '../limits';
+import { chargeWork, foldCase } from '../limits';
 
 /** A run of the pattern between two "*". An undefined element is a "?". */
 type Segment = (string | undefined)[];
@@ -8,8 +8,9 @@ export function hasWildcards(pattern: string): boolean {
 }
 
 function parseSegments(pattern: string): Segment[] {
+  chargeWork(pattern.length);
   const segments: Segment[] = [[]];
-  for (const token of pattern.toLowerCase().match(/~[^]|[^~]/g) ?? []) {
+  for (const token of foldCase(pattern).match(/~[^]|[^~]/g) ?? []) {
     if (token === '*') segments.push([]);
     else segments[segments.length - 1]!.push(token === '?' ? undefined : token.slice(-1));
   }
@@ -54,7 +55,7 @@ export function createWildcardMatcher(pattern: string): (text: string) => boolea
   const [first = [], ...middle] = parseSegments(pattern);
   const last = middle.pop();
   return (input) => {
-    const text = input.toLowerCase();
+    const text = foldCase(input);
     if (!matchesAt(first, text, 0)) return false;
     if (!last) return first.length === text.length;
     const endIndex = matchInOrder(middle, text, first.length);
@@ -65,7 +66,7 @@ export function createWildcardMatcher(pattern: string): (text: string) => boolea
 
 /** Returns the index of the first case-insensitive match of `pattern`, or -1. */
 export function searchWildcards(pattern: string, input: string, startIndex: number): number {
-  const text = input.toLowerCase();
+  const text = foldCase(input);
   const [first = [], ...rest] = parseSegments(pattern);
   const index = findSegment(first, text, startIndex);
   return index >= 0 && matchInOrder(rest, text, index + first.length) >= 0 ? index : -1;

@@ -1,4 +1,5 @@
-import { ERRORS, recoverError } from './errors';
+import { chargeArray, chargeWork, recoverError } from '../limits';
+import { ERRORS } from './errors';
 import { createMatrix, Matrix } from './matrix';
 import type { Scalar } from './types';
 
@@ -24,6 +25,8 @@ export function broadcast(
   const matrices = operands.filter((operand) => operand instanceof Matrix);
   const rowCount = Math.max(1, ...matrices.map((matrix) => matrix.rowCount));
   const columnCount = Math.max(1, ...matrices.map((matrix) => matrix.columnCount));
+  chargeArray(rowCount, columnCount);
+  chargeWork(rowCount * columnCount * operands.length);
   return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) => {
     try {
       return getElement(rowIndex, columnIndex);

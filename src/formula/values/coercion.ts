@@ -1,4 +1,5 @@
 import { parseDate, parseNumber, parseTime } from 'numfmt';
+import { chargeWork } from '../limits';
 import { ERRORS, ErrorValue } from './errors';
 import { Matrix } from './matrix';
 import { isGrid } from './reference';
@@ -6,6 +7,8 @@ import type { Grid, Scalar, Value } from './types';
 
 const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const MAX_NUMERIC_TEXT_LENGTH = 255;
+const WORK_PER_NUMERAL = 10;
+export const WORK_PER_FORMATTED_NUMBER = 100;
 const MIN_NORMAL_NUMBER = 2 ** -1022;
 
 /** Rounds to the 15 significant digits that Excel keeps. */
@@ -22,15 +25,16 @@ function parseDateTime(text: string): { value: number } | undefined {
 export function parseNumericText(text: string): number | undefined {
   if (text.length > MAX_NUMERIC_TEXT_LENGTH || !/\d/.test(text)) return undefined;
   const trimmed = text.trim();
-  const value = DECIMAL_PATTERN.test(trimmed)
-    ? Number(trimmed)
-    : (parseNumber(trimmed) ?? parseDateTime(text))?.value;
+  const isDecimal = DECIMAL_PATTERN.test(trimmed);
+  chargeWork(isDecimal ? WORK_PER_NUMERAL : WORK_PER_FORMATTED_NUMBER);
+  const value = isDecimal ? Number(trimmed) : (parseNumber(trimmed) ?? parseDateTime(text))?.value;
   return Number.isFinite(value) ? value : undefined;
 }
 
 export function formatNumber(value: number): string {
   const magnitude = Math.abs(value);
   if (magnitude < 1e15 && Number.isInteger(value)) return String(value);
+  chargeWork(WORK_PER_NUMERAL);
   const [mantissa = '', exponentText = ''] = value.toExponential(14).split('e');
   const exponent = Number(exponentText);
   const significand = String(Number(mantissa));
@@ -64,6 +68,7 @@ export function toText(value: Scalar): string {
 }
 
 export function parseBoolean(text: string): boolean | undefined {
+  if (text.length > 'FALSE'.length) return undefined;
   const upperCase = text.toUpperCase();
   if (upperCase === 'TRUE') return true;
   return upperCase === 'FALSE' ? false : undefined;

@@ -1,7 +1,9 @@
+import { chargeWork, foldCase } from '../limits';
 import { roundToPrecision } from './coercion';
 import type { Scalar } from './types';
 
 const NON_ALPHANUMERIC_PATTERN = /[^a-z0-9 ]/;
+const WORK_PER_COLLATION = 10;
 let collator: Intl.Collator | undefined;
 
 export function compareNumbers(left: number, right: number): number {
@@ -12,11 +14,12 @@ export function compareNumbers(left: number, right: number): number {
 
 /** Ignores letter case. The locale is fixed so that every device gets the same order. */
 function compareText(left: string, right: string): number {
-  const first = left.toLowerCase();
-  const second = right.toLowerCase();
+  const first = foldCase(left);
+  const second = foldCase(right);
   if (first === second) return 0;
   const codeUnitOrder = first < second ? -1 : 1;
   if (!NON_ALPHANUMERIC_PATTERN.test(first + second)) return codeUnitOrder;
+  chargeWork(WORK_PER_COLLATION);
   collator ??= new Intl.Collator('en');
   return collator.compare(first, second) || codeUnitOrder;
 }
@@ -44,5 +47,5 @@ export function compareScalars(left: Scalar, right: Scalar): number {
 
 /** Returns a Map key that is the same for values that match exactly. */
 export function getEqualityKey(value: Scalar): Scalar {
-  return typeof value === 'string' ? value.toLowerCase() : value;
+  return typeof value === 'string' ? foldCase(value) : value;
 }

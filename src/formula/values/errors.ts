@@ -30,12 +30,6 @@ export function findError(code: string): ErrorValue | undefined {
   return ERRORS_BY_CODE.get(code);
 }
 
-/** Returns a caught error value and rethrows anything else. */
-export function recoverError(thrown: unknown): ErrorValue {
-  if (thrown instanceof ErrorValue) return thrown;
-  throw thrown;
-}
-
 /** Throws `error`, by default #NUM!, unless `condition` holds. */
 export function check(condition: boolean, error: ErrorValue = ERRORS.number): asserts condition {
   if (!condition) throw error;

@@ -2,6 +2,7 @@ import { chargeArray, LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
 import type { Area } from '../types';
 import { getColumn, readCell, type Sheet } from '../workbook/model';
 import { Matrix } from './matrix';
+import type { Summary } from './summary';
 import type { Grid, Scalar } from './types';
 
 /** A range that few formulas read is not worth the memory of a cache. */
@@ -13,6 +14,10 @@ export class Reference implements Area {
   readonly columnCount: number;
   /** True for a range like A$1:A7, whose copies down a column are prefixes of one another. */
   isExpanding = false;
+  /** True if formulas share this object through a RangeNode, so that it outlives one evaluation. */
+  isShared = false;
+  /** The summary of the leading columns, which lets a time slice end between two columns. */
+  summaryProgress: { summary: Summary; columnCount: number } | undefined = undefined;
   private cache: Map<string, unknown> | undefined = undefined;
   private firstColumn: Reference | undefined = undefined;
   private readCount = 0;
@@ -64,10 +69,7 @@ export class Reference implements Area {
    */
   toUsedMatrix(): Matrix {
     return this.memoize('usedMatrix', () =>
-      this.readMatrix(
-        this.sheet.usedRowCount + 1 - this.top,
-        this.sheet.usedColumnCount + 1 - this.left,
-      ),
+      this.readMatrix(this.getUsedRowCount(), this.getUsedColumnCount()),
     );
   }
 
@@ -94,13 +96,22 @@ export class Reference implements Area {
   clearCache(changedColumnIndex: number): void {
     if (changedColumnIndex === this.left) this.firstColumn = undefined;
     this.cache = undefined;
+    this.summaryProgress = undefined;
     this.readCount = 0;
     this.calculatedColumnCount = 0;
   }
 
-  private readMatrix(maxRowCount: number, maxColumnCount: number): Matrix {
-    const rowCount = Math.max(1, Math.min(this.rowCount, maxRowCount));
-    const columnCount = Math.max(1, Math.min(this.columnCount, maxColumnCount));
+  getUsedRowCount(): number {
+    const count = this.sheet.usedRowCount + 1 - this.top;
+    return count >= this.rowCount ? this.rowCount : Math.max(1, count);
+  }
+
+  getUsedColumnCount(): number {
+    const count = this.sheet.usedColumnCount + 1 - this.left;
+    return count >= this.columnCount ? this.columnCount : Math.max(1, count);
+  }
+
+  private readMatrix(rowCount: number, columnCount: number): Matrix {
     chargeArray(rowCount, columnCount);
     if (columnCount > 1) this.calculateCells(rowCount, columnCount);
     const values = new Array<Scalar>(rowCount * columnCount);

@@ -1,7 +1,8 @@
 import { chargeWork } from '../limits';
+import { checkDeadline } from '../workbook/deadline';
 import { getColumn, readCell } from '../workbook/model';
 import { ErrorValue } from './errors';
-import { memoize, Reference } from './reference';
+import { Reference } from './reference';
 import type { Grid, Scalar } from './types';
 
 /** What SUM, COUNT, COUNTA, AVERAGE, MIN and MAX need to know about a list of values. */
@@ -41,6 +42,7 @@ export function addSummary(summary: Summary, other: Summary): void {
 }
 
 export function summarizeValues(values: readonly Scalar[]): Summary {
+  chargeWork(values.length);
   const summary = createSummary();
   for (let index = 0; index < values.length; index++) addValue(summary, values[index] ?? null);
   return summary;
@@ -64,10 +66,31 @@ function summarizePrefix({ sheet, top, left, rowCount }: Reference): Summary {
   return summaries[rowCount - 1]!;
 }
 
+function summarizeReference(reference: Reference): Summary {
+  const { sheet, top, left, isShared } = reference;
+  const rowCount = reference.getUsedRowCount();
+  const columnCount = reference.getUsedColumnCount();
+  const progress = reference.summaryProgress ?? { summary: createSummary(), columnCount: 0 };
+  if (isShared) reference.summaryProgress = progress;
+  while (progress.columnCount < columnCount) {
+    chargeWork(rowCount);
+    const column = getColumn(sheet, left + progress.columnCount);
+    const { values } = column;
+    // Reading may suspend the formula, so nothing is added until the whole column is calculated.
+    for (let rowIndex = top; rowIndex < top + rowCount; rowIndex++) {
+      if (values[rowIndex] === undefined) readCell(column, rowIndex);
+    }
+    for (let rowIndex = top; rowIndex < top + rowCount; rowIndex++)
+      addValue(progress.summary, values[rowIndex] as Scalar);
+    progress.columnCount++;
+    if (isShared) checkDeadline(sheet.workbook, rowCount);
+  }
+  return progress.summary;
+}
+
 /** The result may be shared, so it must not be modified. */
 export function summarizeGrid(grid: Grid): Summary {
-  if (grid instanceof Reference && grid.isExpanding && grid.bottom < grid.sheet.usedRowCount) {
-    return summarizePrefix(grid);
-  }
-  return memoize(grid, 'summary', () => summarizeValues(grid.toUsedMatrix().values));
+  if (!(grid instanceof Reference)) return summarizeValues(grid.values);
+  const isPrefix = grid.isExpanding && grid.bottom < grid.sheet.usedRowCount;
+  return isPrefix ? summarizePrefix(grid) : summarizeReference(grid);
 }

@@ -12,9 +12,10 @@ import type {
 import type { Scalar } from '../values/types';
 import { TIMEOUT_SIGNAL } from './deadline';
 import { applyEdit } from './edits';
-import { createInvalidation, markDirty, propagate } from './invalidation';
+import { createInvalidation, markDirty, propagate, type Invalidation } from './invalidation';
 import { getColumn, type Column } from './model';
 import { abandonStack, peekCell, settleCell } from './scheduler';
+import { resetSpillEfforts } from './spills';
 import { createWorkbookState } from './state';
 
 function toCellValue(value: Scalar): CellValue {
@@ -38,16 +39,23 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
     );
   }
 
-  function setCells(edits: readonly CellEdit[]): void {
-    // Validate every position before changing any cell.
-    const columns = edits.map(({ position }) => getColumnAt(position));
+  function invalidate(markChanges: (invalidation: Invalidation) => void): void {
     abandonStack(state);
     const invalidation = createInvalidation();
-    edits.forEach(({ position, input }, index) =>
-      applyEdit(invalidation, columns[index]!, position.rowIndex, input),
-    );
+    resetSpillEfforts(invalidation, state);
+    markChanges(invalidation);
     propagate(invalidation);
     revision++;
+  }
+
+  function setCells(edits: readonly CellEdit[]): void {
+    // Validates every position before it changes any cell.
+    const columns = edits.map(({ position }) => getColumnAt(position));
+    invalidate((invalidation) =>
+      edits.forEach(({ position, input }, index) =>
+        applyEdit(invalidation, columns[index]!, position.rowIndex, input),
+      ),
+    );
   }
 
   function getValue(position: CellPosition): CellValue {
@@ -100,11 +108,9 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
 
   function refreshVolatileCells(): void {
     if (state.volatileCells.size === 0) return;
-    abandonStack(state);
-    const invalidation = createInvalidation();
-    state.volatileCells.forEach((cell) => markDirty(invalidation, cell));
-    propagate(invalidation);
-    revision++;
+    invalidate((invalidation) =>
+      state.volatileCells.forEach((cell) => markDirty(invalidation, cell)),
+    );
   }
 
   return {

@@ -60,6 +60,7 @@ export function trackRange(cell: FormulaCell, reference: Reference): Reference {
   const key = `${top},${left},${bottom},${right}`;
   let node = sheet.rangeNodesByKey.get(key);
   if (!node) {
+    reference.isShared = true;
     node = { key, reference, dependents: new Set() };
     sheet.rangeNodesByKey.set(key, node);
     for (const nodes of listNodeLists(sheet, reference)) nodes.push(node);

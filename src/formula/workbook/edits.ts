@@ -1,5 +1,6 @@
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
 import type { CellInput } from '../types';
+import { enqueueCell } from './cellQueue';
 import { getFormulaText, parseConstant } from './inputs';
 import {
   markChanged,
@@ -7,7 +8,6 @@ import {
   markRangeChanged,
   propagate,
   removeSpill,
-  retryBlockedSpills,
   type Invalidation,
 } from './invalidation';
 import type { Column, WorkbookState } from './model';
@@ -28,6 +28,14 @@ function growArrayExtent(
         markRangeChanged(invalidation, node, left);
       }
     }
+  }
+}
+
+function retryBlockedSpills(invalidation: Invalidation, column: Column, rowIndex: number): void {
+  for (const { anchor, area } of column.sheet.blockedSpills) {
+    const isInRows = rowIndex >= area.top && rowIndex <= area.bottom;
+    if (isInRows && column.index >= area.left && column.index <= area.right)
+      markDirty(invalidation, anchor);
   }
 }
 
@@ -61,10 +69,7 @@ export function applyEdit(
   sheet.usedColumnCount = Math.max(sheet.usedColumnCount, columnIndex + 1);
   growArrayExtent(invalidation, workbook, rowIndex + 1, columnIndex + 1);
   markChanged(invalidation, column, rowIndex);
-  if (sheet.blockedSpills.size > 0) {
-    const area = { top: rowIndex, left: columnIndex, bottom: rowIndex, right: columnIndex };
-    retryBlockedSpills(invalidation, sheet, area);
-  }
+  if (sheet.blockedSpills.size > 0) retryBlockedSpills(invalidation, column, rowIndex);
   // A new formula may spill, and a cleared cell may make room for a formula that is still unread.
-  if (!isConstant) workbook.spillCandidates.push({ column, rowIndex });
+  if (!isConstant) enqueueCell(workbook.spillQueue, { column, rowIndex });
 }

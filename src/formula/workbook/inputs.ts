@@ -30,7 +30,7 @@ export function parseConstant(input: string | number | boolean): Scalar {
   if (firstCharacter === "'") return input.slice(1);
   if (firstCharacter === '#') return findError(input.toUpperCase()) ?? input;
   if (firstCharacter <= '9' && NUMERAL_PATTERN.test(input)) return normalizeNumber(Number(input));
-  return input.length <= 'FALSE'.length ? (parseBoolean(input) ?? input) : input;
+  return parseBoolean(input) ?? input;
 }
 
 export function convertCellValue(value: CellValue): Scalar {

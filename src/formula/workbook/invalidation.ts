@@ -1,13 +1,7 @@
 import type { Area } from '../types';
+import { enqueueCell } from './cellQueue';
 import { listNodeLists } from './dependencies';
-import {
-  getColumn,
-  type Column,
-  type FormulaCell,
-  type RangeNode,
-  type Sheet,
-  type Spill,
-} from './model';
+import { getColumn, type Column, type FormulaCell, type RangeNode, type Spill } from './model';
 
 /** The state of one pass that marks the dependents of changed cells as dirty. */
 export type Invalidation = {
@@ -19,15 +13,6 @@ export type Invalidation = {
 
 export function createInvalidation(): Invalidation {
   return { queue: [], changedRows: new Map() };
-}
-
-function doAreasIntersect(first: Area, second: Area): boolean {
-  return (
-    first.top <= second.bottom &&
-    second.top <= first.bottom &&
-    first.left <= second.right &&
-    second.left <= first.right
-  );
 }
 
 export function markDirty(invalidation: Invalidation, cell: FormulaCell): void {
@@ -57,12 +42,6 @@ export function markChanged(invalidation: Invalidation, column: Column, rowIndex
   }
 }
 
-export function retryBlockedSpills(invalidation: Invalidation, sheet: Sheet, area: Area): void {
-  for (const spill of sheet.blockedSpills) {
-    if (doAreasIntersect(spill.area, area)) markDirty(invalidation, spill.anchor);
-  }
-}
-
 /** Visits every cell of the spill's area except its anchor. */
 export function visitSpillCells(
   { anchor, area }: Spill,
@@ -87,7 +66,9 @@ export function removeSpill(invalidation: Invalidation, anchor: FormulaCell): vo
     column.values[rowIndex] = null;
     markChanged(invalidation, column, rowIndex);
   });
-  retryBlockedSpills(invalidation, sheet, spill.area);
+  for (const blocked of sheet.blockedSpills) {
+    if (blocked.blocker === spill) markDirty(invalidation, blocked.anchor);
+  }
 }
 
 export function markRangeChanged(
@@ -153,7 +134,7 @@ export function propagate(invalidation: Invalidation): void {
       markChanged(invalidation, cell.column, cell.rowIndex);
       if (cell.program.canSpill) {
         removeSpill(invalidation, cell);
-        cell.column.sheet.workbook.spillCandidates.push(cell);
+        enqueueCell(cell.column.sheet.workbook.spillQueue, cell);
       }
     }
     queue.length = 0;

@@ -55,6 +55,8 @@ export type Spill = {
   matrix: Matrix;
   area: Area;
   state: 'pending' | 'written' | 'blocked';
+  /** The other spill that is in the way, if that is what blocks this one. */
+  blocker?: Spill;
 };
 
 /** Its arrays are indexed by row. */
@@ -100,10 +102,10 @@ export type WorkbookState = {
   arrayColumnCount: number;
   volatileCells: Set<FormulaCell>;
   spillsByAnchor: Map<FormulaCell, Spill>;
-  /** Calculated arrays that have yet to be written to their cells. */
-  pendingSpills: Spill[];
-  /** Cells to read before any value is final, because that may start a spill. */
-  spillCandidates: CellAddress[];
+  /** A heap of the cells that may spill. No value is final until it is empty. */
+  spillQueue: CellAddress[];
+  /** The effort spent on writing each anchor's array since the last edit. */
+  spillEfforts: Map<FormulaCell, number>;
   /** The formulas being calculated. Each one waits for the next. */
   stack: FormulaCell[];
   /** The total depth of the programs on the call stack. */

@@ -1,15 +1,16 @@
 import { WORK_LIMIT_SIGNAL, workMeter } from '../limits';
 import type { CellInput } from '../types';
 import { dereference } from '../values/coercion';
-import { ERRORS, recoverError } from '../values/errors';
+import { ERRORS, ErrorValue } from '../values/errors';
 import { Matrix } from '../values/matrix';
-import type { Scalar } from '../values/types';
+import type { Scalar, Value } from '../values/types';
+import { dequeueCell, enqueueCell } from './cellQueue';
 import { checkDeadline } from './deadline';
 import { linkPrecedents } from './dependencies';
 import { convertCellValue, getFormulaText, getInput, parseConstant } from './inputs';
-import type { Column, FormulaCell, Program, Variables, WorkbookState } from './model';
+import type { CellAddress, Column, FormulaCell, Program, Variables, WorkbookState } from './model';
 import { queueSpillCandidates } from './spillDiscovery';
-import { queueSpill, writeSpill } from './spills';
+import { isSpillUnstable, queueSpill, writeSpill } from './spills';
 
 /** Precedents are calculated recursively up to this total depth, then from the explicit stack. */
 const MAX_CALL_DEPTH = 300;
@@ -52,32 +53,38 @@ function loadCell(column: Column, rowIndex: number): FormulaCell | undefined {
   return undefined;
 }
 
-/** Evaluates the formula at the top of the stack, and pops it unless a signal interrupts. */
+/** Queues an array result for spilling, and returns the value of the formula's own cell. */
+function toAnchorValue(cell: FormulaCell, result: Value): Scalar {
+  const value = dereference(result);
+  if (!(value instanceof Matrix)) return value;
+  if (isSpillUnstable(cell)) throw CYCLE_SIGNAL;
+  queueSpill(cell, value);
+  return value.getValue(0, 0);
+}
+
+function finishCell(workbook: WorkbookState, cell: FormulaCell, value: Scalar): void {
+  workbook.stack.pop();
+  cell.state = 'clean';
+  cell.column.values[cell.rowIndex] = value;
+}
+
+/**
+ * Evaluates the formula at the top of the stack. Whatever it throws goes straight to
+ * `handleSignal`, because catching and rethrowing in every frame of a long chain is slow.
+ */
 function evaluateCell(workbook: WorkbookState, cell: FormulaCell): Scalar {
   const { program } = cell;
   const callerUnitCount = workMeter.unitCount;
   workMeter.unitCount = 0;
   workbook.callDepth += program.depth;
-  let result: Scalar | Matrix;
-  try {
-    const value = program.evaluate(cell, NO_VARIABLES);
-    result = typeof value === 'number' ? value : dereference(value);
-  } catch (thrown) {
-    result = thrown === WORK_LIMIT_SIGNAL ? ERRORS.number : recoverError(thrown);
-  }
-  if (typeof result === 'object' && result instanceof Matrix) {
-    queueSpill(cell, result);
-    result = result.getValue(0, 0);
-  }
-  result ??= 0;
+  const result = program.evaluate(cell, NO_VARIABLES);
+  const value = typeof result === 'number' ? result : (toAnchorValue(cell, result) ?? 0);
   workbook.callDepth -= program.depth;
-  workbook.stack.pop();
-  cell.state = 'clean';
-  cell.column.values[cell.rowIndex] = result;
+  finishCell(workbook, cell, value);
   const unitCount = workMeter.unitCount + WORK_PER_FORMULA;
   workMeter.unitCount = callerUnitCount;
   checkDeadline(workbook, unitCount);
-  return result;
+  return value;
 }
 
 export function resolveCell(column: Column, rowIndex: number): Scalar {
@@ -94,7 +101,12 @@ export function resolveCell(column: Column, rowIndex: number): Scalar {
 
 function handleSignal(workbook: WorkbookState, signal: unknown): void {
   if (signal === DEPTH_SIGNAL) return checkDeadline(workbook, MAX_CALL_DEPTH * WORK_PER_INPUT);
-  if (signal !== CYCLE_SIGNAL) throw signal;
+  if (signal !== CYCLE_SIGNAL) {
+    const error = signal === WORK_LIMIT_SIGNAL ? ERRORS.number : signal;
+    if (!(error instanceof ErrorValue)) throw signal;
+    finishCell(workbook, workbook.stack[workbook.stack.length - 1]!, error);
+    return checkDeadline(workbook, workMeter.unitCount);
+  }
   // Every formula on the stack waits for the cycle, so the result is the same from any entry point.
   for (const cell of workbook.stack) cell.state = 'circular';
   workbook.stack.length = 0;
@@ -128,35 +140,32 @@ export function abandonStack({ stack }: WorkbookState): void {
   while (stack.length > 0) stack.pop()!.state = 'dirty';
 }
 
-/** An item leaves its queue only when it is done, so that a timeout loses nothing. */
+/** Calculating an array queues its cell again, behind any spill above that it turns out to read. */
+function advanceSpill({ column, rowIndex }: CellAddress): void {
+  const isUnread = column.values[rowIndex] === undefined;
+  const cell = column.formulas[rowIndex] ?? (isUnread ? loadCell(column, rowIndex) : undefined);
+  if (!cell?.program.canSpill) return;
+  if (cell.state === 'dirty') return calculateCell(column, rowIndex);
+  const spill = column.sheet.workbook.spillsByAnchor.get(cell);
+  if (spill?.state === 'pending') writeSpill(spill);
+}
+
 function settleSpills(workbook: WorkbookState): void {
-  const { pendingSpills, spillCandidates } = workbook;
-  let doneCount = 0;
-  try {
-    while (pendingSpills.length > 0 || doneCount < spillCandidates.length) {
-      const spill = pendingSpills[pendingSpills.length - 1];
-      if (spill) {
-        writeSpill(spill);
-        pendingSpills.pop();
-        continue;
-      }
-      const { column, rowIndex } = spillCandidates[doneCount]!;
-      if (column.values[rowIndex] === undefined) {
-        const cell = column.formulas[rowIndex] ?? loadCell(column, rowIndex);
-        if (cell?.program.canSpill) calculateCell(column, rowIndex);
-      }
-      doneCount++;
-      checkDeadline(workbook, WORK_PER_FORMULA);
+  const { spillQueue } = workbook;
+  for (let address = dequeueCell(spillQueue); address; address = dequeueCell(spillQueue)) {
+    try {
+      advanceSpill(address);
+    } catch (signal) {
+      enqueueCell(spillQueue, address);
+      throw signal;
     }
-  } finally {
-    spillCandidates.splice(0, doneCount);
+    checkDeadline(workbook, WORK_PER_FORMULA);
   }
 }
 
 /** Returns undefined unless the value is final. */
 export function peekCell(column: Column, rowIndex: number): Scalar | undefined {
-  const { pendingSpills, spillCandidates } = column.sheet.workbook;
-  if (pendingSpills.length > 0 || spillCandidates.length > 0) return undefined;
+  if (column.sheet.workbook.spillQueue.length > 0) return undefined;
   const value = column.values[rowIndex];
   if (value !== undefined) return value;
   return column.formulas[rowIndex]?.state === 'circular' ? ERRORS.circular : undefined;
@@ -165,10 +174,10 @@ export function peekCell(column: Column, rowIndex: number): Scalar | undefined {
 /** Returns the final value of a cell. Throws TIMEOUT_SIGNAL when the workbook's deadline passes. */
 export function settleCell(column: Column, rowIndex: number): Scalar {
   const { workbook } = column.sheet;
-  const { stack, pendingSpills, spillCandidates } = workbook;
+  const { stack, spillQueue } = workbook;
   for (;;) {
     if (stack.length > 0) drainStack(workbook);
-    if (pendingSpills.length > 0 || spillCandidates.length > 0) settleSpills(workbook);
+    if (spillQueue.length > 0) settleSpills(workbook);
     if (column.values[rowIndex] === undefined) calculateCell(column, rowIndex);
     const value = peekCell(column, rowIndex);
     if (value !== undefined) return value;

@@ -1,3 +1,4 @@
+import { enqueueCell } from './cellQueue';
 import { checkDeadline } from './deadline';
 import { getFormulaText, getInput } from './inputs';
 import { getColumn, type Column } from './model';
@@ -42,6 +43,6 @@ export function queueSpillCandidates(blankColumn: Column, rowIndex: number): voi
     top = inputRowIndex + 1;
     if (column.formulas[inputRowIndex]?.ranges) continue;
     if (getFormulaText(getInput(column, inputRowIndex)) === undefined) continue;
-    sheet.workbook.spillCandidates.push({ column, rowIndex: inputRowIndex });
+    enqueueCell(sheet.workbook.spillQueue, { column, rowIndex: inputRowIndex });
   }
 }

@@ -1,6 +1,7 @@
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
-import { ERRORS, type ErrorValue } from '../values/errors';
+import { ERRORS } from '../values/errors';
 import type { Matrix } from '../values/matrix';
+import { enqueueCell } from './cellQueue';
 import { getInput } from './inputs';
 import {
   createInvalidation,
@@ -8,8 +9,27 @@ import {
   markDirty,
   propagate,
   visitSpillCells,
+  type Invalidation,
 } from './invalidation';
-import { readCell, type FormulaCell, type Spill } from './model';
+import { readCell, type FormulaCell, type Spill, type WorkbookState } from './model';
+
+// Arrays that depend on one another's size can displace each other forever. An anchor is declared
+// circular after 100 attempts, or fewer if its array is large.
+const MIN_EFFORT = 50_000;
+const MAX_EFFORT = 100 * MIN_EFFORT;
+
+export function isSpillUnstable(anchor: FormulaCell): boolean {
+  return (anchor.column.sheet.workbook.spillEfforts.get(anchor) ?? 0) >= MAX_EFFORT;
+}
+
+/** Gives the unstable anchors another chance, since an edit may have broken their cycle. */
+export function resetSpillEfforts(invalidation: Invalidation, workbook: WorkbookState): void {
+  if (workbook.spillEfforts.size === 0) return;
+  for (const anchor of workbook.spillEfforts.keys()) {
+    if (isSpillUnstable(anchor)) markDirty(invalidation, anchor);
+  }
+  workbook.spillEfforts.clear();
+}
 
 /**
  * Records the array result of `anchor`. It is written later, when no formula is being calculated,
@@ -22,20 +42,20 @@ export function queueSpill(anchor: FormulaCell, matrix: Matrix): void {
   const area = { top, left: column.index, bottom, right };
   const spill: Spill = { anchor, matrix, area, state: 'pending' };
   column.sheet.workbook.spillsByAnchor.set(anchor, spill);
-  column.sheet.workbook.pendingSpills.push(spill);
+  enqueueCell(column.sheet.workbook.spillQueue, anchor);
 }
 
-function blockSpill(spill: Spill, error: ErrorValue): void {
+function blockSpill(spill: Spill): void {
   const { column, rowIndex } = spill.anchor;
   spill.state = 'blocked';
   column.sheet.blockedSpills.add(spill);
-  column.values[rowIndex] = error;
+  column.values[rowIndex] = ERRORS.spill;
   const invalidation = createInvalidation();
   markChanged(invalidation, column, rowIndex);
   propagate(invalidation);
 }
 
-/** Returns the spills that must make way, or undefined if `spill` is blocked. The higher one wins. */
+/** Returns the spills that must make way, or undefined if `spill` is blocked. The leftmost wins. */
 function findDisplacedSpills(spill: Spill): Set<Spill> | undefined {
   const { area } = spill;
   if (area.bottom > LAST_ROW_INDEX || area.right > LAST_COLUMN_INDEX) return undefined;
@@ -49,7 +69,8 @@ function findDisplacedSpills(spill: Spill): Set<Spill> | undefined {
     const other = column.spillsByRow?.get(rowIndex);
     if (!other) return;
     overlapping.add(other);
-    isBlocked = other.area.top < area.top;
+    isBlocked = other.area.left < area.left;
+    if (isBlocked) spill.blocker = other;
   });
   return isBlocked ? undefined : overlapping;
 }
@@ -67,9 +88,13 @@ function markSpillCircular(spill: Spill): void {
 export function writeSpill(spill: Spill): void {
   const { anchor, area, matrix } = spill;
   const { sheet } = anchor.column;
-  if (sheet.workbook.spillsByAnchor.get(anchor) !== spill) return;
   const displacedSpills = findDisplacedSpills(spill);
-  if (!displacedSpills) return blockSpill(spill, ERRORS.spill);
+  const { spillEfforts } = sheet.workbook;
+  spillEfforts.set(
+    anchor,
+    (spillEfforts.get(anchor) ?? 0) + Math.max(matrix.values.length, MIN_EFFORT),
+  );
+  if (!displacedSpills) return blockSpill(spill);
 
   const invalidation = createInvalidation();
   displacedSpills.forEach((other) => markDirty(invalidation, other.anchor));

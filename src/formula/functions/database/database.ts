@@ -1,4 +1,4 @@
-import { chargeWork } from '../../limits';
+import { chargeWork, foldCase } from '../../limits';
 import { toNumber } from '../../values/coercion';
 
 import { check, ERRORS } from '../../values/errors';
@@ -11,7 +11,7 @@ import { grid } from '../parameters';
 import { describeValue } from '../text/conversion';
 
 function findHeader(headers: Scalar[], name: Scalar): number {
-  const toKey = (value: Scalar): string => describeValue(value, 0).toLowerCase();
+  const toKey = (value: Scalar): string => foldCase(describeValue(value, 0));
   return headers.findIndex((header) => toKey(header) === toKey(name));
 }
 

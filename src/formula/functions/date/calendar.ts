@@ -1,4 +1,6 @@
 import { parseDate, parseTime } from 'numfmt';
+import { chargeWork } from '../../limits';
+import { WORK_PER_FORMATTED_NUMBER } from '../../values/coercion';
 import { check, ERRORS } from '../../values/errors';
 import type { Scalar } from '../../values/types';
 import { defineFunction, markVolatile, type EagerFunction } from '../definition';
@@ -47,6 +49,7 @@ function createTime(hours: number, minutes: number, seconds: number): number {
 
 function parseDateText(value: Scalar): number {
   check(typeof value === 'string' && value.length <= MAX_DATE_TEXT_LENGTH, ERRORS.value);
+  chargeWork(WORK_PER_FORMATTED_NUMBER);
   const parsed = parseDate(value.trim()) ?? parseTime(value.trim());
   if (!parsed) throw ERRORS.value;
   return parsed.value;

@@ -1,3 +1,4 @@
+import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
 import { check } from '../../values/errors';
 import type { Parameter } from '../definition';
@@ -13,6 +14,7 @@ export const MAX_SERIAL = 2_958_465;
 export const MS_PER_DAY = 86_400_000;
 export const UNIX_EPOCH_SERIAL = 25_569;
 const FALSE_LEAP_DAY_SERIAL = 60;
+const WORK_PER_DATE = 10;
 
 export function checkSerial(serial: number): number {
   check(isSerial(serial));
@@ -26,6 +28,7 @@ export function toSerial(year: number, month: number, day: number): number {
 }
 
 export function toCalendarDate(serial: number): CalendarDate {
+  chargeWork(WORK_PER_DATE);
   if (serial === 0) return { year: 1900, month: 1, day: 0 };
   if (serial === FALSE_LEAP_DAY_SERIAL) return { year: 1900, month: 2, day: 29 };
   const dayCount = serial - UNIX_EPOCH_SERIAL + (serial < FALSE_LEAP_DAY_SERIAL ? 1 : 0);

@@ -1,7 +1,8 @@
+import { recoverError } from '../../limits';
 import { broadcast, getBroadcastValue } from '../../values/broadcast';
 import { dereference, toBoolean, toNumber } from '../../values/coercion';
 import { compareScalars } from '../../values/comparison';
-import { check, ERRORS, ErrorValue, recoverError } from '../../values/errors';
+import { check, ERRORS, ErrorValue } from '../../values/errors';
 import { Matrix } from '../../values/matrix';
 import type { Scalar, Value } from '../../values/types';
 import type { Evaluator, FormulaCell, Variables } from '../../workbook/model';

@@ -1,4 +1,5 @@
-import { parseA1Ref, parseR1C1Ref, stringifyA1Ref, toCol, translateFormulaToA1 } from '@borgar/fx';
+import { parseR1C1Ref, stringifyA1Ref, toCol, translateFormulaToA1 } from '@borgar/fx';
+import { parseReference } from '../../compiler/references';
 import { chargeWork, LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../../limits';
 import { check, ERRORS } from '../../values/errors';
 import { createMatrix } from '../../values/matrix';
@@ -81,10 +82,8 @@ function convertR1C1(cell: FormulaCell, input: string): string {
 function resolveReferenceText(cell: FormulaCell, input: string, isA1: boolean): Reference {
   check(input.length <= MAX_REFERENCE_TEXT_LENGTH, ERRORS.reference);
   chargeWork(WORK_PER_DYNAMIC_REFERENCE);
-  const parsed = parseA1Ref(isA1 ? input.trim() : convertR1C1(cell, input.trim()), {
-    allowNamed: false,
-  });
-  if (!parsed || !('range' in parsed)) throw ERRORS.reference;
+  const parsed = parseReference(isA1 ? input.trim() : convertR1C1(cell, input.trim()));
+  if (!parsed) throw ERRORS.reference;
   const { range, context = [] } = parsed;
   const ownSheet = cell.column.sheet;
   const sheet = context.length > 0 ? findSheet(ownSheet.workbook, context.join('!')) : ownSheet;

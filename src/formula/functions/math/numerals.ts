@@ -1,3 +1,4 @@
+import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
 import { check, ERRORS } from '../../values/errors';
 import type { Scalar } from '../../values/types';
@@ -37,6 +38,7 @@ function formatRoman(value: number, form: number): string {
 function parseRoman(input: string): number {
   const numeral = input.trim().toUpperCase();
   check(numeral.length <= MAX_NUMERAL_LENGTH && /^-?[MDCLXVI]*$/.test(numeral), ERRORS.value);
+  chargeWork(numeral.length * 2);
   let total = 0;
   let largest = 0;
   for (const symbol of numeral.replace('-', '').split('').reverse()) {
@@ -54,6 +56,7 @@ function toRomanForm(value: Scalar): number {
 
 function parseDigits(digits: string, radix: number): number {
   check(digits.length <= MAX_NUMERAL_LENGTH, ERRORS.value);
+  chargeWork(digits.length * 2);
   return digits
     .trim()
     .split('')

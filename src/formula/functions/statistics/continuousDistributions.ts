@@ -1,10 +1,12 @@
-import { beta, gamma, gammafn, gammaln, weibull } from 'jstat';
+import { beta, gammafn, gammaln, weibull } from 'jstat';
 import { check } from '../../values/errors';
 import { addAliases, defineFunction } from '../definition';
 import { constrained, nonNegative, number, optional, positive } from '../parameters';
 import {
   CUMULATIVE,
   defineDistribution,
+  evaluateGamma,
+  invertGamma,
   OPEN_PROBABILITY,
   PROBABILITY,
   shape,
@@ -46,8 +48,7 @@ export const CONTINUOUS_DISTRIBUTION_FUNCTIONS = [
       'GAMMA.DIST',
       'The gamma distribution.',
       [X, ...SHAPES, CUMULATIVE],
-      (x, alpha, scale, isCumulative) =>
-        isCumulative ? gamma.cdf(x, alpha, scale) : gamma.pdf(x, alpha, scale),
+      evaluateGamma,
     ),
     'GAMMADIST',
   ),
@@ -56,7 +57,7 @@ export const CONTINUOUS_DISTRIBUTION_FUNCTIONS = [
       'GAMMA.INV',
       'The inverse of the gamma distribution.',
       [constrained(PROBABILITY, (value) => value < 1), ...SHAPES],
-      gamma.inv,
+      invertGamma,
     ),
     'GAMMAINV',
   ),

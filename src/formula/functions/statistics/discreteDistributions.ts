@@ -1,4 +1,4 @@
-import { beta, binomial, combinationln, gamma, poisson } from 'jstat';
+import { beta, binomial, combinationln, poisson } from 'jstat';
 import { chargeWork } from '../../limits';
 import { check } from '../../values/errors';
 import { addAliases } from '../definition';
@@ -7,6 +7,7 @@ import {
   count,
   CUMULATIVE,
   defineDistribution,
+  getGammaTail,
   OPEN_PROBABILITY,
   PROBABILITY,
 } from './distribution';
@@ -71,7 +72,7 @@ function evaluateNegativeBinomial(
 
 function evaluatePoisson(eventCount: number, mean: number, isCumulative: boolean): number {
   if (mean === 0) return +(isCumulative || eventCount === 0);
-  return isCumulative ? gamma.sf(mean, eventCount + 1, 1) : poisson.pdf(eventCount, mean);
+  return isCumulative ? getGammaTail(mean, eventCount + 1, 1) : poisson.pdf(eventCount, mean);
 }
 
 const HYPERGEOMETRIC_PARAMETERS = [

@@ -1,3 +1,4 @@
+import { gamma } from 'jstat';
 import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
 import { defineFunction } from '../definition';
@@ -14,6 +15,8 @@ import {
 const MAX_SHAPE = 1e10;
 const MAX_COUNT = 2 ** 31 - 2;
 const WORK_PER_CALL = 500;
+const WORK_PER_GAMMA_TERM = 6;
+const INVERSE_EVALUATION_COUNT = 8;
 
 export const CUMULATIVE = boolean('cumulative');
 export const PROBABILITY = bounded(number('probability'), 0, 1);
@@ -46,3 +49,29 @@ export const defineDistribution: typeof defineFunction = (
     chargeWork(WORK_PER_CALL);
     return calculate(...values);
   });
+
+/** The incomplete gamma function needs a number of terms that grows with the root of its shape. */
+function chargeGamma(shapeValue: number, evaluationCount = 1): void {
+  chargeWork(Math.ceil(Math.sqrt(shapeValue) * WORK_PER_GAMMA_TERM * evaluationCount));
+}
+
+export function evaluateGamma(
+  x: number,
+  alpha: number,
+  scale: number,
+  isCumulative: boolean,
+): number {
+  if (!isCumulative) return gamma.pdf(x, alpha, scale);
+  chargeGamma(alpha);
+  return gamma.cdf(x, alpha, scale);
+}
+
+export function getGammaTail(x: number, alpha: number, scale: number): number {
+  chargeGamma(alpha);
+  return gamma.sf(x, alpha, scale);
+}
+
+export function invertGamma(probability: number, alpha: number, scale: number): number {
+  chargeGamma(alpha, INVERSE_EVALUATION_COUNT);
+  return gamma.inv(probability, alpha, scale);
+}

@@ -1,4 +1,4 @@
-import { beta, centralF, chisquare, studentt } from 'jstat';
+import { beta, centralF, studentt } from 'jstat';
 import { chargeWork } from '../../limits';
 import { addAliases } from '../definition';
 import { bounded, constrained, integer, nonNegative, number, positive } from '../parameters';
@@ -6,6 +6,9 @@ import {
   CUMULATIVE,
   defineDistribution,
   degreesOfFreedom,
+  evaluateGamma,
+  getGammaTail,
+  invertGamma,
   OPEN_PROBABILITY,
   PROBABILITY,
 } from './distribution';
@@ -49,15 +52,14 @@ export const SAMPLING_DISTRIBUTION_FUNCTIONS = [
     'CHISQ.DIST',
     'The chi-squared distribution.',
     [X, DEGREES, CUMULATIVE],
-    (x, degrees, isCumulative) =>
-      isCumulative ? chisquare.cdf(x, degrees) : chisquare.pdf(x, degrees),
+    (x, degrees, isCumulative) => evaluateGamma(x, degrees / 2, 2, isCumulative),
   ),
   ...addAliases(
     defineDistribution(
       'CHISQ.DIST.RT',
       'The right tail of the chi-squared distribution.',
       [X, DEGREES],
-      chisquare.sf,
+      (x, degrees) => getGammaTail(x, degrees / 2, 2),
     ),
     'CHIDIST',
   ),
@@ -65,14 +67,15 @@ export const SAMPLING_DISTRIBUTION_FUNCTIONS = [
     'CHISQ.INV',
     'The inverse of the chi-squared distribution.',
     [LEFT_PROBABILITY, DEGREES],
-    chisquare.inv,
+    (probability, degrees) => invertGamma(probability, degrees / 2, 2),
   ),
   ...addAliases(
     defineDistribution(
       'CHISQ.INV.RT',
       'The inverse of the right tail of the chi-squared distribution.',
       [RIGHT_PROBABILITY, DEGREES],
-      (probability, degrees) => invertRightTail((x) => chisquare.sf(x, degrees), probability),
+      (probability, degrees) =>
+        invertRightTail((x) => getGammaTail(x, degrees / 2, 2), probability),
     ),
     'CHIINV',
   ),

@@ -30,7 +30,7 @@ function formatValue(value: Exclude<Scalar, ErrorValue>, pattern: string): strin
   if (typeof value === 'boolean') return toText(value);
   const input = typeof value === 'string' ? (parseNumericText(value) ?? value) : (value ?? 0);
   if (pattern === '') return typeof input === 'string' ? input : '';
-  chargeWork(WORK_PER_FORMAT);
+  chargeWork(WORK_PER_FORMAT + pattern.length * 5);
   try {
     return format(pattern, input, FORMAT_OPTIONS);
   } catch {

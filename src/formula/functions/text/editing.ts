@@ -1,4 +1,4 @@
-import { chargeText, chargeWork } from '../../limits';
+import { chargeSearch, chargeText, chargeWork } from '../../limits';
 import { toText } from '../../values/coercion';
 import { ERRORS } from '../../values/errors';
 import type { Grid, Value } from '../../values/types';
@@ -51,7 +51,9 @@ function substituteText(
   instance: number | undefined,
 ): string {
   if (search === '') return input;
+  chargeSearch(search, input);
   const parts = input.split(search);
+  chargeWork(parts.length);
   if (instance === undefined) return joinText(parts, [replacement]);
   if (instance >= parts.length) return input;
   return parts.slice(0, instance).join(search) + replacement + parts.slice(instance).join(search);
@@ -68,6 +70,7 @@ function capitalizeWords(input: string): string {
 }
 
 function findText(search: string, input: string, start: number): Value {
+  chargeSearch(search, input);
   const index = start > input.length + 1 ? -1 : input.indexOf(search, start - 1);
   return index < 0 ? ERRORS.value : index + 1;
 }

@@ -1,4 +1,4 @@
-import { chargeWork } from '../../limits';
+import { chargeSearch, chargeWork } from '../../limits';
 import { toText } from '../../values/coercion';
 import { check, ERRORS } from '../../values/errors';
 import { createMatrix, type Matrix } from '../../values/matrix';
@@ -23,6 +23,7 @@ type Match = { start: number; end: number };
 
 function findDelimiters(input: string, delimiters: string[], ignoresCase: boolean): Match[] {
   chargeWork(input.length * delimiters.length);
+  delimiters.forEach((delimiter) => chargeSearch(delimiter, input));
   const haystack = ignoresCase ? input.toLowerCase() : input;
   const needles = ignoresCase ? delimiters.map((delimiter) => delimiter.toLowerCase()) : delimiters;
   const matches: Match[] = [];

@@ -1,0 +1,117 @@
+import { testArrayFormulas, testFormulas } from '../../../../tests/support/formula';
+
+const CELLS = {
+  A1: 'Fruit',
+  B1: 'Count',
+  A2: 'apple',
+  B2: 10,
+  A3: 'Banana',
+  B3: 20,
+  A4: 'apricot',
+  B4: 30,
+  A5: 'apple',
+  B5: 40,
+  D1: 'Fruit',
+  D2: 'ap',
+  E1: 'Count',
+  E2: '>15',
+};
+
+describe('summaries', () => {
+  testFormulas(
+    [
+      ['=AVERAGE(B:B)', 25],
+      ['=AVERAGE(A:A)', '#DIV/0!'],
+      ['=AVERAGEA(B1:B5)', 20],
+      ['=COUNT(A:B)', 4],
+      ['=COUNTA(A:B)', 10],
+      ['=MEDIAN(B:B)', 25],
+      ['=MODE(1,2,2,3,3)', 2],
+      ['=GEOMEAN(2,8)', 4],
+      ['=TRIMMEAN({4,5,6,7,2,3,4,5,1,2,3},0.2)', 3.777778],
+      ['=STDEV(B:B)', 12.90994],
+      ['=VAR.P(B:B)', 125],
+      ['=KURT(3,4,5,2,3,4,5,6,4,7)', -0.1517996],
+    ],
+    CELLS,
+  );
+});
+
+describe('criteria', () => {
+  testFormulas(
+    [
+      ['=COUNTIF(A:A,"APPLE")', 2],
+      ['=COUNTIF(A:A,"ap*")', 3],
+      ['=COUNTIF(A1:A9,"<>apple")', 7],
+      ['=COUNTBLANK(A1:A100)', 95],
+      ['=SUMIF(B:B,">=20")', 90],
+      ['=SUMIF(A2:A5,"apple",B2)', 50],
+      ['=SUMIFS(B:B,A:A,"apple",B:B,">10")', 40],
+      ['=SUMIFS(B1:B2,A1:A3,"apple")', '#VALUE!'],
+      ['=MAXIFS(B:B,A:A,"b?nana")', 20],
+      ['=AVERAGEIF(A:A,"pear",B:B)', '#DIV/0!'],
+    ],
+    CELLS,
+  );
+});
+
+describe('ranks', () => {
+  testFormulas(
+    [
+      ['=LARGE(B:B,2)', 30],
+      ['=SMALL(B:B,5)', '#NUM!'],
+      ['=PERCENTILE({1,3,2,4},0.3)', 1.9],
+      ['=QUARTILE.EXC({6,7,15,36,39,40,41,42,43,47,49},1)', 15],
+      ['=RANK(30,B:B)', 2],
+      ['=RANK.AVG(2,{1,2,2,3})', 2.5],
+      ['=PERCENTRANK({13,12,11,8,4,3,2,1,1,1},5)', 0.583],
+    ],
+    CELLS,
+  );
+});
+
+describe('correlation and regression', () => {
+  testFormulas(
+    [
+      ['=CORREL({3,2,4,5,6},{9,7,12,15,17})', 0.9970545],
+      ['=COVARIANCE.P({3,2,4,5,6},{9,7,12,15,17})', 5.2],
+      ['=COVARIANCE.S({2,4,8},{5,11,12})', 9.666667],
+      ['=FORECAST(30,{6,7,9,15,21},{20,28,31,38,40})', 10.60725],
+      ['=SLOPE({1,2},{3,3})', '#DIV/0!'],
+      ['=INDEX(LINEST({1,9,5,7},{0,4,2,3}),1)', 2],
+      ['=GROWTH({2,4,8},{1,2,3},4)', 16],
+    ],
+    CELLS,
+  );
+});
+
+describe('distributions and tests', () => {
+  testFormulas(
+    [
+      ['=NORM.DIST(42,40,1.5,TRUE)', 0.9087888],
+      ['=NORM.S.INV(0.975)', 1.959964],
+      ['=NORM.INV(1,0,1)', '#NUM!'],
+      ['=GAUSS(2)', 0.47725],
+      ['=LOGNORMDIST(4,3.5,1.2)', 0.0390836],
+      ['=T.INV.2T(0.05,10)', 2.228139],
+      ['=TDIST(1.959999998,60,2)', 0.05464493],
+      ['=F.DIST(15.2069,6,4,FALSE)', 0.00122379],
+      ['=F.DIST.RT(15.2068649,6,4)', 0.01],
+      ['=F.INV(0.01,6,4)', 0.10930991],
+      ['=F.INV.RT(0.01,6,4)', 15.20686],
+      ['=CHIINV(0.050001,10)', 18.306973],
+      ['=BETADIST(2,8,10,1,3)', 0.6854706],
+      ['=BINOM.DIST(6,10,0.5,FALSE)', 0.2050781],
+      ['=BINOM.INV(6,0.5,0.75)', 4],
+      ['=HYPGEOMDIST(1,4,8,20)', 0.3632611],
+      ['=NEGBINOMDIST(10,5,0.25)', 0.05504866],
+      ['=POISSON(2,5,TRUE)', 0.124652],
+      ['=T.TEST({3,4,5,8,9,1,2,4,5},{6,19,3,2,14,4,5,17,1},2,1)', 0.196016],
+    ],
+    CELLS,
+  );
+});
+
+describe('frequencies', () => {
+  testArrayFormulas([['=FREQUENCY(B:B,{15;30})', '{1;2;1}']], CELLS);
+});

@@ -1,0 +1,48 @@
+import { testArrayFormulas, testFormulas } from '../../../../tests/support/formula';
+
+describe('editing', () => {
+  testFormulas([
+    ['=LEFT("Sheaf")&RIGHT("Sheaf",2)&MID("Sheaf",2,2)', 'Safhe'],
+    ['=RIGHT("abc",0)', ''],
+    ['=REPLACE("2009",3,2,"10")', '2010'],
+    ['=SUBSTITUTE("a-b-c","-","+",2)', 'a-b+c'],
+    ['=SUBSTITUTE("abc","","x")', 'abc'],
+    ['=FIND("B","abB")', 3],
+    ['=SEARCH("b?d","aBcd")', 2],
+    ['=SEARCH("~*","2*3")', 2],
+    ['=TRIM("  a   b ")', 'a b'],
+    ['=PROPER("émile o\'neil")', "Émile O'Neil"],
+    ['=CLEAN(CHAR(9)&"a")', 'a'],
+    ['=TEXTJOIN(", ",TRUE,"a","",{1,2})', 'a, 1, 2'],
+    ['=TEXTAFTER("a.b.c",".",-1)', 'c'],
+    ['=TEXTBEFORE("abc","-")', '#N/A'],
+  ]);
+});
+
+describe('regular expressions', () => {
+  testFormulas([
+    ['=REGEXTEST("Sheaf","^s",1)', true],
+    ['=REGEXEXTRACT("call 555-1234","[0-9-]+")', '555-1234'],
+    ['=REGEXREPLACE("Ada King","(\\w+) (\\w+)","$2, $1")', 'King, Ada'],
+    ['=REGEXTEST("a","(")', '#VALUE!'],
+  ]);
+});
+
+describe('conversion', () => {
+  testFormulas([
+    ['=TEXT(1234.5,"$#,##0.00")', '$1,234.50'],
+    ['=TEXT(45351,"ddd d mmm yyyy")', 'Thu 29 Feb 2024'],
+    ['=FIXED(1234.567,-1)', '1,230'],
+    ['=DOLLAR(-1.5)', '($1.50)'],
+    ['=VALUE("$1,200")', 1200],
+    ['=NUMBERVALUE("2.500,27",",",".")', 2500.27],
+    ['=CHAR(128)&CODE("€")', '€128'],
+    ['=UNICODE(UNICHAR(128512))', 128512],
+    ['=ASC(DBCS("A 1"))', 'A 1'],
+    ['=ENCODEURL("a b&c")', 'a%20b%26c'],
+  ]);
+});
+
+describe('splitting', () => {
+  testArrayFormulas([['=TEXTSPLIT("a,b;c",",",";")', '{"a","b";"c",#N/A}']]);
+});
