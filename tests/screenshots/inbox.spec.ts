@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { MAX_SIGN_IN_FAILURES } from '../../src/domain/api';
 import { serializeRuns } from '../../src/domain/inlineContent';
 import type { Operation } from '../../src/domain/operations/operation';
 import {
@@ -11,6 +12,7 @@ import {
   goOffline,
   goOnline,
   longPress,
+  postCallable,
   readSignInCode,
   sendMessage,
   shareThread,
@@ -108,6 +110,21 @@ test('sign-in', async ({ openApp }) => {
   await captureScreen(secondPage, 'other-tab');
 });
 
+test('sign-in lock', async ({ openApp }) => {
+  const email = createUniqueEmail();
+  const page = await openApp(null);
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await tapButton(page, 'Send code');
+  await page.getByText('Check your email').waitFor();
+  const wrongCode = (await readSignInCode(email)) === '000000' ? '000001' : '000000';
+  for (let attempt = 1; attempt < MAX_SIGN_IN_FAILURES; attempt += 1) {
+    await postCallable('verifyCode', { email, code: wrongCode });
+  }
+  await page.getByRole('textbox', { name: 'Code' }).fill(wrongCode);
+  await page.getByText('Too many tries').waitFor();
+  await captureScreen(page, 'sign-in-locked');
+});
+
 test('Inbox', async ({ openApp }) => {
   const { alex } = await createTeam();
   const page = await openApp(alex);
@@ -132,6 +149,12 @@ test('Inbox', async ({ openApp }) => {
   await tapButton(page, 'Leave');
   await captureScreen(page, 'inbox-leave');
   await tapButton(page, 'Cancel');
+
+  await longPress(getRow(page, 'Design team'));
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'Delete');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await captureScreen(page, 'inbox-deleted');
 
   await goOffline(page);
   await longPress(getRow(page, 'Groceries'));

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from './ConfirmDialog';
 import { Dialog, DialogActions } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 import { TextField } from './TextField';
 import type { TextInputProps } from './TextInput';
 
@@ -25,7 +25,6 @@ interface PromptDialogProps extends PromptFormProps {
 
 /** A dialog with one text field. Dismissing it with edited text asks first. */
 export function PromptDialog({ title, message, ...formProps }: PromptDialogProps): ReactElement {
-  const { t } = useTranslation();
   const isEdited = useRef(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -44,12 +43,8 @@ export function PromptDialog({ title, message, ...formProps }: PromptDialogProps
         <PromptForm {...formProps} onEdit={handleEdit} />
       </Dialog>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          isDestructive
-          title={t('discard.title')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          onConfirm={formProps.onClose}
+        <DiscardDialog
+          onDiscard={formProps.onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

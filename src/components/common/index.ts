@@ -10,6 +10,7 @@ export { Chip } from './Chip';
 export { Composer, type ComposerProps } from './Composer';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Dialog, DialogActions } from './Dialog';
+export { DiscardDialog } from './DiscardDialog';
 export { EmptyState } from './EmptyState';
 export { FieldError } from './FieldError';
 export { Gradient } from './Gradient';
