@@ -3,7 +3,9 @@ import { listIndexes, type GridPosition, type GridRange, type GridSize } from '.
 // Content coordinates are points from the top left corner of A1, frozen lines included.
 
 /** Lines that are mounted outside the viewport on each side, so that scrolling shows no gap. */
-const OVERSCAN = { rowCount: 6, columnCount: 1 };
+const OVERSCAN = { rowCount: 4, columnCount: 1 };
+/** Rows mount in groups, so that the grid renders once for several of them. */
+const ROW_GROUP_SIZE = 4;
 const INITIAL_SIZE: GridSize = { rowCount: 100, columnCount: 26 };
 
 export type Point = { x: number; y: number };
@@ -76,20 +78,26 @@ export function findFirstVisible(geometry: GridGeometry, scroll: Point): GridPos
   return findPosition(geometry, { x: scroll.x + frozen.width, y: scroll.y + frozen.height });
 }
 
+/** The first visible cell, moved up to the start of its group of rows. */
+export function findMountOrigin(geometry: GridGeometry, scroll: Point): GridPosition {
+  const { rowIndex, columnIndex } = findFirstVisible(geometry, scroll);
+  return { rowIndex: rowIndex - (rowIndex % ROW_GROUP_SIZE), columnIndex };
+}
+
 /** The scrolling cells to mount. Their number depends on `viewport`, not on the sheet. */
 export function getMountedRange(
   geometry: GridGeometry,
-  firstVisible: GridPosition,
+  origin: GridPosition,
   viewport: Extent,
 ): GridRange {
   const frozen = getFrozenExtent(geometry);
   const lastVisible = findPosition(geometry, {
-    x: getColumnOffset(geometry, firstVisible.columnIndex + 1) + viewport.width - frozen.width,
-    y: (firstVisible.rowIndex + 1) * geometry.rowHeight + viewport.height - frozen.height,
+    x: getColumnOffset(geometry, origin.columnIndex + 1) + viewport.width - frozen.width,
+    y: (origin.rowIndex + ROW_GROUP_SIZE) * geometry.rowHeight + viewport.height - frozen.height,
   });
   return {
-    top: Math.max(geometry.frozenRowCount, firstVisible.rowIndex - OVERSCAN.rowCount),
-    left: Math.max(geometry.frozenColumnCount, firstVisible.columnIndex - OVERSCAN.columnCount),
+    top: Math.max(geometry.frozenRowCount, origin.rowIndex - OVERSCAN.rowCount),
+    left: Math.max(geometry.frozenColumnCount, origin.columnIndex - OVERSCAN.columnCount),
     bottom: Math.min(geometry.rowCount - 1, lastVisible.rowIndex + OVERSCAN.rowCount),
     right: Math.min(geometry.columnCount - 1, lastVisible.columnIndex + OVERSCAN.columnCount),
   };

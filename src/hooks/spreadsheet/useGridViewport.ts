@@ -14,7 +14,7 @@ import {
 } from '../../domain/spreadsheet';
 import { FIRST_CELL } from '../../domain/spreadsheet/editor/editorState';
 import {
-  findFirstVisible,
+  findMountOrigin,
   getMountedRange,
   getRevealingScroll,
   growSize,
@@ -36,7 +36,6 @@ export type GridViewport = {
   geometry: GridGeometry;
   /** The area of the cells, without the headers. */
   extent: Extent;
-  firstVisible: GridPosition;
   mountedRange: GridRange;
   verticalScrollRef: AnimatedRef<Animated.ScrollView>;
   horizontalScrollRef: AnimatedRef<Animated.ScrollView>;
@@ -64,7 +63,7 @@ export function useGridViewport({
   const verticalScrollRef = useAnimatedRef<Animated.ScrollView>();
   const horizontalScrollRef = useAnimatedRef<Animated.ScrollView>();
   const scroll = useRef<Point>({ x: 0, y: 0 });
-  const [firstVisible, setFirstVisible] = useState(FIRST_CELL);
+  const [origin, setOrigin] = useState(FIRST_CELL);
   const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAXIMUM_GRID_FONT_SCALE);
   const rowHeight = Math.round(ROW_HEIGHT * fontScale);
 
@@ -75,10 +74,10 @@ export function useGridViewport({
       ),
     [sheet, resize],
   );
-  const viewportRight = (allColumnOffsets[firstVisible.columnIndex + 1] ?? 0) + extent.width;
+  const viewportRight = (allColumnOffsets[origin.columnIndex + 1] ?? 0) + extent.width;
   const { rowCount, columnCount } = growSize(
     {
-      rowCount: Math.max(occupiedSize.rowCount, firstVisible.rowIndex + extent.height / rowHeight),
+      rowCount: Math.max(occupiedSize.rowCount, origin.rowIndex + extent.height / rowHeight),
       columnCount: Math.max(
         occupiedSize.columnCount,
         allColumnOffsets.filter((offset) => offset < viewportRight).length,
@@ -103,8 +102,8 @@ export function useGridViewport({
 
   const trackScroll = useStableCallback((offset: Partial<Point>) => {
     scroll.current = { ...scroll.current, ...offset };
-    const position = findFirstVisible(geometry, scroll.current);
-    setFirstVisible((current) => (isSamePosition(current, position) ? current : position));
+    const position = findMountOrigin(geometry, scroll.current);
+    setOrigin((current) => (isSamePosition(current, position) ? current : position));
   });
 
   const revealCell = useStableCallback((position: GridPosition) => {
@@ -117,8 +116,7 @@ export function useGridViewport({
   return {
     geometry,
     extent,
-    firstVisible,
-    mountedRange: getMountedRange(geometry, firstVisible, extent),
+    mountedRange: getMountedRange(geometry, origin, extent),
     verticalScrollRef,
     horizontalScrollRef,
     getScroll: useStableCallback(() => scroll.current),

@@ -10,8 +10,13 @@ import {
   type GridRange,
   type SheetLayout,
 } from '../../../domain/spreadsheet';
+import { FIRST_CELL } from '../../../domain/spreadsheet/editor/editorState';
 import { selectCell, type Selection } from '../../../domain/spreadsheet/editor/selection';
-import { getFrozenExtent, type Extent } from '../../../domain/spreadsheet/gridGeometry';
+import {
+  findFirstVisible,
+  getFrozenExtent,
+  type Extent,
+} from '../../../domain/spreadsheet/gridGeometry';
 import { useGridViewport, type ColumnResize } from '../../../hooks/spreadsheet/useGridViewport';
 import { useRangeDrag } from '../../../hooks/spreadsheet/useRangeDrag';
 import { useStableCallback } from '../../../hooks/spreadsheet/useStableCallback';
@@ -86,8 +91,9 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
   const handlers = useMemo(() => ({ onPress, onLongPress }), [onPress, onLongPress]);
 
   const selectLine = useStableCallback((axis: AxisName, index: number, isExtending: boolean) => {
+    // The active cell of a whole line is its first fully visible one, so that nothing scrolls.
     const { x, y } = viewport.getScroll();
-    const { rowIndex, columnIndex } = viewport.firstVisible;
+    const { rowIndex, columnIndex } = findFirstVisible(geometry, { x, y });
     const focus =
       axis === 'rows'
         ? { rowIndex: index, columnIndex: x > 0 ? columnIndex + 1 : 0 }
@@ -162,9 +168,7 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
             <Pressable
               role="button"
               aria-label={t('grid.selectAll')}
-              onPress={() =>
-                onSelect({ ...(selection ?? selectCell(viewport.firstVisible)), kind: 'sheet' })
-              }
+              onPress={() => onSelect({ ...(selection ?? selectCell(FIRST_CELL)), kind: 'sheet' })}
               style={[styles.header, layoutStyles.corner]}
             />
             {renderColumnHeaders(true)}

@@ -1,6 +1,6 @@
 import type { CellFields, CellFormat } from '../../fields';
 import { LIMITS } from '../../limits';
-import type { Operation } from '../../operations/operation';
+import type { Operation, OperationOf } from '../../operations/operation';
 import { countCells, listPositions, type GridPosition, type GridRange } from '../range';
 import { isFormula } from '../rawInput';
 import { getCellIdAt, getSheetOrThrow, type SheetLayout } from '../sheetLayout';
@@ -54,11 +54,20 @@ function pickChangedFormat(current: CellFormat, format: CellFormat): CellFormat 
   );
 }
 
+/** History merges consecutive changes of one kind, so each kind is kept together. */
+function groupByChangeKind(operations: readonly OperationOf<'saveCell'>[]): Operation[] {
+  return [
+    ...operations.filter(({ fields }) => fields.raw),
+    ...operations.filter(({ fields }) => fields.raw === undefined),
+    ...operations.filter(({ fields }) => fields.raw === ''),
+  ];
+}
+
 /** One operation for each cell that `edits` change, with only the changed fields. */
 export function planCellEdits(target: EditTarget, edits: readonly CellEdit[]): EditPlan {
   const { model, sheetId } = target;
   const sheet = getTargetSheet(target);
-  const operations: Operation[] = [];
+  const operations: OperationOf<'saveCell'>[] = [];
   for (const { position, input, format = {}, note } of edits) {
     if (position.rowIndex >= sheet.rows.lineCount) return { problem: 'outsideSheet' };
     if (position.columnIndex >= sheet.columns.lineCount) return { problem: 'outsideSheet' };
@@ -77,7 +86,7 @@ export function planCellEdits(target: EditTarget, edits: readonly CellEdit[]): E
       operations.push({ type: 'saveCell', id: getCellIdAt(sheet, position), fields });
     }
   }
-  return { operations };
+  return { operations: groupByChangeKind(operations) };
 }
 
 /** Plans the result of `editCell` for every cell of `range`. */

@@ -3,7 +3,7 @@ import { LIMITS } from '../../limits';
 import type { OperationOf } from '../../operations/operation';
 import { planInsertion } from '../../order';
 import { createLineId, type AxisName } from '../../sheetAxis';
-import { listIndexes } from '../range';
+import { listIndexes, type GridSize } from '../range';
 import type { WorkbookLayout } from '../sheetLayout';
 import { getTargetSheet, type EditPlan, type EditTarget } from './cellEdits';
 
@@ -23,8 +23,11 @@ export function planLineInsertion(
   const lineIds = listIndexes(first, last).map(() => createLineId(axis));
   const index = side === 'before' ? first : last + 1;
   const countName = axis === 'rows' ? 'rowCount' : 'columnCount';
-  const usedCount = target.model.getBounds(target.sheetId)[countName];
-  if (Math.max(usedCount, index) + lineIds.length > LIMITS[countName]) {
+  const isTooLarge = (size: GridSize): boolean =>
+    Math.max(size[countName], index) + lineIds.length > LIMITS[countName];
+  const { model, sheetId } = target;
+  // The bounds cost nothing, and the exact size matters only for a nearly full sheet.
+  if (isTooLarge(model.getBounds(sheetId)) && isTooLarge(model.getUsedSize(sheetId))) {
     return { problem: 'sheetFull' };
   }
   const beforeId = lines.getId(index);
