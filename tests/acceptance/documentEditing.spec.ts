@@ -172,8 +172,9 @@ test('embedded spreadsheets and comments, for an editor and then a commenter', a
     await tapToolbar(page, 'Insert spreadsheet');
     await editor.getByRole('button', { name: 'Open Spreadsheet 2' }).tap();
     await expect(page.getByRole('heading', { name: 'Spreadsheet 2' })).toBeVisible();
-    await waitUntilSaved(page);
     await page.getByRole('button', { name: 'Back' }).tap();
+    await expect(page.getByRole('heading', { name: 'Spreadsheet 2' })).toBeHidden();
+    await waitUntilSaved(page);
   });
 
   await test.step('a commenter cannot edit', async () => {

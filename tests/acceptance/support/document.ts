@@ -48,7 +48,7 @@ export function tapToolbar(page: Page, label: string) {
 }
 
 export async function waitUntilSaved(page: Page) {
-  await expect(page.getByText(/^Saved · /)).toBeVisible();
+  await expect(page.getByText(/^Saved · /).filter({ visible: true })).toBeVisible();
 }
 
 /** Each block as "class or tag, depth: text", with "[x]" for a checked item. */

@@ -24,9 +24,9 @@ function unwrapBlocks(container: Element): void {
 function getListDepth(item: Element): number {
   const level = Number(item.getAttribute('aria-level') ?? item.getAttribute('data-aria-level'));
   if (level > 0) return level - 1;
-  const parentItem = item.parentElement?.closest(LIST_SELECTOR);
-  const isNested = parentItem?.parentElement?.closest(LIST_SELECTOR);
-  return parentItem && isNested ? getListDepth(parentItem) + 1 : 0;
+  const list = item.parentElement?.closest(LIST_SELECTOR);
+  const isNested = list?.parentElement?.closest(LIST_SELECTOR);
+  return list && isNested ? getListDepth(list) + 1 : 0;
 }
 
 /** Reads a checkbox as written by Google Docs, GitHub, Tiptap and Sheaf; null without one. */
@@ -83,10 +83,18 @@ function flattenTables(body: HTMLElement): void {
   }
 }
 
-/** Google Docs writes an empty line as a line break between two blocks. */
-function removeBreaksBetweenBlocks(body: HTMLElement): void {
-  const selector = `:is(${BLOCK_SELECTOR}, ${LIST_SELECTOR}) + br, br.Apple-interchange-newline`;
-  for (const lineBreak of body.querySelectorAll(selector)) lineBreak.remove();
+function isGap(node: Node | null): boolean {
+  return node?.nodeName === 'BR' || (node?.nodeName === '#text' && !node.textContent?.trim());
+}
+
+/** A line break or a space between two blocks, as Google Docs writes, would become a paragraph. */
+function removeGapsBetweenBlocks(body: HTMLElement): void {
+  for (const block of body.querySelectorAll(`${BLOCK_SELECTOR}, ${LIST_SELECTOR}`)) {
+    for (const side of ['previousSibling', 'nextSibling'] as const) {
+      while (isGap(block[side])) block[side]?.remove();
+    }
+  }
+  body.querySelector('br.Apple-interchange-newline')?.remove();
 }
 
 /** Rewrites the lists and tables of clipboard HTML as flat blocks. Nothing in it runs or loads. */
@@ -95,6 +103,6 @@ export function normalizePastedHtml(html: string): string {
   convertWordLists(body);
   flattenLists(body);
   flattenTables(body);
-  removeBreaksBetweenBlocks(body);
+  removeGapsBetweenBlocks(body);
   return body.innerHTML;
 }

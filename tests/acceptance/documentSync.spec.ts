@@ -1,0 +1,170 @@
+import { createAccount, expect, goOffline, goOnline, submitOperations, test } from './support';
+import {
+  createSharedDocument,
+  createTextOperation,
+  getEditor,
+  getEditorFrame,
+  placeCaretAfter,
+  recordEdits,
+  toContent,
+  waitForSelection,
+  waitUntilSaved,
+} from './support/document';
+
+test('check 2: a new document keeps its text when the app is reopened, offline too', async ({
+  openApp,
+}) => {
+  const alex = await createAccount('Alex Rivera');
+  const page = await openApp(alex);
+  await expect(page.getByText('Nothing yet — create a document or chat')).toBeVisible();
+  await goOffline(page);
+
+  await page.getByRole('button', { name: 'New', exact: true }).last().tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Document/ })
+    .tap();
+  await expect(getEditorFrame(page).getByRole('textbox', { name: 'Title' })).toBeFocused();
+  await page.keyboard.type('Packing list\n');
+  await expect(getEditor(page)).toBeFocused();
+  await page.keyboard.type('Passports and chargers');
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(page.getByText('You edited “Passports and chargers”')).toBeVisible();
+  await page.reload();
+  await page.getByText('Packing list').tap();
+  await expect(getEditor(page)).toHaveText('Passports and chargers');
+
+  await test.step('offline writing reaches the server and a second device', async () => {
+    await goOnline(page);
+    await waitUntilSaved(page);
+    const secondPage = await openApp(alex);
+    await secondPage.getByText('Packing list').tap();
+    await expect(getEditor(secondPage)).toHaveText('Passports and chargers');
+  });
+});
+
+test('check 7: an offline edit is pending, then appears on another device', async ({ openApp }) => {
+  const { alex, maya, threadId } = await createSharedDocument([
+    'Beta on 3 March',
+    { kind: 'checklist', text: 'Pricing' },
+    { kind: 'checklist', text: 'Demo' },
+  ]);
+  const alexPage = await openApp(alex, { threadId });
+  const mayaPage = await openApp(maya, { threadId });
+  const conflictBanner = alexPage.getByText('Changed by someone else');
+
+  await goOffline(alexPage);
+  await placeCaretAfter(alexPage, 'Pricing');
+  await alexPage.keyboard.type(' page');
+  await expect(alexPage.getByText('1 change pending')).toBeVisible();
+  await goOnline(alexPage);
+  await waitUntilSaved(alexPage);
+  await expect(getEditor(mayaPage)).toContainText('Pricing page');
+
+  await test.step('two people typing in different items of one list do not conflict', async () => {
+    await placeCaretAfter(mayaPage, 'Demo');
+    await Promise.all([
+      alexPage.keyboard.type(' and plans', { delay: 60 }),
+      mayaPage.keyboard.type(' video\nPress kit', { delay: 60 }),
+    ]);
+    for (const page of [alexPage, mayaPage]) {
+      await expect(getEditor(page).getByRole('listitem')).toHaveText([
+        'Pricing page and plans',
+        'Demo video',
+        'Press kit',
+      ]);
+    }
+    await expect(conflictBanner).toBeHidden();
+  });
+
+  await test.step('in one block the last writer wins, and the losing text can be restored', async () => {
+    await goOffline(mayaPage);
+    await placeCaretAfter(mayaPage, 'Beta');
+    await mayaPage.keyboard.type(', says Maya');
+    await placeCaretAfter(alexPage, 'Beta');
+    await alexPage.keyboard.type(' at noon');
+    await alexPage.getByRole('button', { name: 'Done' }).tap();
+    await waitUntilSaved(alexPage);
+    await goOnline(mayaPage);
+
+    await expect(getEditor(alexPage)).toContainText('Beta on 3 March, says Maya');
+    await expect(mayaPage.getByText('Changed by someone else')).toBeVisible();
+    await alexPage.getByRole('button', { name: 'Review' }).tap();
+    await expect(alexPage.getByText('Beta on 3 March at noon', { exact: true })).toBeVisible();
+    await alexPage.getByRole('button', { name: 'Restore' }).tap();
+    await expect(getEditor(mayaPage)).toContainText('Beta on 3 March at noon');
+
+    await alexPage.getByText('Maya replaced your edit to a paragraph').tap();
+    await expect(getEditor(alexPage).locator('.highlighted')).toHaveText('Beta on 3 March at noon');
+  });
+});
+
+test('a long document stays steady while someone else edits it', async ({ openApp }) => {
+  const drafts = Array.from({ length: 95 }, (_, index) => `Paragraph ${index} end`);
+  const { alex, maya, threadId } = await createSharedDocument(drafts);
+  const page = await openApp(alex, { threadId });
+  const edits = recordEdits(page);
+  const editor = getEditor(page);
+  const editAsMaya = (id: string, text: string) =>
+    submitOperations(maya, threadId, [createTextOperation(id, text)]);
+
+  await test.step('viewing queues nothing and overwrites nothing', async () => {
+    await placeCaretAfter(page, 'Paragraph 1 end');
+    await goOffline(page);
+    await editAsMaya('b1', 'Rewritten by Maya');
+    await goOnline(page);
+    await expect(editor).toContainText('Rewritten by Maya');
+    await page.getByRole('button', { name: 'Back' }).tap();
+    await page.getByText('Spring launch plan').tap();
+    await expect(editor).toContainText('Rewritten by Maya');
+    await waitUntilSaved(page);
+    expect(edits).toEqual([]);
+  });
+
+  await test.step('edits above leave the scroll position and the caret alone', async () => {
+    await placeCaretAfter(page, 'Paragraph 3 end');
+    const visibleBlock = editor.getByText('Paragraph 60 end');
+    await visibleBlock.scrollIntoViewIfNeeded();
+    const boxBefore = await visibleBlock.boundingBox();
+    await submitOperations(maya, threadId, [
+      createTextOperation('b0', 'A much longer first paragraph. '.repeat(12)),
+      {
+        type: 'saveBlock',
+        id: 'added',
+        fields: { kind: 'paragraph', order: 1, content: toContent('Added above') },
+      },
+    ]);
+    await expect(editor).toContainText('Added above');
+    expect((await visibleBlock.boundingBox())?.y).toBeCloseTo(boxBefore?.y ?? NaN, -0.5);
+    await page.keyboard.type('!');
+    await expect(editor.getByText('Paragraph 3 end!')).toBeInViewport();
+  });
+
+  await test.step('a composed word appears once, and its block waits for the composition', async () => {
+    await placeCaretAfter(page, 'Paragraph 40 end');
+    for (let count = 0; count < 'end'.length; count += 1) await page.keyboard.press('ArrowLeft');
+    await waitForSelection(page);
+    const session = await page.context().newCDPSession(page);
+    const compose = (text: string) =>
+      session.send('Input.imeSetComposition', {
+        text,
+        selectionStart: text.length,
+        selectionEnd: text.length,
+      });
+
+    await compose('week');
+    await expect.poll(() => JSON.stringify(edits)).toContain('weekend');
+    await waitUntilSaved(page);
+    await submitOperations(maya, threadId, [
+      createTextOperation('b40', 'Replaced'),
+      createTextOperation('b39', 'Neighbour'),
+    ]);
+    await expect(editor).toContainText('Neighbour');
+    await expect(editor).toContainText('Paragraph 40 weekend');
+    await compose('weekly');
+    await session.send('Input.insertText', { text: 'weekly ' });
+    await expect.poll(() => JSON.stringify(edits)).toContain('weekly end');
+    await waitUntilSaved(page);
+    await expect(editor.getByText(/week/)).toHaveText('Paragraph 40 weekly end');
+  });
+});
