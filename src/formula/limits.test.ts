@@ -40,6 +40,7 @@ describe('requests for too much work', () => {
     ['=SUBSTITUTE(REPT("a",30000),"a",REPT("b",30000))', '#VALUE!'],
     ['=REDUCE("a",SEQUENCE(60),LAMBDA(text,x,text&text))', '#VALUE!'],
     ['=SEQUENCE(1E5,1E4)', '#NUM!'],
+    ['=SEQUENCE(1E5)', '#SPILL!'],
     ['=SUM(SEQUENCE(1E4)*SEQUENCE(1,1E4))', '#NUM!'],
     ['=COMBIN(1E15,5E14)', '#NUM!'],
     ['=WORKDAY(1,1E15)', '#NUM!'],

@@ -75,7 +75,8 @@ export class Reference implements Area {
 
   /** Returns whether the range has been read often enough since it changed to deserve an index. */
   isFrequentlyRead(): boolean {
-    return ++this.readCount >= MIN_READ_COUNT_TO_CACHE;
+    // Caching every prefix of a column would take quadratic memory.
+    return !this.isExpanding && ++this.readCount >= MIN_READ_COUNT_TO_CACHE;
   }
 
   /** Keeps the result of `compute` until a cell of the range changes. */

@@ -22,6 +22,7 @@ function growArrayExtent(
   workbook.arrayRowCount = Math.max(workbook.arrayRowCount, rowCount);
   workbook.arrayColumnCount = Math.max(workbook.arrayColumnCount, columnCount);
   for (const sheet of workbook.sheets) {
+    sheet.blockedSpills.forEach(({ anchor }) => markDirty(invalidation, anchor));
     for (const node of sheet.rangeNodesByKey.values()) {
       const { left, bottom, right } = node.reference;
       if (bottom === LAST_ROW_INDEX || right === LAST_COLUMN_INDEX) {

@@ -52,7 +52,8 @@ export type RangeNode = { key: string; reference: Reference; dependents: Set<For
 
 export type Spill = {
   anchor: FormulaCell;
-  matrix: Matrix;
+  /** Defined only while the spill is pending. */
+  matrix: Matrix | undefined;
   area: Area;
   state: 'pending' | 'written' | 'blocked';
   /** The other spill that is in the way, if that is what blocks this one. */

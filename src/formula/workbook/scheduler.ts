@@ -16,6 +16,7 @@ import { isSpillUnstable, queueSpill, writeSpill } from './spills';
 const MAX_CALL_DEPTH = 300;
 const WORK_PER_FORMULA = 20;
 const WORK_PER_INPUT = 5;
+const WORK_PER_SPILL = 1000;
 const NO_VARIABLES: Variables = [];
 
 const DEPTH_SIGNAL = { signal: 'depth' };
@@ -58,8 +59,7 @@ function toAnchorValue(cell: FormulaCell, result: Value): Scalar {
   const value = dereference(result);
   if (!(value instanceof Matrix)) return value;
   if (isSpillUnstable(cell)) throw CYCLE_SIGNAL;
-  queueSpill(cell, value);
-  return value.getValue(0, 0);
+  return queueSpill(cell, value);
 }
 
 function finishCell(workbook: WorkbookState, cell: FormulaCell, value: Scalar): void {
@@ -146,8 +146,15 @@ function advanceSpill({ column, rowIndex }: CellAddress): void {
   const cell = column.formulas[rowIndex] ?? (isUnread ? loadCell(column, rowIndex) : undefined);
   if (!cell?.program.canSpill) return;
   if (cell.state === 'dirty') return calculateCell(column, rowIndex);
-  const spill = column.sheet.workbook.spillsByAnchor.get(cell);
-  if (spill?.state === 'pending') writeSpill(spill);
+  const { workbook } = column.sheet;
+  const spill = workbook.spillsByAnchor.get(cell);
+  if (!spill?.matrix) return;
+  // Writing cannot resume after a timeout, so it runs to its end.
+  const { deadline } = workbook;
+  workbook.deadline = Infinity;
+  writeSpill(spill, spill.matrix);
+  workbook.deadline = deadline;
+  checkDeadline(workbook, WORK_PER_SPILL);
 }
 
 function settleSpills(workbook: WorkbookState): void {

@@ -69,3 +69,13 @@ it('spills past an array that an input blocks', () => {
 
   expect([readValue(workbook, 'B1'), readValue(workbook, 'A4')]).toEqual([0, '#SPILL!']);
 });
+
+it('keeps a cell that is typed while its array waits for the next time slice', () => {
+  const workbook = createTestWorkbook({ A1: '=SEQUENCE(6000)' });
+  const isDone = workbook.calculateArea({ sheetIndex: 0, top: 0, left: 0, bottom: 0, right: 0 }, 0);
+
+  workbook.setCell(parsePosition('A2'), 'typed');
+
+  expect(isDone).toBe(false);
+  expect([readValue(workbook, 'A1'), readValue(workbook, 'A2')]).toEqual(['#SPILL!', 'typed']);
+});

@@ -1,6 +1,7 @@
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
 import { ERRORS } from '../values/errors';
 import type { Matrix } from '../values/matrix';
+import type { Scalar } from '../values/types';
 import { enqueueCell } from './cellQueue';
 import { getInput } from './inputs';
 import {
@@ -31,78 +32,87 @@ export function resetSpillEfforts(invalidation: Invalidation, workbook: Workbook
   workbook.spillEfforts.clear();
 }
 
+/** An array may spill up to twice the workbook's extent, which bounds the memory of all spills. */
+function hasRoom(spill: Spill): boolean {
+  const { arrayRowCount, arrayColumnCount } = spill.anchor.column.sheet.workbook;
+  const { bottom, right } = spill.area;
+  if (bottom >= 2 * arrayRowCount || bottom > LAST_ROW_INDEX) return false;
+  if (right >= 2 * arrayColumnCount || right > LAST_COLUMN_INDEX) return false;
+  let isBlank = true;
+  visitSpillCells(spill, (column, rowIndex) => {
+    isBlank &&= getInput(column, rowIndex) === null;
+  });
+  return isBlank;
+}
+
+function markBlocked(spill: Spill): void {
+  const { sheet } = spill.anchor.column;
+  spill.state = 'blocked';
+  spill.matrix = undefined;
+  sheet.workbook.spillsByAnchor.set(spill.anchor, spill);
+  sheet.blockedSpills.add(spill);
+}
+
 /**
- * Records the array result of `anchor`. It is written later, when no formula is being calculated,
- * because writing it makes the readers of its cells dirty.
+ * Records the array result of `anchor`, and returns the anchor's own value. The array is written
+ * later, when no formula is being calculated, because that makes the readers of its cells dirty.
  */
-export function queueSpill(anchor: FormulaCell, matrix: Matrix): void {
+export function queueSpill(anchor: FormulaCell, matrix: Matrix): Scalar {
   const { rowIndex: top, column } = anchor;
   const bottom = top + matrix.rowCount - 1;
   const right = column.index + matrix.columnCount - 1;
   const area = { top, left: column.index, bottom, right };
   const spill: Spill = { anchor, matrix, area, state: 'pending' };
+  if (!hasRoom(spill)) {
+    markBlocked(spill);
+    return ERRORS.spill;
+  }
   column.sheet.workbook.spillsByAnchor.set(anchor, spill);
   enqueueCell(column.sheet.workbook.spillQueue, anchor);
+  return matrix.getValue(0, 0);
 }
 
-function blockSpill(spill: Spill): void {
-  const { column, rowIndex } = spill.anchor;
-  spill.state = 'blocked';
-  column.sheet.blockedSpills.add(spill);
-  column.values[rowIndex] = ERRORS.spill;
-  const invalidation = createInvalidation();
-  markChanged(invalidation, column, rowIndex);
-  propagate(invalidation);
-}
-
-/** Returns the spills that must make way, or undefined if `spill` is blocked. The leftmost wins. */
-function findDisplacedSpills(spill: Spill): Set<Spill> | undefined {
-  const { area } = spill;
-  if (area.bottom > LAST_ROW_INDEX || area.right > LAST_COLUMN_INDEX) return undefined;
+function findOverlappingSpills(spill: Spill): Spill[] {
   const overlapping = new Set<Spill>();
-  let isBlocked = false;
   visitSpillCells(spill, (column, rowIndex) => {
-    isBlocked ||= getInput(column, rowIndex) !== null;
-    if (isBlocked) return;
     // Reading the blank cell queues any other formula that could spill into it.
     readCell(column, rowIndex);
     const other = column.spillsByRow?.get(rowIndex);
-    if (!other) return;
-    overlapping.add(other);
-    isBlocked = other.area.left < area.left;
-    if (isBlocked) spill.blocker = other;
+    if (other) overlapping.add(other);
   });
-  return isBlocked ? undefined : overlapping;
+  return [...overlapping];
 }
 
-/** The anchor was made dirty by its own spill. Its cells stay blank until a precedent changes. */
-function markSpillCircular(spill: Spill): void {
-  const { anchor } = spill;
+/** Writes `matrix`, the pending array of `spill`. Of two overlapping arrays, the leftmost wins. */
+export function writeSpill(spill: Spill, matrix: Matrix): void {
+  const { anchor, area } = spill;
   const { sheet } = anchor.column;
-  anchor.state = 'circular';
-  spill.state = 'blocked';
-  sheet.workbook.spillsByAnchor.set(anchor, spill);
-  sheet.blockedSpills.add(spill);
-}
-
-export function writeSpill(spill: Spill): void {
-  const { anchor, area, matrix } = spill;
-  const { sheet } = anchor.column;
-  const displacedSpills = findDisplacedSpills(spill);
   const { spillEfforts } = sheet.workbook;
-  spillEfforts.set(
-    anchor,
-    (spillEfforts.get(anchor) ?? 0) + Math.max(matrix.values.length, MIN_EFFORT),
-  );
-  if (!displacedSpills) return blockSpill(spill);
+  const effort = Math.max(matrix.values.length, MIN_EFFORT);
+  spillEfforts.set(anchor, (spillEfforts.get(anchor) ?? 0) + effort);
 
   const invalidation = createInvalidation();
-  displacedSpills.forEach((other) => markDirty(invalidation, other.anchor));
+  const overlapping = findOverlappingSpills(spill);
+  spill.blocker = overlapping.find((other) => other.area.left < area.left);
+  // An edit between two time slices may have filled a cell since the array was queued.
+  if (spill.blocker || !hasRoom(spill)) {
+    markBlocked(spill);
+    anchor.column.values[anchor.rowIndex] = ERRORS.spill;
+    markChanged(invalidation, anchor.column, anchor.rowIndex);
+    return propagate(invalidation);
+  }
+
+  overlapping.forEach((other) => markDirty(invalidation, other.anchor));
   visitSpillCells(spill, (column, rowIndex) => markChanged(invalidation, column, rowIndex));
   propagate(invalidation);
-  if (anchor.state === 'dirty') return markSpillCircular(spill);
+  if (anchor.state === 'dirty') {
+    // The array depends on its own cells.
+    anchor.state = 'circular';
+    return markBlocked(spill);
+  }
 
   spill.state = 'written';
+  spill.matrix = undefined;
   sheet.usedRowCount = Math.max(sheet.usedRowCount, area.bottom + 1);
   sheet.usedColumnCount = Math.max(sheet.usedColumnCount, area.right + 1);
   visitSpillCells(spill, (column, rowIndex) => {

@@ -43,12 +43,15 @@ function getTypeNumber(input: Value): number {
 }
 
 function mapFormulas(range: Reference, convert: (formula: string | undefined) => Scalar): Matrix {
-  return createMatrix(range.rowCount, range.columnCount, (rowIndex, columnIndex) =>
-    convert(
-      getFormulaText(
-        getInput(getColumn(range.sheet, range.left + columnIndex), range.top + rowIndex),
+  return createMatrix(
+    range.getArrayRowCount(),
+    range.getArrayColumnCount(),
+    (rowIndex, columnIndex) =>
+      convert(
+        getFormulaText(
+          getInput(getColumn(range.sheet, range.left + columnIndex), range.top + rowIndex),
+        ),
       ),
-    ),
   );
 }
 
