@@ -8,6 +8,24 @@ import {
 
 export type Cells = Record<string, CellInput>;
 
+/** A table in A1:B5, and two criteria ranges in D1:E2. */
+export const FRUIT_CELLS: Cells = {
+  A1: 'Fruit',
+  B1: 'Count',
+  A2: 'apple',
+  B2: 10,
+  A3: 'Banana',
+  B3: 20,
+  A4: 'apricot',
+  B4: 30,
+  A5: 'apple',
+  B5: 40,
+  D1: 'Fruit',
+  D2: 'ap',
+  E1: 'Count',
+  E2: '>15',
+};
+
 /** Reads "B7" on the first sheet. */
 export function parsePosition(address: string): CellPosition {
   return {

@@ -37,7 +37,7 @@ export function listScalars(values: readonly Value[]): Scalar[] {
   return scalars;
 }
 
-export function filterNumbers(scalars: readonly Scalar[]): number[] {
+function filterNumbers(scalars: readonly Scalar[]): number[] {
   const numbers: number[] = [];
   for (let index = 0; index < scalars.length; index++) {
     const value = scalars[index];

@@ -136,8 +136,12 @@ function calculateCell(column: Column, rowIndex: number): void {
 }
 
 /** Discards the unfinished work of a time slice. Its finished cells stay calculated. */
-export function abandonStack({ stack }: WorkbookState): void {
-  while (stack.length > 0) stack.pop()!.state = 'dirty';
+export function abandonStack({ stack, spillQueue }: WorkbookState): void {
+  for (let cell = stack.pop(); cell; cell = stack.pop()) {
+    cell.state = 'dirty';
+    // Spill discovery skips a formula that has been started, so it relies on this queue.
+    if (cell.program.canSpill) enqueueCell(spillQueue, cell);
+  }
 }
 
 /** Calculating an array queues its cell again, behind any spill above that it turns out to read. */

@@ -79,3 +79,14 @@ it('keeps a cell that is typed while its array waits for the next time slice', (
   expect(isDone).toBe(false);
   expect([readValue(workbook, 'A1'), readValue(workbook, 'A2')]).toEqual(['#SPILL!', 'typed']);
 });
+
+it('spills an array whose calculation an edit interrupts', () => {
+  const rows = Array.from({ length: 2000 }, (_, index) => [index ? `=A${index}+1` : 1]);
+  rows[0]!.push('=SEQUENCE(2,1,A2000)');
+  const workbook = createWorkbook([{ name: 'Sheet1', rows }]);
+  workbook.calculateArea({ sheetIndex: 0, top: 0, left: 1, bottom: 0, right: 1 }, 0);
+
+  workbook.setCell(parsePosition('A1'), 2);
+
+  expect(readValue(workbook, 'B2')).toBe(2002);
+});

@@ -1,21 +1,4 @@
-import { testFormulas } from '../../../../tests/support/formula';
-
-const CELLS = {
-  A1: 'Fruit',
-  B1: 'Count',
-  A2: 'apple',
-  B2: 10,
-  A3: 'Banana',
-  B3: 20,
-  A4: 'apricot',
-  B4: 30,
-  A5: 'apple',
-  B5: 40,
-  D1: 'Fruit',
-  D2: 'ap',
-  E1: 'Count',
-  E2: '>15',
-};
+import { FRUIT_CELLS, testFormulas } from '../../../../tests/support/formula';
 
 describe('database functions', () => {
   testFormulas(
@@ -29,6 +12,6 @@ describe('database functions', () => {
       ['=DGET(A1:B5,"Count",D1:D2)', '#NUM!'],
       ['=DSUM(A1:B5,"Price",D1:D2)', '#VALUE!'],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });

@@ -1,21 +1,4 @@
-import { testArrayFormulas, testFormulas } from '../../../../tests/support/formula';
-
-const CELLS = {
-  A1: 'Fruit',
-  B1: 'Count',
-  A2: 'apple',
-  B2: 10,
-  A3: 'Banana',
-  B3: 20,
-  A4: 'apricot',
-  B4: 30,
-  A5: 'apple',
-  B5: 40,
-  D1: 'Fruit',
-  D2: 'ap',
-  E1: 'Count',
-  E2: '>15',
-};
+import { FRUIT_CELLS, testArrayFormulas, testFormulas } from '../../../../tests/support/formula';
 
 describe('lookups', () => {
   testFormulas(
@@ -33,7 +16,7 @@ describe('lookups', () => {
       ['=XMATCH(25,B2:B5,-1,2)', 2],
       ['=XMATCH("^B",A:A,3)', 3],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });
 
@@ -54,7 +37,7 @@ describe('references', () => {
       ['=ROWS(A:A)', 1048576],
       ['=ADDRESS(2,3,2,TRUE,"My sheet")', "'My sheet'!C$2"],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });
 
@@ -75,6 +58,6 @@ describe('arrays', () => {
       ['=WRAPCOLS({1,2,3},2,0)', '{1,3;2,0}'],
       ['=TRIMRANGE(E:F)', '{"Count";">15"}'],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });

@@ -12,7 +12,7 @@ export function listNumericRows(input: Matrix): number[][] {
 }
 
 /** Gauss-Jordan elimination with partial pivoting. A singular matrix has no inverse. */
-export function invertRows(input: number[][]): { determinant: number; inverse?: number[][] } {
+function invertRows(input: number[][]): { determinant: number; inverse?: number[][] } {
   const size = input.length;
   check(input[0]?.length === size, ERRORS.value);
   chargeWork(2 * size ** 3);

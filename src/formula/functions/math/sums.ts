@@ -8,7 +8,7 @@ import { defineFunction, type EagerFunction } from '../definition';
 import { callLibrary } from '../library';
 import { anyValue, grid, matrix, repeated, strictNumber } from '../parameters';
 
-export function multiplyNumbers(numbers: readonly number[]): number {
+function multiplyNumbers(numbers: readonly number[]): number {
   return numbers.length > 0 ? numbers.reduce((product, value) => product * value) : 0;
 }
 

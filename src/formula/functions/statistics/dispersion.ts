@@ -6,7 +6,7 @@ import { callLibrary, defineLibraryFunction } from '../library';
 import { anyValue, constrained, number, positive, repeated } from '../parameters';
 import { calculateMean } from './averages';
 
-export function sumSquaredDeviations(numbers: readonly number[]): number {
+function sumSquaredDeviations(numbers: readonly number[]): number {
   const mean = calculateMean(numbers);
   return sumNumbers(numbers.map((value) => (value - mean) ** 2));
 }

@@ -1,21 +1,4 @@
-import { testArrayFormulas, testFormulas } from '../../../../tests/support/formula';
-
-const CELLS = {
-  A1: 'Fruit',
-  B1: 'Count',
-  A2: 'apple',
-  B2: 10,
-  A3: 'Banana',
-  B3: 20,
-  A4: 'apricot',
-  B4: 30,
-  A5: 'apple',
-  B5: 40,
-  D1: 'Fruit',
-  D2: 'ap',
-  E1: 'Count',
-  E2: '>15',
-};
+import { FRUIT_CELLS, testArrayFormulas, testFormulas } from '../../../../tests/support/formula';
 
 describe('summaries', () => {
   testFormulas(
@@ -33,7 +16,7 @@ describe('summaries', () => {
       ['=VAR.P(B:B)', 125],
       ['=KURT(3,4,5,2,3,4,5,6,4,7)', -0.1517996],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });
 
@@ -51,7 +34,7 @@ describe('criteria', () => {
       ['=MAXIFS(B:B,A:A,"b?nana")', 20],
       ['=AVERAGEIF(A:A,"pear",B:B)', '#DIV/0!'],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });
 
@@ -66,7 +49,7 @@ describe('ranks', () => {
       ['=RANK.AVG(2,{1,2,2,3})', 2.5],
       ['=PERCENTRANK({13,12,11,8,4,3,2,1,1,1},5)', 0.583],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });
 
@@ -81,7 +64,7 @@ describe('correlation and regression', () => {
       ['=INDEX(LINEST({1,9,5,7},{0,4,2,3}),1)', 2],
       ['=GROWTH({2,4,8},{1,2,3},4)', 16],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });
 
@@ -108,10 +91,10 @@ describe('distributions and tests', () => {
       ['=POISSON(2,5,TRUE)', 0.124652],
       ['=T.TEST({3,4,5,8,9,1,2,4,5},{6,19,3,2,14,4,5,17,1},2,1)', 0.196016],
     ],
-    CELLS,
+    FRUIT_CELLS,
   );
 });
 
 describe('frequencies', () => {
-  testArrayFormulas([['=FREQUENCY(B:B,{15;30})', '{1;2;1}']], CELLS);
+  testArrayFormulas([['=FREQUENCY(B:B,{15;30})', '{1;2;1}']], FRUIT_CELLS);
 });
