@@ -1,9 +1,12 @@
 import type { GrantableRole } from '../../src/domain/api';
 import type { ThreadType } from '../../src/domain/entities';
 import { createId } from '../../src/domain/ids';
-import { LIMITS } from '../../src/domain/limits';
 import { listNewThreadOperations } from '../../src/domain/newThread';
-import type { BatchRequest, BatchResponse } from '../../src/domain/operations/batch';
+import {
+  type BatchRequest,
+  type BatchResponse,
+  selectBatchItems,
+} from '../../src/domain/operations/batch';
 import type { Operation } from '../../src/domain/operations/operation';
 import type { Account } from './account';
 import { postCallable } from './callables';
@@ -31,14 +34,16 @@ export async function submitOperations(
   threadId: string,
   operations: readonly Operation[],
 ): Promise<void> {
-  for (let start = 0; start < operations.length; start += LIMITS.batchOperationCount) {
-    const batchOperations = operations.slice(start, start + LIMITS.batchOperationCount);
-    const batch = createBatch(account, threadId, batchOperations);
-    const { refusals } = await sendBatch(account, batch);
-    const refused = batch.operations.find(({ id }) => id in refusals);
+  let queue = operations.map((operation) => ({ id: createId(), operation }));
+  while (queue.length > 0) {
+    const items = selectBatchItems(queue);
+    const batch = { ...createBatch(account, threadId, []), operations: items };
+    const { refusals, deferredIds } = await sendBatch(account, batch);
+    const refused = items.find(({ id }) => id in refusals);
     if (refused) {
       throw new Error(`Refused as "${refusals[refused.id]}": ${JSON.stringify(refused.operation)}`);
     }
+    queue = [...items.filter(({ id }) => deferredIds.includes(id)), ...queue.slice(items.length)];
   }
 }
 

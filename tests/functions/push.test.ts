@@ -151,3 +151,17 @@ it('removes the notifications of a deleted message, which hold its text', async 
 
   expect(await listPushes()).toEqual([]);
 });
+
+it('ignores different operations that arrive under the id of an applied batch', async () => {
+  const id = await sendMessage(alex, threadId, 'Hello');
+  const batch = createBatch(tom, threadId, [{ type: 'saveMembership', fields: { lastReadAt: 1 } }]);
+  await sendBatch(tom, batch);
+  const { operations } = createBatch(tom, threadId, [
+    { type: 'sendMessage', id, text: 'Hello', mentionIds: [] },
+    { type: 'deleteMessage', id },
+  ]);
+
+  await sendBatch(tom, { ...batch, operations });
+
+  expect(await describePushes()).toEqual(['Maya: message', 'Tom: message']);
+});

@@ -58,6 +58,7 @@ const TABLE: Row[] = [
   { name: 'deleteAccount', access: 'user', getFields: () => ({ userId: owner.userId }) },
   // It refuses a non-member operation by operation; see roleTable.test.ts.
   { name: 'applyOperations', access: 'user', getFields: () => createBatch(owner, threadId, []) },
+  { name: 'importContacts', access: 'user', getFields: () => ({ source: 'vcf', entries: [] }) },
   { name: 'cancelImport', access: 'user', getFields: () => importFields },
   { name: 'importFile', access: 'user', getFields: () => importFields, input: 'query' },
   {

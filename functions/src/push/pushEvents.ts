@@ -46,18 +46,18 @@ function findLiveEntity<Name extends CollectionName>(
 function createPushEvent(
   id: string,
   operation: Operation,
-  records: readonly EntityRecord[],
+  { actorId, records }: CommittedBatch,
 ): PushEvent | undefined {
   if (operation.type === 'sendMessage') {
     const target = { collection: 'messages', id: operation.id } as const;
     const message = findLiveEntity(records, target);
-    if (!message) return undefined;
+    if (message?.authorId !== actorId) return undefined;
     return { id, target, kind: 'message', text: message.text, mentionIds: message.mentionIds };
   }
   if (operation.type === 'addComment') {
     const target = { collection: operation.collection, id: operation.id };
     const comment = findLiveEntity(records, target);
-    if (!comment) return undefined;
+    if (comment?.authorId !== actorId) return undefined;
     return { id, target, kind: 'comment', text: comment.body, mentionIds: comment.mentionIds };
   }
   if (operation.type === 'saveTask' && operation.fields.assigneeId) {
@@ -70,8 +70,10 @@ function createPushEvent(
 }
 
 /** Leaves out an event whose subject has since been deleted or reassigned. */
-export function listPushEvents({ operations, records }: CommittedBatch): PushEvent[] {
-  return operations.flatMap(({ id, operation }) => createPushEvent(id, operation, records) ?? []);
+export function listPushEvents(batch: CommittedBatch): PushEvent[] {
+  return batch.operations.flatMap(
+    ({ id, operation }) => createPushEvent(id, operation, batch) ?? [],
+  );
 }
 
 /** The kinds under which `event` concerns `userId`, most specific first. */
@@ -94,5 +96,16 @@ export function listDeliveries(
   return deliveries.filter(({ kind }, index) => {
     const laterCount = deliveries.slice(index + 1).filter((later) => later.kind === kind).length;
     return laterCount < MAX_PUSHES_PER_KIND_AND_BATCH;
+  });
+}
+
+/** The ids of the messages and comments that the batch deleted. */
+export function listDeletedTargetIds({ operations, records }: CommittedBatch): string[] {
+  const tombstoneIds = new Set(
+    records.filter(({ entity }) => !isLive(entity)).map(({ entity }) => entity.id),
+  );
+  return operations.flatMap(({ operation }) => {
+    const isDeletion = operation.type === 'deleteMessage' || operation.type === 'deleteComment';
+    return isDeletion && tombstoneIds.has(operation.id) ? [operation.id] : [];
   });
 }

@@ -7,7 +7,13 @@ import { firestore } from '../common/admin';
 import { getEntityReference } from '../common/entities';
 import { hashText } from '../common/hash';
 import { deleteDocuments, queryByField } from '../common/queries';
-import { type CommittedBatch, listDeliveries, listPushEvents, type PushEvent } from './pushEvents';
+import {
+  type CommittedBatch,
+  listDeletedTargetIds,
+  listDeliveries,
+  listPushEvents,
+  type PushEvent,
+} from './pushEvents';
 
 const PUSH_TEXT_LENGTH = 200;
 // Users write their own tokens, and one user's excess must not stall everyone's messages.
@@ -76,9 +82,8 @@ async function createPushNotifications(notifications: PushNotification[]): Promi
 
 /** A deleted message or comment loses its text, of which its notifications hold a copy. */
 async function deleteObsoleteNotifications(batch: CommittedBatch): Promise<void> {
-  for (const { operation } of batch.operations) {
-    if (operation.type !== 'deleteMessage' && operation.type !== 'deleteComment') continue;
-    const query = queryByField('pushNotifications', 'target.id', '==', operation.id);
+  for (const targetId of listDeletedTargetIds(batch)) {
+    const query = queryByField('pushNotifications', 'target.id', '==', targetId);
     await deleteDocuments(query.where('threadId', '==', batch.threadId));
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../ids';
 import { LIMITS } from '../limits';
-import { notificationKindSchema } from './push';
+import type { NotificationKind } from './push';
 
 // firestore.rules repeats these limits, and tests/rules checks that they agree.
 export const MAX_DISPLAY_NAME_LENGTH = LIMITS.displayNameLength;
@@ -9,7 +9,13 @@ export const MAX_AVATAR_URL_LENGTH = 8192;
 
 export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
 
-export const notificationSettingsSchema = z.record(notificationKindSchema, z.boolean());
+// An object schema drops unknown keys, so an installed app survives a kind that is added later.
+export const notificationSettingsSchema = z.object({
+  message: z.boolean(),
+  mention: z.boolean(),
+  assignment: z.boolean(),
+  comment: z.boolean(),
+}) satisfies z.ZodType<Record<NotificationKind, boolean>>;
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 export const DEFAULT_NOTIFICATION_SETTINGS: NotificationSettings = {
