@@ -92,10 +92,10 @@ export function writeSpill(spill: Spill, matrix: Matrix): void {
   spillEfforts.set(anchor, (spillEfforts.get(anchor) ?? 0) + effort);
 
   const invalidation = createInvalidation();
-  const overlapping = findOverlappingSpills(spill);
-  spill.blocker = overlapping.find((other) => other.area.left < area.left);
   // An edit between two time slices may have filled a cell since the array was queued.
-  if (spill.blocker || !hasRoom(spill)) {
+  const overlapping = hasRoom(spill) ? findOverlappingSpills(spill) : undefined;
+  spill.blocker = overlapping?.find((other) => other.area.left < area.left);
+  if (!overlapping || spill.blocker) {
     markBlocked(spill);
     anchor.column.values[anchor.rowIndex] = ERRORS.spill;
     markChanged(invalidation, anchor.column, anchor.rowIndex);
