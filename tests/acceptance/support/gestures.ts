@@ -1,7 +1,8 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const LONG_PRESS_DURATION_MS = 800;
 const DRAG_STEP_COUNT = 8;
+const REST_DURATION_MS = 150;
 
 type Point = { x: number; y: number };
 
@@ -13,22 +14,34 @@ async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** The page's own timer cannot overtake a gesture's timer, however busy the page is. */
+function waitInPage(page: Page, durationMs: number) {
+  return page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), durationMs);
+}
+
 /** Touches the centre of `locator`, holds for `holdMs`, moves by `offset` and lifts. */
 export async function dragByTouch(locator: Locator, offset: Point, holdMs = 0) {
   const page = locator.page();
   const start = await getCenter(locator);
+  // The session ends with the page. Detaching it would also end the offline emulation.
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  // The page's own timer cannot overtake the gesture's, however busy the page is.
-  await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), holdMs);
-  const stepCount = offset.x === 0 && offset.y === 0 ? 0 : DRAG_STEP_COUNT;
-  for (let step = 1; step <= stepCount; step += 1) {
-    const fraction = step / stepCount;
-    const point = { x: start.x + offset.x * fraction, y: start.y + offset.y * fraction };
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  const touchAt = (type: 'touchStart' | 'touchMove', fraction: number) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{ x: start.x + offset.x * fraction, y: start.y + offset.y * fraction }],
+    });
+
+  await touchAt('touchStart', 0);
+  await waitInPage(page, holdMs);
+  if (offset.x !== 0 || offset.y !== 0) {
+    for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
+      await touchAt('touchMove', step / DRAG_STEP_COUNT);
+    }
+    // Lifting at speed starts a fling, which would swallow the next tap.
+    await waitInPage(page, REST_DURATION_MS);
+    await touchAt('touchMove', 1);
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  // The session ends with the page. Detaching it would also end the offline emulation.
 }
 
 export function longPress(locator: Locator) {
