@@ -9,7 +9,7 @@ import {
   toContent,
 } from '../../tests/support/editor/blocks';
 import { pressAndSettle, settle } from '../../tests/support/editor/settle';
-import type { ThreadType } from '../domain/entities';
+import { isLive, type ThreadType } from '../domain/entities';
 import type { Operation } from '../domain/operations/operation';
 import { HistoryScreen } from './HistoryScreen';
 
@@ -120,6 +120,21 @@ it('restores the row of an edit that arrived after the row was deleted', async (
   expect(view.getEntity('sheets', 's')?.rows.deletedIds).toEqual([]);
 });
 
+it('shows a deletion that took several batches as one entry, and restores all of it', async () => {
+  const blockOperations = listBlockOperations(Array<string>(150).fill('Text'));
+  const deletions = blockOperations.map((_, index): Operation => ({
+    type: 'deleteEntity',
+    collection: 'blocks',
+    id: `b${index}`,
+    baseVersion: 1,
+  }));
+  const { view } = await openHistory('document', blockOperations, deletions);
+  expect(screen.getByText('Maya deleted 150 paragraphs')).toBeOnTheScreen();
+  await pressAndSettle(screen.getByText('Restore'));
+
+  expect(view.listEntities('blocks').filter(isLive)).toHaveLength(150);
+});
+
 describe('older changes', () => {
   const createTask: Operation = {
     type: 'saveTask',
@@ -143,7 +158,7 @@ describe('older changes', () => {
 
   it('says that they need a connection', async () => {
     const { device } = await openHistory('tasklist', [createTask], changes);
-    act(() => device.client.setConnected(false));
+    jest.spyOn(device.client, 'loadOlder').mockRejectedValue(new Error('Offline'));
     await scrollToEnd();
 
     expect(screen.getByText('Older changes need a connection.')).toBeOnTheScreen();

@@ -124,6 +124,16 @@ test('writing: shortcuts, the toolbar, links and the clipboard', async ({ openAp
     await expect(editor.getByRole('link')).toHaveText(['Linked']);
   });
 
+  await test.step('the page runs no script but its own', async () => {
+    const title = await editor.evaluate(() => {
+      const script = document.createElement('script');
+      script.textContent = 'document.title = "ran"';
+      document.body.append(script);
+      return document.title;
+    });
+    expect(title).toBe('');
+  });
+
   await test.step('a paste past a limit is refused, and the rest is stored', async () => {
     const outline = await readOutline(editor);
     await pasteClipboardData(editor, { 'text/plain': 'x'.repeat(100_001) });

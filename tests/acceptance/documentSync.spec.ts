@@ -1,4 +1,12 @@
-import { createAccount, expect, goOffline, goOnline, submitOperations, test } from './support';
+import {
+  createAccount,
+  expect,
+  goOffline,
+  goOnline,
+  PHONE,
+  submitOperations,
+  test,
+} from './support';
 import {
   createSharedDocument,
   createTextOperation,
@@ -138,6 +146,13 @@ test('a long document stays steady while someone else edits it', async ({ openAp
     expect((await visibleBlock.boundingBox())?.y).toBeCloseTo(boxBefore?.y ?? NaN, -0.5);
     await page.keyboard.type('!');
     await expect(editor.getByText('Paragraph 3 end!')).toBeInViewport();
+  });
+
+  await test.step('the caret stays visible when a keyboard takes the lower half', async () => {
+    await placeCaretAfter(page, 'Paragraph 16 end');
+    await page.setViewportSize({ ...PHONE.viewport, height: 400 });
+    await expect(editor.getByText('Paragraph 16 end')).toBeInViewport({ ratio: 1 });
+    await page.setViewportSize(PHONE.viewport);
   });
 
   await test.step('a composed word appears once, and its block waits for the composition', async () => {

@@ -6,6 +6,7 @@ import { i18n } from '../../locales';
 import type { ThreadView } from '../../sync/types';
 import { getBlockExcerpt } from '../../utils/describeBlock';
 import { describeActor, describeChange, type ChangeEvent } from '../../utils/describeChange';
+import { findCellId } from '../../utils/findSheetTarget';
 
 export type HistorySource = { view: ThreadView; workbook: WorkbookModel; userId: string };
 
@@ -16,18 +17,6 @@ export type EntryDescription = {
   /** The text that lost a conflict or was deleted; "" without any. */
   lostText: string;
 };
-
-/** The cell that `key` names or comments on. */
-function findCellId(view: ThreadView, { collection, id }: EntityKey): string | undefined {
-  if (collection === 'cellComments') return view.getEntity(collection, id)?.targetId;
-  return collection === 'cells' ? id : undefined;
-}
-
-export function findSheetId(view: ThreadView, key: EntityKey): string | undefined {
-  const cellId = findCellId(view, key);
-  if (cellId) return parseCellId(cellId).sheetId;
-  return key.collection === 'sheets' ? key.id : undefined;
-}
 
 /** undefined for the only sheet of a spreadsheet, which needs no name. */
 function findSheetName({ view, workbook }: HistorySource, cellId: string): string | undefined {

@@ -1,7 +1,10 @@
 import { startOfDay } from 'date-fns';
 
 import { isLive, type ChangeLogEntry, type Comment } from '../../domain/entities';
+import { parseCellId } from '../../domain/ids';
 import type { ThreadView } from '../../sync/types';
+
+const BULK_INTERVAL_MS = 10_000;
 
 export type CommentCollection = 'blockComments' | 'cellComments';
 
@@ -27,8 +30,37 @@ function listCommentRows(view: ThreadView): HistoryRow[] {
     : [];
 }
 
+function getBulkKey({ kind, actorId, targetCollection, targetId }: ChangeLogEntry): string {
+  const sheetId = targetCollection === 'cells' ? parseCellId(targetId).sheetId : '';
+  return [kind, actorId, targetCollection, sheetId].join('/');
+}
+
+/** The server groups a bulk action, such as clearing a range, only within each of its batches. */
+function mergeBulkEntries(entries: readonly ChangeLogEntry[]): ChangeLogEntry[] {
+  const mergedEntries: ChangeLogEntry[] = [];
+  for (const entry of entries) {
+    const previous = mergedEntries.at(-1);
+    const isContinuation =
+      previous !== undefined &&
+      previous.count > 1 &&
+      entry.at - previous.at <= BULK_INTERVAL_MS &&
+      getBulkKey(entry) === getBulkKey(previous);
+    if (!isContinuation) {
+      mergedEntries.push(entry);
+      continue;
+    }
+    mergedEntries[mergedEntries.length - 1] = {
+      ...entry,
+      id: previous.id,
+      count: previous.count + entry.count,
+      lostValues: previous.lostValues.concat(entry.lostValues),
+    };
+  }
+  return mergedEntries;
+}
+
 function listChangeRows(view: ThreadView): HistoryRow[] {
-  const entries = view.listEntities('changeLog').filter(isLive).reverse();
+  const entries = mergeBulkEntries(view.listEntities('changeLog').filter(isLive)).reverse();
   const days = entries.map((entry) => startOfDay(entry.at).getTime());
   return entries.flatMap((entry, index): HistoryRow[] => {
     const isFirst = days[index] !== days[index - 1];

@@ -39,7 +39,7 @@ function listLineRestores(
   candidateIds: string[],
 ): Operation[] {
   const deletedIds = new Set(view.getEntity('sheets', sheetId)?.[axis].deletedIds);
-  const lineIds = candidateIds.filter((lineId) => deletedIds.has(lineId));
+  const lineIds = [...new Set(candidateIds)].filter((lineId) => deletedIds.has(lineId));
   return lineIds.length > 0 ? [{ type: 'restoreLines', id: sheetId, axis, lineIds }] : [];
 }
 

@@ -7,8 +7,9 @@ import { useSnackbar } from '../../context/SnackbarContext';
 import { isLive, type ChangeLogEntry, type EntityKey } from '../../domain/entities';
 import { hasPermission } from '../../domain/permissions';
 import { createWorkbookModel } from '../../domain/spreadsheet';
+import { findSheetId } from '../../utils/findSheetTarget';
 import { useEntities, useSubmit, useThread, useThreadView } from '../sync';
-import { findSheetId, type HistorySource } from './describeEntry';
+import type { HistorySource } from './describeEntry';
 import { listHistoryRows, type HistoryRow } from './historyRows';
 import { exceedsBlockLimit, listRestoreOperations, listUndoOperations } from './restoreOperations';
 
