@@ -62,7 +62,7 @@ function ThreadMembers({ item: { thread, membership } }: { item: InboxItem }): R
             members={members}
             userId={membership.userId}
             canManage={canManage}
-            threadNoun={threadNoun}
+            threadType={thread.type}
             actions={actions}
           />
         )}

@@ -11,8 +11,8 @@ export async function listCollaborators(syncClient: SyncClient): Promise<Person[
   const isUnknown = (userId: string): boolean =>
     userId !== syncClient.userId && !peopleById.has(userId);
 
-  for (const { thread } of syncClient.inbox.getState().items) {
-    if (!thread.memberIds.some(isUnknown)) continue;
+  for (const { thread, lastEvent } of syncClient.inbox.getState().items) {
+    if (lastEvent === null || !thread.memberIds.some(isUnknown)) continue;
     const members = await syncClient.readThread(thread.id, (view) =>
       view.listEntities('memberships'),
     );

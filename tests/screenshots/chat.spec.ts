@@ -72,6 +72,7 @@ test('Share, Members and New group chat', async ({ openApp }) => {
   await captureScreen(page, 'share');
 
   await page.getByRole('textbox', { name: 'Name or email address' }).fill('to');
+  await page.getByRole('button', { name: 'Add Tom Okafor' }).waitFor();
   await captureScreen(page, 'share-search');
   await page.getByRole('button', { name: /^Change role of Maya/ }).tap();
   await captureScreen(page, 'share-role');

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns';
+import { getCalendars, Weekday } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -52,6 +53,7 @@ export function DueDateField({ value, onChange }: DueDateFieldProps): ReactEleme
           visible
           mode="single"
           locale={PICKER_LOCALE}
+          startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
           presentationStyle="pageSheet"
           label={t('sheet.dueDate')}
           saveLabel={t('common:save')}

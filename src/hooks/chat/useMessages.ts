@@ -25,7 +25,11 @@ export function useMessages({ threadId, userId, lastReadAt }: Membership): Messa
       .join(),
   );
   // The "New" divider marks what was unread on opening, and stays while that is being read.
-  const [opening] = useState(() => ({ lastReadAt, time: Date.now() }));
+  const [opening] = useState(() => ({
+    lastReadAt,
+    // The device's clock can be behind the server's.
+    time: Math.max(Date.now(), messages.at(-1)?.sentAt ?? 0),
+  }));
 
   const rows = useMemo(() => {
     const firstUnread = messages.find(

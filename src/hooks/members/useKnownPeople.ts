@@ -4,6 +4,7 @@ import { useSession } from '../../context/SessionContext';
 import type { Person } from '../../domain/members/people';
 import { listCollaborators } from '../../services/collaborators';
 import { useContacts } from '../contacts/useContacts';
+import { useInbox } from '../sync';
 
 /** The user's collaborators, then their contacts. */
 export function useKnownPeople(): readonly Person[] {
@@ -11,10 +12,20 @@ export function useKnownPeople(): readonly Person[] {
   const { contacts } = useContacts();
   const [collaborators, setCollaborators] = useState<readonly Person[]>([]);
 
+  // On a new device, the members of a thread are known only once it has been fetched.
+  const fetchedThreadCount = useInbox().items.filter(({ lastEvent }) => lastEvent !== null).length;
+
   useEffect(() => {
-    // Without suggestions, a typed address still works.
-    listCollaborators(syncClient).then(setCollaborators, () => undefined);
-  }, [syncClient]);
+    let isCurrent = true;
+    listCollaborators(syncClient).then(
+      (people) => isCurrent && setCollaborators(people),
+      // Without suggestions, a typed address still works.
+      () => undefined,
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [fetchedThreadCount, syncClient]);
 
   return useMemo(() => [...collaborators, ...contacts], [collaborators, contacts]);
 }

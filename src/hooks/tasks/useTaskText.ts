@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
-import type { Task } from '../../domain/entities';
+import { isLive, type Task } from '../../domain/entities';
 import { LIMITS } from '../../domain/limits';
 import { createSaveTask } from '../../domain/tasks/taskEdits';
 import { useSubmit } from '../sync';
@@ -34,7 +34,10 @@ export function useTaskText({ threadId, id, text: savedText, contentVersion }: T
   }
 
   function saveText(): void {
-    if (!edit) return;
+    const current = syncClient.getThreadView(threadId).getEntity('tasks', id);
+    // Saving would restore a task that the user has just deleted. The draft stays for Undo.
+    const isDeletedByUser = current && !isLive(current) && current.updatedBy === syncClient.userId;
+    if (!edit || isDeletedByUser) return;
     const text = edit.text.trim();
     if (text.length > LIMITS.taskLength) return showSnackbar({ message: t('sheet.tooLong') });
     const operation = { ...createSaveTask(id, { text }), baseVersion: edit.baseVersion };

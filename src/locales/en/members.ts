@@ -16,6 +16,8 @@ export default {
   roleHint: {
     editor: 'Editors can change everything in this {{threadNoun}}.',
     commenter: 'Commenters can read, comment and chat, but not edit.',
+    editor_chat: 'Editors can send messages and rename the chat.',
+    commenter_chat: 'Commenters can send messages, but not rename the chat.',
   },
   joinsAs: {
     editor: 'Joins as an editor at sign-in',

@@ -77,7 +77,10 @@ export function AddMemberForm({
           onChange={setRole}
         />
         <Text variant="secondary" color="onSurfaceVariant">
-          {t(`roleHint.${role}`, { threadNoun: t(`threadNoun.${threadType}`) })}
+          {t(`roleHint.${role}`, {
+            context: threadType,
+            threadNoun: t(`threadNoun.${threadType}`),
+          })}
         </Text>
       </Card>
       {(hasStarted || hasQuery) && (

@@ -5,7 +5,7 @@ import { ActionSheet, ConfirmDialog, RowGroup, type SheetAction } from '../../co
 import { MemberRow } from '../../components/members/MemberRow';
 import { PERSON_AVATAR_SIZE } from '../../components/members/PersonRow';
 import { grantableRoleSchema } from '../../domain/api';
-import type { Membership } from '../../domain/entities';
+import type { Membership, ThreadType } from '../../domain/entities';
 import { sortMembers } from '../../domain/members/people';
 import type { MemberActions } from '../../hooks/members/useMemberActions';
 
@@ -15,7 +15,7 @@ interface MemberListProps {
   members: readonly Membership[];
   userId: string;
   canManage: boolean;
-  threadNoun: string;
+  threadType: ThreadType;
   actions: MemberActions;
 }
 
@@ -23,17 +23,18 @@ export function MemberList({
   members,
   userId,
   canManage,
-  threadNoun,
+  threadType,
   actions,
 }: MemberListProps): ReactElement {
   const { t } = useTranslation(['members', 'common']);
   const [menuMember, setMenuMember] = useState<Membership | null>(null);
   const [memberToRemove, setMemberToRemove] = useState<Membership | null>(null);
+  const threadNoun = t(`threadNoun.${threadType}`);
 
   function listMenuActions(member: Membership): SheetAction[] {
     const roleActions = grantableRoleSchema.options.map((role) => ({
       label: t(`role.${role}`),
-      subtitle: t(`roleHint.${role}`, { threadNoun }),
+      subtitle: t(`roleHint.${role}`, { context: threadType, threadNoun }),
       icon: ROLE_ICONS[role],
       isSelected: member.role === role,
       onPress: () => {

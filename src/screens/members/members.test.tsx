@@ -65,6 +65,14 @@ describe('Share', () => {
     expect(addMember).toHaveBeenCalledWith(FIREBASE, threadId, TOM.email, 'commenter');
   });
 
+  it('finds a collaborator whose thread is fetched after the screen opened', async () => {
+    const { fixture } = await openMembers();
+    const sam = { ...TOM, id: 'sam', displayName: 'Sam Lee', email: 'sam@example.com' };
+    fireEvent.changeText(getSearchField(), 'lee');
+    await act(() => fixture.createThread('chat', { owner: sam, editors: [ALEX] }));
+    expect(await screen.findByRole('button', { name: 'Add Sam Lee' })).toBeOnTheScreen();
+  });
+
   it('finds a contact', async () => {
     await openMembers();
     fireEvent.changeText(getSearchField(), 'ines');

@@ -228,6 +228,15 @@ describe("a task's sheet", () => {
     await list.expectFirstTask({ text: 'Oat milk' });
   });
 
+  it('deletes a task whose rename is unfinished', async () => {
+    const list = await openList();
+    pressButton('Milk');
+    fireEvent.changeText(screen.getByLabelText('Task text'), 'Oat milk');
+    pressButton('Delete task');
+    await list.expectTexts(['Eggs', 'Bread']);
+    expect(screen.queryByText('Oat milk')).toBeNull();
+  });
+
   it('marks an overdue task', async () => {
     await openList([{ text: 'Milk', dueDate: toCalendarDate(Date.now(), -1) }]);
     expect(screen.getByLabelText('Overdue since Yesterday')).toBeOnTheScreen();
