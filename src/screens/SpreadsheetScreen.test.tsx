@@ -190,7 +190,7 @@ describe('keyboards', () => {
   it('saves the typed text when the screen closes', async () => {
     const { navigation, readServerCell } = await openSheet();
     await pressButtons('9');
-    act(() => navigation.goBack());
+    await act(async () => navigation.goBack());
     await waitFor(() => expect(readServerCell('A1')?.raw).toBe('9'));
   });
 });

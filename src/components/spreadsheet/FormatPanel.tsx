@@ -75,9 +75,10 @@ export function FormatPanel({
 
   return (
     <PanelFrame>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
         <ScrollView
           horizontal
+          keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
           style={styles.chipScroller}
           contentContainerStyle={styles.chips}

@@ -77,6 +77,5 @@ const styles = StyleSheet.create({
     padding: 0,
     opacity: 0,
     fontSize: 16,
-    pointerEvents: 'none',
   },
 });

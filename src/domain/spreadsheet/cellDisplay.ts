@@ -1,6 +1,7 @@
 import type { CellColor } from '../fields';
 import { formatValue, getAlignment, type Alignment } from './displayText';
 import { listIndexes, type GridPosition } from './range';
+import { isFormula, parseLiteral } from './rawInput';
 import { getCellIdAt, type SheetLayout } from './sheetLayout';
 import type { WorkbookModel } from './workbookModel';
 
@@ -41,14 +42,16 @@ function getDisplayKind(value: ReturnType<WorkbookModel['peekValue']>): CellDisp
   return typeof value === 'string' ? 'text' : 'value';
 }
 
-/** Calculates nothing: call `model.calculateRange` first. */
+/** Calculates nothing: formulas and spills have values only after `model.calculateRange`. */
 export function getCellDisplay(
   { model, commentedCellIds }: DisplaySource,
   sheet: SheetLayout,
   position: GridPosition,
 ): CellDisplay {
-  const { format, note } = model.getContent(sheet.id, position);
-  const value = model.peekValue(sheet.id, position);
+  const { raw, format, note } = model.getContent(sheet.id, position);
+  const calculatedValue = model.peekValue(sheet.id, position);
+  const value =
+    calculatedValue === undefined && !isFormula(raw) ? parseLiteral(raw) : calculatedValue;
   return {
     text: formatValue(value ?? null, format.numberFormat, model.locale),
     kind: getDisplayKind(value),

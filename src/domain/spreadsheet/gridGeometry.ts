@@ -4,8 +4,8 @@ import { listIndexes, type GridPosition, type GridRange, type GridSize } from '.
 
 /** Lines that are mounted outside the viewport on each side, so that scrolling shows no gap. */
 const OVERSCAN = { rowCount: 4, columnCount: 1 };
-/** Rows mount in groups, so that the grid renders once for several of them. */
-const ROW_GROUP_SIZE = 4;
+/** Lines mount in groups, so that the grid renders once for several of them. */
+const GROUP_SIZE = { rowCount: 4, columnCount: 2 };
 const INITIAL_SIZE: GridSize = { rowCount: 100, columnCount: 26 };
 
 export type Point = { x: number; y: number };
@@ -78,10 +78,13 @@ export function findFirstVisible(geometry: GridGeometry, scroll: Point): GridPos
   return findPosition(geometry, { x: scroll.x + frozen.width, y: scroll.y + frozen.height });
 }
 
-/** The first visible cell, moved up to the start of its group of rows. */
+/** The first visible cell, moved to the start of its group of lines. */
 export function findMountOrigin(geometry: GridGeometry, scroll: Point): GridPosition {
   const { rowIndex, columnIndex } = findFirstVisible(geometry, scroll);
-  return { rowIndex: rowIndex - (rowIndex % ROW_GROUP_SIZE), columnIndex };
+  return {
+    rowIndex: rowIndex - (rowIndex % GROUP_SIZE.rowCount),
+    columnIndex: columnIndex - (columnIndex % GROUP_SIZE.columnCount),
+  };
 }
 
 /** The scrolling cells to mount. Their number depends on `viewport`, not on the sheet. */
@@ -92,8 +95,14 @@ export function getMountedRange(
 ): GridRange {
   const frozen = getFrozenExtent(geometry);
   const lastVisible = findPosition(geometry, {
-    x: getColumnOffset(geometry, origin.columnIndex + 1) + viewport.width - frozen.width,
-    y: (origin.rowIndex + ROW_GROUP_SIZE) * geometry.rowHeight + viewport.height - frozen.height,
+    x:
+      getColumnOffset(geometry, origin.columnIndex + GROUP_SIZE.columnCount) +
+      viewport.width -
+      frozen.width,
+    y:
+      (origin.rowIndex + GROUP_SIZE.rowCount) * geometry.rowHeight +
+      viewport.height -
+      frozen.height,
   });
   return {
     top: Math.max(geometry.frozenRowCount, origin.rowIndex - OVERSCAN.rowCount),

@@ -78,6 +78,15 @@ describe('structure changes', () => {
     ]);
   });
 
+  it("gives an inserted row its neighbour's number format", () => {
+    const { getCell, applyPlan, target } = createTestWorkbook([
+      ['Rate'],
+      [{ input: 1, format: { numberFormat: '0%' } }],
+    ]);
+    applyPlan(planLineInsertion(target, rowSpan(1), 'before'));
+    expect(getCell('A2').format).toEqual({ numberFormat: '0%' });
+  });
+
   it('shows #REF! for a deleted target', () => {
     const { getCell, applyPlan, target } = createTestWorkbook(NUMBERS);
     applyPlan(planLineDeletion(target, rowSpan(1)));

@@ -23,7 +23,7 @@ function createDisplayReader(workbook: WorkbookSnapshot, sheet: SheetLayout): Di
     const key = position.rowIndex * KEY_MULTIPLIER + position.columnIndex;
     const display = displays.get(key) ?? getCellDisplay(workbook, sheet, position);
     if (displays.size >= CACHED_CELL_COUNT) displays.clear();
-    if (display.kind !== 'calculating') displays.set(key, display);
+    displays.set(key, display);
     return display;
   };
 }
@@ -45,5 +45,5 @@ export function useCellDisplays(
     ),
   );
   const readDisplay = useMemo(() => createDisplayReader(workbook, sheet), [workbook, sheet]);
-  return isCalculated ? readDisplay : (position) => readDisplay(position);
+  return isCalculated ? readDisplay : (position) => getCellDisplay(workbook, sheet, position);
 }

@@ -5,6 +5,7 @@ import {
   countCells,
   createRange,
   getCellIdAt,
+  getRangeSize,
   locateCell,
   type GridRange,
   type WorkbookModel,
@@ -23,7 +24,6 @@ import {
   type CopiedBlock,
 } from '../../domain/spreadsheet/editing/copying';
 import { planMove, type SheetRange } from '../../domain/spreadsheet/editing/moving';
-import { getRangeSize } from '../../domain/spreadsheet/range';
 
 /** The system clipboard holds `text` for other apps; this keeps its formulas and formats. */
 type CopiedCells = {
@@ -79,7 +79,8 @@ function planCellPaste(
 }
 
 function clearMark(): void {
-  useCopiedCells.setState(({ copied }) => ({ copied: copied && { ...copied, cornerIds: null } }));
+  const { copied } = useCopiedCells.getState();
+  if (copied?.cornerIds) useCopiedCells.setState({ copied: { ...copied, cornerIds: null } });
 }
 
 export function useClipboard(

@@ -1,36 +1,33 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../context/SnackbarContext';
 import { hasPermission } from '../../domain/permissions';
-import {
-  getCellIdAt,
-  isSamePosition,
-  locateCell,
-  type GridPosition,
-  type SheetPosition,
-} from '../../domain/spreadsheet';
+import { locateCell, type SheetPosition } from '../../domain/spreadsheet';
 import { READ_ONLY_ACTIONS, type ActionName } from '../../domain/spreadsheet/editor/actions';
-import { canPickReference } from '../../domain/spreadsheet/editor/editedText';
-import { getVisibleSheet, type EditorCommand } from '../../domain/spreadsheet/editor/editorState';
+import type { EditorCommand } from '../../domain/spreadsheet/editor/editorState';
 import { getCellText } from '../../domain/spreadsheet/editor/editSession';
-import { findKeyBinding, type KeyPress } from '../../domain/spreadsheet/editor/hardwareKeys';
+import {
+  findKeyBinding,
+  type KeyPress,
+  type Shortcut,
+} from '../../domain/spreadsheet/editor/hardwareKeys';
 import { isTextCommand } from '../../domain/spreadsheet/editor/reduceEditor';
 import { selectCell } from '../../domain/spreadsheet/editor/selection';
 import type { ThreadTarget } from '../../navigation/routes';
-import { playHaptic } from '../../utils/haptics';
-import { useLoadState, useThread, useThreadView } from '../sync';
+import { useThread } from '../sync';
 import { useCellActions, type CellActions } from './useCellActions';
 import { useCellEditor, type CellEditor } from './useCellEditor';
+import { useCellPresses, type CellPresses } from './useCellPresses';
 import { useClipboard, type Clipboard } from './useClipboard';
-import { useInputPanel, type InputPanelState } from './useInputPanel';
+import { useInputPanel, type InputPanelState, type KeyboardMode } from './useInputPanel';
 import {
   useSheetOperations,
   type HistoryDirection,
   type SheetOperations,
 } from './useSheetOperations';
+import { useSheetTarget } from './useSheetTarget';
 import { useSheetTabs, type SheetTabActions } from './useSheetTabs';
-import { useStableCallback } from './useStableCallback';
 import { useWorkbookModel } from './useWorkbookModel';
 import type { WorkbookSnapshot } from './workbookStore';
 
@@ -39,29 +36,29 @@ export type SpreadsheetOverlay =
   | { type: 'sheetMenu' | 'renameSheet'; sheetId: string }
   | { type: 'comments'; cellId: string };
 
-export type Spreadsheet = CellActions & {
-  threadId: string;
-  /** Set for a sheet that is embedded in a document, which is shown without tabs. */
-  embeddedSheetId: string | undefined;
-  canEdit: boolean;
-  workbook: WorkbookSnapshot;
-  editor: CellEditor;
-  operations: SheetOperations;
-  clipboard: Clipboard;
-  input: InputPanelState;
-  tabs: SheetTabActions;
-  overlay: SpreadsheetOverlay | null;
-  setOverlay(overlay: SpreadsheetOverlay | null): void;
-  /** Like `editor.dispatch`, but refuses typing for a commenter. */
-  runCommand(command: EditorCommand): void;
-  goToCell(position: SheetPosition): void;
-  editActiveCell(): void;
-  pressCell(position: GridPosition, isExtending: boolean): void;
-  longPressCell(position: GridPosition): void;
-  revertStep(direction: HistoryDirection): void;
-  /** Returns whether the key was handled. */
-  pressKey(press: KeyPress): boolean;
-};
+export type Spreadsheet = CellActions &
+  CellPresses & {
+    threadId: string;
+    /** Set for a sheet that is embedded in a document, which is shown without tabs. */
+    embeddedSheetId: string | undefined;
+    canEdit: boolean;
+    workbook: WorkbookSnapshot;
+    editor: CellEditor;
+    operations: SheetOperations;
+    clipboard: Clipboard;
+    input: InputPanelState;
+    tabs: SheetTabActions;
+    overlay: SpreadsheetOverlay | null;
+    setOverlay(overlay: SpreadsheetOverlay | null): void;
+    /** Like `editor.dispatch`, but refuses typing for a commenter. */
+    runCommand(command: EditorCommand): void;
+    goToCell(position: SheetPosition): void;
+    editActiveCell(): void;
+    showKeyboard(mode: KeyboardMode): void;
+    revertStep(direction: HistoryDirection): void;
+    /** Returns whether the key was handled. */
+    pressKey(press: KeyPress): boolean;
+  };
 
 export function useSpreadsheet(
   threadId: string,
@@ -88,7 +85,7 @@ export function useSpreadsheet(
   }
 
   function runCommand(command: EditorCommand): void {
-    if (command.type === 'cancel') clipboard.clearMark();
+    if (command.type === 'cancel' || command.type === 'insertText') clipboard.clearMark();
     if (!isTextCommand(command) || checkCanEdit()) editor.dispatch(command);
   }
 
@@ -116,6 +113,12 @@ export function useSpreadsheet(
     input.suggestKeyboard(text);
   }
 
+  function showKeyboard(mode: KeyboardMode): void {
+    // The system keyboard needs a new text input, and "edit" gives that input the caret.
+    if (mode === 'text' || editor.getState().session) editor.dispatch({ type: 'edit' });
+    input.showPanel(mode);
+  }
+
   const cellActions = useCellActions({
     model,
     editor,
@@ -136,28 +139,9 @@ export function useSpreadsheet(
     if (READ_ONLY_ACTIONS.includes(name) || checkCanEdit()) cellActions.runAction(name);
   }
 
-  const pressCell = useStableCallback((position: GridPosition, isExtending: boolean) => {
-    const { selection, session } = editor.getState();
-    const isPicking = session !== null && canPickReference(session.edited);
-    const current = (isPicking && session.pickedSelection) || selection;
-    const isActiveCell =
-      selection.kind === 'cells' &&
-      isSamePosition(selection.anchor, position) &&
-      isSamePosition(selection.focus, position);
-    if (isActiveCell && !isPicking && !isExtending) return editActiveCell();
-    const nextSelection = isExtending ? { ...current, focus: position } : selectCell(position);
-    editor.dispatch({ type: 'select', selection: nextSelection });
-  });
-
-  const longPressCell = useStableCallback((position: GridPosition) => {
-    const { session } = editor.getState();
-    // A slow tap or the start of a drag must not interrupt the formula.
-    if (session && canPickReference(session.edited)) return pressCell(position, false);
-    const sheet = getVisibleSheet(editor.getState());
-    if (!editor.dispatch({ type: 'select', selection: selectCell(position) })) return;
-    playHaptic('impact');
-    openOverlay({ type: 'comments', cellId: getCellIdAt(sheet, position) });
-  });
+  const { pressCell, longPressCell } = useCellPresses(editor, editActiveCell, (cellId) =>
+    openOverlay({ type: 'comments', cellId }),
+  );
 
   function revertStep(direction: HistoryDirection): void {
     if (editor.getState().session) return runCommand({ type: 'cancel' });
@@ -165,38 +149,34 @@ export function useSpreadsheet(
     if (lastOperation?.type === 'saveCell') goToCellId(lastOperation.id);
   }
 
+  function runShortcut(shortcut: Shortcut): void {
+    const { sheetId, selection } = editor.getState();
+    if (shortcut === 'selectAll') {
+      return runCommand({ type: 'select', selection: { ...selection, kind: 'sheet' } });
+    }
+    if (!checkCanEdit()) return;
+    if (shortcut === 'undo' || shortcut === 'redo') return revertStep(shortcut);
+    const { format } = model.getContent(sheetId, selection.anchor);
+    cellActions.applyFormat({ [shortcut]: format[shortcut] ? null : true });
+  }
+
   function pressKey(press: KeyPress): boolean {
-    const { session, sheetId, selection } = editor.getState();
-    const binding = findKeyBinding(press, session);
+    const binding = findKeyBinding(press, editor.getState().session);
     if (!binding) return false;
     if ('command' in binding) runCommand(binding.command);
     else if ('action' in binding) runAction(binding.action);
-    else if (binding.shortcut === 'selectAll') {
-      runCommand({ type: 'select', selection: { ...selection, kind: 'sheet' } });
-    } else if (!checkCanEdit()) return true;
-    else if (binding.shortcut === 'undo' || binding.shortcut === 'redo')
-      revertStep(binding.shortcut);
-    else {
-      const { format } = model.getContent(sheetId, selection.anchor);
-      cellActions.applyFormat({ [binding.shortcut]: format[binding.shortcut] ? null : true });
-    }
+    else runShortcut(binding.shortcut);
     return true;
   }
 
-  const view = useThreadView(threadId);
-  const isLoaded = useLoadState(threadId) === 'ready';
-  const showTarget = useStableCallback((collection: string, id: string) => {
-    const cellId = collection === 'cellComments' ? view.getEntity(collection, id)?.targetId : id;
-    if (collection === 'sheets' && model.getLayout().getSheet(id) && !embeddedSheetId) {
-      editor.dispatch({ type: 'showSheet', sheetId: id });
-    }
-    if (cellId === undefined || (collection !== 'cells' && collection !== 'cellComments')) return;
-    goToCellId(cellId);
-    if (collection === 'cellComments') openOverlay({ type: 'comments', cellId });
+  useSheetTarget(threadId, target, {
+    showSheet(sheetId) {
+      const canShow = embeddedSheetId === undefined && model.getLayout().getSheet(sheetId);
+      if (canShow) editor.dispatch({ type: 'showSheet', sheetId });
+    },
+    showCell: goToCellId,
+    showComments: (cellId) => openOverlay({ type: 'comments', cellId }),
   });
-  useEffect(() => {
-    if (isLoaded && target) showTarget(target.collection, target.id);
-  }, [isLoaded, target, showTarget]);
 
   return {
     ...cellActions,
@@ -215,6 +195,7 @@ export function useSpreadsheet(
     runAction,
     goToCell,
     editActiveCell,
+    showKeyboard,
     pressCell,
     longPressCell,
     revertStep,

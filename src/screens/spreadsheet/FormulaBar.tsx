@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
@@ -12,7 +13,6 @@ import type { KeyPress } from '../../domain/spreadsheet/editor/hardwareKeys';
 import { formatSelection } from '../../domain/spreadsheet/editor/selection';
 import { getKeyboardMode } from '../../hooks/spreadsheet/useInputPanel';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
-import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { defineStyles, radii, spacing, useStyles } from '../../styles/theme';
 
 type FormulaBarProps = {
@@ -33,7 +33,7 @@ export function FormulaBar({ spreadsheet, text, highlights }: FormulaBarProps): 
   // In a browser every pressed button takes the focus, so it is handed back after each command.
   const inputRef = useRef<TextInput>(null);
   const captureRef = useRef<TextInput>(null);
-  const canTakeFocus = useIsScreenVisible() && overlay === null;
+  const canTakeFocus = useIsFocused() && overlay === null;
   const editedText = session?.edited;
   useEffect(() => {
     if (canTakeFocus) (isTyping ? inputRef : captureRef).current?.focus();
@@ -139,7 +139,7 @@ function BarButtons({ spreadsheet, text }: Omit<FormulaBarProps, 'highlights'>):
         variant="primary"
         label={t('bar.showKeyboard')}
         style={styles.loneButton}
-        onPress={() => input.showPanel(getKeyboardMode(text))}
+        onPress={() => spreadsheet.showKeyboard(getKeyboardMode(text))}
       />
     );
   }

@@ -56,7 +56,7 @@ export function InputPanelView({
         label={t('keyboard.label')}
         options={KEYBOARD_MODES.map((mode) => ({ value: mode, label: t(`keyboard.${mode}`) }))}
         value={panel}
-        onChange={input.showPanel}
+        onChange={spreadsheet.showKeyboard}
       />
       {panel === 'numeric' && (
         <NumericKeys

@@ -1,17 +1,42 @@
-import { createId } from '../../ids';
+import { createId, getCellId } from '../../ids';
 import { LIMITS } from '../../limits';
-import type { OperationOf } from '../../operations/operation';
+import type { Operation, OperationOf } from '../../operations/operation';
 import { planInsertion } from '../../order';
 import { createLineId, type AxisName } from '../../sheetAxis';
 import { listIndexes, type GridSize } from '../range';
 import type { WorkbookLayout } from '../sheetLayout';
-import { getTargetSheet, type EditPlan, type EditTarget } from './cellEdits';
+import {
+  getTargetSheet,
+  MAXIMUM_EDITED_CELL_COUNT,
+  type EditPlan,
+  type EditTarget,
+} from './cellEdits';
 
 export const MINIMUM_COLUMN_WIDTH = 44;
 export const MAXIMUM_COLUMN_WIDTH = 480;
 
 /** Inclusive indexes of rows or columns. */
 export type LineSpan = { axis: AxisName; first: number; last: number };
+
+/** New rows take the number formats of the row above, or of the row below where that has none. */
+function listInheritedFormats(target: EditTarget, rowIndex: number, rowIds: string[]): Operation[] {
+  const { model, sheetId } = target;
+  const { columns } = getTargetSheet(target);
+  return listIndexes(0, model.getBounds(sheetId).columnCount - 1).flatMap((columnIndex) => {
+    const numberFormat = listIndexes(Math.max(0, rowIndex - 1), rowIndex)
+      .map(
+        (index) => model.getContent(sheetId, { rowIndex: index, columnIndex }).format.numberFormat,
+      )
+      .find(Boolean);
+    if (!numberFormat) return [];
+    const columnId = columns.getId(columnIndex);
+    return rowIds.map((rowId): Operation => ({
+      type: 'saveCell',
+      id: getCellId({ sheetId, rowId, columnId }),
+      fields: { format: { numberFormat } },
+    }));
+  });
+}
 
 /** Inserts as many lines as `span` has, before or after it. */
 export function planLineInsertion(
@@ -31,7 +56,9 @@ export function planLineInsertion(
     return { problem: 'sheetFull' };
   }
   const beforeId = lines.getId(index);
-  return { operations: [{ type: 'insertLines', id: target.sheetId, axis, lineIds, beforeId }] };
+  const insertion: Operation = { type: 'insertLines', id: sheetId, axis, lineIds, beforeId };
+  const formats = axis === 'rows' ? listInheritedFormats(target, index, lineIds) : [];
+  return { operations: [insertion, ...formats.slice(0, MAXIMUM_EDITED_CELL_COUNT)] };
 }
 
 export function listLineIds(target: EditTarget, { axis, first, last }: LineSpan): string[] {

@@ -6,10 +6,10 @@ import type { Direction } from './selection';
 /** `key` is a W3C key value, such as "ArrowUp" or "z". `hasCommand` is Ctrl or ⌘. */
 export type KeyPress = { key: string; hasShift?: boolean; hasCommand?: boolean; hasAlt?: boolean };
 
+export type Shortcut = 'undo' | 'redo' | 'bold' | 'italic' | 'selectAll';
+
 export type KeyBinding =
-  | { command: EditorCommand }
-  | { action: ActionName }
-  | { shortcut: 'undo' | 'redo' | 'bold' | 'italic' | 'selectAll' };
+  { command: EditorCommand } | { action: ActionName } | { shortcut: Shortcut };
 
 const ARROW_DIRECTIONS: Record<string, Direction | undefined> = {
   ArrowUp: 'up',
