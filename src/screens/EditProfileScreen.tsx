@@ -6,13 +6,13 @@ import {
   Avatar,
   Banner,
   Button,
+  DiscardDialog,
   FieldError,
   Header,
   Screen,
   ScreenScrollView,
   TextField,
 } from '../components/common';
-import { DiscardDialog } from '../components/common/DiscardDialog';
 import { useSession } from '../context/SessionContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { MAX_DISPLAY_NAME_LENGTH } from '../domain/api';

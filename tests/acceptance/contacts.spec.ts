@@ -2,7 +2,7 @@ import { createAccount, expect, goOffline, test } from './support';
 import { chooseFile } from './support/files';
 
 const ADDRESS_BOOK = [
-  'FN:Maya Chen\nEMAIL:maya@example.com',
+  'FN:Maya Chen\nEMAIL:maya.chen@example.org',
   'FN:Tom Okafor\nEMAIL;TYPE=WORK:Tom@Example.com',
   'FN:Inês Santos\nEMAIL:ines+home@example.com',
   "FN:Sam O'Neill\nEMAIL:sam.o'neill@example.com",
@@ -27,6 +27,13 @@ test('check 10: a .vcf with five entries reports "4 added, 1 skipped"', async ({
     await page.getByRole('textbox', { name: 'Email address' }).fill('okafor@example.com');
     await page.getByRole('button', { name: 'Save' }).tap();
     await expect(page.getByRole('button', { name: /^Tom Okafor/ })).toHaveText(/okafor@example/);
+  });
+
+  await test.step('starting a chat invites a contact who has no account', async () => {
+    await page.getByRole('button', { name: /^Maya Chen/ }).tap();
+    await page.getByRole('button', { name: 'Start a chat' }).tap();
+    await expect(page.getByText('Maya Chen isn’t on Sheaf yet')).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).tap();
   });
 
   await test.step('the list opens offline after a restart', async () => {

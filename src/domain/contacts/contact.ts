@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { type Contact, emailSchema, MAX_CONTACT_NAME_LENGTH } from '../api';
 import type { ContactFields } from './planContactImport';
 
-export const MAX_CONTACT_COUNT = 20_000;
+export const MAX_CONTACT_COUNT = 10_000;
 
 export const contactFieldsSchema = z.object({
   name: z.string().trim().max(MAX_CONTACT_NAME_LENGTH),

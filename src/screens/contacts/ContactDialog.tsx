@@ -1,8 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { Dialog, FieldError, TextField } from '../../components/common';
-import { DiscardDialog } from '../../components/common/DiscardDialog';
+import { Dialog, DiscardDialog, FieldError, TextField } from '../../components/common';
 import { DialogActions } from '../../components/common/Dialog';
 import { type Contact, MAX_CONTACT_NAME_LENGTH } from '../../domain/api';
 import { useContactForm } from '../../hooks/contacts/useContactForm';
