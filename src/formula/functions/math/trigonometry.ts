@@ -21,8 +21,18 @@ function defineReciprocal(
 
 export const TRIGONOMETRY_FUNCTIONS = [
   defineFunction('PI', 'The number pi, 3.14159…', [], () => Math.PI),
-  defineLibraryFunction('DEGREES', 'Converts radians to degrees.', [number('radians')]),
-  defineLibraryFunction('RADIANS', 'Converts degrees to radians.', [number('degrees')]),
+  defineFunction(
+    'DEGREES',
+    'Converts radians to degrees.',
+    [number('radians')],
+    (angle) => (angle * 180) / Math.PI,
+  ),
+  defineFunction(
+    'RADIANS',
+    'Converts degrees to radians.',
+    [number('degrees')],
+    (angle) => (angle * Math.PI) / 180,
+  ),
   defineFunction('SIN', 'The sine of an angle in radians.', [ANGLE], Math.sin),
   defineFunction('COS', 'The cosine of an angle in radians.', [ANGLE], Math.cos),
   defineFunction('TAN', 'The tangent of an angle in radians.', [ANGLE], Math.tan),

@@ -1,10 +1,13 @@
 import { check, ERRORS } from '../../values/errors';
+import { isGrid, memoize } from '../../values/reference';
 import type { Value } from '../../values/types';
 import { listNumbers, listValuesAsNumbers, sumNumbers } from '../collections';
 import { addAliases, defineFunction, type EagerFunction } from '../definition';
 import { callLibrary, defineLibraryFunction } from '../library';
 import { anyValue, constrained, number, positive, repeated } from '../parameters';
 import { calculateMean } from './averages';
+
+const NUMBERS = [repeated(anyValue('number'))] as const;
 
 function sumSquaredDeviations(numbers: readonly number[]): number {
   const mean = calculateMean(numbers);
@@ -23,7 +26,7 @@ function defineListStatistic(
   minCount: number,
   { libraryName = name, list = listNumbers, error = ERRORS.divideByZero } = {},
 ): EagerFunction {
-  return defineFunction(name, description, [repeated(anyValue('number'))], (...values: Value[]) => {
+  return defineFunction(name, description, NUMBERS, (...values) => {
     const numbers = list(values);
     if (numbers.length < minCount) return error;
     const result = callLibrary(libraryName, numbers);
@@ -31,16 +34,47 @@ function defineListStatistic(
   });
 }
 
+function calculatePopulationVariance(numbers: readonly number[]): number {
+  return sumSquaredDeviations(numbers) / numbers.length;
+}
+
+/** Defines a variance and its standard deviation. These fill columns, as in z-scores. */
+function defineSpread(
+  [varianceName, varianceAlias]: [string, string],
+  [deviationName, deviationAlias]: [string, string],
+  subject: string,
+  calculate: (numbers: number[]) => number,
+): EagerFunction[] {
+  const getVariance = (...values: Value[]): number => {
+    const compute = (): number => calculate(listNumbers(values));
+    return values.length === 1 && isGrid(values[0])
+      ? memoize(values[0], varianceName, compute)
+      : compute();
+  };
+  return [
+    ...addAliases(
+      defineFunction(varianceName, `The variance of ${subject}.`, NUMBERS, getVariance),
+      varianceAlias,
+    ),
+    ...addAliases(
+      defineFunction(deviationName, `The standard deviation of ${subject}.`, NUMBERS, (...values) =>
+        Math.sqrt(getVariance(...values)),
+      ),
+      deviationAlias,
+    ),
+  ];
+}
+
 const list = listValuesAsNumbers;
 
 export const DISPERSION_FUNCTIONS = [
-  ...addAliases(defineListStatistic('STDEV.S', 'The standard deviation of a sample.', 2), 'STDEV'),
-  ...addAliases(
-    defineListStatistic('STDEV.P', 'The standard deviation of a whole population.', 1),
-    'STDEVP',
+  ...defineSpread(['VAR.S', 'VAR'], ['STDEV.S', 'STDEV'], 'a sample', calculateSampleVariance),
+  ...defineSpread(
+    ['VAR.P', 'VARP'],
+    ['STDEV.P', 'STDEVP'],
+    'a whole population',
+    calculatePopulationVariance,
   ),
-  ...addAliases(defineListStatistic('VAR.S', 'The variance of a sample.', 2), 'VAR'),
-  ...addAliases(defineListStatistic('VAR.P', 'The variance of a whole population.', 1), 'VARP'),
   defineListStatistic('STDEVA', 'The standard deviation of a sample, counting text as 0.', 2, {
     libraryName: 'STDEV.S',
     list,
@@ -66,11 +100,12 @@ export const DISPERSION_FUNCTIONS = [
   defineListStatistic('SKEW', 'How lopsided a sample is around its mean.', 3),
   defineListStatistic('SKEW.P', 'How lopsided a population is around its mean.', 3),
   defineListStatistic('KURT', 'How heavy the tails of a sample are.', 4),
-  defineLibraryFunction('STANDARDIZE', 'How many standard deviations a value is from the mean.', [
-    number('x'),
-    number('mean'),
-    positive(number('standard_deviation')),
-  ]),
+  defineFunction(
+    'STANDARDIZE',
+    'How many standard deviations a value is from the mean.',
+    [number('x'), number('mean'), positive(number('standard_deviation'))],
+    (x, mean, deviation) => (x - mean) / deviation,
+  ),
   defineLibraryFunction('FISHER', 'The Fisher transformation of a correlation.', [
     constrained(number('x'), (x) => Math.abs(x) < 1),
   ]),
