@@ -10,6 +10,7 @@ import { ThreadLayout } from './thread/ThreadLayout';
 
 /** Below this width, Redo is only in the menu. */
 const REDO_BUTTON_MINIMUM_WIDTH = 380;
+const WIDE_HEADER_WIDTH = 600;
 
 type SpreadsheetScreenProps = ThreadContentProps & {
   /** Shows this one sheet of a document. */
@@ -28,28 +29,38 @@ export function SpreadsheetScreen({
   const isEmbedded = embeddedSheetId !== undefined;
   const canUndo = operations.canUndo || editor.state.session !== null;
   const canRedo = canEdit && operations.canRedo;
-  const hasRoomForRedo = useWindowDimensions().width >= REDO_BUTTON_MINIMUM_WIDTH;
+  const { width } = useWindowDimensions();
+
+  const undoButton = (
+    <IconButton
+      key="undo"
+      icon="undo"
+      label={t('undo')}
+      isDisabled={!canUndo}
+      onPress={() => revertStep('undo')}
+    />
+  );
+  const redoButton = (
+    <IconButton
+      key="redo"
+      icon="redo"
+      label={t('redo')}
+      isDisabled={!canRedo}
+      onPress={() => revertStep('redo')}
+    />
+  );
+  // On a phone, Redo appears when needed, on the side where it does not move Undo from the finger.
+  const historyButtons =
+    width >= WIDE_HEADER_WIDTH
+      ? [undoButton, redoButton]
+      : [canRedo && width >= REDO_BUTTON_MINIMUM_WIDTH && redoButton, undoButton];
 
   return (
     <ThreadLayout
       threadId={threadId}
       background="surface"
       title={isEmbedded ? sheet?.name : undefined}
-      actions={[
-        canEdit && (
-          <IconButton
-            key="undo"
-            icon="undo"
-            label={t('undo')}
-            isDisabled={!canUndo}
-            onPress={() => revertStep('undo')}
-          />
-        ),
-        canRedo && hasRoomForRedo && (
-          <IconButton key="redo" icon="redo" label={t('redo')} onPress={() => revertStep('redo')} />
-        ),
-        'chat',
-      ]}
+      actions={canEdit ? [...historyButtons, 'chat'] : ['chat']}
       menuActions={
         sheet && [
           { icon: 'magnify', label: t('actions.find'), onPress: () => runAction('find') },

@@ -1,10 +1,13 @@
 import { seedTripBudget } from '../../dev/seed/spreadsheets';
+import type { Operation } from '../../src/domain/operations/operation';
 import { getButton, getCell, selectKeyboard, tapButtons } from '../acceptance/support/spreadsheet';
 import {
   captureScreen,
   createAccount,
+  createThread,
   DESKTOP,
   dragByTouch,
+  expect,
   longPress,
   shareThread,
   test,
@@ -95,4 +98,46 @@ test('spreadsheet for a commenter and on a desktop', async ({ openApp }) => {
   await getCell(desktop, 'D7').click();
   await getButton(desktop, 'Copy').waitFor();
   await captureScreen(desktop, 'spreadsheet-desktop');
+});
+
+test('spreadsheet that is empty, and one with frozen lines', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const emptyPage = await openApp(alex, {
+    threadId: await createThread(alex, 'spreadsheet', 'Untitled spreadsheet'),
+  });
+  await getButton(emptyPage, 'Equals').waitFor();
+  await captureScreen(emptyPage, 'spreadsheet-empty');
+
+  const cells = [...'ABCDEFG'].flatMap((columnId, columnIndex) =>
+    Array.from({ length: 30 }, (_, rowIndex): Operation => {
+      const heading = rowIndex === 0 ? `Week ${columnIndex}` : `Store ${rowIndex}`;
+      const raw =
+        rowIndex === 0 || columnIndex === 0 ? heading : String(rowIndex * columnIndex * 37);
+      return { type: 'saveCell', id: `sales-${columnId}${rowIndex + 1}`, fields: { raw } };
+    }),
+  );
+  const threadId = await createThread(
+    alex,
+    'spreadsheet',
+    'Weekly sales of every store this spring',
+    [
+      {
+        type: 'saveSheet',
+        id: 'sales',
+        fields: { name: 'Sales', order: 1, isFirstRowFrozen: true, isFirstColumnFrozen: true },
+      },
+      ...cells,
+      { type: 'saveCell', id: 'sales-D32', fields: { raw: 'Long text runs over empty cells' } },
+    ],
+  );
+  const page = await openApp(alex, { threadId });
+  await dragByTouch(getCell(page, 'C12'), { x: 0, y: -400 });
+  await dragByTouch(getCell(page, 'C20'), { x: -190, y: 0 });
+  await tapButtons(page, 'Column D');
+  await dragByTouch(page.getByRole('slider', { name: 'Width of column D' }), { x: 40, y: 0 });
+  await expect(getCell(page, 'D20')).toHaveCSS('width', '128px');
+  await dragByTouch(getCell(page, 'D20'), { x: 0, y: -320 });
+  await getCell(page, 'D24').tap();
+  await dragByTouch(page.getByTestId('selection-handle-end'), { x: 60, y: 120 });
+  await captureScreen(page, 'spreadsheet-frozen');
 });

@@ -14,7 +14,7 @@ import { ColorSwatches } from './ColorSwatches';
 import { KEY_GAP, KeyRows, type KeyProps } from './keyboard/Key';
 import { PanelFrame } from './PanelFrame';
 
-const CURRENCY_SYMBOLS = ['$', '€', '£', '¥', '₹'];
+const CURRENCY_SYMBOLS = ['$', '€', '£'];
 const ALIGNMENTS = ['left', 'center', 'right'] as const;
 
 type FormatPanelProps = {

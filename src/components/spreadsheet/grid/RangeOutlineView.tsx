@@ -9,7 +9,7 @@ import type { GridStyles } from './gridStyles';
 type RangeOutlineViewProps = { outline: RangeOutline; frame: Rectangle; styles: GridStyles };
 
 export function RangeOutlineView({ outline, frame, styles }: RangeOutlineViewProps): ReactElement {
-  const { color, borderWidth, isTinted, isDashed, draftText } = outline;
+  const { color, borderWidth, isDashed, draftText } = outline;
   return (
     <View
       aria-hidden
@@ -19,7 +19,6 @@ export function RangeOutlineView({ outline, frame, styles }: RangeOutlineViewPro
         { borderWidth, borderColor: color, borderStyle: isDashed ? 'dashed' : 'solid' },
       ]}
     >
-      {isTinted && <View style={[styles.tint, { backgroundColor: color }]} />}
       {draftText !== undefined && (
         <View style={styles.draft}>
           <Text

@@ -30,7 +30,7 @@ export function createGridMarks(
       borderWidth: session ? 1.5 : 0,
     }));
   if (isActiveSheet && countCells(selectedRange) > 1) {
-    outlines.push({ range: selectedRange, color, borderWidth: 1, isTinted: true });
+    outlines.push({ range: selectedRange, color, borderWidth: 1.5, fill: colors.primaryContainer });
   }
   if (isActiveSheet) {
     const isChanged = session && session.edited.text !== session.initialText;

@@ -12,8 +12,6 @@ export type RangeOutline = {
   borderWidth: number;
   /** Drawn under the cells. */
   fill?: string;
-  /** Drawn over the cells, so that it shows on filled ones too. */
-  isTinted?: boolean;
   isDashed?: boolean;
   /** Covers the cell with the text being typed. */
   draftText?: string;

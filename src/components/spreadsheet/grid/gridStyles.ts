@@ -79,7 +79,6 @@ const createBaseStyles = defineStyles(({ colors }) => ({
   touchedHeaderText: { color: colors.primary },
   selectedHeaderText: { color: colors.onPrimary },
   outline: { position: 'absolute', pointerEvents: 'none' },
-  tint: { position: 'absolute', inset: 0, opacity: 0.12 },
   draft: {
     flex: 1,
     justifyContent: 'center',
