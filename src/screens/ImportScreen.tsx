@@ -59,7 +59,7 @@ function ImportContent({ state, canOpenThreads }: SectionProps): ReactElement {
 }
 
 function ImportFooter(props: SectionProps): ReactElement {
-  const { state, isPicking, isOnline, canOpenThreads, pickFile, retry, cancel } = props;
+  const { state, isPicking, isOnline, isOpening, pickFile, retry, cancel } = props;
   const { t } = useTranslation(['import', 'common']);
   const navigation = useNavigation();
   const createPickAction = (label: string): ButtonProps => ({
@@ -96,7 +96,7 @@ function ImportFooter(props: SectionProps): ReactElement {
         firstThread && !secondThread
           ? {
               label: t(`summary.open.${firstThread.type}`),
-              isLoading: !canOpenThreads,
+              isLoading: isOpening,
               onPress: props.openFirstThread,
             }
           : {

@@ -23,6 +23,8 @@ export type ConversionContext = {
   countFilledCells(count: number): void;
   /** Throws once the file has too many blocks, sheets and comments. */
   countEntities(count: number): void;
+  /** Throws once the stored text is too long: a small file can repeat a link or a string. */
+  countCharacters(count: number): void;
 };
 
 export type Converter = (bytes: Uint8Array, context: ConversionContext) => Promise<ThreadDraft[]>;
@@ -31,6 +33,7 @@ export function createConversionContext(): ConversionContext {
   const warningCounts = new Map<WarningKind, number>();
   let filledCellCount = 0;
   let entityCount = 0;
+  let characterCount = 0;
   return {
     addWarning(kind, count = 1) {
       warningCounts.set(kind, (warningCounts.get(kind) ?? 0) + count);
@@ -46,6 +49,10 @@ export function createConversionContext(): ConversionContext {
     countEntities(count) {
       entityCount += count;
       assertWithinLimit('tooManyEntities', entityCount, IMPORT_LIMITS.entityCount);
+    },
+    countCharacters(count) {
+      characterCount += count;
+      assertWithinLimit('tooMuchText', characterCount, IMPORT_LIMITS.characterCount);
     },
   };
 }

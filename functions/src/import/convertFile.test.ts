@@ -77,7 +77,7 @@ describe('properties', () => {
   function joinTokens(tokens: string) {
     const token = fc.oneof(
       { weight: 6, arbitrary: fc.constantFrom(...tokens.split('¦')) },
-      fc.string({ unit: 'grapheme', maxLength: 3 }),
+      fc.string({ unit: 'binary', maxLength: 3 }),
     );
     return fc.array(token, { maxLength: 60, size: 'max' }).map((parts) => parts.join(''));
   }

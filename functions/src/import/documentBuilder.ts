@@ -51,6 +51,7 @@ export function createDocumentBuilder(context: ConversionContext): DocumentBuild
   return {
     content,
     addText(style, runs) {
+      for (const { text, href = '' } of runs) context.countCharacters(text.length + href.length);
       serializeWithinLimit(runs).forEach((blockContent, index) => {
         addBlock({ ...(index === 0 ? style : { kind: 'paragraph' }), content: blockContent });
       });

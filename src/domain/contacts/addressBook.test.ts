@@ -92,7 +92,7 @@ it('returns storable contacts or null for any input', () => {
         '¦',
       ),
     ),
-    fc.string({ unit: 'grapheme', maxLength: 2 }).map((text) => text.repeat(150)),
+    fc.string({ unit: 'binary', maxLength: 2 }).map((text) => text.repeat(150)),
   );
   const text = fc.array(token, { maxLength: 40, size: 'max' }).map((tokens) => tokens.join(''));
   const bytes = fc.oneof(

@@ -29,6 +29,7 @@ export const importFailureSchema = z.discriminatedUnion('cause', [
       'tooManyThreads',
       'tooManyEntities',
       'tooManyElements',
+      'tooMuchText',
       'cellTooLong',
     ]),
     /** The limit that the file exceeds; a size is in bytes. */

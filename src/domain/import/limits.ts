@@ -8,6 +8,7 @@ export const IMPORT_LIMITS = {
   filledCellCount: 1_000_000,
   /** Blocks, sheets and comments of all threads together: each is one database write. */
   entityCount: 50_000,
+  characterCount: 50_000_000,
   nestingDepth: 500,
   /** The function's timeout, after which a device stops waiting for a pending job. */
   timeoutSeconds: 540,

@@ -12,8 +12,8 @@ export default {
     spreadsheets: 'Becomes a spreadsheet',
   },
   source: {
-    word: { title: 'Word or Google Docs', hint: '.docx · In Docs, save a copy as Word' },
-    evernote: { title: 'Evernote', hint: '.enex · One document for each note' },
+    word: { title: 'Word or Google Docs', hint: '.docx · From Docs, save as Word' },
+    evernote: { title: 'Evernote', hint: '.enex · One document per note' },
     text: { title: 'Web page, Markdown or text', hint: '.html, .md or .txt' },
     excel: { title: 'Excel or Google Sheets', hint: '.xlsx · With formulas and comments' },
     csv: { title: 'CSV', hint: '.csv · Numbers and dates become values' },
@@ -38,8 +38,7 @@ export default {
   },
   interrupted: {
     title: 'The import didn’t finish',
-    message:
-      'The connection dropped or the server had a problem. Trying again won’t create a second copy.',
+    message: 'The connection dropped or the server had a problem. Trying again won’t add it twice.',
   },
   failureTitle: 'Could not read this file',
   failure: {
@@ -67,6 +66,7 @@ export default {
       'It has more than {{limit, number}} paragraphs and comments. Split it into smaller files.',
     tooManyElements:
       'It has more than {{limit, number}} pieces of text and formatting. Split it into smaller files.',
+    tooMuchText: 'It has more than {{limit, number}} characters. Split it into smaller files.',
     cellTooLong:
       'A cell can hold up to {{limit, number}} characters, and one in this file has more.',
     unclosedQuote: 'A quotation mark in row {{rowNumber}} is never closed.',
@@ -81,7 +81,7 @@ export default {
     open: { document: 'Open document', spreadsheet: 'Open spreadsheet' },
     openInbox: 'Go to Inbox',
     omissions: 'Left out',
-    omissionsHint: 'What was left out is still in your original file.',
+    omissionsHint: 'Your original file still has everything that was left out.',
     adaptations: 'Changed',
     threads: 'In your Inbox',
     moreThreads: 'and {{count, number}} more',

@@ -154,6 +154,10 @@ describe('tables', () => {
 
 it.each([
   ['nestingTooDeep', '<div>'.repeat(1_000_000)],
+  [
+    'tooMuchText',
+    `<a href="https://example.com/${'x'.repeat(7_000)}">${'a<b>b</b>'.repeat(4_000)}`,
+  ],
   ['tooManyBlocks', '<p>a'.repeat(10_001)],
   ['tooManyColumns', '<table><tr><td colspan=999999999>a<td>b</table>'],
   ['tooManySheets', '<table><tr><td>a<td>b</table>'.repeat(501)],

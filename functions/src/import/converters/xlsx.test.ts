@@ -155,6 +155,10 @@ describe('limits', () => {
   it.each([
     ['tooManyRows', '<c r="A5001"><v>1</v></c>'],
     ['tooManyColumns', '<c r="GS1"><v>1</v></c>'],
+    [
+      'tooMuchText',
+      `<c r="A1"><f t="shared" si="0">${'1+'.repeat(4_000)}1</f></c>${'<c r="B1"><f t="shared" si="0"/></c>'.repeat(7_000)}`,
+    ],
     ['tooManyCells', '<c r="A1"><f t="array" ref="A1:XFD1048576">1</f></c>'],
   ])('refuses a workbook with cause %s', async (cause, cell) => {
     expect(await getFailure('a.xlsx', createXlsx(`<row>${cell}</row>`))).toMatchObject({ cause });

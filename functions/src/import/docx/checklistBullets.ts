@@ -7,7 +7,8 @@ import { parseMarkup } from '../html/parseMarkup';
 // does not report.
 
 const CHECKBOX_BULLET = /^[☐☑☒]$/;
-const NUMBERING_PROPERTIES = /<w:numPr>([^]{0,500}?)<\/w:numPr>([^]{0,2000}?<\/w:pPr>)/g;
+const NUMBERING_PROPERTIES =
+  /<w:numPr>([^]{0,500}?)<\/w:numPr>((?:(?!<w:numPr>)[^]){0,2000}?<\/w:pPr>)/g;
 
 function getChildValue(parent: Element, tagName: string): string | undefined {
   return getElementsByTagName(tagName, parent, true, 1)[0]?.attribs['w:val'];

@@ -1,5 +1,5 @@
-import type { Element } from 'domhandler';
-import { findOne, textContent } from 'domutils';
+import { type Element, isTag } from 'domhandler';
+import { textContent } from 'domutils';
 
 import { LIMITS } from '../../../../src/domain/limits';
 import type { BlockStyle } from '../documentBuilder';
@@ -41,8 +41,9 @@ export function isWordListMarker(style: Style): boolean {
 export function getWordListItemStyle(paragraph: Element, style: Style): BlockStyle | null {
   const level = /\blevel(\d)/.exec(style.get('mso-list') ?? '')?.[1];
   if (level === undefined || paragraph.name !== 'p') return null;
-  const marker = findOne((child) => isWordListMarker(getInlineStyle(child)), paragraph.children);
-  const ordered = marker !== null && /\w[.)]/.test(textContent(marker));
+  let marker = paragraph.children.find(isTag);
+  while (marker && !isWordListMarker(getInlineStyle(marker))) marker = marker.children.find(isTag);
+  const ordered = marker !== undefined && /\w[.)]/.test(textContent(marker));
   return { kind: 'list', depth: clampDepth(Number(level) - 1), ordered };
 }
 

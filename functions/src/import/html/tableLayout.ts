@@ -1,5 +1,5 @@
-import { type ChildNode, type Element, isTag } from 'domhandler';
-import { existsOne, findOne } from 'domutils';
+import { type ChildNode, type Element, isTag, type ParentNode } from 'domhandler';
+import { existsOne, findAll, findOne } from 'domutils';
 
 import { LIMITS } from '../../../../src/domain/limits';
 import { assertWithinLimit } from '../refusal';
@@ -16,8 +16,6 @@ export type TableLayout = {
   /** The caption, and whatever else a malformed table holds outside its cells. */
   otherNodes: ChildNode[];
 };
-
-const CONTAINER_TAGS = ['thead', 'tbody', 'tfoot', 'tr'];
 
 function isCell({ name }: Element): boolean {
   return name === 'td' || name === 'th';
@@ -36,9 +34,22 @@ function parseSpan(attribute: string | undefined): number {
   return Math.max(1, parseInt(attribute ?? '', 10) || 1);
 }
 
+/** The rows of `table`, and whatever encloses a row or a cell: <tbody>, but also a stray <form>. */
+function findContainers(table: Element): Set<ParentNode> {
+  const containers = new Set<ParentNode>([table]);
+  for (const element of findAll((other) => isCell(other) || other.name === 'tr', table.children)) {
+    let ancestor = isCell(element) ? element.parent : element;
+    for (; ancestor && !containers.has(ancestor); ancestor = ancestor.parent) {
+      containers.add(ancestor);
+    }
+  }
+  return containers;
+}
+
 /** Positions each cell at the top left of the area that it spans. */
 export function layOutTable(table: Element): TableLayout {
   const layout: TableLayout = { cells: [], otherNodes: [] };
+  const containers = findContainers(table);
   const nextFreeRowIndexes: number[] = [];
   let rowIndex = -1;
   let columnIndex = 0;
@@ -58,9 +69,7 @@ export function layOutTable(table: Element): TableLayout {
 
   function visitNode(node: ChildNode): void {
     if (isTag(node) && isCell(node)) return addCell(node);
-    const isContainer =
-      isTag(node) && (CONTAINER_TAGS.includes(node.name) || existsOne(isCell, node.children));
-    if (!isContainer) return void layout.otherNodes.push(node);
+    if (!isTag(node) || !containers.has(node)) return void layout.otherNodes.push(node);
     if (node.name === 'tr') {
       rowIndex += 1;
       columnIndex = 0;

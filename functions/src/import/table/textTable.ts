@@ -43,6 +43,8 @@ export function convertTextTable(
   for (const row of textRows) {
     assertWithinLimit('tooManyColumns', row.length, LIMITS.columnCount);
     for (const { length } of row) assertWithinLimit('cellTooLong', length, LIMITS.cellTextLength);
+    // An empty cell between filled ones is stored too.
+    context.countCharacters(row.join(' ').length);
     context.countFilledCells(row.filter((text) => text !== '').length);
   }
 

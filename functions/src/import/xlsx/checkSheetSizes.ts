@@ -12,6 +12,7 @@ const CELL_LABEL = /^([A-Z]{1,3})([1-9]\d{0,6})$/;
 /** A <c> element with a child: one that only has a style is not filled. */
 const FILLED_CELL = /<(?:\w{1,9}:)?c r="(\w{2,10})"[^<>/]{0,200}>\s{0,99}<[^/]/g;
 const FORMULA_TAG_WITH_RANGE = /<(?:\w{1,9}:)?f\s[^<>]{0,200}?\bref=["']([^"']{1,40})[^<>]{0,200}/g;
+const SHARED_FORMULA = /\ssi=["'](\d{1,9})[^<>]{0,200}>([^<]*)/g;
 
 export function parseCellLabel(label: string): GridPosition | null {
   const [, letters, digits] = CELL_LABEL.exec(label) ?? [];
@@ -39,12 +40,24 @@ function countArrayCells(sheetXml: string): number {
   return cellCount;
 }
 
+/** The parser writes out a shared formula for each cell that refers to it. */
+function measureSharedFormulas(sheetXml: string): number {
+  const lengthsByIndex = new Map<string, number>();
+  let totalLength = 0;
+  for (const [, index = '', formula = ''] of sheetXml.matchAll(SHARED_FORMULA)) {
+    if (!lengthsByIndex.has(index)) lengthsByIndex.set(index, formula.length);
+    totalLength += lengthsByIndex.get(index) ?? 0;
+  }
+  return totalLength;
+}
+
 /** Refuses an oversized workbook from its XML, before parsing takes seconds and gigabytes. */
 export function checkSheetSizes(parts: OfficeParts): void {
   const sheetXmls = listPartTexts(parts, WORKSHEET_PATH);
   assertWithinLimit('tooManySheets', sheetXmls.length, IMPORT_LIMITS.sheetCount);
   let filledCellCount = 0;
   let arrayCellCount = 0;
+  let sharedFormulaLength = 0;
   for (const sheetXml of sheetXmls) {
     for (const [, label = ''] of sheetXml.matchAll(FILLED_CELL)) {
       const position = parseCellLabel(label);
@@ -54,5 +67,7 @@ export function checkSheetSizes(parts: OfficeParts): void {
     arrayCellCount += countArrayCells(sheetXml);
     const cellCount = Math.max(filledCellCount, arrayCellCount);
     assertWithinLimit('tooManyCells', cellCount, IMPORT_LIMITS.filledCellCount);
+    sharedFormulaLength += measureSharedFormulas(sheetXml);
+    assertWithinLimit('tooMuchText', sharedFormulaLength, IMPORT_LIMITS.characterCount);
   }
 }

@@ -32,8 +32,12 @@ function convertRows(
       continue;
     }
     assertInsideSheet(position);
+    const row = (rows[rowIndex] ??= []);
+    // An empty cell between filled ones is stored too.
+    const gapLength = Math.max(0, columnIndex - row.length);
+    context.countCharacters(gapLength + (typeof draft.input === 'string' ? draft.input.length : 0));
     context.countFilledCells(1);
-    (rows[rowIndex] ??= [])[columnIndex] = draft;
+    row[columnIndex] = draft;
     columnCount = Math.max(columnCount, columnIndex + 1);
   }
 
