@@ -1,6 +1,7 @@
 import type { Browser, BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
 import { WEB_URL } from '../../../dev/settings';
 import { getChromiumPath } from '../../../dev/stack/prerequisites';
+import { trackListenChannels } from './listenChannels';
 
 const ACTION_TIMEOUT_MS = 30_000;
 const NAVIGATION_TIMEOUT_MS = 120_000;
@@ -16,6 +17,8 @@ export function getLaunchOptions(): LaunchOptions {
   return { executablePath: getChromiumPath(), args: ['--disable-gpu', LOCAL_HOSTS_ONLY] };
 }
 
+const releaseFunctions = new WeakMap<Page, () => Promise<void>>();
+
 /** Returns a blank page in a context of its own: a fresh install on a phone, by default. */
 export async function createDevicePage(browser: Browser, options: BrowserContextOptions = {}) {
   const context = await browser.newContext({
@@ -26,12 +29,16 @@ export async function createDevicePage(browser: Browser, options: BrowserContext
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
-  return context.newPage();
+  const page = await context.newPage();
+  releaseFunctions.set(page, trackListenChannels(page));
+  return page;
 }
 
+/** Closes a page from `createDevicePage`, and releases its listeners in the emulator. */
 export async function closeDevicePage(page: Page) {
   await page.context().unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().close();
+  await releaseFunctions.get(page)?.();
 }
 
 const APP_FILES = `${WEB_URL}/**`;
