@@ -141,7 +141,7 @@ test('writing: shortcuts, the toolbar, links and the clipboard', async ({ openAp
     await page.getByRole('button', { name: 'Done' }).tap();
     await expect(page.getByRole('toolbar')).toBeHidden();
     await waitUntilSaved(page);
-    await page.getByRole('button', { name: 'Back' }).tap();
+    await page.getByRole('button', { name: 'Back', exact: true }).tap();
     await page.getByText('Spring launch plan').tap();
     await expect.poll(() => readOutline(editor)).toEqual(outline);
   });
@@ -182,7 +182,7 @@ test('embedded spreadsheets and comments, for an editor and then a commenter', a
     await tapToolbar(page, 'Insert spreadsheet');
     await editor.getByRole('button', { name: 'Open Spreadsheet 2' }).tap();
     await expect(page.getByRole('heading', { name: 'Spreadsheet 2' })).toBeVisible();
-    await page.getByRole('button', { name: 'Back' }).tap();
+    await page.getByRole('button', { name: 'Back', exact: true }).tap();
     await expect(page.getByRole('heading', { name: 'Spreadsheet 2' })).toBeHidden();
     await waitUntilSaved(page);
   });

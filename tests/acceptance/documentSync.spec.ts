@@ -36,7 +36,7 @@ test('check 2: a new document keeps its text when the app is reopened, offline t
   await page.keyboard.type('Packing list\n');
   await expect(getEditor(page)).toBeFocused();
   await page.keyboard.type('Passports and chargers');
-  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('button', { name: 'Back', exact: true }).tap();
   await expect(page.getByText('You edited “Passports and chargers”')).toBeVisible();
   await page.reload();
   await page.getByText('Packing list').tap();
@@ -90,8 +90,9 @@ test('check 7: an offline edit is pending, then appears on another device', asyn
     await placeCaretAfter(mayaPage, 'Beta');
     await mayaPage.keyboard.type(', says Maya');
     await placeCaretAfter(alexPage, 'Beta');
+    const alexEdits = recordEdits(alexPage);
     await alexPage.keyboard.type(' at noon');
-    await alexPage.getByRole('button', { name: 'Done' }).tap();
+    await expect.poll(() => JSON.stringify(alexEdits)).toContain('at noon');
     await waitUntilSaved(alexPage);
     await goOnline(mayaPage);
 
@@ -109,7 +110,10 @@ test('check 7: an offline edit is pending, then appears on another device', asyn
 
 test('a long document stays steady while someone else edits it', async ({ openApp }) => {
   const drafts = Array.from({ length: 95 }, (_, index) => `Paragraph ${index} end`);
-  const { alex, maya, threadId } = await createSharedDocument(drafts);
+  const { alex, maya, threadId } = await createSharedDocument([
+    ...drafts,
+    { kind: 'checklist', text: 'Sign off' },
+  ]);
   const page = await openApp(alex, { threadId });
   const edits = recordEdits(page);
   const editor = getEditor(page);
@@ -122,7 +126,7 @@ test('a long document stays steady while someone else edits it', async ({ openAp
     await editAsMaya('b1', 'Rewritten by Maya');
     await goOnline(page);
     await expect(editor).toContainText('Rewritten by Maya');
-    await page.getByRole('button', { name: 'Back' }).tap();
+    await page.getByRole('button', { name: 'Back', exact: true }).tap();
     await page.getByText('Spring launch plan').tap();
     await expect(editor).toContainText('Rewritten by Maya');
     await waitUntilSaved(page);
@@ -181,5 +185,15 @@ test('a long document stays steady while someone else edits it', async ({ openAp
     await expect.poll(() => JSON.stringify(edits)).toContain('weekly end');
     await waitUntilSaved(page);
     await expect(editor.getByText(/week/)).toHaveText('Paragraph 40 weekly end');
+  });
+
+  await test.step('a History entry scrolls to its block', async () => {
+    await page.getByRole('button', { name: 'Done' }).tap();
+    await submitOperations(maya, threadId, [
+      { type: 'saveBlock', id: 'b95', fields: { checked: true } },
+    ]);
+    await page.getByRole('button', { name: 'History' }).tap();
+    await page.getByText('Maya checked “Sign off”').filter({ visible: true }).tap();
+    await expect(editor.getByText('Sign off')).toBeInViewport();
   });
 });

@@ -28,6 +28,10 @@ html {
   text-size-adjust: none;
 }
 
+::selection {
+  background: color-mix(in srgb, var(--primary) 26%, transparent);
+}
+
 main {
   /* Centres a 720-point column, while the whole width stays tappable. */
   --gutter: max(20px, 50vw - 340px);

@@ -7,8 +7,9 @@ import { useSnackbar } from '../../context/SnackbarContext';
 import { createId } from '../../domain/ids';
 import { LIMITS } from '../../domain/limits';
 import { hasPermission } from '../../domain/permissions';
-import type { EditorCommand, FocusedField, SelectionState } from '../../editor/protocol';
+import type { BlockEdit, EditorCommand, FocusedField, SelectionState } from '../../editor/protocol';
 import type { ThreadTarget } from '../../navigation/routes';
+import { playHaptic } from '../../utils/haptics';
 import { useThread, useThreadView } from '../sync';
 import { useOpenLink } from '../useOpenLink';
 import { useCommentMarkers } from './useCommentMarkers';
@@ -42,6 +43,10 @@ export type DocumentEditor = {
   openOverlay(overlay: DocumentOverlay): void;
   closeOverlay(): void;
 };
+
+function isCheckToggle({ saves }: BlockEdit): boolean {
+  return saves.length === 1 && Object.keys(saves[0]?.fields ?? {}).join() === 'checked';
+}
 
 export function useDocumentEditor(threadId: string, target?: ThreadTarget): DocumentEditor {
   const { t } = useTranslation('document');
@@ -104,6 +109,8 @@ export function useDocumentEditor(threadId: string, target?: ThreadTarget): Docu
         return setFocusedField(message.field);
       case 'selection':
         return setSelection(message.selection);
+      case 'edit':
+        return isCheckToggle(message) ? playHaptic('selection') : undefined;
       case 'limitExceeded': {
         const limit = LIMITS[message.limit].toLocaleString();
         return showSnackbar({ message: t(`limits.${message.limit}`, { limit }) });
