@@ -12,7 +12,7 @@ import {
   BottomBar,
   Button,
   Card,
-  ConfirmDialog,
+  DiscardDialog,
   FieldError,
   Header,
   Screen,
@@ -135,12 +135,8 @@ export function NewChatScreen(): ReactElement {
         )}
       </BottomBar>
       {leaveAction && (
-        <ConfirmDialog
-          isDestructive
-          title={t('common:discard.title')}
-          confirmLabel={t('common:discard.confirm')}
-          cancelLabel={t('common:discard.cancel')}
-          onConfirm={() => navigation.dispatch(leaveAction)}
+        <DiscardDialog
+          onDiscard={() => navigation.dispatch(leaveAction)}
           onClose={() => setLeaveAction(null)}
         />
       )}

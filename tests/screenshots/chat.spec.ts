@@ -1,7 +1,9 @@
 import { seedSampleData } from '../../dev/seed';
+import { createMessageOperations, createTexts } from '../acceptance/support/lists';
 import { countUserDocuments } from '../acceptance/support/pushes';
 import {
   captureScreen,
+  createAccount,
   createThread,
   createUniqueEmail,
   expect,
@@ -9,6 +11,8 @@ import {
   goOffline,
   longPress,
   sendMessage,
+  shareThread,
+  submitOperations,
   test,
 } from './support';
 
@@ -90,4 +94,27 @@ test('Share, Members and New group chat', async ({ openApp }) => {
   const memberPage = await openApp(team.tom, { threadId: threadIds.launchPlan });
   await memberPage.getByRole('button', { name: 'Share' }).tap();
   await captureScreen(memberPage, 'members-read-only');
+});
+
+test('many unread messages, and a message opened from search', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const maya = await createAccount('Maya Chen');
+  const threadId = await createThread(
+    alex,
+    'chat',
+    'Road trip',
+    createMessageOperations(createTexts('Stop', 80)),
+  );
+  await shareThread(alex, threadId, maya);
+  await submitOperations(maya, threadId, createMessageOperations(createTexts('Idea', 60)));
+  const page = await openApp(alex, { threadId });
+  const list = page.getByTestId('message-list');
+  await expect(list.getByText('New', { exact: true })).toBeInViewport();
+  await captureScreen(page, 'chat-unread');
+
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await page.getByRole('textbox', { name: 'Search everything' }).fill('Stop 33');
+  await page.getByRole('button', { name: /Stop 33/ }).tap();
+  await expect(list.getByText('Stop 33')).toBeInViewport();
+  await captureScreen(page, 'chat-target');
 });

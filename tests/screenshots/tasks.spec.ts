@@ -1,6 +1,11 @@
 import { seedSampleData } from '../../dev/seed';
-import { getTask, holdDrag } from '../acceptance/support/lists';
-import { captureScreen, createAccount, createThread, test } from './support';
+import {
+  createTaskOperations,
+  getTask,
+  holdDrag,
+  listTaskTexts,
+} from '../acceptance/support/lists';
+import { captureScreen, createAccount, createThread, DESKTOP, expect, test } from './support';
 
 test('task list and My tasks', async ({ openApp }) => {
   const { team, threadIds } = await seedSampleData();
@@ -45,4 +50,29 @@ test('no tasks', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Back' }).tap();
   await page.getByRole('tab', { name: 'My tasks' }).tap();
   await captureScreen(page, 'my-tasks-empty');
+});
+
+test('long tasks', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const texts = ['Call the landlord about the boiler. '.repeat(13), 'W'.repeat(60), 'Milk'];
+  const page = await openApp(alex, {
+    threadId: await createThread(alex, 'tasklist', 'Home', createTaskOperations(texts)),
+  });
+  await page.getByRole('textbox', { name: 'Add a task' }).fill('Far too long. '.repeat(40));
+  await captureScreen(page, 'tasks-long');
+});
+
+test('task list on a desktop, reordered with a mouse', async ({ openApp }) => {
+  const { team, threadIds } = await seedSampleData();
+  const page = await openApp(team.alex, { ...DESKTOP, threadId: threadIds.groceries });
+  await getTask(page, 'Lemons')
+    .getByTestId('drag-handle')
+    .dragTo(getTask(page, 'Birthday cake for Sunday'), { steps: 20 });
+  await expect.poll(async () => (await listTaskTexts(page))[0]).toBe('Lemons');
+  await page.getByRole('tab', { name: 'My tasks' }).click();
+  await page
+    .getByRole('button', { name: /^Coffee beans/ })
+    .last()
+    .click();
+  await captureScreen(page, 'tasks-desktop');
 });
