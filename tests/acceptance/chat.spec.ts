@@ -88,7 +88,7 @@ test('the chat does not move while someone reads older messages', async ({ openA
   await test.step('a new message only adds a badge to the jump button', async () => {
     const box = await getMessage('Note 50').boundingBox();
     await sendMessage(maya, threadId, 'Are you there?');
-    await expect(jumpButton).toContainText('1');
+    await expect(page.getByTestId('jump-to-latest').getByLabel('1 unread')).toBeVisible();
     expect(await getMessage('Note 50').boundingBox()).toEqual(box);
 
     await jumpButton.tap();

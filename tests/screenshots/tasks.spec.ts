@@ -63,16 +63,19 @@ test('long tasks', async ({ openApp }) => {
 });
 
 test('task list on a desktop, reordered with a mouse', async ({ openApp }) => {
-  const { team, threadIds } = await seedSampleData();
-  const page = await openApp(team.alex, { ...DESKTOP, threadId: threadIds.groceries });
-  await getTask(page, 'Lemons')
-    .getByTestId('drag-handle')
-    .dragTo(getTask(page, 'Birthday cake for Sunday'), { steps: 20 });
-  await expect.poll(async () => (await listTaskTexts(page))[0]).toBe('Lemons');
-  await page.getByRole('tab', { name: 'My tasks' }).click();
-  await page
-    .getByRole('button', { name: /^Coffee beans/ })
-    .last()
-    .click();
+  const alex = await createAccount('Alex Rivera');
+  const threadId = await createThread(
+    alex,
+    'tasklist',
+    'Groceries',
+    createTaskOperations(['Milk', 'Eggs', 'Lemons']),
+  );
+  const page = await openApp(alex, { ...DESKTOP, threadId });
+  await getTask(page, 'Lemons').getByTestId('drag-handle').hover();
+  const box = (await getTask(page, 'Milk').boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width - 22, box.y, { steps: 20 });
+  await page.mouse.up();
+  await expect.poll(() => listTaskTexts(page)).toEqual(['Lemons', 'Milk', 'Eggs']);
   await captureScreen(page, 'tasks-desktop');
 });

@@ -15,7 +15,7 @@ import { getDistanceFromEnd, useStayAtEnd } from '../../hooks/chat/useStayAtEnd'
 import type { OlderEntitiesState } from '../../hooks/useOlderEntities';
 import { useTargetHighlight } from '../../hooks/useTargetHighlight';
 import { defineStyles, shadows, spacing, useStyles } from '../../styles/theme';
-import { IconButton } from '../common';
+import { Badge, IconButton } from '../common';
 import { HistoryStatus } from './HistoryStatus';
 import { MessageItem, type MessageContext } from './MessageItem';
 
@@ -56,8 +56,10 @@ export function MessageList({
   const styles = useStyles(createStyles);
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
-  const [unreadIndex] = useState(() => rows.findIndex((row) => row.isFirstUnread));
   const targetIndex = rows.findIndex((row) => row.message.id === targetMessageId);
+  const [initialIndex] = useState(() =>
+    targetIndex === -1 ? rows.findIndex((row) => row.isFirstUnread) : targetIndex,
+  );
   const { highlightedId, onLoad } = useTargetHighlight(listRef, targetMessageId, targetIndex);
 
   const stayAtEnd = useStayAtEnd(listRef);
@@ -88,7 +90,7 @@ export function MessageList({
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        initialScrollIndex={unreadIndex === -1 ? undefined : unreadIndex}
+        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={<HistoryStatus state={olderState} onRetry={onLoadOlder} />}
         contentContainerStyle={styles.content}
@@ -101,13 +103,15 @@ export function MessageList({
         onCommitLayoutEffect={reportPosition}
       />
       {isFarFromEnd && (
-        <IconButton
-          icon="chevron-down"
-          label={t('jumpToLatest')}
-          badgeCount={unreadCount}
-          onPress={scrollToLatest}
-          style={styles.jumpButton}
-        />
+        <View testID="jump-to-latest" style={styles.jump}>
+          <Badge count={unreadCount} />
+          <IconButton
+            icon="chevron-down"
+            label={t('jumpToLatest')}
+            onPress={scrollToLatest}
+            style={styles.jumpButton}
+          />
+        </View>
       )}
     </View>
   );
@@ -116,10 +120,14 @@ export function MessageList({
 const createStyles = defineStyles(({ colors }) => ({
   container: { flex: 1 },
   content: { paddingBottom: spacing.sm },
-  jumpButton: {
+  jump: {
     position: 'absolute',
     right: spacing.md,
     bottom: spacing.md,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  jumpButton: {
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,

@@ -112,6 +112,17 @@ describe('reading', () => {
     );
   });
 
+  it('opens at a target message instead of the first unread one', async () => {
+    const chat = await createChat();
+    await chat.sendAs(ALEX, ...createTexts(80));
+    await chat.sendAs(MAYA, 'Unread');
+    const target = { collection: 'messages', id: chat.listServerMessages()[10]!.id };
+    const { device } = await chat.open(<ChatScreen threadId={chat.threadId} target={target} />);
+
+    expect(await screen.findByText('Note 10')).toBeOnTheScreen();
+    expect(device.client.inbox.getState().items[0]?.unreadMessageCount).toBe(1);
+  });
+
   it('opens a web link', async () => {
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const chat = await createChat();
