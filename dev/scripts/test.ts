@@ -10,7 +10,11 @@ runScript(async () => {
   await prepareTestStack();
   await runJest(['node', 'ios', 'android']);
   await startTestStack();
-  // The Functions emulator starts a process for each concurrent request.
-  await runJest(['emulator', 'ios-emulator', 'android-emulator'], ['--maxWorkers=1']);
+  // The Functions emulator starts a process for each concurrent request. The native flows leave
+  // a gRPC stream that the Firestore emulator never closes, which would keep Jest running.
+  await runJest(
+    ['emulator', 'ios-emulator', 'android-emulator'],
+    ['--maxWorkers=1', '--forceExit'],
+  );
   await runPlaywright('acceptance');
 });
