@@ -4,7 +4,7 @@ export default {
   count_other: '{{count, number}} people',
   subtitle: 'Only you can see them',
   search: 'Search contacts',
-  offline: 'Offline. Changing contacts needs a connection.',
+  offline: 'Offline. You can edit contacts when you’re back.',
   actions: {
     add: 'Add a contact',
     import: 'Import address book',

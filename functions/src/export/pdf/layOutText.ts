@@ -13,6 +13,8 @@ export interface Line {
 }
 
 const TAB_SPACES = '    ';
+// Shaping takes quadratic time, and a longer word is wider than any line.
+const MAX_SHAPED_LENGTH = 500;
 
 function normalizeRun(run: TextRun): TextRun {
   const text = run.text
@@ -115,8 +117,9 @@ export function layOutText(
   }
 
   for (const word of splitWords(runs.map(normalizeRun))) {
-    const size = measureWord(word);
-    if (size.visibleWidth <= maximumWidth) appendWord(word, size);
+    const isOverlong = word.fragments.some(({ text }) => text.length > MAX_SHAPED_LENGTH);
+    const size = isOverlong ? null : measureWord(word);
+    if (size && size.visibleWidth <= maximumWidth) appendWord(word, size);
     else for (const clusterWord of splitIntoClusterWords(word)) appendWord(clusterWord);
   }
   return lines.map(createLine);
