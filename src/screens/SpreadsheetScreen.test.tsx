@@ -21,6 +21,12 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
 }));
 
+// On a busy machine, even a small calculation would continue in a later frame.
+jest.mock('../domain/spreadsheet/timeSlicing', () => ({
+  ...jest.requireActual('../domain/spreadsheet/timeSlicing'),
+  CALCULATION_SLICE_MS: Infinity,
+}));
+
 // A scroll view has no native tag under Jest, and useScrollOffset warns about that.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
@@ -84,6 +90,8 @@ async function pressButtons(...labels: string[]) {
     await flushSync();
   }
 }
+
+afterEach(() => screen.unmount());
 
 describe('keyboards', () => {
   it('check 4: sums three typed numbers with the function keyboard', async () => {

@@ -211,6 +211,13 @@ describe('reading ranges', () => {
     expect(outcome?.result).toMatchObject({ sum: 5, numberCount: 3, valueCount: 4 });
   });
 
+  it('resumes a summary that ran out of time', () => {
+    const { model } = createTestWorkbook(NUMBERS);
+    const task = summarizeRange(model, SHEET_ID, parseRange('A1:A3'));
+    expect(advanceTask(task, 0)).toBeNull();
+    expect(advanceTask(task, Infinity)?.result.sum).toBe(6);
+  });
+
   it('finds shown text and formulas, ignoring case and accents', () => {
     const { model } = createTestWorkbook([['Café', 'tea', '="CA"&"FE"', '=LEN("cafe")']]);
     const outcome = advanceTask(findCells(model, [SHEET_ID], 'cafe'), Infinity);
