@@ -91,8 +91,6 @@ async function pressButtons(...labels: string[]) {
   }
 }
 
-afterEach(() => screen.unmount());
-
 describe('keyboards', () => {
   it('check 4: sums three typed numbers with the function keyboard', async () => {
     await openSheet();
