@@ -23,6 +23,9 @@ import { purgeExpiredData } from '../../functions/src/retention/purgeExpiredData
 import { DAY_MS } from '../../src/domain/api';
 import { createId } from '../../src/domain/ids';
 
+// Each person takes about 20 requests to set up, and several functions start cold.
+jest.setTimeout(180_000);
+
 let maya: Account;
 
 beforeAll(async () => {

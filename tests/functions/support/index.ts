@@ -14,8 +14,6 @@ export { firestore };
 const WAIT_TIMEOUT_MS = 45_000;
 const POLL_INTERVAL_MS = 100;
 
-afterAll(() => firestore.terminate());
-
 export async function readEntity<Name extends CollectionName>(
   collection: Name,
   threadId: string,
