@@ -30,33 +30,35 @@ function listCommentRows(view: ThreadView): HistoryRow[] {
     : [];
 }
 
-function getBulkKey({ kind, actorId, targetCollection, targetId }: ChangeLogEntry): string {
+function getBulkKey({ kind, targetCollection, targetId }: ChangeLogEntry): string {
   const sheetId = targetCollection === 'cells' ? parseCellId(targetId).sheetId : '';
-  return [kind, actorId, targetCollection, sheetId].join('/');
+  return [kind, targetCollection, sheetId].join('/');
+}
+
+function isContinuation(previous: ChangeLogEntry, entry: ChangeLogEntry): boolean {
+  return (
+    previous.count > 1 &&
+    entry.at - previous.at <= BULK_INTERVAL_MS &&
+    getBulkKey(entry) === getBulkKey(previous)
+  );
 }
 
 /** The server groups a bulk action, such as clearing a range, only within each of its batches. */
 function mergeBulkEntries(entries: readonly ChangeLogEntry[]): ChangeLogEntry[] {
-  const mergedEntries: ChangeLogEntry[] = [];
+  const mergedEntries = new Set<ChangeLogEntry>();
+  const latestByActorId = new Map<string, ChangeLogEntry>();
   for (const entry of entries) {
-    const previous = mergedEntries.at(-1);
-    const isContinuation =
-      previous !== undefined &&
-      previous.count > 1 &&
-      entry.at - previous.at <= BULK_INTERVAL_MS &&
-      getBulkKey(entry) === getBulkKey(previous);
-    if (!isContinuation) {
-      mergedEntries.push(entry);
-      continue;
+    const previous = latestByActorId.get(entry.actorId);
+    let mergedEntry = entry;
+    if (previous && isContinuation(previous, entry)) {
+      const lostValues = previous.lostValues.concat(entry.lostValues);
+      mergedEntry = { ...entry, id: previous.id, count: previous.count + entry.count, lostValues };
+      mergedEntries.delete(previous);
     }
-    mergedEntries[mergedEntries.length - 1] = {
-      ...entry,
-      id: previous.id,
-      count: previous.count + entry.count,
-      lostValues: previous.lostValues.concat(entry.lostValues),
-    };
+    mergedEntries.add(mergedEntry);
+    latestByActorId.set(entry.actorId, mergedEntry);
   }
-  return mergedEntries;
+  return [...mergedEntries];
 }
 
 function listChangeRows(view: ThreadView): HistoryRow[] {
