@@ -114,8 +114,11 @@ describe('reading', () => {
 
   it('opens at a target message instead of the first unread one', async () => {
     const chat = await createChat();
-    await chat.sendAs(ALEX, ...createTexts(80));
-    await chat.sendAs(MAYA, 'Unread');
+    await chat.sendAs(MAYA, ...createTexts(80));
+    const lastReadAt = chat.listServerMessages()[78]!.sentAt;
+    await chat.fixture.submitAs(ALEX, chat.threadId, [
+      { type: 'saveMembership', fields: { lastReadAt } },
+    ]);
     const target = { collection: 'messages', id: chat.listServerMessages()[10]!.id };
     const { device } = await chat.open(<ChatScreen threadId={chat.threadId} target={target} />);
 

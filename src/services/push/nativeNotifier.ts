@@ -9,6 +9,9 @@ import type { SystemNotifier } from './types';
 const ANDROID_CHANNEL_ID = 'activity';
 
 export function createNativeNotifier(): SystemNotifier {
+  // Closing Android's prompt foregrounds the app, which calls requestPermission again.
+  let hasPrompted = false;
+
   return {
     async requestPermission() {
       // Android 13 shows its permission prompt only after a channel exists.
@@ -18,8 +21,10 @@ export function createNativeNotifier(): SystemNotifier {
           importance: Notifications.AndroidImportance.HIGH,
         });
       }
-      const permission = await Notifications.getPermissionsAsync();
-      if (permission.status !== 'undetermined') return permission.granted;
+      // Android 13 reports `status: 'denied'` before the first prompt, so `canAskAgain` decides.
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted || !canAskAgain || hasPrompted) return granted;
+      hasPrompted = true;
       return (await Notifications.requestPermissionsAsync()).granted;
     },
 
