@@ -29,6 +29,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 a rightward drag anywhere goes back, which competes with the grid's drags.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 function createNavigationTheme({ dark, colors }: AppTheme): Theme {
   const baseTheme = dark ? DarkTheme : DefaultTheme;
   return {
@@ -63,7 +66,7 @@ export function MainNavigator({ initialState }: { initialState?: InitialState })
             layout={({ state, children }) => <StackLayout state={state}>{children}</StackLayout>}
           >
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Thread" component={ThreadScreen} />
+            <Stack.Screen name="Thread" component={ThreadScreen} options={EDGE_SWIPE_ONLY} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Members" component={MembersScreen} />
             <Stack.Screen name="NewChat" component={NewChatScreen} />
@@ -72,7 +75,11 @@ export function MainNavigator({ initialState }: { initialState?: InitialState })
             <Stack.Screen name="Trash" component={TrashScreen} />
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-            <Stack.Screen name="EmbeddedSheet" component={EmbeddedSheetScreen} />
+            <Stack.Screen
+              name="EmbeddedSheet"
+              component={EmbeddedSheetScreen}
+              options={EDGE_SWIPE_ONLY}
+            />
           </Stack.Navigator>
         </OverlayHost>
       </InboxProvider>
