@@ -67,7 +67,8 @@ export function Overlay({
             <FocusScope onEscape={onDismiss}>
               <KeyboardAvoidingView
                 behavior="padding"
-                keyboardVerticalOffset={-insets.bottom}
+                // Only a sheet at the bottom has an inset of its own to slide under the keyboard.
+                keyboardVerticalOffset={alignment === 'bottom' ? -insets.bottom : 0}
                 style={styles.fill}
               >
                 <View
