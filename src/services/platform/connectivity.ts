@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Connectivity } from '../dependencies';
 
@@ -6,8 +7,19 @@ export function createNativeConnectivity(): Connectivity {
   // The app's own requests tell whether its server is reachable, so no third party is probed.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    subscribe: (listener) =>
-      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    subscribe(listener) {
+      const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
+        listener(isConnected !== false),
+      );
+      // iOS sends no network events to a suspended app.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
   };
 }
 

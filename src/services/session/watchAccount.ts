@@ -1,6 +1,6 @@
 import { onAuthStateChanged } from 'firebase/auth';
-import { disableNetwork, doc, enableNetwork, onSnapshot } from 'firebase/firestore';
-import { AppState } from 'react-native';
+import { disableNetwork, doc, enableNetwork, onSnapshot, type Firestore } from 'firebase/firestore';
+import { AppState, Platform } from 'react-native';
 
 import { userSchema, type User } from '../../domain/api';
 import { createRetryTimer } from '../../sync/retryTimer';
@@ -47,6 +47,12 @@ export function watchAccount(
   };
 }
 
+/** The SDK queues both calls in order. Listeners resume from their last snapshot. */
+function restartStreams(firestore: Firestore): void {
+  void disableNetwork(firestore);
+  void enableNetwork(firestore);
+}
+
 /** Tells the sync client about the network, and has it retry when the app returns to the front. */
 export function watchConnection(
   { firebase: { firestore }, connectivity }: Dependencies,
@@ -60,8 +66,14 @@ export function watchConnection(
     void (isConnected ? enableNetwork(firestore) : disableNetwork(firestore));
     syncClient.setConnected(isConnected);
   });
+  let wasInBackground = false;
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active' && isConnected) syncClient.setConnected(true);
+    if (appState === 'background') wasInBackground = true;
+    if (appState !== 'active') return;
+    // A suspended app's streams can die silently, and the SDK sees no visibility events on a phone.
+    if (isConnected && wasInBackground && Platform.OS !== 'web') restartStreams(firestore);
+    if (isConnected) syncClient.setConnected(true);
+    wasInBackground = false;
   });
   return () => {
     unsubscribe();
