@@ -45,10 +45,17 @@ function setWindowWidth(width: number) {
 async function createListOwner() {
   const fixture = createSyncFixture();
   const threadId = await fixture.createThread('tasklist', { title: 'Groceries' });
-  return { threadId, state: createSignedInState(await fixture.startDevice()) };
+  const device = await fixture.startDevice();
+  // The tab view sets state from a timer, which must fire only inside `act`.
+  jest.useFakeTimers();
+  return { threadId, state: createSignedInState(device) };
 }
 
-afterEach(() => setWindowWidth(390));
+beforeEach(() => actions.start.mockClear());
+afterEach(() => {
+  setWindowWidth(390);
+  jest.useRealTimers();
+});
 
 describe('SessionRouter', () => {
   it('opens a link that arrived during sign-in', async () => {
@@ -89,6 +96,15 @@ describe('SessionRouter', () => {
 
     expect(await screen.findByText('Groceries')).toBeOnTheScreen();
     logError.mockRestore();
+  });
+
+  it('offers a retry when the local store cannot be opened', async () => {
+    render(<TestApp state={{ status: 'failed', error: new Error('getItem failed') }} />);
+    await screen.findByText('Couldn’t open your data');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+    expect(actions.start).toHaveBeenCalled();
   });
 
   it('offers to take over from another tab', async () => {

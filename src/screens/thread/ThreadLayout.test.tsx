@@ -139,6 +139,25 @@ describe('ThreadLayout', () => {
     expect(leaveThread).toHaveBeenCalledWith(expect.anything(), threadId);
   });
 
+  it('warns when an edit cannot be stored', async () => {
+    const { device, threadId } = await openSharedList();
+    device.storage.capacity = 0;
+
+    await editOffline(device, threadId, 'Oat milk');
+
+    expect(await screen.findByText(/This device is out of storage/)).toBeOnTheScreen();
+  });
+
+  it('leads the owner of a deleted thread to Trash', async () => {
+    const { fixture, threadId, navigation } = await openSharedList();
+    await act(() => fixture.deleteThread(threadId));
+    await screen.findByText('This is in your Trash');
+
+    await pressButton('Open Trash');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Trash');
+  });
+
   it('refuses to delete while offline', async () => {
     const { device, threadId } = await openSharedList();
     await editOffline(device, threadId, 'Oat milk');
