@@ -40,6 +40,8 @@ test('a cancelled import adds nothing, and a retried one adds each note once', a
   await page.getByRole('button', { name: 'Try again' }).tap();
   await expect(page.getByText('2 documents are ready')).toBeVisible();
   await expect(page.getByText('1 image')).toBeVisible();
+  // A row of the summary is enabled once the Inbox has its thread.
+  await expect(page.getByRole('button', { name: 'Recipes', exact: true })).toBeEnabled();
 
   await goOffline(page);
   await expect(page.getByText('Needs a connection', { exact: true })).toBeVisible();
