@@ -1,4 +1,13 @@
-import { createAccount, createThread, dragByTouch, expect, shareThread, test } from './support';
+import type { Operation } from '../../src/domain/operations/operation';
+import {
+  createAccount,
+  createThread,
+  dragByTouch,
+  expect,
+  shareThread,
+  submitOperations,
+  test,
+} from './support';
 import {
   createTaskOperations,
   createTexts,
@@ -58,6 +67,45 @@ test('tasks are reordered, scrolled and deleted by touch', async ({ openApp }) =
     await expect
       .poll(async () => (await listTaskTexts(page)).slice(-2))
       .toEqual(['Task 100', 'Task 2']);
+  });
+});
+
+test('the visible tasks stay in position when the rows above them change', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const tasks = createTaskOperations(createTexts('Task', 60));
+  const threadId = await createThread(alex, 'tasklist', 'Packing', tasks);
+  const page = await openApp(alex, { threadId });
+  const getTop = async () => Math.round((await getTask(page, 'Task 25').boundingBox())!.y);
+
+  async function editRemotely(operation: Operation, expectedProgress: string) {
+    await submitOperations(alex, threadId, [operation]);
+    await expect(page.getByRole('progressbar', { name: expectedProgress })).toBeVisible();
+  }
+  const insertTask = (id: string, order: number): Operation => ({
+    type: 'saveTask',
+    id,
+    fields: { text: id, order },
+  });
+  const checkTask = (id: string): Operation => ({ type: 'saveTask', id, fields: { done: true } });
+
+  await test.step('an unscrolled list shows a new first task', async () => {
+    await expect(getTask(page, 'Task 1')).toBeVisible();
+    await editRemotely(insertTask('Passport', -1), '0 of 61 done');
+    await expect(getTask(page, 'Passport')).toBeInViewport({ ratio: 1 });
+  });
+
+  await page.getByTestId('task-list').evaluate((list) => list.scrollBy(0, 1_250));
+  await expect(getTask(page, 'Task 25')).toBeInViewport();
+  const expectedTop = await getTop();
+
+  await test.step('a task is inserted above', async () => {
+    await editRemotely(insertTask('Tickets', -2), '0 of 62 done');
+    await expect.poll(getTop).toBe(expectedTop);
+  });
+
+  await test.step('a task above is checked', async () => {
+    await editRemotely(checkTask('Passport'), '1 of 62 done');
+    await expect.poll(getTop).toBe(expectedTop);
   });
 });
 

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { getRowShift } from '../../hooks/tasks/dragGeometry';
 import { useDragReorder } from '../../hooks/tasks/useDragReorder';
+import { useScrollAnchor } from '../../hooks/tasks/useScrollAnchor';
 import type { TaskListItem } from '../../hooks/tasks/useTaskSections';
 import { useTargetHighlight } from '../../hooks/useTargetHighlight';
 import { sizes, spacing } from '../../styles/theme';
@@ -12,7 +13,7 @@ import { DoneSectionHeader, type DoneSectionHandlers } from './DoneSectionHeader
 import { TaskRow, type TaskRowContext } from './TaskRow';
 
 const SHIFT_TRANSITION = { transitionProperty: 'transform', transitionDuration: 150 } as const;
-// Anchoring would make the viewport follow a task that is checked or dragged away.
+// `useScrollAnchor` replaces FlashList's anchoring.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface TaskRowsProps {
@@ -30,6 +31,11 @@ interface TaskRowsProps {
 
 function getItemKey(item: TaskListItem): string {
   return 'type' in item ? item.type : item.id;
+}
+
+/** Changes when the task is reordered, or enters or leaves the Done section. */
+function getPositionKey(item: TaskListItem, isOpen: boolean): string {
+  return 'type' in item ? item.type : `${item.id}:${isOpen ? item.order : 'done'}`;
 }
 
 // A cell is recycled only within its type, so the handle of a running drag is never unmounted.
@@ -64,6 +70,13 @@ export function TaskRows({
     getKey: getItemKey,
     onMove,
   });
+  const isDragging = drag !== null;
+  // A drag has already shifted the rows, so its drop needs no correction.
+  const positionKeys = useMemo(
+    () => (isDragging ? [] : items.map((item, index) => getPositionKey(item, index < openCount))),
+    [isDragging, items, openCount],
+  );
+  const anchorHandlers = useScrollAnchor(listRef, positionKeys);
   const liftedItem = drag?.items[drag.fromIndex];
   const liftedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: liftedTop.get() }] }));
 
@@ -121,6 +134,7 @@ export function TaskRows({
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         onLoad={onLoad}
+        {...anchorHandlers}
       />
       {liftedItem && !('type' in liftedItem) && (
         <Animated.View aria-hidden style={[styles.liftedLayer, liftedStyle]}>
