@@ -9,6 +9,7 @@ import {
   test,
 } from './support';
 import { chooseFile } from './support/files';
+import { countUserDocuments } from './support/pushes';
 
 /** The keys and values of every IndexedDB store and of localStorage, as JSON. */
 async function readDeviceStorage(page: Page) {
@@ -58,6 +59,19 @@ test('a deletion on another device signs this one out and erases its data', asyn
 
   await expect(page.getByRole('textbox', { name: 'Email address' })).toBeVisible();
   expect(await readDeviceStorage(page)).not.toContain('Private diary');
+});
+
+test('signing out deletes the device token', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const chatId = await createThread(alex, 'chat', 'Family');
+  await shareThread(alex, chatId, await createAccount('Maya Chen'));
+  const page = await openApp(alex, { path: '/settings', permissions: ['notifications'] });
+  await expect.poll(() => countUserDocuments('deviceTokens', alex.userId)).toBe(1);
+
+  await page.getByRole('button', { name: 'Sign out' }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
+
+  await expect.poll(() => countUserDocuments('deviceTokens', alex.userId)).toBe(0);
 });
 
 test('Settings saves a profile, restores from Trash, and signs out without leaving data', async ({
