@@ -5,8 +5,8 @@ import type {
 import { updateEntity } from '../../src/domain/createEntities';
 import type { CollectionName, EntityMap, EntityRecord } from '../../src/domain/entities';
 import { createId } from '../../src/domain/ids';
+import { getOrCreate } from '../../src/domain/maps';
 import { createEmitter } from '../../src/sync/emitter';
-import { getOrCreate } from '../../src/sync/maps';
 import type { Runtime } from '../../src/sync/ports';
 
 export type MemoryDatabase = ReturnType<typeof createMemoryDatabase>;

@@ -2,6 +2,7 @@ import type { CellValue } from '../../formula';
 import type { Cell, CellChunk } from '../entities';
 import type { CellFormat } from '../fields';
 import { parseCellId } from '../ids';
+import { getOrCreate } from '../maps';
 import { createImportedCells, type ImportedCells } from './importedCells';
 import type { GridPosition, GridSize } from './range';
 import type { AxisLayout, SheetLayout } from './sheetLayout';
@@ -83,9 +84,9 @@ export function createCellStore(): CellStore {
 
   function setCell(cellId: string, cell: Cell | undefined): void {
     const { sheetId, rowId, columnId } = parseCellId(cellId);
-    const editedRows = getOrInsert(editedRowsBySheet, sheetId, (): EditedRows => new Map());
-    const editedRow = getOrInsert(editedRows, rowId, () => new Map<string, Cell>());
-    getOrInsert(editedColumnIdsBySheet, sheetId, () => new Set<string>()).add(columnId);
+    const editedRows = getOrCreate(editedRowsBySheet, sheetId, (): EditedRows => new Map());
+    const editedRow = getOrCreate(editedRows, rowId, () => new Map<string, Cell>());
+    getOrCreate(editedColumnIdsBySheet, sheetId, () => new Set<string>()).add(columnId);
     if (cell) editedRow.set(columnId, cell);
     else editedRow.delete(columnId);
   }
@@ -101,12 +102,4 @@ export function createCellStore(): CellStore {
   }
 
   return { getContent, getBounds, setCell, setChunks };
-}
-
-function getOrInsert<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
-  const existingValue = map.get(key);
-  if (existingValue) return existingValue;
-  const value = create();
-  map.set(key, value);
-  return value;
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { EntityKey, EntityRecord, Membership, Thread } from '../../domain/entities';
+import { getOrCreate } from '../../domain/maps';
 import { isActiveMember } from '../../domain/permissions';
 import { createDerivedState, createEmitter } from '../emitter';
-import { getOrCreate } from '../maps';
 import type { InboxCollectionName } from '../ports';
 import type { OperationQueue } from '../queue/operationQueue';
 import {

@@ -1,10 +1,10 @@
 import { formatEntityKey, type EntityKey } from '../../domain/entities';
 import { createId } from '../../domain/ids';
+import { getOrCreate } from '../../domain/maps';
 import { selectBatchItems, type BatchResponse } from '../../domain/operations/batch';
 import { getTargetKey, type Operation } from '../../domain/operations/operation';
 import type { RefusalReason } from '../../domain/operations/result';
 import { createEmitter } from '../emitter';
-import { getOrCreate } from '../maps';
 import type { Runtime } from '../ports';
 import type { AccountStorage } from '../storage/accountStorage';
 import { openPersistentMap } from '../storage/persistentMap';

@@ -1,5 +1,5 @@
 import { CONTENT_COLLECTIONS, type Thread } from '../../domain/entities';
-import { getOrCreate } from '../maps';
+import { getOrCreate } from '../../domain/maps';
 import { getChangesStart } from '../replica/cursor';
 import { createRetryTimer } from '../retryTimer';
 import type { Unsubscribe } from '../types';

@@ -1,6 +1,6 @@
+import { getOrCreate } from '../../domain/maps';
 import { createDigest } from '../inbox/digest';
 import type { InboxReplica } from '../inbox/inboxReplica';
-import { getOrCreate } from '../maps';
 import type { Runtime } from '../ports';
 import type { OperationQueue } from '../queue/operationQueue';
 import type { StorageScheduler, WritePriority } from '../storage/storageScheduler';

@@ -7,8 +7,8 @@ import {
   type EntityMap,
   type EntityRecord,
 } from '../../domain/entities';
+import { getOrCreate } from '../../domain/maps';
 import { createEmitter } from '../emitter';
-import { getOrCreate } from '../maps';
 import { createShardedStore } from '../storage/shardedStore';
 import type { StorageScheduler } from '../storage/storageScheduler';
 import type { Unsubscribe } from '../types';

@@ -6,9 +6,9 @@ import type {
   EntityMap,
   Message,
 } from '../../domain/entities';
+import { getOrCreate } from '../../domain/maps';
 import { createEmitter } from '../emitter';
 import type { InboxReplica } from '../inbox/inboxReplica';
-import { getOrCreate } from '../maps';
 import type { OperationQueue } from '../queue/operationQueue';
 import type { ThreadLoadState, ThreadView, WindowedCollectionName } from '../types';
 import { compareByWindowTime, getWindowTime, isWindowed, WINDOWED_COLLECTIONS } from './cursor';

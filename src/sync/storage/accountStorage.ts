@@ -1,4 +1,4 @@
-import { getOrCreate } from '../maps';
+import { getOrCreate } from '../../domain/maps';
 import type { KeyValueStorage } from '../ports';
 
 // A key is `sheaf:<userId>:<group>:<name>`.

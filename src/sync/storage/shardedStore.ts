@@ -1,4 +1,4 @@
-import { getOrCreate } from '../maps';
+import { getOrCreate } from '../../domain/maps';
 import type { AccountStorage } from './accountStorage';
 
 const SHARD_VALUE_COUNT = 100;

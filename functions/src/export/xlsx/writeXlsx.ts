@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
+import { getOrCreate } from '../../../../src/domain/maps';
 import {
   createWorkbookModel,
   DEFAULT_COLUMN_WIDTH,
@@ -56,8 +57,7 @@ function getExportedSize(
 function groupTextsByLabel(comments: readonly CellComment[]): Map<string, string[]> {
   const textsByLabel = new Map<string, string[]>();
   for (const comment of comments) {
-    const label = formatCellLabel(comment);
-    textsByLabel.set(label, [...(textsByLabel.get(label) ?? []), comment.text]);
+    getOrCreate(textsByLabel, formatCellLabel(comment), () => []).push(comment.text);
   }
   return textsByLabel;
 }

@@ -1,3 +1,4 @@
+import { getOrCreate } from '../../../domain/maps';
 import { compareByOrder, planInsertion, type Ordered } from '../../../domain/order';
 
 /** The orders to save so that the blocks sort as `blockIds`, given the stored `orders`. */
@@ -13,9 +14,7 @@ export function planOrders(
     if (order !== undefined && (!previousItem || compareByOrder(previousItem, { id, order }) < 0)) {
       sortedItems.push({ id, order });
     } else {
-      const insertedIds = insertions.get(sortedItems.length) ?? [];
-      insertions.set(sortedItems.length, insertedIds);
-      insertedIds.push(id);
+      getOrCreate(insertions, sortedItems.length, () => []).push(id);
     }
   }
 
