@@ -1,6 +1,6 @@
 import type { PushNotification } from '../src/domain/api';
-import { createListenerSet } from '../src/services/push/listenerSet';
-import type { PushGateway } from '../src/services/push/types';
+import type { PushGateway, PushListener } from '../src/services/push/types';
+import { createEmitter } from '../src/sync/emitter';
 
 type FakePushGatewayOptions = {
   /** null simulates a denied permission. */
@@ -19,21 +19,21 @@ export function createFakePushGateway({
   token = 'fake-installation-token',
   script = [],
 }: FakePushGatewayOptions = {}): FakePushGateway {
-  const receiveListeners = createListenerSet();
-  const openListeners = createListenerSet();
+  const receiveEmitter = createEmitter<Parameters<PushListener>>();
+  const openEmitter = createEmitter<Parameters<PushListener>>();
   const remainingSteps = [...script];
 
   return {
     async register() {
       if (token === null) return null;
       for (const { delayMs, notification } of remainingSteps.splice(0)) {
-        setTimeout(() => receiveListeners.notify(notification), delayMs);
+        setTimeout(() => receiveEmitter.emit(notification), delayMs);
       }
       return token;
     },
-    onReceive: receiveListeners.add,
-    onOpen: openListeners.add,
-    emit: receiveListeners.notify,
-    open: openListeners.notify,
+    onReceive: receiveEmitter.subscribe,
+    onOpen: openEmitter.subscribe,
+    emit: receiveEmitter.emit,
+    open: openEmitter.emit,
   };
 }

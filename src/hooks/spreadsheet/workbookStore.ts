@@ -1,5 +1,6 @@
 import { isLive, type EntityKey } from '../../domain/entities';
 import { createWorkbookModel, type DisplaySource } from '../../domain/spreadsheet';
+import { createEmitter } from '../../sync/emitter';
 import type { Observable, ThreadView } from '../../sync/types';
 
 /** A new object after every change. `model` itself is mutable and keeps its identity. */
@@ -20,12 +21,13 @@ function readSnapshot(view: ThreadView, locale: string, revision: number): Workb
     cellChunks: view.listEntities('cellChunks'),
   };
   const model = createWorkbookModel(entities, locale);
+  model.setComments(view.listEntities('cellComments'));
   return { model, commentedCellIds: listCommentedCellIds(view), revision };
 }
 
 /** A workbook model that follows `view`, and lives as long as it does. */
 export function createWorkbookStore(view: ThreadView, locale: string): WorkbookStore {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let snapshot = readSnapshot(view, locale, 0);
   let loadState = view.getLoadState();
 
@@ -42,6 +44,7 @@ export function createWorkbookStore(view: ThreadView, locale: string): WorkbookS
       if (collection === 'cells') model.setCell(id, view.getEntity('cells', id));
     }
     if (collections.has('cellComments')) {
+      model.setComments(view.listEntities('cellComments'));
       return { model, commentedCellIds: listCommentedCellIds(view), revision: revision + 1 };
     }
     const hasChanged = (['sheets', 'cellChunks', 'cells'] as const).some((name) =>
@@ -53,14 +56,8 @@ export function createWorkbookStore(view: ThreadView, locale: string): WorkbookS
   view.subscribe((changedKeys) => {
     const previousSnapshot = snapshot;
     snapshot = applyChanges(changedKeys);
-    if (snapshot !== previousSnapshot) listeners.forEach((listener) => listener());
+    if (snapshot !== previousSnapshot) emitter.emit();
   });
 
-  return {
-    getState: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { getState: () => snapshot, subscribe: emitter.subscribe };
 }

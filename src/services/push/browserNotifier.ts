@@ -1,9 +1,9 @@
+import { createEmitter } from '../../sync/emitter';
 import { describeNotification } from '../../utils/describeNotification';
-import { createListenerSet } from './listenerSet';
-import type { SystemNotifier } from './types';
+import type { SystemNotifier, PushListener } from './types';
 
 export function createBrowserNotifier(): SystemNotifier {
-  const openListeners = createListenerSet();
+  const openEmitter = createEmitter<Parameters<PushListener>>();
   return {
     async requestPermission() {
       return 'Notification' in window && (await Notification.requestPermission()) === 'granted';
@@ -15,10 +15,10 @@ export function createBrowserNotifier(): SystemNotifier {
       systemNotification.addEventListener('click', () => {
         window.focus();
         systemNotification.close();
-        openListeners.notify(notification);
+        openEmitter.emit(notification);
       });
     },
 
-    onOpen: openListeners.add,
+    onOpen: openEmitter.subscribe,
   };
 }

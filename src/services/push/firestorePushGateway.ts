@@ -3,14 +3,14 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { AppState } from 'react-native';
 
 import { pushNotificationSchema, type PushNotification } from '../../domain/api';
+import { createEmitter } from '../../sync/emitter';
 import { getAccountKeyPrefix } from '../../sync/storage/accountStorage';
 import type { Unsubscribe } from '../../sync/types';
 import type { LocalStorage } from '../dependencies';
 import type { Firebase } from '../firebase';
 import { listenWithRetry } from '../listenWithRetry';
 import { queryPushNotifications } from '../queries';
-import { createListenerSet } from './listenerSet';
-import type { PushGateway, SystemNotifier } from './types';
+import type { PushGateway, SystemNotifier, PushListener } from './types';
 
 // Anything older is left to the unread badges.
 const MAX_NOTIFICATION_AGE_MS = 10 * 60_000;
@@ -21,11 +21,11 @@ export function createFirestorePushGateway(
   storage: LocalStorage,
   notifier: SystemNotifier,
 ): PushGateway {
-  const receiveListeners = createListenerSet();
+  const receiveEmitter = createEmitter<Parameters<PushListener>>();
   let registration: { userId: string; token: Promise<string> } | null = null;
 
   function deliverNotification(notification: PushNotification): void {
-    if (AppState.currentState !== 'background') return receiveListeners.notify(notification);
+    if (AppState.currentState !== 'background') return receiveEmitter.emit(notification);
     // The user can withdraw the permission at any time; the badges still count the event.
     notifier.showNotification(notification).catch(() => undefined);
   }
@@ -87,7 +87,7 @@ export function createFirestorePushGateway(
       if (registration?.userId !== userId) registration = { userId, token: startListening(userId) };
       return registration.token;
     },
-    onReceive: receiveListeners.add,
+    onReceive: receiveEmitter.subscribe,
     onOpen: notifier.onOpen,
   };
 }
