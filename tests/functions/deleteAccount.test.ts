@@ -14,7 +14,7 @@ import {
   shareThread,
   signIn,
   submitOperations,
-  waitUntil,
+  waitForServer,
 } from './support';
 
 import { auth } from '../../functions/src/common/admin';
@@ -79,7 +79,7 @@ describe('after deleteAccount', () => {
     deletionTime = Date.now();
     await data.person.call('deleteAccount', { userId });
     // The erasure deletes these last.
-    await waitUntil(
+    await waitForServer(
       async () => (await listDocuments('pushNotifications', 'userId', userId)).length === 0,
     );
   });

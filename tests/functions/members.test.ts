@@ -10,7 +10,7 @@ import {
   saveDisplayName,
   shareThread,
   signIn,
-  waitUntil,
+  waitForServer,
 } from './support';
 
 import { consumeRateLimit } from '../../functions/src/common/rateLimit';
@@ -230,6 +230,6 @@ it('copies a new name to memberships without reordering the Inbox', async () => 
 
   await saveDisplayName(ines, 'Ines Costa');
 
-  await waitUntil(async () => (await readMembership(ines))?.displayName === 'Ines Costa');
+  await waitForServer(async () => (await readMembership(ines))?.displayName === 'Ines Costa');
   expect(await readThread()).toMatchObject({ version: version + 1, lastActivityAt });
 });

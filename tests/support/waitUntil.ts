@@ -1,9 +1,7 @@
-const POLL_INTERVAL_MS = 5;
-
-export async function waitUntil(isDone: () => unknown, timeoutMs = 20_000) {
+export async function waitUntil(isDone: () => unknown, timeoutMs = 20_000, pollIntervalMs = 5) {
   const deadline = Date.now() + timeoutMs;
   while (!(await isDone())) {
     if (Date.now() > deadline) throw new Error(`${isDone} was not true within ${timeoutMs} ms`);
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await new Promise((resolve) => setTimeout(resolve, pollIntervalMs));
   }
 }

@@ -1,10 +1,10 @@
 import './environment';
 
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createAccount, createThread, shareThread } from '../../../dev/client';
 import { firestore } from '../../../functions/src/common/admin';
 import { getEntityReference } from '../../../functions/src/common/entities';
 import type { CollectionName, EntityMap, ThreadType } from '../../../src/domain/entities';
+import { waitUntil } from '../../support/waitUntil';
 
 export * from '../../../dev/client';
 export * from './database';
@@ -28,12 +28,9 @@ export async function listDocuments(collection: string, field: string, value: un
   return docs.map((snapshot) => snapshot.data());
 }
 
-export async function waitUntil(isSatisfied: () => Promise<boolean> | boolean) {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!(await isSatisfied())) {
-    if (Date.now() > deadline) throw new Error(`Timeout while waiting until ${isSatisfied}`);
-    await sleep(POLL_INTERVAL_MS);
-  }
+/** `waitUntil` with a timeout and a poll interval that suit a condition on the emulators. */
+export function waitForServer(isDone: () => Promise<boolean> | boolean) {
+  return waitUntil(isDone, WAIT_TIMEOUT_MS, POLL_INTERVAL_MS);
 }
 
 /** Three new accounts that share a new thread. The commenter joined before the editor. */
