@@ -16,7 +16,7 @@ function createTextSchema(maximumLength: number): z.ZodString {
 export const titleSchema = createTextSchema(LIMITS.titleLength);
 export const messageTextSchema = createTextSchema(LIMITS.messageLength);
 export const commentBodySchema = createTextSchema(LIMITS.commentLength);
-export const taskTextSchema = createTextSchema(LIMITS.taskLength);
+const taskTextSchema = createTextSchema(LIMITS.taskLength);
 export const sheetNameSchema = createTextSchema(LIMITS.sheetNameLength);
 export const mentionIdsSchema = z.array(idSchema).max(LIMITS.memberCount);
 

@@ -4,7 +4,7 @@ import type { ThreadView } from '../sync/types';
 import type { BlockEdit, EditorBlock, HostMessage, PageSettings } from './protocol';
 
 /** The page reports every keystroke, and the session collects them for this long. */
-export const SUBMIT_DELAY_MS = 200;
+const SUBMIT_DELAY_MS = 200;
 
 /** The host's half of the synchronization, for one load of the page. */
 export type EditorSession = {

@@ -70,8 +70,6 @@ export type TestDevice = {
   network: ReturnType<typeof createTestNetwork>;
 };
 
-export type SyncFixture = ReturnType<typeof createSyncFixture>;
-
 /** The real sync client and the real batch handler, connected in memory. */
 export function createSyncFixture() {
   const database = createMemoryDatabase(SYSTEM_RUNTIME);

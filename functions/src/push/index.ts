@@ -1,2 +1,1 @@
-export type { CommittedBatch } from './pushEvents';
 export { sendPushNotifications } from './sendPushNotifications';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 
 /** Normalizes an address, so that its case and surrounding spaces never matter. */
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());

@@ -7,7 +7,7 @@ export const SIGN_IN_LOCK_DURATION_MS = 10 * 60_000;
 export const SIGN_IN_RESEND_INTERVAL_MS = 30_000;
 export const MAX_SIGN_IN_FAILURES = 5;
 
-export const signInCodeSchema = z.string().trim().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
+const signInCodeSchema = z.string().trim().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/);
 
 export const requestCodeRequestSchema = z.object({ email: emailSchema });
 export const verifyCodeRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });

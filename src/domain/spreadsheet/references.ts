@@ -3,7 +3,7 @@ import { getDefaultLineId, getDefaultLineIndex, type AxisName } from '../sheetAx
 // One scanner reads references in A1 notation and in stored formulas, which no formula parser
 // accepts: a stored reference may name an inserted row (12 digits) or column ("~" and 8 letters).
 
-export const REFERENCE_ERROR = '#REF!';
+const REFERENCE_ERROR = '#REF!';
 
 /** The last row and column that A1 notation can name. */
 export const LAST_LINE_INDEX: Record<AxisName, number> = { rows: 1_048_575, columns: 16_383 };

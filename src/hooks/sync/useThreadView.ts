@@ -37,10 +37,6 @@ export function useEntity<Name extends CollectionName>(
   return useViewValue(threadId, (view) => view.getEntity(collection, id));
 }
 
-export function useIsPending(threadId: string, collection: CollectionName, id: string): boolean {
-  return useViewValue(threadId, (view) => view.isPending(collection, id));
-}
-
 /** The current members, in the order that they joined. */
 export function useMembers(threadId: string): Membership[] {
   const memberships = useEntities(threadId, 'memberships');

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { THREAD_TYPES } from '../../../src/domain/entities';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const deviceIndex = fc.nat(DEVICE_COUNT - 1);
 const threadIndex = fc.nat(3);

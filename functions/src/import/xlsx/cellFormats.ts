@@ -23,7 +23,7 @@ function getHue(red: number, green: number, blue: number): number {
 }
 
 /** Black and white are the defaults, which each theme draws in its own way. */
-export function findNearestColor(red: number, green: number, blue: number): CellColor | undefined {
+function findNearestColor(red: number, green: number, blue: number): CellColor | undefined {
   const [darkest, brightest] = [Math.min(red, green, blue), Math.max(red, green, blue)];
   if (darkest >= WHITE_THRESHOLD || brightest <= BLACK_THRESHOLD) return undefined;
   if (brightest - darkest < MINIMUM_CHROMA) return 'gray';

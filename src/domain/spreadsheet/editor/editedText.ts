@@ -45,7 +45,7 @@ export function replaceText({ text: previous, caret }: EditedText, text: string)
 }
 
 /** Whether a reference belongs at the caret: after an operator, a bracket or a comma. */
-export function isAwaitingReference(edited: EditedText): boolean {
+function isAwaitingReference(edited: EditedText): boolean {
   const prefix = getTextBeforeCaret(edited);
   return (
     prefix.startsWith('=') &&

@@ -42,7 +42,7 @@ export function searchFunctions(query: string): FunctionInfo[] {
 }
 
 /** "range" or "[sum_range]". */
-export function formatParameter({ name, isOptional }: ParameterInfo): string {
+function formatParameter({ name, isOptional }: ParameterInfo): string {
   return isOptional ? `[${name}]` : name;
 }
 

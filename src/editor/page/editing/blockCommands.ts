@@ -43,7 +43,7 @@ export function setFormat(
 
 type SelectedBlock = { position: number; format: BlockFormat };
 
-export function listSelectedBlocks({ doc, selection }: EditorState): SelectedBlock[] {
+function listSelectedBlocks({ doc, selection }: EditorState): SelectedBlock[] {
   const blocks: SelectedBlock[] = [];
   doc.nodesBetween(selection.from, selection.to, (node, position) => {
     if (node.isTextblock) blocks.push({ position, format: getFormat(node) });
