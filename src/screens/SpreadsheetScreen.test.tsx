@@ -1,14 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
-import * as Haptics from 'expo-haptics';
-import { PointerType, State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
-import { ALEX, createSyncFixture, MAYA, renderScreen, TOM } from '../../tests/support';
+import { TOM } from '../../tests/support';
+import {
+  flushSync,
+  getCell,
+  openSheet,
+  pressButtons,
+  pressCell,
+  saveCell,
+  SHEET_ID,
+} from '../../tests/support/spreadsheetScreen';
 import type { Operation } from '../domain/operations/operation';
-import type { ThreadTarget } from '../navigation/routes';
-import { SpreadsheetScreen } from './SpreadsheetScreen';
 
 jest.mock('expo-clipboard', () => ({
   getStringAsync: jest.fn(async () => ''),
@@ -27,179 +30,7 @@ jest.mock('../domain/spreadsheet/timeSlicing', () => ({
   CALCULATION_SLICE_MS: Infinity,
 }));
 
-// A scroll view has no native tag under Jest, and useScrollOffset warns about that.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
-
-const SHEET_ID = 'budget';
-
-const saveCell = (label: string, raw: string): Operation => ({
-  type: 'saveCell',
-  id: `${SHEET_ID}-${label}`,
-  fields: { raw },
-});
-
-type OpenOptions = {
-  user?: typeof ALEX;
-  operations?: Operation[];
-  target?: ThreadTarget;
-  embeddedSheetId?: string;
-};
-
-async function openSheet(
-  inputs: Record<string, string> = {},
-  { user = ALEX, operations = [], ...props }: OpenOptions = {},
-) {
-  const fixture = createSyncFixture();
-  const threadId = await fixture.createThread('spreadsheet', {
-    editors: [MAYA],
-    operations: [
-      { type: 'saveSheet', id: SHEET_ID, fields: { name: 'Budget', order: 1 } },
-      ...Object.entries(inputs).map(([label, raw]) => saveCell(label, raw)),
-      ...operations,
-    ],
-  });
-  await fixture.addMember(threadId, TOM, 'commenter');
-  const device = await fixture.startDevice(user);
-  const rendered = await renderScreen(<SpreadsheetScreen threadId={threadId} {...props} />, device);
-  await screen.findByTestId('sheet-grid', { includeHiddenElements: true });
-  return {
-    ...rendered,
-    editAsMaya: (...edits: Operation[]) => act(() => fixture.submitAs(MAYA, threadId, edits)),
-    readServerCell: (label: string) =>
-      fixture.database.getEntity('cells', threadId, `${SHEET_ID}-${label}`),
-  };
-}
-
-const getCell = (label: string) => screen.getByTestId(`cell-${label}`);
 const listCells = () => screen.getAllByTestId(/^cell-/);
-const getFormulaBar = () => screen.getByLabelText('Formula bar');
-const getKeyCapture = () => screen.getByLabelText(/^Selection /);
-const getSelectionLabel = () => screen.getByTestId('selection-label');
-
-/** Lets the in-memory server confirm the pending operations. */
-const flushSync = () => act(() => new Promise((resolve) => setTimeout(resolve)));
-
-async function pressCell(label: string) {
-  fireEvent.press(getCell(label), { nativeEvent: {} });
-  await flushSync();
-}
-
-async function pressButtons(...labels: string[]) {
-  for (const label of labels) {
-    fireEvent.press(screen.getAllByLabelText(label).at(-1)!, { nativeEvent: {} });
-    await flushSync();
-  }
-}
-
-describe('keyboards', () => {
-  it('check 4: sums three typed numbers with the function keyboard', async () => {
-    await openSheet();
-    await pressButtons('1', 'Enter', '2', 'Enter', '3', 'Enter', 'Functions', 'SUM');
-    await pressCell('A1');
-    await pressButtons('Colon');
-    await pressCell('A3');
-    await pressButtons('Confirm');
-    expect(getCell('A4')).toHaveTextContent('6');
-  });
-
-  it('check 5: explains a circular reference', async () => {
-    await openSheet();
-    await pressButtons('Equals');
-    await pressCell('A1');
-    await pressButtons('Confirm');
-    expect(getCell('A1')).toHaveTextContent('#CIRC');
-    expect(screen.getByText(/depends on its own result/)).toBeOnTheScreen();
-  });
-
-  it('inserts a key at the caret, with haptic feedback', async () => {
-    await openSheet();
-    await pressButtons('1', '3');
-    fireEvent(getFormulaBar(), 'selectionChange', {
-      nativeEvent: { selection: { start: 1, end: 1 } },
-    });
-    jest.mocked(Haptics.selectionAsync).mockClear();
-    await pressButtons('2');
-    expect(getFormulaBar()).toHaveTextContent('123');
-    expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);
-  });
-
-  it('repeats a held key', async () => {
-    await openSheet();
-    await pressButtons('1', '2', '3');
-    fireEvent(screen.getByLabelText('Backspace'), 'longPress');
-    await waitFor(() => expect(getFormulaBar()).toHaveTextContent(''));
-    fireEvent(screen.getByLabelText('Backspace'), 'pressOut');
-  });
-
-  it('picks a range by dragging and hints at the next argument', async () => {
-    await openSheet();
-    await pressButtons('Functions', 'SUMIF');
-    const touch = { x: 100, y: 50, absoluteX: 100, absoluteY: 50, pointerType: PointerType.TOUCH };
-    act(() =>
-      fireGestureHandler(getByGestureTestId('pick-range'), [
-        { ...touch, state: State.BEGAN },
-        { ...touch, state: State.ACTIVE, absoluteY: 130 },
-        { ...touch, state: State.END },
-      ]),
-    );
-    await pressButtons('Comma');
-    expect(getFormulaBar()).toHaveTextContent('=SUMIF(B2:B4,');
-    expect(screen.getByTestId('current-argument')).toHaveTextContent('criterion');
-  });
-
-  it('extends the selection to the edge of the data and sums it', async () => {
-    await openSheet({ A1: '1', A2: '2', A3: '6' });
-    await pressButtons('Show keyboard', 'Move', 'Extend selection', 'Jump to the bottom edge');
-    for (const text of ['Sum 9', 'Average 3', 'Count 3'])
-      expect(screen.getByText(text)).toBeOnTheScreen();
-  });
-
-  it("keeps the system's keyboard from one text cell to the next", async () => {
-    await openSheet();
-    await pressButtons('ABC');
-    fireEvent.changeText(getFormulaBar(), 'Hotel');
-    fireEvent(getFormulaBar(), 'submitEditing');
-    await flushSync();
-    expect(getCell('A1')).toHaveTextContent('Hotel');
-    expect(getFormulaBar()).toHaveProp('inputMode', 'text');
-  });
-
-  it("follows a hardware keyboard's arrows and characters", async () => {
-    await openSheet();
-    const { value, selection } = getKeyCapture().props;
-    const belowCaret = { start: selection.start + 4, end: selection.start + 4 };
-    fireEvent(getKeyCapture(), 'selectionChange', { nativeEvent: { selection: belowCaret } });
-    fireEvent.changeText(
-      getKeyCapture(),
-      `${value.slice(0, selection.start)}7${value.slice(selection.start)}`,
-    );
-    fireEvent(getFormulaBar(), 'submitEditing');
-    await flushSync();
-    expect(getCell('A2')).toHaveTextContent('7');
-  });
-
-  it('keeps the typed text through a remote edit and a remote insertion', async () => {
-    const { editAsMaya } = await openSheet();
-    await pressButtons('4', '2');
-    await editAsMaya(saveCell('A1', 'theirs'), {
-      type: 'insertLines',
-      id: SHEET_ID,
-      axis: 'rows',
-      beforeId: '1',
-      lineIds: ['111111111111'],
-    });
-    await waitFor(() => expect(getSelectionLabel()).toHaveTextContent('A2'));
-    await pressButtons('Confirm');
-    expect(getCell('A2')).toHaveTextContent('42');
-  });
-
-  it('saves the typed text when the screen closes', async () => {
-    const { navigation, readServerCell } = await openSheet();
-    await pressButtons('9');
-    await act(async () => navigation.goBack());
-    await waitFor(() => expect(readServerCell('A1')?.raw).toBe('9'));
-  });
-});
 
 describe('grid', () => {
   it('mounts as many cells for 5,000 rows as for 50', async () => {
@@ -282,6 +113,13 @@ describe('grid', () => {
     expect(screen.getByText('Another sheet already has this name.')).toBeOnTheScreen();
   });
 
+  it('does not offer to rename, leave or delete the thread from an embedded sheet', async () => {
+    await openSheet({ A1: '1' }, { embeddedSheetId: SHEET_ID });
+    await pressButtons('More options');
+    expect(screen.getByText('Rename sheet')).toBeOnTheScreen();
+    expect(screen.queryAllByText(/^(Rename|Leave|Delete)$/)).toHaveLength(0);
+  });
+
   it('says so when someone deletes an embedded sheet', async () => {
     const { editAsMaya } = await openSheet({ A1: '1' }, { embeddedSheetId: SHEET_ID });
     await editAsMaya({ type: 'deleteEntity', collection: 'sheets', id: SHEET_ID });
@@ -305,6 +143,13 @@ describe('comments and notes', () => {
     expect(getHiddenCell('B2')).toHaveProp('accessibilityLabel', 'B2, 189, has comments');
     await pressButtons('Resolve');
     expect(getHiddenCell('B2')).toHaveProp('accessibilityLabel', 'B2, 189');
+  });
+
+  it('moves the comment marker with a sorted cell', async () => {
+    await openSheet({ A1: '2', A2: '1' });
+    await addComment('A1', 'Per night?');
+    await pressButtons('Close', 'More cell actions', 'Sort A to Z');
+    expect(getHiddenCell('A2')).toHaveProp('accessibilityLabel', 'A2, 2, has comments');
   });
 
   it('attaches a note', async () => {

@@ -1,3 +1,4 @@
+export { pressButton } from './pressButton';
 export { renderScreen } from './renderScreen';
 export * from './syncFixture';
 export { waitUntil } from './waitUntil';

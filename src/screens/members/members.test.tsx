@@ -1,7 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { ALEX, createSyncFixture, MAYA, renderScreen, TOM } from '../../../tests/support';
-import type { AddMemberResponse } from '../../domain/api';
+import {
+  ALEX,
+  createSyncFixture,
+  MAYA,
+  pressButton,
+  renderScreen,
+  TOM,
+} from '../../../tests/support';
+import type { AddMemberResponse, Invitation } from '../../domain/api';
 import type { RootScreenProps } from '../../navigation/routes';
 import * as members from '../../services/members';
 import { MembersScreen } from '../MembersScreen';
@@ -15,6 +22,7 @@ jest.mock('../../hooks/contacts/useContacts', () => {
 
 const {
   addMember,
+  fetchInvitations,
   leaveThread,
   listenToInvitations,
   removeMember,
@@ -24,8 +32,6 @@ const {
 const FIREBASE = expect.anything();
 
 const getSearchField = () => screen.getByPlaceholderText('Name or email address');
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole('button', { name }));
 
 async function pickPerson(query: string, name: string) {
   fireEvent.changeText(getSearchField(), query);
@@ -42,6 +48,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   addMember.mockResolvedValue({ status: 'added', userId: 'someone' });
   setMemberRole.mockResolvedValue({ status: 'done' });
+  fetchInvitations.mockResolvedValue([]);
   listenToInvitations.mockReturnValue(() => {});
 });
 
@@ -77,6 +84,13 @@ describe('Share', () => {
     await openMembers();
     fireEvent.changeText(getSearchField(), 'ines');
     expect(screen.getByRole('button', { name: 'Add Inês Silva' })).toBeOnTheScreen();
+  });
+
+  it('finds someone who is still invited to another thread', async () => {
+    fetchInvitations.mockResolvedValue([{ email: 'sam@example.com' } as Invitation]);
+    await openMembers();
+    fireEvent.changeText(getSearchField(), 'sa');
+    expect(await screen.findByRole('button', { name: 'Add sam@example.com' })).toBeOnTheScreen();
   });
 
   it('invites a typed address on Return', async () => {
@@ -210,6 +224,15 @@ describe('New group chat', () => {
       [FIREBASE, threadId, TOM.email, 'editor'],
       [FIREBASE, threadId, 'sam@example.com', 'editor'],
     ]);
+  });
+
+  it('says that someone without an account was invited', async () => {
+    addMember.mockResolvedValue({ status: 'invited' });
+    await openForm();
+    fireEvent.changeText(getSearchField(), 'sam@example.com');
+    pressButton('Create chat');
+
+    expect(await screen.findByText(/^sam@example.com isn’t on Sheaf yet/)).toBeOnTheScreen();
   });
 
   it('asks for a name', async () => {

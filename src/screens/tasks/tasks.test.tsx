@@ -1,15 +1,13 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { ALEX, createSyncFixture, MAYA, renderScreen } from '../../../tests/support';
+import { ALEX, createSyncFixture, MAYA, pressButton, renderScreen } from '../../../tests/support';
+import { createTaskOperations, getCheckbox, type TaskInput } from '../../../tests/support/tasks';
 import * as taskCardModule from '../../components/tasks/TaskCard';
-import type { TaskFields } from '../../domain/fields';
-import { getInitialOrder } from '../../domain/order';
 import { toCalendarDate } from '../../domain/tasks/dueDates';
 import { createSaveTask, sortLiveTasks } from '../../domain/tasks/taskEdits';
-import { MyTasksScreen } from '../MyTasksScreen';
 import { TaskListScreen } from '../TaskListScreen';
 
 jest.mock('expo-haptics', () => ({
@@ -17,32 +15,18 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 
-type TaskInput = string | Partial<TaskFields>;
-
 const ROW_HEIGHT = 60;
 const GROCERIES = ['Milk', 'Eggs', 'Bread'];
 
 const getInput = () => screen.getByPlaceholderText('Add a task');
-const getCheckbox = (name: string) => screen.getByRole('checkbox', { name });
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole('button', { name }));
 const createTexts = (count: number) => Array.from({ length: count }, (_, index) => `Task ${index}`);
-
-function createOperations(tasks: TaskInput[]) {
-  return tasks.map((task, index) =>
-    createSaveTask(`t${index}`, {
-      order: getInitialOrder(index),
-      ...(typeof task === 'string' ? { text: task } : task),
-    }),
-  );
-}
 
 async function openList(tasks: TaskInput[] = GROCERIES) {
   const fixture = createSyncFixture();
   const threadId = await fixture.createThread('tasklist', {
     owner: MAYA,
     editors: [ALEX],
-    operations: createOperations(tasks),
+    operations: createTaskOperations(tasks),
   });
   await renderScreen(<TaskListScreen threadId={threadId} />, await fixture.startDevice());
   await screen.findByPlaceholderText('Add a task');
@@ -56,6 +40,19 @@ async function openList(tasks: TaskInput[] = GROCERIES) {
       waitFor(() => expect(listTasks()[0]).toMatchObject(fields)),
   };
 }
+
+it('offers to name a new list until it has a title', async () => {
+  const device = await createSyncFixture().startDevice();
+  const threadId = device.client.createThread('tasklist', 'Untitled task list');
+  await renderScreen(<TaskListScreen threadId={threadId} />, device);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Name this list' }));
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Groceries');
+  pressButton('Save');
+
+  expect(await screen.findByText('Groceries')).toBeOnTheScreen();
+  expect(screen.queryByText('Name this list')).toBeNull();
+});
 
 describe('adding', () => {
   it('adds a task on Return and keeps the keyboard up', async () => {
@@ -252,70 +249,4 @@ it('removes every editing control at once when the user becomes a commenter', as
   expect(screen.queryByPlaceholderText('Add a task')).toBeNull();
   expect(screen.queryByTestId('drag-handle', { includeHiddenElements: true })).toBeNull();
   expect(screen.queryByRole('button', { name: /^(Milk|Uncheck all|Clear done)$/ })).toBeNull();
-});
-
-describe('My tasks', () => {
-  async function openMyTasks({ isConnected = true } = {}) {
-    const fixture = createSyncFixture();
-    const assigneeId = ALEX.id;
-    const homeId = await fixture.createThread('tasklist', {
-      title: 'Home',
-      operations: createOperations([
-        { text: 'Water plants', assigneeId },
-        { text: 'Finished', assigneeId, done: true },
-        'Unassigned',
-      ]),
-    });
-    await fixture.createThread('tasklist', {
-      title: 'Office',
-      operations: createOperations([
-        { text: 'Book movers', assigneeId, dueDate: toCalendarDate(Date.now(), -2) },
-      ]),
-    });
-    const device = await fixture.restartDevice(await fixture.startDevice(), { isConnected });
-    const { navigation } = await renderScreen(<MyTasksScreen />, device);
-    await screen.findByText('Water plants');
-    return { fixture, homeId, navigation };
-  }
-
-  it('groups the open tasks of all lists by due date, offline too', async () => {
-    await openMyTasks({ isConnected: false });
-    expect(screen.getByText('2 tasks · 1 overdue')).toBeOnTheScreen();
-    expect(screen.getByText('Overdue · 1')).toBeOnTheScreen();
-    expect(screen.getByText('No due date · 1')).toBeOnTheScreen();
-    expect(
-      within(screen.getByRole('button', { name: /Book movers/ })).getByText('Office'),
-    ).toBeOnTheScreen();
-  });
-
-  it('shows a task that is assigned while it is open', async () => {
-    const { fixture, homeId } = await openMyTasks();
-    await fixture.addMember(homeId, MAYA);
-    await act(() =>
-      fixture.submitAs(MAYA, homeId, [createSaveTask('t2', { assigneeId: ALEX.id })]),
-    );
-    expect(await screen.findByText('Unassigned')).toBeOnTheScreen();
-  });
-
-  it('finishes a task, with Undo', async () => {
-    await openMyTasks();
-    fireEvent.press(getCheckbox('Water plants'));
-    expect(screen.queryByText('Water plants')).toBeNull();
-    pressButton('Undo');
-    expect(await screen.findByText('Water plants')).toBeOnTheScreen();
-  });
-
-  it('opens a task in its list', async () => {
-    const { homeId, navigation } = await openMyTasks();
-    pressButton(/Water plants/);
-    expect(navigation.getCurrentRoute()?.params).toEqual({
-      threadId: homeId,
-      target: { collection: 'tasks', id: 't0' },
-    });
-  });
-
-  it('explains itself when nothing is assigned', async () => {
-    await renderScreen(<MyTasksScreen />, await createSyncFixture().startDevice());
-    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
-  });
 });
