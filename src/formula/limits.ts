@@ -1,7 +1,7 @@
 import { ERRORS, ErrorValue } from './values/errors';
 
 export const MAX_FORMULA_LENGTH = 8000;
-export const MAX_TEXT_LENGTH = 32_767;
+const MAX_TEXT_LENGTH = 32_767;
 const MAX_ARRAY_SIZE = 1_100_000;
 export const LAST_ROW_INDEX = 2 ** 20 - 1;
 export const LAST_COLUMN_INDEX = 2 ** 14 - 1;

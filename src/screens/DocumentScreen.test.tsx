@@ -8,7 +8,7 @@ import {
   toContent,
 } from '../../tests/support/editor/blocks';
 import { getPageWindow } from '../../tests/support/editor/JsdomWebView';
-import { settle } from '../../tests/support/editor/settle';
+import { flushMessages } from '../../tests/support/editor/flushMessages';
 import { serializeRuns } from '../domain/inlineContent';
 import type { ThreadTarget } from '../navigation/routes';
 import { WebViewEditorHost } from '../services/editorHost/WebViewEditorHost';
@@ -25,7 +25,7 @@ const waitForPageText = (text: string) =>
 
 async function typeInFirstBlock(text: string) {
   queryPage('p')!.firstChild!.textContent += text;
-  await settle();
+  await flushMessages();
 }
 
 async function focusText() {
@@ -64,7 +64,7 @@ async function openDocument({
     },
   );
   await waitForPageText('One');
-  await settle();
+  await flushMessages();
   const view = device.client.getThreadView(threadId);
   return {
     fixture,
@@ -95,7 +95,7 @@ it('queues typing at once when the app leaves the foreground', async () => {
   );
 
   expect(getFirstBlock()?.content).toBe(toContent('One more'));
-  await settle();
+  await flushMessages();
 });
 
 it("reloads from the replica, with the last typing, when the page's process is killed", async () => {
@@ -127,7 +127,7 @@ it('inserts a spreadsheet that opens on a tap', async () => {
   fireEvent.press(screen.getByLabelText('Insert spreadsheet'));
   await waitForPageText('Spreadsheet 1');
   queryPage('.embed-open')!.click();
-  await settle();
+  await flushMessages();
 
   const sheetId = view.listEntities('sheets')[0]?.id;
   expect(navigation.getCurrentRoute()).toMatchObject({
@@ -140,7 +140,7 @@ it('opens a link outside the page, whose text stays text', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openDocument();
   queryPage('a')!.click();
-  await settle();
+  await flushMessages();
 
   expect(queryPage('a')?.textContent).toBe('<b>Site</b>');
   expect(openUrl).toHaveBeenCalledWith('https://example.com');

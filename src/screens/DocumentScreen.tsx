@@ -46,7 +46,7 @@ export function DocumentScreen({ threadId, target }: ThreadContentProps): ReactE
           onPress: editor.insertSheet,
         },
       ]}
-      isChatPeekVisible={focusedField === null}
+      isChatPreviewVisible={focusedField === null}
     >
       {!canEdit && <Banner tone="document" icon="comment-outline" message={t('commenterHint')} />}
       <EditorHost

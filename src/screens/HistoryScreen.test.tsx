@@ -8,7 +8,7 @@ import {
   listBlockOperations,
   toContent,
 } from '../../tests/support/editor/blocks';
-import { pressAndSettle, settle } from '../../tests/support/editor/settle';
+import { pressAndFlush, flushMessages } from '../../tests/support/editor/flushMessages';
 import { isLive, type ThreadType } from '../domain/entities';
 import type { Operation } from '../domain/operations/operation';
 import { HistoryScreen } from './HistoryScreen';
@@ -35,7 +35,7 @@ async function openHistory(
     device,
   );
   await screen.findByText('Today');
-  await settle();
+  await flushMessages();
   return { device, navigation, view: device.client.getThreadView(threadId) };
 }
 
@@ -58,7 +58,7 @@ it('lists an unresolved cell comment first, and opens it in its embedded spreads
     'Unresolved comments · 1',
   );
 
-  await pressAndSettle(screen.getByText('Costs · C2'));
+  await pressAndFlush(screen.getByText('Costs · C2'));
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'EmbeddedSheet',
     params: { sheetId: 's', target: { collection: 'cellComments', id: 'c' } },
@@ -71,7 +71,7 @@ it('jumps to the task that a change names', async () => {
     [{ type: 'saveTask', id: 't', fields: { text: 'Oat milk', order: 1 } }],
     [{ type: 'saveTask', id: 't', fields: { done: true } }],
   );
-  await pressAndSettle(screen.getByText('Maya finished “Oat milk”'));
+  await pressAndFlush(screen.getByText('Maya finished “Oat milk”'));
 
   expect(navigation.getCurrentRoute()).toMatchObject({
     name: 'Thread',
@@ -81,16 +81,16 @@ it('jumps to the task that a change names', async () => {
 
 it('restores text that lost a conflict, and undoes that', async () => {
   const { view } = await openHistory('document', listBlockOperations(['Losing text']), CONFLICT);
-  await pressAndSettle(screen.getByText('Restore'));
+  await pressAndFlush(screen.getByText('Restore'));
   expect(view.getEntity('blocks', 'b0')?.content).toBe(toContent('Losing text'));
 
-  await pressAndSettle(await screen.findByText('Undo'));
+  await pressAndFlush(await screen.findByText('Undo'));
   expect(view.getEntity('blocks', 'b0')?.content).toBe(toContent('Winning text'));
 });
 
 it('lets a commenter copy lost text but not restore it', async () => {
   await openHistory('document', listBlockOperations(['Losing text']), CONFLICT, TOM);
-  await pressAndSettle(screen.getByText('Copy'));
+  await pressAndFlush(screen.getByText('Copy'));
   await screen.findByText('Copied');
 
   expect(setStringAsync).toHaveBeenCalledWith('Losing text');
@@ -104,7 +104,7 @@ it('restores a deleted embed', async () => {
     [{ type: 'deleteEntity', collection: 'blocks', id: 'b0', baseVersion: 1 }],
   );
   expect(screen.getByText('Maya deleted “Costs”')).toBeOnTheScreen();
-  await pressAndSettle(screen.getByText('Restore'));
+  await pressAndFlush(screen.getByText('Restore'));
 
   expect(view.getEntity('blocks', 'b0')?.deletedAt).toBeNull();
 });
@@ -115,7 +115,7 @@ it('restores the row of an edit that arrived after the row was deleted', async (
     [SHEET, { type: 'deleteLines', id: 's', axis: 'rows', lineIds: ['2'] }],
     [{ type: 'saveCell', id: 's-A2', fields: { raw: 'Late' } }],
   );
-  await pressAndSettle(screen.getAllByText('Restore')[0]!);
+  await pressAndFlush(screen.getAllByText('Restore')[0]!);
 
   expect(view.getEntity('sheets', 's')?.rows.deletedIds).toEqual([]);
 });
@@ -130,7 +130,7 @@ it('shows a deletion that took several batches as one entry, and restores all of
   }));
   const { view } = await openHistory('document', blockOperations, deletions);
   expect(screen.getByText('Maya deleted 150 paragraphs')).toBeOnTheScreen();
-  await pressAndSettle(screen.getByText('Restore'));
+  await pressAndFlush(screen.getByText('Restore'));
 
   expect(view.listEntities('blocks').filter(isLive)).toHaveLength(150);
 });

@@ -42,7 +42,7 @@ function createBrowserDependencies(settings: FirebaseSettings): Dependencies {
   };
 }
 
-/** The one place that chooses between the phone's adapters and the desktop's. */
+/** Selects the native or the browser adapters. */
 export function createDependencies(settings: FirebaseSettings): Dependencies {
   return Platform.OS === 'web'
     ? createBrowserDependencies(settings)

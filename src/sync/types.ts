@@ -52,7 +52,7 @@ export type ThreadView = {
   subscribe(listener: (changedKeys: readonly EntityKey[]) => void): Unsubscribe;
 };
 
-/** The last thing that happened in a thread. */
+/** A thread's latest event. */
 export type ThreadEvent = {
   actorId: string;
   /** Empty for a deleted account. */

@@ -71,7 +71,7 @@ async function addOrInvite(
 }
 
 /** An invitation that is not mailed is withdrawn, so that a pending one always has a mail. */
-async function mailInvitation(
+async function sendInvitation(
   { invitation, thread }: NewInvitation,
   inviter: User,
 ): Promise<AddMemberResponse> {
@@ -97,7 +97,7 @@ export const addMember = defineCallable(
     const result = await runOwnerTransaction(threadId, caller.id, (scope) =>
       addOrInvite(scope, email, role),
     );
-    return result.status === 'mailPending' ? mailInvitation(result, caller) : result;
+    return result.status === 'mailPending' ? sendInvitation(result, caller) : result;
   },
   { secrets: [smtpUrl] },
 );

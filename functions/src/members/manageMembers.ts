@@ -69,7 +69,7 @@ export const withdrawInvitation = defineCallable(
     }),
 );
 
-async function leave(scope: ThreadTransaction, membership: Membership): Promise<void> {
+async function leaveAsMember(scope: ThreadTransaction, membership: Membership): Promise<void> {
   if (membership.removedAt !== null) return;
   if (membership.role !== 'owner') return endMembership(scope, membership);
   if (scope.thread.deletedAt !== null) return;
@@ -82,7 +82,7 @@ export const leaveThread = defineCallable(
   async ({ threadId }, caller): Promise<DoneResponse> => {
     const wasMember = await runThreadTransaction(threadId, caller.id, async (scope) => {
       const membership = await readMembership(scope, caller.id);
-      if (membership) await leave(scope, membership);
+      if (membership) await leaveAsMember(scope, membership);
       return membership !== undefined;
     });
     if (!wasMember) {

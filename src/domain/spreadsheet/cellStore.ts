@@ -27,7 +27,7 @@ export type CellStore = {
 
 type EditedRows = Map<string, Map<string, Cell>>;
 
-export const EMPTY_CONTENT: CellContent = { raw: '', format: {}, note: '' };
+const EMPTY_CELL_CONTENT: CellContent = { raw: '', format: {}, note: '' };
 
 function countEditedLines(axis: AxisLayout, lineIds: Iterable<string>): number {
   let lineCount = 0;
@@ -42,13 +42,13 @@ export function createCellStore(): CellStore {
 
   function getImportedContent(sheet: SheetLayout, position: GridPosition): CellContent {
     const importedCells = importedCellsBySheet.get(sheet.id);
-    if (!importedCells) return EMPTY_CONTENT;
+    if (!importedCells) return EMPTY_CELL_CONTENT;
     const rowIndex = sheet.rows.getDefaultIndex(position.rowIndex);
     const columnIndex = sheet.columns.getDefaultIndex(position.columnIndex);
-    if (rowIndex === null || columnIndex === null) return EMPTY_CONTENT;
+    if (rowIndex === null || columnIndex === null) return EMPTY_CELL_CONTENT;
     const cell = importedCells.getCell(rowIndex, columnIndex);
-    if (!cell) return EMPTY_CONTENT;
-    const { raw, format = EMPTY_CONTENT.format, note = '', importedValue } = cell;
+    if (!cell) return EMPTY_CELL_CONTENT;
+    const { raw, format = EMPTY_CELL_CONTENT.format, note = '', importedValue } = cell;
     return { raw: String(raw), format, note, importedValue };
   }
 

@@ -14,7 +14,7 @@ import { advanceTask } from './timeSlicing';
 const NUMBERS = [[1], [2], [3], ['=SUM(A1:A3)', '=A2*2', '=$A$3']];
 const RATES = { id: 'rates', name: 'Tax rates', rows: [[0.2]] };
 
-const rowSpan = (first: number, last = first) => ({ axis: 'rows' as const, first, last });
+const createRowSpan = (first: number, last = first) => ({ axis: 'rows' as const, first, last });
 
 describe('imported cells', () => {
   it('keeps text that looks like a number as text', () => {
@@ -70,7 +70,7 @@ describe('imported cells', () => {
 describe('structure changes', () => {
   it('widens a range and moves references when a row is inserted', () => {
     const { getCell, applyPlan, target } = createTestWorkbook(NUMBERS);
-    applyPlan(planLineInsertion(target, rowSpan(1), 'before'));
+    applyPlan(planLineInsertion(target, createRowSpan(1), 'before'));
     expect(['A5', 'B5', 'C5'].map((label) => getCell(label).input)).toEqual([
       '=SUM(A1:A4)',
       '=A3*2',
@@ -83,20 +83,20 @@ describe('structure changes', () => {
       ['Rate'],
       [{ input: 1, format: { numberFormat: '0%' } }],
     ]);
-    applyPlan(planLineInsertion(target, rowSpan(1), 'before'));
+    applyPlan(planLineInsertion(target, createRowSpan(1), 'before'));
     expect(getCell('A2').format).toEqual({ numberFormat: '0%' });
   });
 
   it('shows #REF! for a deleted target', () => {
     const { getCell, applyPlan, target } = createTestWorkbook(NUMBERS);
-    applyPlan(planLineDeletion(target, rowSpan(1)));
+    applyPlan(planLineDeletion(target, createRowSpan(1)));
     expect(getCell('B3')).toMatchObject({ input: '=#REF!*2', text: '#REF!' });
   });
 
   it.each([
-    [rowSpan(0), 'A3', '=SUM(A1:A2)'],
-    [rowSpan(2), 'A3', '=SUM(A1:A2)'],
-    [rowSpan(0, 2), 'A1', '=SUM(#REF!)'],
+    [createRowSpan(0), 'A3', '=SUM(A1:A2)'],
+    [createRowSpan(2), 'A3', '=SUM(A1:A2)'],
+    [createRowSpan(0, 2), 'A1', '=SUM(#REF!)'],
   ])('shrinks a range when rows %j are deleted', (span, label, input) => {
     const { getCell, applyPlan, target } = createTestWorkbook(NUMBERS);
     applyPlan(planLineDeletion(target, span));
@@ -105,7 +105,7 @@ describe('structure changes', () => {
 
   it('calculates a formula that refers to an inserted row and column', () => {
     const { getCell, applyPlan, target } = createTestWorkbook([[1]]);
-    applyPlan(planLineInsertion(target, rowSpan(0), 'before'));
+    applyPlan(planLineInsertion(target, createRowSpan(0), 'before'));
     applyPlan(planLineInsertion(target, { axis: 'columns', first: 0, last: 0 }, 'before'));
     applyPlan(
       planCellEdits(target, [
@@ -124,7 +124,7 @@ describe('structure changes', () => {
 
   it('labels a cell by its current position, and a deleted one not at all', () => {
     const { model, applyPlan, target } = createTestWorkbook(NUMBERS);
-    applyPlan(planLineDeletion(target, rowSpan(0)));
+    applyPlan(planLineDeletion(target, createRowSpan(0)));
     expect([model.getCellLabel('first-B3'), model.getCellLabel('first-B1')]).toEqual(['B2', null]);
   });
 
@@ -147,7 +147,7 @@ describe('structure changes', () => {
 
   it('refuses an insertion that would push data out of the sheet', () => {
     const { target } = createTestWorkbook(Array.from({ length: 5_000 }, () => [1]));
-    expect(planLineInsertion(target, rowSpan(0), 'before')).toEqual({ problem: 'sheetFull' });
+    expect(planLineInsertion(target, createRowSpan(0), 'before')).toEqual({ problem: 'sheetFull' });
   });
 
   it('equals a model built afresh after any sequence of edits', () => {

@@ -161,7 +161,7 @@ function advanceSpill({ column, rowIndex }: CellAddress): void {
   checkDeadline(workbook, WORK_PER_SPILL);
 }
 
-function settleSpills(workbook: WorkbookState): void {
+function drainSpillQueue(workbook: WorkbookState): void {
   const { spillQueue } = workbook;
   for (let address = dequeueCell(spillQueue); address; address = dequeueCell(spillQueue)) {
     try {
@@ -188,7 +188,7 @@ export function settleCell(column: Column, rowIndex: number): Scalar {
   const { stack, spillQueue } = workbook;
   for (;;) {
     if (stack.length > 0) drainStack(workbook);
-    if (spillQueue.length > 0) settleSpills(workbook);
+    if (spillQueue.length > 0) drainSpillQueue(workbook);
     if (column.values[rowIndex] === undefined) calculateCell(column, rowIndex);
     const value = peekCell(column, rowIndex);
     if (value !== undefined) return value;

@@ -24,15 +24,15 @@ function observeAssignedTasks(
   const isAssigned = (task: Task): boolean =>
     isLive(task) && !task.done && task.assigneeId === syncClient.userId;
 
-  function report(): void {
+  function notifyListener(): void {
     listener({
       isLoading: views.some((view) => view.getLoadState() === 'loading'),
       tasks: views.flatMap((view) => view.listEntities('tasks').filter(isAssigned)),
     });
   }
 
-  const subscriptions = views.map((view) => view.subscribe(report));
-  report();
+  const subscriptions = views.map((view) => view.subscribe(notifyListener));
+  notifyListener();
   return () => [...subscriptions, ...releases].forEach((dispose) => dispose());
 }
 

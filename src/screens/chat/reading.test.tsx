@@ -143,7 +143,7 @@ describe('beside a document', () => {
     const chat = await createChat('document');
     await chat.sendAs(MAYA, 'Can we move the beta?');
     await chat.open(
-      <ThreadLayout threadId={chat.threadId} actions={[]} isChatPeekVisible>
+      <ThreadLayout threadId={chat.threadId} actions={[]} isChatPreviewVisible>
         {null}
       </ThreadLayout>,
     );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { ChatPeekBar } from '../../components/chat/ChatPeekBar';
+import { ChatPreviewBar } from '../../components/chat/ChatPreviewBar';
 import { BottomSheet } from '../../components/common';
 import { isLive } from '../../domain/entities';
 import { useMemberProfiles } from '../../hooks/members/useMemberProfiles';
@@ -14,12 +14,12 @@ interface ChatSheetProps {
   targetMessageId?: string;
   isOpen: boolean;
   /** Shows the last message in a bar, which takes space in the layout. */
-  isPeekVisible: boolean;
+  isPreviewVisible: boolean;
   onOpen: () => void;
   onClose: () => void;
 }
 
-function LastMessagePeek({
+function LastMessagePreview({
   threadId,
   onOpen,
 }: Pick<ChatSheetProps, 'threadId' | 'onOpen'>): ReactElement {
@@ -27,7 +27,7 @@ function LastMessagePeek({
   const members = useMemberProfiles(threadId);
   const lastMessage = useEntities(threadId, 'messages').filter(isLive).at(-1);
   return (
-    <ChatPeekBar
+    <ChatPreviewBar
       lastMessage={lastMessage}
       author={members.find((member) => member.userId === lastMessage?.authorId)}
       isOwnMessage={lastMessage?.authorId === item?.membership.userId}
@@ -41,7 +41,7 @@ export function ChatSheet({
   threadId,
   targetMessageId,
   isOpen,
-  isPeekVisible,
+  isPreviewVisible,
   onOpen,
   onClose,
 }: ChatSheetProps): ReactElement {
@@ -49,7 +49,7 @@ export function ChatSheet({
   const item = useThread(threadId);
   return (
     <>
-      {isPeekVisible && <LastMessagePeek threadId={threadId} onOpen={onOpen} />}
+      {isPreviewVisible && <LastMessagePreview threadId={threadId} onOpen={onOpen} />}
       {isOpen && (
         <BottomSheet
           title={t('title')}

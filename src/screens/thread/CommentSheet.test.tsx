@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ALEX, createSyncFixture, MAYA, renderScreen, TOM } from '../../../tests/support';
 import { listBlockOperations } from '../../../tests/support/editor/blocks';
-import { pressAndSettle } from '../../../tests/support/editor/settle';
+import { pressAndFlush } from '../../../tests/support/editor/flushMessages';
 import { CommentSheet } from './CommentSheet';
 
 async function openComments(user = ALEX) {
@@ -38,7 +38,7 @@ async function openComments(user = ALEX) {
 
 async function sendComment(body: string, buttonName = 'Send') {
   fireEvent.changeText(screen.getByPlaceholderText('Add a comment'), body);
-  await pressAndSettle(screen.getByRole('button', { name: buttonName }));
+  await pressAndFlush(screen.getByRole('button', { name: buttonName }));
 }
 
 it('lists only the comments on its target', async () => {
@@ -68,11 +68,11 @@ it('marks a comment written offline as waiting', async () => {
 
 it('hides a resolved comment, and reopens it', async () => {
   const { view } = await openComments(MAYA);
-  await pressAndSettle(screen.getByRole('button', { name: 'Resolve' }));
+  await pressAndFlush(screen.getByRole('button', { name: 'Resolve' }));
   expect(screen.queryByText('Too long?')).toBeNull();
 
-  await pressAndSettle(screen.getByText('Show resolved · 1'));
-  await pressAndSettle(screen.getByRole('button', { name: 'Reopen' }));
+  await pressAndFlush(screen.getByText('Show resolved · 1'));
+  await pressAndFlush(screen.getByRole('button', { name: 'Reopen' }));
   expect(view.getEntity('blockComments', 'c0')?.resolved).toBe(false);
 });
 
@@ -84,8 +84,8 @@ it('offers editing and deleting to the author only', async () => {
 
 it("edits the author's comment", async () => {
   const { view } = await openComments();
-  await pressAndSettle(screen.getByRole('button', { name: 'Comment options' }));
-  await pressAndSettle(await screen.findByText('Edit'));
+  await pressAndFlush(screen.getByRole('button', { name: 'Comment options' }));
+  await pressAndFlush(await screen.findByText('Edit'));
   await sendComment('Too short?', 'Save changes');
 
   expect(view.getEntity('blockComments', 'c0')?.body).toBe('Too short?');

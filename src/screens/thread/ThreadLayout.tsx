@@ -22,7 +22,7 @@ interface ThreadLayoutProps extends ThreadHeaderOptions {
   threadId: string;
   background?: 'background' | 'surface';
   /** Shows the last message in a bar under the content, unless the chat is a column. */
-  isChatPeekVisible?: boolean;
+  isChatPreviewVisible?: boolean;
   /** Rendered once the thread's content has loaded. */
   children: ReactNode;
 }
@@ -46,7 +46,7 @@ function OpenThreadLayout({
   threadId,
   item,
   background,
-  isChatPeekVisible = false,
+  isChatPreviewVisible = false,
   children,
   ...headerOptions
 }: ThreadLayoutProps & { item: InboxItem }): ReactElement {
@@ -81,7 +81,7 @@ function OpenThreadLayout({
                 threadId={threadId}
                 targetMessageId={targetMessageId}
                 isOpen={isChatOpen}
-                isPeekVisible={isChatPeekVisible}
+                isPreviewVisible={isChatPreviewVisible}
                 onOpen={threadChat.openChat}
                 onClose={() => setIsChatOpen(false)}
               />

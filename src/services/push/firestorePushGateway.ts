@@ -30,7 +30,7 @@ export function createFirestorePushGateway(
     notifier.showNotification(notification).catch(() => undefined);
   }
 
-  function listen(
+  function listenForNotifications(
     userId: string,
     token: string,
     cursorKey: string,
@@ -63,7 +63,7 @@ export function createFirestorePushGateway(
     const token = (await storage.getItem(tokenKey)) ?? randomUUID();
     await storage.setItem(tokenKey, token);
 
-    const stopListening = listen(
+    const stopListening = listenForNotifications(
       userId,
       token,
       cursorKey,

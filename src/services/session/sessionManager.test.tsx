@@ -51,7 +51,7 @@ async function signInWithUnsentEdit() {
   return { storage, manager };
 }
 
-async function loseCredentials(manager: SessionManager) {
+async function clearCredentials(manager: SessionManager) {
   const reportUser = jest.mocked(onAuthStateChanged).mock.lastCall![1] as (user: null) => void;
   reportUser(null);
   await waitUntil(() => manager.getState().status === 'signedOut');
@@ -91,7 +91,7 @@ it('finishes an interrupted sign-out at the next start', async () => {
 
 it('keeps the queue when the credentials are lost', async () => {
   const { manager } = await signInWithUnsentEdit();
-  await loseCredentials(manager);
+  await clearCredentials(manager);
 
   await signIn(manager, ALEX);
 
@@ -100,7 +100,7 @@ it('keeps the queue when the credentials are lost', async () => {
 
 it('erases a kept queue once its address belongs to a new account', async () => {
   const { storage, manager } = await signInWithUnsentEdit();
-  await loseCredentials(manager);
+  await clearCredentials(manager);
 
   await signIn(manager, { ...ALEX, id: 'newAlex' });
 

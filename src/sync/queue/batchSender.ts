@@ -35,7 +35,7 @@ export function createBatchSender(options: SenderOptions): BatchSender {
       operations: batch.operations.map(({ id, operation }) => ({ id, operation })),
     });
     await storeResponse(threadId, batch, response);
-    queue.settleBatch(threadId, batch, response);
+    queue.completeBatch(threadId, batch, response);
   }
 
   async function drainThread(threadId: string): Promise<void> {

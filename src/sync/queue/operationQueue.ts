@@ -25,7 +25,7 @@ export type OperationQueue = {
   keepRefused(threadId: string, operations: readonly Operation[], reason: RefusalReason): void;
   /** The unanswered batch of the thread, or else a new one, which is marked `sent`. */
   takeBatch(threadId: string): Batch | null;
-  settleBatch(threadId: string, batch: Batch, response: BatchResponse): void;
+  completeBatch(threadId: string, batch: Batch, response: BatchResponse): void;
   /** Resolves to false if storage is full. */
   persist(): Promise<boolean>;
   listThreadIds(): string[];
@@ -159,7 +159,7 @@ export async function openOperationQueue(options: QueueOptions): Promise<Operati
       }
       return { batchId, operations };
     },
-    settleBatch(threadId, { operations }, { refusals, deferredIds }) {
+    completeBatch(threadId, { operations }, { refusals, deferredIds }) {
       for (const pending of operations) {
         if (deferredIds.includes(pending.id)) {
           stored.set(pending.id, Object.assign(pending, { batchId: undefined }));

@@ -7,7 +7,7 @@ import { fetchThread } from './threadFetch';
 const CONCURRENT_FETCH_COUNT = 3;
 // Edits in this interval after a thread's updatedAt do not advance it. The margin is for clock
 // differences between server instances.
-const SETTLE_INTERVAL_MS = ACTIVITY_THROTTLE_MS + 1_000;
+const REFETCH_DELAY_MS = ACTIVITY_THROTTLE_MS + 1_000;
 
 /** Fetches the threads that are not open, newest first, so that all of them open offline. */
 export type BackgroundFetcher = {
@@ -23,14 +23,14 @@ export function createBackgroundFetcher(
 ): BackgroundFetcher {
   const { connection, runtime, inbox, cache } = context;
   const retryTimer = createRetryTimer(runtime, requestRound);
-  let cancelSettleTimer: (() => void) | undefined;
+  let cancelRefetchTimer: (() => void) | undefined;
   let isRunning = false;
   let isRoundRequested = false;
 
   const hasNewActivity = (thread: Thread): boolean =>
     (cache.getCursor(thread.id)?.threadVersion ?? 0) < thread.version;
 
-  const getSettleTime = (thread: Thread): number => thread.updatedAt + SETTLE_INTERVAL_MS;
+  const getRefetchTime = (thread: Thread): number => thread.updatedAt + REFETCH_DELAY_MS;
 
   const listStaleThreads = (): Thread[] =>
     inbox
@@ -41,7 +41,7 @@ export function createBackgroundFetcher(
       .filter(
         (thread) =>
           hasNewActivity(thread) ||
-          (cache.getCursor(thread.id)?.syncedAt ?? 0) < getSettleTime(thread),
+          (cache.getCursor(thread.id)?.syncedAt ?? 0) < getRefetchTime(thread),
       );
 
   async function fetchAndTrim(thread: Thread): Promise<void> {
@@ -58,7 +58,8 @@ export function createBackgroundFetcher(
       const threads = listStaleThreads()
         .filter((thread) => attemptedVersions.get(thread.id) !== thread.version)
         .filter(
-          (thread) => hasNewActivity(thread) || connection.getServerTime() >= getSettleTime(thread),
+          (thread) =>
+            hasNewActivity(thread) || connection.getServerTime() >= getRefetchTime(thread),
         )
         .slice(0, CONCURRENT_FETCH_COUNT);
       if (threads.length === 0) return !hasFailure;
@@ -81,13 +82,13 @@ export function createBackgroundFetcher(
 
   function finishRound(isComplete: boolean): void {
     isRunning = false;
-    cancelSettleTimer?.();
+    cancelRefetchTimer?.();
     if (!connection.isConnected()) return;
     if (!isComplete) return retryTimer.schedule();
     retryTimer.reset();
     if (isRoundRequested) return requestRound();
     if (listStaleThreads().length > 0) {
-      cancelSettleTimer = runtime.startTimer(requestRound, SETTLE_INTERVAL_MS);
+      cancelRefetchTimer = runtime.startTimer(requestRound, REFETCH_DELAY_MS);
     }
   }
 
@@ -111,7 +112,7 @@ export function createBackgroundFetcher(
     requestRound,
     restart() {
       retryTimer.reset();
-      cancelSettleTimer?.();
+      cancelRefetchTimer?.();
       requestRound();
     },
   };

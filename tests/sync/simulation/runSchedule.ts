@@ -12,7 +12,7 @@ import { createVirtualRuntime } from './virtualRuntime';
 
 const HOUR_MS = 3_600_000;
 // Longer than every delayed commit of a schedule, every timeout and every backoff together.
-const SETTLE_DURATION_MS = 2 * HOUR_MS;
+const CONVERGENCE_DURATION_MS = 2 * HOUR_MS;
 
 const createProfile = (userId: string): MemberProfile => ({
   userId,
@@ -120,7 +120,7 @@ async function runStep(world: World, step: Step) {
 }
 
 /** Ends every fault, and gives the devices time to sync with all threads closed. */
-async function settleWorld({ runtime, devices }: World) {
+async function runUntilIdle({ runtime, devices }: World) {
   for (const device of devices) {
     Object.assign(device.link, { faultPercent: 0, isTokenExpired: false });
     device.setFreeSpace(Infinity);
@@ -131,7 +131,7 @@ async function settleWorld({ runtime, devices }: World) {
     device.closeThreads();
     device.setOffline(false);
   }
-  await runtime.advance(SETTLE_DURATION_MS);
+  await runtime.advance(CONVERGENCE_DURATION_MS);
   assert.equal(runtime.getTimerCount(), 0, 'A device is still polling or retrying');
 }
 
@@ -143,7 +143,7 @@ export async function runSchedule({ seed, steps }: Schedule) {
     await runStep(world, step);
     await world.runtime.advance(0);
   }
-  await settleWorld(world);
+  await runUntilIdle(world);
 
   for (const device of world.devices) {
     await assertConverged(device, world.database);

@@ -21,7 +21,7 @@ export function createTextLedger() {
     markStored(value: unknown) {
       for (const token of findTokens(value)) storedTokens.add(token);
     },
-    /** The user replaced or deleted this text while looking at it, or was refused on the spot. */
+    /** The user replaced or deleted this text while it was displayed, or the device refused it. */
     markExpendable(value: unknown) {
       for (const token of findTokens(value)) expendableTokens.add(token);
     },

@@ -31,20 +31,20 @@ export function getInlineFormats(
   style: Style,
   inherited: InlineFormats,
 ): InlineFormats {
-  const has = (format: keyof typeof FORMAT_TAGS): boolean =>
+  const hasFormat = (format: keyof typeof FORMAT_TAGS): boolean =>
     inherited[format] ?? FORMAT_TAGS[format].includes(element.name);
   const weight = style.get('font-weight');
   const fontStyle = style.get('font-style');
   const decoration = style.get('text-decoration-line') ?? style.get('text-decoration') ?? '';
   const isBold = weight
     ? weight.startsWith('bold') || parseInt(weight, 10) >= MINIMUM_BOLD_WEIGHT
-    : has('bold');
+    : hasFormat('bold');
   return {
     bold: isBold || undefined,
-    italic: (fontStyle ? /^(?:italic|oblique)/.test(fontStyle) : has('italic')) || undefined,
-    underline: has('underline') || decoration.includes('underline') || undefined,
-    strike: has('strike') || decoration.includes('line-through') || undefined,
-    code: has('code') || isCodeBlock(element, style) || undefined,
+    italic: (fontStyle ? /^(?:italic|oblique)/.test(fontStyle) : hasFormat('italic')) || undefined,
+    underline: hasFormat('underline') || decoration.includes('underline') || undefined,
+    strike: hasFormat('strike') || decoration.includes('line-through') || undefined,
+    code: hasFormat('code') || isCodeBlock(element, style) || undefined,
     href: inherited.href,
   };
 }

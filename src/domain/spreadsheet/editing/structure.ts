@@ -12,8 +12,8 @@ import {
   type EditTarget,
 } from './cellEdits';
 
-export const MINIMUM_COLUMN_WIDTH = 44;
-export const MAXIMUM_COLUMN_WIDTH = 480;
+const MINIMUM_COLUMN_WIDTH = 44;
+const MAXIMUM_COLUMN_WIDTH = 480;
 
 /** Inclusive indexes of rows or columns. */
 export type LineSpan = { axis: AxisName; first: number; last: number };

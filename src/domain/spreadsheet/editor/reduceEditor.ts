@@ -137,7 +137,7 @@ function applyPick(
   }
 }
 
-function navigate(
+function applyNavigation(
   state: EditorState,
   command: NavigationCommand,
   context: EditorContext,
@@ -196,7 +196,7 @@ export function reduceEditor(
     session: null,
     rowStartColumnIndex: null,
     navigationCount: state.navigationCount + 1,
-    ...navigate(state, command, context),
+    ...applyNavigation(state, command, context),
   };
   if (!state.session || command.type === 'cancel') return { state: nextState };
   return { state: nextState, plan: planCommit(state.session, context.model) };

@@ -6,7 +6,7 @@ import type { BlockSync } from './blockSync';
 import { isRemoteTransaction } from './remoteTransaction';
 
 // ProseMirror reads the composed text from the DOM 20 ms after compositionend.
-const COMPOSITION_SETTLE_MS = 50;
+const COMPOSITION_END_DELAY_MS = 50;
 
 /** Reports each edit of the user to `onEdit`, and returns the function that applies a patch. */
 export function connectBlockSync(
@@ -28,7 +28,7 @@ export function connectBlockSync(
   });
   for (const eventName of ['compositionend', 'blur']) {
     editor.view.dom.addEventListener(eventName, () => {
-      setTimeout(applyReceivedBlocks, COMPOSITION_SETTLE_MS);
+      setTimeout(applyReceivedBlocks, COMPOSITION_END_DELAY_MS);
     });
   }
 

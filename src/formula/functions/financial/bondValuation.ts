@@ -111,7 +111,7 @@ export function createOddFirstBond(
 ): Bond {
   check(issue < settlement && settlement < firstCouponDate && firstCouponDate < maturity);
   const regular = createRegularBond(firstCouponDate, maturity, rate, redemption, frequency, basis);
-  const measure = (start: number, end: number): number =>
+  const countPeriodsBetween = (start: number, end: number): number =>
     countPeriods(start, end, firstCouponDate, frequency, basis);
   const { end, length, remainingCount } = findCouponPeriod(
     settlement,
@@ -121,10 +121,10 @@ export function createOddFirstBond(
   );
   return {
     ...regular,
-    firstCoupon: regular.coupon * measure(issue, firstCouponDate),
+    firstCoupon: regular.coupon * countPeriodsBetween(issue, firstCouponDate),
     couponCount: regular.couponCount + 1,
     firstCouponTime: remainingCount - 1 + countDays(settlement, end, basis) / length,
-    accruedInterest: regular.coupon * measure(issue, settlement),
+    accruedInterest: regular.coupon * countPeriodsBetween(issue, settlement),
     isSimpleInterest: false,
   };
 }
@@ -142,16 +142,16 @@ export function createOddLastBond(
   const coupon = (100 * rate) / frequency;
   // Here Excel measures a period by its own days under every basis that counts actual days.
   const periodBasis = basis === BASIS.actual360 || basis === BASIS.actual365 ? BASIS.actual : basis;
-  const measure = (start: number, end: number): number =>
+  const countPeriodsBetween = (start: number, end: number): number =>
     countPeriods(start, end, lastInterest, frequency, periodBasis);
   return {
     frequency,
     coupon,
-    firstCoupon: coupon * measure(lastInterest, maturity),
+    firstCoupon: coupon * countPeriodsBetween(lastInterest, maturity),
     couponCount: 1,
-    firstCouponTime: measure(settlement, maturity),
+    firstCouponTime: countPeriodsBetween(settlement, maturity),
     redemption,
-    accruedInterest: coupon * measure(lastInterest, settlement),
+    accruedInterest: coupon * countPeriodsBetween(lastInterest, settlement),
     isSimpleInterest: true,
   };
 }

@@ -13,7 +13,7 @@ import { MemberAvatar } from '../members/MemberAvatar';
 
 const AVATAR_SIZE = 34;
 
-interface ChatPeekBarProps {
+interface ChatPreviewBarProps {
   lastMessage: Message | undefined;
   author: Membership | undefined;
   isOwnMessage: boolean;
@@ -22,13 +22,13 @@ interface ChatPeekBarProps {
 }
 
 /** The collapsed chat sheet. A press or an upward fling opens it. */
-export function ChatPeekBar({
+export function ChatPreviewBar({
   lastMessage,
   author,
   isOwnMessage,
   unreadCount,
   onOpen,
-}: ChatPeekBarProps): ReactElement {
+}: ChatPreviewBarProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();

@@ -4,13 +4,13 @@ import { act, fireEvent } from '@testing-library/react-native';
 const TICK_COUNT = 6;
 
 /** Lets the editor's messages and the sync client's requests finish inside `act`. */
-export async function settle() {
+export async function flushMessages() {
   for (let tick = 0; tick < TICK_COUNT; tick += 1) {
     await act(() => new Promise((resolve) => setTimeout(resolve)));
   }
 }
 
-export async function pressAndSettle(element: Parameters<typeof fireEvent.press>[0]) {
+export async function pressAndFlush(element: Parameters<typeof fireEvent.press>[0]) {
   fireEvent.press(element);
-  await settle();
+  await flushMessages();
 }
