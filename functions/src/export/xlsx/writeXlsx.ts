@@ -13,6 +13,7 @@ import {
   type SheetPosition,
   type WorkbookModel,
 } from '../../../../src/domain/spreadsheet';
+import { POINTS_PER_DIGIT } from '../../common/excel';
 import type { ThreadContent } from '../threadContent';
 import { toXmlText } from '../xmlText';
 import { type CellComment, listCellComments } from './cellComments';
@@ -20,8 +21,6 @@ import { createCellConverter, type ExcelCell } from './createCellConverter';
 import { toExcelText } from './excelValues';
 import { toExcelSheetNames } from './sheetNames';
 
-// Excel measures a column in digits of its default font.
-const POINTS_PER_DIGIT = 7;
 const DEFAULT_ROW_HEIGHT = 15;
 const MAX_NOTE_LENGTH = 32_767;
 

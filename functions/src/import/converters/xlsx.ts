@@ -1,3 +1,4 @@
+import { POINTS_PER_DIGIT } from '../../common/excel';
 import type { Converter } from '../conversion';
 import { packOfficeParts, readOfficeParts } from '../officeArchive';
 import { ImportRefusal, runParser } from '../refusal';
@@ -9,9 +10,6 @@ import { reportOmissions } from '../xlsx/reportOmissions';
 
 // A filled cell takes up to four elements: itself, its value and a shared string's two.
 const ARCHIVE_LIMITS = { xmlByteCount: 150 * 1024 * 1024, elementCount: 4_500_000 };
-
-/** Excel measures a column in digits. The exporter converts with the same width. */
-const POINTS_PER_DIGIT = 7;
 
 const PARSER_OPTIONS = {
   cellFormulas: true,

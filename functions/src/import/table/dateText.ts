@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../../src/domain/api/retention';
 import type { FormattedValue } from './numberText';
 
 /** Of a date such as 01/02/2024. */
@@ -7,7 +8,6 @@ const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',
   );
-const DAY_MS = 86_400_000;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 /** Excel counts 29 February 1900, so earlier serial numbers name other days. */
 const FIRST_RELIABLE_SERIAL = 61;
