@@ -47,7 +47,7 @@ test('chat beside a document, an empty chat and a notification', async ({ openAp
     permissions: ['notifications'],
   });
   await page.frameLocator('iframe').getByText('Before the beta').waitFor();
-  await captureScreen(page, 'chat-peek');
+  await captureScreen(page, 'chat-preview');
   await page.getByRole('button', { name: 'Open chat' }).tap();
   await captureScreen(page, 'chat-sheet');
 

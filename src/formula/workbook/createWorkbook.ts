@@ -14,7 +14,7 @@ import { TIMEOUT_SIGNAL } from './deadline';
 import { applyEdit } from './edits';
 import { createInvalidation, markDirty, propagate, type Invalidation } from './invalidation';
 import { getColumn, type Column } from './model';
-import { abandonStack, peekCell, settleCell } from './scheduler';
+import { abandonStack, peekCell, calculateFinalValue } from './scheduler';
 import { resetSpillEfforts } from './spills';
 import { createWorkbookState } from './state';
 
@@ -63,7 +63,7 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
     const value = peekCell(column, position.rowIndex);
     if (value !== undefined) return toCellValue(value);
     abandonStack(state);
-    return toCellValue(settleCell(column, position.rowIndex));
+    return toCellValue(calculateFinalValue(column, position.rowIndex));
   }
 
   function peekValue(position: CellPosition): CellValue | undefined {
@@ -84,7 +84,7 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
       for (let index = left; index <= right; index++) columns.push(getColumn(sheet, index));
       for (; progress.rowIndex <= bottom; progress.rowIndex++) {
         for (let index = 0; index < columns.length; index++)
-          settleCell(columns[index]!, progress.rowIndex);
+          calculateFinalValue(columns[index]!, progress.rowIndex);
       }
       progress = undefined;
       return true;

@@ -183,7 +183,7 @@ export function peekCell(column: Column, rowIndex: number): Scalar | undefined {
 }
 
 /** Returns the final value of a cell. Throws TIMEOUT_SIGNAL when the workbook's deadline passes. */
-export function settleCell(column: Column, rowIndex: number): Scalar {
+export function calculateFinalValue(column: Column, rowIndex: number): Scalar {
   const { workbook } = column.sheet;
   const { stack, spillQueue } = workbook;
   for (;;) {

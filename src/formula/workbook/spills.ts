@@ -33,7 +33,7 @@ export function resetSpillEfforts(invalidation: Invalidation, workbook: Workbook
 }
 
 /** An array may spill up to twice the workbook's extent, which bounds the memory of all spills. */
-function hasRoom(spill: Spill): boolean {
+function isSpillAreaAvailable(spill: Spill): boolean {
   const { arrayRowCount, arrayColumnCount } = spill.anchor.column.sheet.workbook;
   const { bottom, right } = spill.area;
   if (bottom >= 2 * arrayRowCount || bottom > LAST_ROW_INDEX) return false;
@@ -63,7 +63,7 @@ export function queueSpill(anchor: FormulaCell, matrix: Matrix): Scalar {
   const right = column.index + matrix.columnCount - 1;
   const area = { top, left: column.index, bottom, right };
   const spill: Spill = { anchor, matrix, area, state: 'pending' };
-  if (!hasRoom(spill)) {
+  if (!isSpillAreaAvailable(spill)) {
     markBlocked(spill);
     return ERRORS.spill;
   }
@@ -93,7 +93,7 @@ export function writeSpill(spill: Spill, matrix: Matrix): void {
 
   const invalidation = createInvalidation();
   // An edit between two time slices may have filled a cell since the array was queued.
-  const overlapping = hasRoom(spill) ? findOverlappingSpills(spill) : undefined;
+  const overlapping = isSpillAreaAvailable(spill) ? findOverlappingSpills(spill) : undefined;
   spill.blocker = overlapping?.find((other) => other.area.left < area.left);
   if (!overlapping || spill.blocker) {
     markBlocked(spill);

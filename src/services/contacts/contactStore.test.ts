@@ -23,14 +23,14 @@ function openStore(storage = createMemoryStorage()) {
   return { store, storage, observers, stopListening, unsubscribe };
 }
 
-const settlePromises = () => new Promise((resolve) => setImmediate(resolve));
+const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 afterEach(() => jest.useRealTimers());
 
 it('shows the last list after a restart without the server', async () => {
   const { storage, observers } = openStore();
   observers[0]?.onContacts(createContacts(2));
-  await settlePromises();
+  await flushPromises();
 
   const { store } = openStore(storage);
   await waitUntil(() => store.getState().isLoaded);
@@ -44,7 +44,7 @@ it('prefers the server’s list to a cache that loads later', async () => {
 
   const { store, observers } = openStore(storage);
   observers[0]?.onContacts([]);
-  await settlePromises();
+  await flushPromises();
 
   expect(store.getState().contacts).toEqual([]);
 });

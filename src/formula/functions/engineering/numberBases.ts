@@ -32,8 +32,12 @@ function declareDigits({ pattern }: Base): Parameter<string, false> {
   });
 }
 
-function formatInBase(value: number, { code }: Base, placeCount: number | undefined): string {
-  return callLibraryForText(`DEC2${code}`, value, placeCount).toUpperCase();
+function formatInBase(
+  value: number,
+  { code }: Base,
+  minimumDigitCount: number | undefined,
+): string {
+  return callLibraryForText(`DEC2${code}`, value, minimumDigitCount).toUpperCase();
 }
 
 function defineConversions(base: Base): EagerFunction[] {
@@ -50,14 +54,14 @@ function defineConversions(base: Base): EagerFunction[] {
       `DEC2${code}`,
       `Converts a number from decimal to ${label}.`,
       [strictInteger('number'), PLACES],
-      (value, placeCount) => formatInBase(value, base, placeCount),
+      (value, minimumDigitCount) => formatInBase(value, base, minimumDigitCount),
     ),
     ...BASES.filter((target) => target !== base).map((target) =>
       defineFunction(
         `${code}2${target.code}`,
         `Converts a number from ${label} to ${target.label}.`,
         [declareDigits(base), PLACES],
-        (digits, placeCount) => formatInBase(parseDigits(digits), target, placeCount),
+        (digits, minimumDigitCount) => formatInBase(parseDigits(digits), target, minimumDigitCount),
       ),
     ),
   ];
