@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { ALEX, createSyncFixture, renderScreen } from '../../tests/support';
+import { ALEX, createSyncFixture, pressButtonAsync, renderScreen } from '../../tests/support';
 import type { ImportJob } from '../domain/import/importJob';
 import { IMPORT_LIMITS } from '../domain/import/limits';
 import { listNewThreadOperations } from '../domain/newThread';
@@ -37,16 +37,10 @@ async function renderImportScreen() {
 
   async function chooseFile(fields: Partial<PickedFile> = {}) {
     jest.mocked(dependencies.fileGateway.pickFile).mockResolvedValue({ ...FILE, ...fields });
-    await pressButton('Choose a file');
+    await pressButtonAsync('Choose a file');
   }
   const thread = { id, type: 'document' as const, title: 'Plan' };
   return { fixture, device, dependencies, navigation, thread, chooseFile };
-}
-
-function pressButton(name: string) {
-  return act(async () => {
-    fireEvent.press(screen.getByRole('button', { name }));
-  });
 }
 
 function getLastImportCall() {
@@ -91,7 +85,7 @@ it('names what was left out before it opens the thread', async () => {
 
   await chooseFile();
   expect(screen.getByText('3 images')).toBeOnTheScreen();
-  await pressButton('Open document');
+  await pressButtonAsync('Open document');
 
   expect(navigation.getCurrentRoute()?.name).toBe('Thread');
 });
@@ -136,7 +130,7 @@ it('retries an interrupted import under the same request id', async () => {
   await chooseFile();
   const { requestId } = getLastImportCall().attempt;
 
-  await pressButton('Try again');
+  await pressButtonAsync('Try again');
 
   expect(importFile).toHaveBeenCalledTimes(2);
   expect(getLastImportCall().attempt.requestId).toBe(requestId);
@@ -146,7 +140,7 @@ it('stops the upload and the job on Cancel', async () => {
   const { chooseFile } = await renderImportScreen();
   await chooseFile();
 
-  await pressButton('Cancel');
+  await pressButtonAsync('Cancel');
 
   const { signal, attempt } = getLastImportCall();
   expect(signal.aborted).toBe(true);
@@ -158,9 +152,9 @@ it('asks before leaving stops an import', async () => {
   const { chooseFile, navigation } = await renderImportScreen();
   await chooseFile();
 
-  await pressButton('Back');
+  await pressButtonAsync('Back');
   expect(getLastImportCall().signal.aborted).toBe(false);
-  await pressButton('Stop');
+  await pressButtonAsync('Stop');
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
   expect(getLastImportCall().signal.aborted).toBe(true);
@@ -170,7 +164,7 @@ it('says so when the picker cannot deliver a file', async () => {
   const { dependencies } = await renderImportScreen();
   jest.mocked(dependencies.fileGateway.pickFile).mockRejectedValue(new Error('Not downloaded'));
 
-  await pressButton('Choose a file');
+  await pressButtonAsync('Choose a file');
 
   expect(screen.getByText(/couldn’t be opened/)).toBeOnTheScreen();
 });

@@ -1,11 +1,16 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { ALEX, createSyncFixture, MAYA, renderScreen, type TestDevice } from '../../tests/support';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  ALEX,
+  createSyncFixture,
+  MAYA,
+  pressButtonAsync,
+  renderScreen,
+  type TestDevice,
+} from '../../tests/support';
 import { InboxProvider } from '../context/InboxContext';
 import { InboxScreen } from './InboxScreen';
 
 const getRow = (title: string) => screen.getByRole('button', { name: new RegExp(`^${title}, `) });
-const pressButton = (name: string | RegExp) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function renderInbox(device: TestDevice) {
   return renderScreen(
@@ -34,8 +39,8 @@ describe('InboxScreen', () => {
     device.client.setConnected(false);
     const { navigation } = await renderInbox(device);
 
-    await pressButton('New');
-    await pressButton('Document');
+    await pressButtonAsync('New');
+    await pressButtonAsync('Document');
 
     const [item] = device.client.inbox.getState().items;
     expect(item?.thread.type).toBe('document');
@@ -63,7 +68,7 @@ describe('InboxScreen', () => {
     await fixture.createThread('tasklist', { title: 'Groceries' });
     await renderInbox(await fixture.startDevice());
 
-    await pressButton('Chats');
+    await pressButtonAsync('Chats');
 
     expect(screen.getByText('Design team')).toBeOnTheScreen();
     expect(screen.queryByText('Groceries')).toBeNull();
@@ -77,9 +82,9 @@ describe('InboxScreen', () => {
     );
 
     fireEvent(getRow('Groceries'), 'longPress');
-    await pressButton('Rename');
+    await pressButtonAsync('Rename');
     fireEvent.changeText(screen.getByLabelText('Title'), 'Weekend shop');
-    await pressButton('Save');
+    await pressButtonAsync('Save');
 
     expect(within(getRow('Weekend shop')).getByText('Pending')).toBeOnTheScreen();
   });

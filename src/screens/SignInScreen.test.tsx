@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { ALEX, createSyncFixture, renderScreen } from '../../tests/support';
+import { ALEX, createSyncFixture, pressButtonAsync, renderScreen } from '../../tests/support';
 import { requestCode, updateProfile, verifyCode } from '../services/authentication';
 import { DisplayNameScreen } from './DisplayNameScreen';
 import { SignInScreen } from './SignInScreen';
@@ -10,15 +10,13 @@ jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const VERIFIED = { status: 'verified', customToken: 'token', userId: 'alex' } as const;
 
-const pressButton = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 const typeCode = (text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Code'), text));
 
 async function submitEmail(email = 'alex@example.com') {
   const result = await renderScreen(<SignInScreen />, null);
   fireEvent.changeText(screen.getByLabelText('Email address'), email);
-  await pressButton('Send code');
+  await pressButtonAsync('Send code');
   return result;
 }
 
@@ -56,7 +54,7 @@ describe('SignInScreen', () => {
     jest.mocked(getStringAsync).mockResolvedValue('481 207 is your Sheaf code');
     await submitEmail();
 
-    await pressButton('Paste code');
+    await pressButtonAsync('Paste code');
 
     expect(verifyCode).toHaveBeenCalledWith(expect.anything(), 'alex@example.com', '481207');
   });
@@ -104,7 +102,7 @@ describe('SignInScreen', () => {
     sessionActions.signIn.mockRejectedValueOnce(new Error('network-request-failed'));
     await typeCode('481207');
 
-    await pressButton('Sign in');
+    await pressButtonAsync('Sign in');
 
     expect(verifyCode).toHaveBeenCalledTimes(1);
     expect(sessionActions.signIn).toHaveBeenCalledTimes(2);
@@ -118,7 +116,7 @@ describe('DisplayNameScreen', () => {
   });
 
   it('requires a name', async () => {
-    await pressButton('Continue');
+    await pressButtonAsync('Continue');
 
     expect(screen.getByText('Enter your name')).toBeOnTheScreen();
     expect(updateProfile).not.toHaveBeenCalled();
@@ -127,7 +125,7 @@ describe('DisplayNameScreen', () => {
   it('saves the trimmed name', async () => {
     fireEvent.changeText(screen.getByLabelText('Your name'), ' Alex Rivera ');
 
-    await pressButton('Continue');
+    await pressButtonAsync('Continue');
 
     await waitFor(() =>
       expect(updateProfile).toHaveBeenCalledWith(expect.anything(), ALEX.id, {

@@ -1,4 +1,4 @@
-export { pressButton } from './pressButton';
+export { pressButton, pressButtonAsync } from './pressButton';
 export { renderScreen } from './renderScreen';
 export * from './syncFixture';
 export { waitUntil } from './waitUntil';

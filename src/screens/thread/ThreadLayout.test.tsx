@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import {
   ALEX,
   createSyncFixture,
   MAYA,
+  pressButtonAsync,
   renderScreen,
   TOM,
   type TestDevice,
@@ -15,9 +16,6 @@ import { ThreadLayout } from './ThreadLayout';
 
 jest.mock('../../services/members');
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
-const pressButton = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function createTaskEdit(text: string): Operation {
   return { type: 'saveTask', id: 'task1', fields: { text, order: 1 } };
@@ -84,7 +82,7 @@ describe('ThreadLayout', () => {
 
     act(() => device.client.setConnected(true));
     await screen.findByText('Changed by someone else');
-    await pressButton('Review');
+    await pressButtonAsync('Review');
 
     expect(navigation.getCurrentRoute()?.name).toBe('History');
     expect(
@@ -99,8 +97,8 @@ describe('ThreadLayout', () => {
     act(() => device.client.setConnected(true));
     await screen.findByText('1 edit wasn’t saved');
 
-    await pressButton('View');
-    await pressButton('Copy all');
+    await pressButtonAsync('View');
+    await pressButtonAsync('Copy all');
 
     expect(setStringAsync).toHaveBeenCalledWith('Oat milk');
   });
@@ -110,7 +108,7 @@ describe('ThreadLayout', () => {
 
     await act(() => fixture.setMemberRole(threadId, MAYA.id, 'commenter'));
     await screen.findByText('You can now comment, but not edit');
-    await pressButton('More options');
+    await pressButtonAsync('More options');
 
     expect(screen.getByRole('button', { name: 'Leave' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Rename|Delete/ })).toBeNull();
@@ -129,11 +127,11 @@ describe('ThreadLayout', () => {
     const { fixture, threadId, navigation } = await openSharedList();
     await act(() => fixture.addMember(threadId, TOM));
     await act(() => fixture.setMemberRole(threadId, MAYA.id, 'commenter'));
-    await pressButton('More options');
-    await pressButton('Leave');
+    await pressButtonAsync('More options');
+    await pressButtonAsync('Leave');
     await screen.findByText(/Tom Okafor will become the owner/);
 
-    await pressButton('Leave');
+    await pressButtonAsync('Leave');
 
     await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
     expect(leaveThread).toHaveBeenCalledWith(expect.anything(), threadId);
@@ -153,7 +151,7 @@ describe('ThreadLayout', () => {
     await act(() => fixture.deleteThread(threadId));
     await screen.findByText('This is in your Trash');
 
-    await pressButton('Open Trash');
+    await pressButtonAsync('Open Trash');
 
     expect(navigation.getCurrentRoute()?.name).toBe('Trash');
   });
@@ -161,10 +159,10 @@ describe('ThreadLayout', () => {
   it('refuses to delete while offline', async () => {
     const { device, threadId } = await openSharedList();
     await editOffline(device, threadId, 'Oat milk');
-    await pressButton('More options');
-    await pressButton('Delete');
+    await pressButtonAsync('More options');
+    await pressButtonAsync('Delete');
 
-    await pressButton('Delete');
+    await pressButtonAsync('Delete');
 
     expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
     expect(deleteThread).not.toHaveBeenCalled();
