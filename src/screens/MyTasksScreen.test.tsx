@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
 
 import { ALEX, createSyncFixture, MAYA, pressButton, renderScreen } from '../../tests/support';
 import { createTaskOperations, getCheckbox } from '../../tests/support/tasks';
