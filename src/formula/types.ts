@@ -51,8 +51,6 @@ export type Workbook = {
   getSpillArea(position: CellPosition): Area | undefined;
   /** Marks the formulas that use NOW, TODAY or a random function as dirty. */
   refreshVolatileCells(): void;
-  /** Increases whenever a value may have changed. */
-  getRevision(): number;
 };
 
 export type FormulaProblem =

@@ -121,6 +121,5 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
     calculateArea,
     getSpillArea,
     refreshVolatileCells,
-    getRevision: () => revision,
   };
 }
