@@ -21,6 +21,7 @@ const taskId = createId();
 const sheetId = createId();
 const messageId = createId();
 const commentId = createId();
+const cellCommentId = createId();
 
 let accounts: Record<'owner' | 'editor' | 'commenter' | 'removedMember' | 'stranger', Account>;
 const threadIds: Partial<Record<ThreadType, string>> = {};
@@ -55,6 +56,7 @@ beforeAll(async () => {
   await submitOperations(commenter, documentId, [
     { type: 'sendMessage', id: messageId, text: 'Hi', mentionIds: [] },
     createComment('blockComments', commentId),
+    createComment('cellComments', cellCommentId),
   ]);
 });
 
@@ -118,6 +120,15 @@ const TABLE: Record<Exclude<Operation['type'], 'createThread'>, Row> = {
   resolveComment: {
     create: () => ({ type: 'resolveComment', ...commentTarget, resolved: true }),
     allowed: MEMBERS,
+  },
+  moveComment: {
+    create: () => ({
+      type: 'moveComment',
+      collection: 'cellComments',
+      id: cellCommentId,
+      targetId: `${sheetId}-A2`,
+    }),
+    allowed: EDITORS,
   },
   // The commenter is the author.
   editMessage: {

@@ -79,6 +79,7 @@ export function createTestWorkbook(
         storeRecord(record);
         if (record.collection === 'cells') model.setCell(record.entity.id, record.entity);
         if (record.collection === 'sheets') model.setSheets(listEntities('sheets'));
+        if (record.collection === 'cellComments') model.setComments(listEntities('cellComments'));
       }
     }
   }

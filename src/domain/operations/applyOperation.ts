@@ -7,6 +7,7 @@ import {
   applyAddComment,
   applyChangeComment,
   applyChangeMessage,
+  applyMoveComment,
   applyResolveComment,
   applySendMessage,
 } from './discussionOperations';
@@ -68,6 +69,8 @@ export function applyAuthorizedOperation(
       return applyChangeComment(operation, context);
     case 'resolveComment':
       return applyResolveComment(operation, context);
+    case 'moveComment':
+      return applyMoveComment(operation, context);
   }
 }
 
@@ -77,7 +80,9 @@ export function applyOperation(operation: Operation, context: OperationContext):
     const membership = context.getEntity('memberships', context.userId);
     if (!isActiveMember(membership)) return refuseOperation('notMember');
     const { collection } = getTargetKey(operation, context.threadId, context.userId);
-    const permission = COMMENTER_COLLECTIONS.includes(collection) ? 'comment' : 'edit';
+    const isDiscussion =
+      COMMENTER_COLLECTIONS.includes(collection) && operation.type !== 'moveComment';
+    const permission = isDiscussion ? 'comment' : 'edit';
     if (!hasPermission(membership, permission)) return refuseOperation('forbidden');
   }
   return applyAuthorizedOperation(operation, context);

@@ -91,3 +91,14 @@ export function applyResolveComment(
     createChange(resolved ? 'commentResolved' : 'commentReopened', collection, id),
   ]);
 }
+
+/** Part of a sort or a cut, whose cell edits already have History entries. */
+export function applyMoveComment(
+  { collection, id, targetId }: OperationOf<'moveComment'>,
+  context: OperationContext,
+): OperationResult {
+  const comment = context.getEntity(collection, id);
+  if (!comment) return refuseOperation('notFound');
+  if (!isLive(comment) || comment.targetId === targetId) return UNCHANGED;
+  return writeEntity(collection, updateEntity(comment, { targetId }, context));
+}

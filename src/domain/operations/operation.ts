@@ -116,6 +116,11 @@ export const operationSchema = z.discriminatedUnion('type', [
     id: idSchema,
     resolved: z.boolean(),
   }),
+  defineOperation('moveComment', {
+    collection: z.literal('cellComments'),
+    id: idSchema,
+    targetId: cellIdSchema,
+  }),
   defineOperation('deleteComment', { collection: commentCollectionSchema, id: idSchema }),
 ]);
 

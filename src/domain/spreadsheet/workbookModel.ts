@@ -1,5 +1,5 @@
 import type { CellValue } from '../../formula';
-import type { Cell, CellChunk, Sheet } from '../entities';
+import { isLive, type Cell, type CellChunk, type Comment, type Sheet } from '../entities';
 import type { CellFormat } from '../fields';
 import { parseCellId } from '../ids';
 import { createCalculation, type Calculation } from './calculation';
@@ -54,6 +54,9 @@ export type WorkbookModel = Omit<Calculation, 'refreshCell' | 'refreshVolatileCe
   getCellLabel(cellId: string): string | null;
   /** Converts stored raw input of `cellId`, such as a conflict's losing text, to A1 notation. */
   toA1Input(cellId: string, raw: string): string;
+  /** The cell of each live comment, resolved or not. Empty until `setComments` is called. */
+  getCellIdsByCommentId(): ReadonlyMap<string, string>;
+  setComments(comments: readonly Comment[]): void;
   setSheets(sheets: readonly Sheet[]): void;
   setChunks(chunks: readonly CellChunk[]): void;
   /** `cell` is undefined when the operation that created it was refused. */
@@ -70,6 +73,7 @@ export function createWorkbookModel(
   let layout = createWorkbookLayout(entities.sheets);
   let calculation: Calculation | null = null;
   let hasNewInput = false;
+  let cellIdsByCommentId = new Map<string, string>();
 
   function getCalculation(): Calculation {
     // As in Excel, an edit updates NOW and RAND: once, however many cells it changed.
@@ -129,6 +133,12 @@ export function createWorkbookModel(
       return position && formatCellLabel(position);
     },
     toA1Input: (cellId, raw) => convertRaw(parseCellId(cellId).sheetId, raw),
+    getCellIdsByCommentId: () => cellIdsByCommentId,
+    setComments(comments) {
+      cellIdsByCommentId = new Map(
+        comments.filter(isLive).map(({ id, targetId }) => [id, targetId]),
+      );
+    },
     setSheets(sheets) {
       const previousLayout = layout;
       layout = createWorkbookLayout(sheets, previousLayout);

@@ -32,6 +32,18 @@ function selectInWorkbook({ target }: TestWorkbook, label: string) {
   return { ...target, selection: selectCell(parsePosition(label)) };
 }
 
+function addComment(workbook: TestWorkbook, label: string) {
+  workbook.applyOperations({
+    type: 'addComment',
+    collection: 'cellComments',
+    id: 'question',
+    targetId: `${SHEET_ID}-${label}`,
+    body: 'Per person?',
+    mentionIds: [],
+  });
+  return () => workbook.getEntity('cellComments', 'question')?.targetId;
+}
+
 describe('fill and paste', () => {
   it('fills down with relative references adjusted', () => {
     const workbook = createTestWorkbook([[1, '=A1*$A$1']]);
@@ -61,6 +73,16 @@ describe('fill and paste', () => {
     );
     expect(readInputs(workbook, 'A1:D1')).toEqual(['', '', '5', '=B3']);
     expect(readInputs(workbook, 'A3:B3')).toEqual(['1', '=A3+C1']);
+  });
+
+  it('moves a comment with its cut cell', () => {
+    const workbook = createTestWorkbook(BUDGET, [{ id: 'other', name: 'Other', rows: [] }]);
+    const getCommentCellId = addComment(workbook, 'B3');
+    const source = { sheetId: SHEET_ID, range: parseRange('A2:B3') };
+    workbook.applyPlan(
+      planMove(workbook.model, source, { ...parsePosition('C7'), sheetId: 'other' }),
+    );
+    expect(getCommentCellId()).toBe('other-D8');
   });
 
   it('names the sheet in references after a move to another one', () => {
@@ -132,6 +154,18 @@ describe('actions on the selection', () => {
     expect(workbook.getCell('C2')).toMatchObject({ input: '=B2*2', value: 4 });
   });
 
+  it.each([
+    ['B3', 'B2'],
+    ['B2', 'B4'],
+    ['B5', 'B5'],
+    ['E3', 'E3'],
+  ])('has a comment on %s at %s after a sort', (label, expectedLabel) => {
+    const workbook = createTestWorkbook(BUDGET);
+    const getCommentCellId = addComment(workbook, label);
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A2'), 'ascending'));
+    expect(getCommentCellId()).toBe(`${SHEET_ID}-${expectedLabel}`);
+  });
+
   it('formats a column past its data', () => {
     const workbook = createTestWorkbook(BUDGET);
     const target = selectInWorkbook(workbook, 'B1');
@@ -172,6 +206,15 @@ describe('undo', () => {
     expect(readInputs(workbook, 'A1:D6')).not.toEqual(inputs);
     undo();
     expect(readInputs(workbook, 'A1:D6')).toEqual(inputs);
+  });
+
+  it('returns a sorted comment to its cell', () => {
+    const workbook = createTestWorkbook(BUDGET);
+    const getCommentCellId = addComment(workbook, 'B3');
+    const plan = planSelectionSort(selectInWorkbook(workbook, 'A2'), 'ascending');
+    const undo = applyUndoablePlan(workbook, plan);
+    undo();
+    expect(getCommentCellId()).toBe(`${SHEET_ID}-B3`);
   });
 
   it('leaves a cell that someone else has changed since', () => {

@@ -18,6 +18,7 @@ import {
   type CellEdit,
   type EditPlan,
 } from './cellEdits';
+import { planCommentMoves } from './commentMoves';
 import { readCell } from './copying';
 
 export type SheetRange = { sheetId: string; range: GridRange };
@@ -38,6 +39,10 @@ function isInsideRange({ rows, columns }: Reference, range: GridRange): boolean 
     rowIndexes.every((index) => index >= range.top && index <= range.bottom) &&
     columnIndexes.every((index) => index >= range.left && index <= range.right)
   );
+}
+
+function offsetPosition({ rowIndex, columnIndex }: GridPosition, move: Move): GridPosition {
+  return { rowIndex: rowIndex + move.rowOffset, columnIndex: columnIndex + move.columnOffset };
 }
 
 function offsetLines(axisName: AxisName, lines: LineReference[], offset: number): LineReference[] {
@@ -78,7 +83,7 @@ function listRetargetedFormulas(model: WorkbookModel, sheetId: string, move: Mov
   );
 }
 
-/** Cut and paste. Formulas anywhere in the workbook follow the moved cells. */
+/** Cut and paste. Comments, and formulas anywhere in the workbook, follow the moved cells. */
 export function planMove(
   model: WorkbookModel,
   source: SheetRange,
@@ -92,10 +97,7 @@ export function planMove(
   const movedCells = listPositions(source.range).map((position): CellEdit => {
     const { input, format } = readCell({ model, sheetId: source.sheetId }, position);
     return {
-      position: {
-        rowIndex: position.rowIndex + rowOffset,
-        columnIndex: position.columnIndex + columnOffset,
-      },
+      position: offsetPosition(position, move),
       input: retargetInput(input, source.sheetId, destination.sheetId, move),
       format,
       note: model.getContent(source.sheetId, position).note,
@@ -124,5 +126,14 @@ export function planMove(
       ...dependentCells,
     ]);
   });
-  return combinePlans(plans);
+  const cellPlan = combinePlans(plans);
+  // A destination outside the sheet has no cell id to move a comment to.
+  if ('problem' in cellPlan) return cellPlan;
+
+  const commentPlan = planCommentMoves(model, (position) =>
+    position.sheetId === source.sheetId && containsPosition(source.range, position)
+      ? { ...offsetPosition(position, move), sheetId: destination.sheetId }
+      : null,
+  );
+  return combinePlans([cellPlan, commentPlan]);
 }

@@ -1,5 +1,6 @@
 import type { CellValue } from '../../../formula';
 import {
+  containsPosition,
   countCells,
   listIndexes,
   listPositions,
@@ -9,12 +10,14 @@ import {
 import { isFormula } from '../rawInput';
 import { listReferences } from '../references';
 import {
+  combinePlans,
   getTargetSheet,
   MAXIMUM_EDITED_CELL_COUNT,
   planRangeEdit,
   type EditPlan,
   type EditTarget,
 } from './cellEdits';
+import { planCommentMoves } from './commentMoves';
 import { readCell, shiftCell } from './copying';
 
 export type SortDirection = 'ascending' | 'descending';
@@ -90,7 +93,7 @@ function createComparator(
   };
 }
 
-/** Reorders the rows of `range` by the values in `columnIndex`. Formats and notes move along. */
+/** Reorders the rows of `range` by the values in `columnIndex`. Formats, notes and comments follow. */
 export function planSort(
   target: EditTarget,
   range: GridRange,
@@ -106,10 +109,16 @@ export function planSort(
       (left, right) => compareValues(left.value, right.value) || left.rowIndex - right.rowIndex,
     );
 
-  return planRangeEdit(target, range, (position) => {
+  const cellPlan = planRangeEdit(target, range, (position) => {
     const rowIndex = sortedRows[position.rowIndex - range.top]?.rowIndex ?? position.rowIndex;
     const source = { ...position, rowIndex };
     const cell = shiftCell(readCell(target, source), position.rowIndex - rowIndex, 0);
     return { ...cell, note: model.getContent(sheetId, source).note };
   });
+  const commentPlan = planCommentMoves(model, (position) => {
+    if (position.sheetId !== sheetId || !containsPosition(range, position)) return null;
+    const offset = sortedRows.findIndex(({ rowIndex }) => rowIndex === position.rowIndex);
+    return { ...position, rowIndex: range.top + offset };
+  });
+  return combinePlans([cellPlan, commentPlan]);
 }

@@ -54,6 +54,10 @@ function invertOperation(operation: Operation, model: WorkbookModel): Operation 
       const widths = model.getLayout().getSheet(operation.id)?.entity.columnWidths;
       return { ...operation, width: widths?.[operation.columnId] ?? DEFAULT_COLUMN_WIDTH };
     }
+    case 'moveComment': {
+      const targetId = model.getCellIdsByCommentId().get(operation.id);
+      return targetId === undefined ? null : { ...operation, targetId };
+    }
     case 'insertLines':
     case 'restoreLines': {
       const { id, axis, lineIds } = operation;
@@ -79,6 +83,10 @@ export function createUndoStep(operations: readonly Operation[], model: Workbook
 }
 
 function isSuperseded(operation: Operation, model: WorkbookModel): boolean {
+  if (operation.type === 'moveComment') {
+    const cellId = model.getCellIdsByCommentId().get(operation.id);
+    return cellId !== undefined && cellId !== operation.targetId;
+  }
   if (operation.type !== 'saveCell') return false;
   const content = getContentById(model, operation.id);
   if (!content) return true;
