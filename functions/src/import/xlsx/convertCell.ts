@@ -3,17 +3,23 @@ import { getFormatInfo } from 'numfmt';
 
 import type { CellFormat } from '../../../../src/domain/fields';
 import { LIMITS } from '../../../../src/domain/limits';
-import type { CellDraft } from '../../../../src/domain/spreadsheet';
+import type { CellDraft, GridPosition } from '../../../../src/domain/spreadsheet';
 import { type CellValue, checkFormula } from '../../../../src/formula';
 import type { ConversionContext } from '../conversion';
 import { assertWithinLimit } from '../refusal';
+import { parseCellLabel } from './checkSheetSizes';
+import { createReferenceResolver } from './namedReferences';
 
 /** From 30 December 1899 to 1 January 1904. */
 const EPOCH_1904_OFFSET = 1462;
 /** The row number of a reference. Without them, a formula that was filled down is checked once. */
 const ROW_NUMBER = /(?<=[A-Z$])\d+(?![\w.(!'])/g;
 
-export type CellConverter = (cell: Cell, sheet: Worksheet) => CellDraft | undefined;
+export type CellConverter = (
+  cell: Cell,
+  sheet: Worksheet,
+  position: GridPosition,
+) => CellDraft | undefined;
 
 function hasCalendarDate(format: CellFormat | undefined): boolean {
   const type = format?.numberFormat && getFormatInfo(format.numberFormat).type;
@@ -35,6 +41,7 @@ export function createCellConverter(
   const serialOffsets = formats.map((format) =>
     isEpoch1904 && hasCalendarDate(format) ? EPOCH_1904_OFFSET : 0,
   );
+  const resolveReferences = createReferenceResolver(workbook);
   const calculabilityByShape = new Map<string, boolean>();
 
   function isCalculable(formula: string): boolean {
@@ -42,6 +49,17 @@ export function createCellConverter(
     const result = calculabilityByShape.get(shape) ?? !checkFormula(formula, sheetNames);
     calculabilityByShape.set(shape, result);
     return result;
+  }
+
+  /** `formula` as Sheaf can calculate it, or null. */
+  function toCalculableFormula(
+    formula: string,
+    sheet: Worksheet,
+    position: GridPosition,
+  ): string | null {
+    if (isCalculable(formula)) return formula;
+    const resolvedFormula = resolveReferences(formula, { ...position, sheetName: sheet.name });
+    return isCalculable(resolvedFormula) ? resolvedFormula : null;
   }
 
   function getCachedValue({ v: value, t: type, s: styleIndex = 0 }: Cell): CellValue {
@@ -55,11 +73,15 @@ export function createCellConverter(
 
   /** True for a cell that an array formula fills, and that would block it as a constant. */
   function isSpilled({ F: arrayRange }: Cell, sheet: Worksheet): boolean {
-    const anchorFormula = arrayRange && sheet.cells?.[arrayRange.split(':')[0] ?? '']?.f;
-    return typeof anchorFormula === 'string' && isCalculable(`=${anchorFormula}`);
+    if (!arrayRange) return false;
+    const [anchorLabel = ''] = arrayRange.split(':');
+    const anchorFormula = sheet.cells?.[anchorLabel]?.f;
+    const anchorPosition = parseCellLabel(anchorLabel);
+    if (typeof anchorFormula !== 'string' || !anchorPosition) return false;
+    return toCalculableFormula(`=${anchorFormula}`, sheet, anchorPosition) !== null;
   }
 
-  function convertContent(cell: Cell, sheet: Worksheet): CellDraft {
+  function convertContent(cell: Cell, sheet: Worksheet, position: GridPosition): CellDraft {
     const value = getCachedValue(cell);
     if (typeof cell.f !== 'string' || cell.f === '') {
       if (cell.dt) context.addWarning('uncalculatedFormulas');
@@ -67,13 +89,14 @@ export function createCellConverter(
     }
     const formula = `=${cell.f}`;
     assertWithinLimit('cellTooLong', formula.length, LIMITS.cellTextLength);
-    if (isCalculable(formula)) return { input: formula };
+    const calculableFormula = toCalculableFormula(formula, sheet, position);
+    if (calculableFormula !== null) return { input: calculableFormula };
     context.addWarning('uncalculatedFormulas');
     return value === null ? { input: formula } : { input: formula, importedValue: value };
   }
 
-  return (cell, sheet) => {
-    const draft = convertContent(cell, sheet);
+  return (cell, sheet, position) => {
+    const draft = convertContent(cell, sheet, position);
     const format = formats[cell.s ?? 0];
     if (format) draft.format = format;
     if (cell.l && cell.l !== cell.v) {

@@ -24,7 +24,7 @@ function convertRows(
   for (const label in cells) {
     const position = parseCellLabel(label);
     const cell = cells[label];
-    const draft = cell && convertCell(cell, sheet);
+    const draft = cell && position && convertCell(cell, sheet, position);
     if (!position || !draft) continue;
     const { rowIndex, columnIndex } = position;
     if (draft.input === null && !cell.F && !draft.note) {
