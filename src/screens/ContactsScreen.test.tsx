@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSyncFixture, MAYA, renderScreen } from '../../tests/support';
+import type { Invitation } from '../domain/api';
 import type { AddressBook } from '../domain/contacts/addressBook';
 import { createContact } from '../domain/contacts/contact';
 import { planContactImport } from '../domain/contacts/planContactImport';
@@ -7,7 +8,7 @@ import { writeCachedContacts } from '../services/contacts/contactCache';
 import { listenToContacts } from '../services/contacts/contactReads';
 import { deleteContact, saveContact } from '../services/contacts/contactWrites';
 import { callFunction } from '../services/firebase';
-import { addMember } from '../services/members';
+import { addMember, fetchInvitations } from '../services/members';
 import { ContactsScreen } from './ContactsScreen';
 import { ImportContactsScreen } from './ImportContactsScreen';
 
@@ -131,6 +132,36 @@ describe('Contacts', () => {
     const threadId = device.client.inbox.getState().items[0]?.thread.id;
     expect(addMember).toHaveBeenCalledWith({}, threadId, 'er@example.com', 'editor');
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Thread', params: { threadId } });
+  });
+
+  async function startChatBesideInvitations(...emails: string[]) {
+    jest.mocked(addMember).mockResolvedValue({ status: 'invited' });
+    jest
+      .mocked(fetchInvitations)
+      .mockResolvedValue(emails.map((email) => ({ email }) as Invitation));
+    const fixture = createSyncFixture();
+    const existingId = await fixture.createThread('chat');
+    const { navigation } = await renderContacts([EMILE_CONTACT], fixture);
+    await chooseAction('Émile', 'Start a chat');
+    await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Thread'));
+    return { existingId, params: navigation.getCurrentRoute()?.params };
+  }
+
+  it('opens the chat to which a contact is still invited', async () => {
+    const { existingId, params } = await startChatBesideInvitations(EMILE_CONTACT.email);
+
+    expect(params).toMatchObject({ threadId: existingId });
+    expect(addMember).not.toHaveBeenCalled();
+  });
+
+  it('does not reuse a chat to which others are invited too', async () => {
+    const { existingId, params } = await startChatBesideInvitations(
+      EMILE_CONTACT.email,
+      MAYA.email,
+    );
+
+    await screen.findByText(/we emailed an invitation/);
+    expect(params).not.toMatchObject({ threadId: existingId });
   });
 
   it('opens the existing chat with a contact', async () => {

@@ -1,3 +1,5 @@
+import { getDocsFromServer, type QuerySnapshot } from 'firebase/firestore';
+
 import {
   invitationSchema,
   type AddMemberResponse,
@@ -63,6 +65,20 @@ export function restoreThread(
   return callFunction(firebase, 'restoreThread', { threadId });
 }
 
+function parseInvitations({ docs }: QuerySnapshot): Invitation[] {
+  return docs
+    .flatMap((document) => invitationSchema.safeParse(document.data()).data ?? [])
+    .sort((left, right) => left.createdAt - right.createdAt);
+}
+
+/** Returns the pending invitations, oldest first. Only the thread's owner may read them. */
+export async function fetchInvitations(
+  { firestore }: Firebase,
+  threadId: string,
+): Promise<Invitation[]> {
+  return parseInvitations(await getDocsFromServer(queryInvitations(firestore, threadId)));
+}
+
 /** Reports the pending invitations, oldest first. Only the thread's owner may read them. */
 export function listenToInvitations(
   { firestore }: Firebase,
@@ -71,11 +87,6 @@ export function listenToInvitations(
 ): Unsubscribe {
   return listenWithRetry(
     () => queryInvitations(firestore, threadId),
-    ({ docs }) => {
-      const invitations = docs.flatMap(
-        (document) => invitationSchema.safeParse(document.data()).data ?? [],
-      );
-      listener(invitations.sort((left, right) => left.createdAt - right.createdAt));
-    },
+    (snapshot) => listener(parseInvitations(snapshot)),
   );
 }
