@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
+import { useSnackbar } from '../../context/SnackbarContext';
 import { LIMITS } from '../../domain/limits';
 import type { Person } from '../../domain/members/people';
 import { addMember } from '../../services/members';
@@ -31,6 +32,7 @@ export function useNewChat(): NewChat {
   const { t } = useTranslation(['chat', 'common']);
   const { firebase } = useDependencies();
   const { syncClient } = useSession();
+  const showSnackbar = useSnackbar();
   const [name, setName] = useState('');
   const [people, setPeople] = useState<readonly Person[]>([]);
   const [threadId, setThreadId] = useState<string | null>(null);
@@ -50,13 +52,20 @@ export function useNewChat(): NewChat {
 
   /** Returns the reason for the first failure, or null. */
   async function addPeople(chatId: string, newMembers: readonly Person[]): Promise<string | null> {
+    const invitees: Person[] = [];
     for (const person of newMembers) {
       await syncClient.waitUntilSynced(chatId);
       const response = await addMember(firebase, chatId, person.email, 'editor');
       if (response.status === 'threadFull' || response.status === 'rateLimited') {
         return describeAddResult(response, person);
       }
+      if (response.status === 'invited') invitees.push(person);
       deselectPerson(person.email);
+    }
+    const [invitee] = invitees;
+    if (invitee) {
+      const values = { count: invitees.length, name: invitee.name || invitee.email };
+      showSnackbar({ message: t('newChat.invited', values) });
     }
     return null;
   }

@@ -1,16 +1,19 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import type { Person } from '../../domain/members/people';
-import { listCollaborators } from '../../services/collaborators';
+import { listCollaborators, listInvitees } from '../../services/collaborators';
 import { useContacts } from '../contacts/useContacts';
 import { useInbox } from '../sync';
 
-/** The user's collaborators, then their contacts. */
+/** The user's collaborators, then their contacts, then the people whom they recently invited. */
 export function useKnownPeople(): readonly Person[] {
+  const { firebase } = useDependencies();
   const { syncClient } = useSession();
   const { contacts } = useContacts();
   const [collaborators, setCollaborators] = useState<readonly Person[]>([]);
+  const [invitees, setInvitees] = useState<readonly Person[]>([]);
 
   // On a new device, the members of a thread are known only once it has been fetched.
   const fetchedThreadCount = useInbox().items.filter(({ lastEvent }) => lastEvent !== null).length;
@@ -27,5 +30,12 @@ export function useKnownPeople(): readonly Person[] {
     };
   }, [fetchedThreadCount, syncClient]);
 
-  return useMemo(() => [...collaborators, ...contacts], [collaborators, contacts]);
+  useEffect(() => {
+    void listInvitees(firebase, syncClient).then(setInvitees);
+  }, [firebase, syncClient]);
+
+  return useMemo(
+    () => [...collaborators, ...contacts, ...invitees],
+    [collaborators, contacts, invitees],
+  );
 }

@@ -38,6 +38,8 @@ export default {
     removePerson: 'Remove {{name}}',
     create: 'Create chat',
     hint: 'Add people by name or email address. You can add more later.',
+    invited_one: '{{name}} isn’t on Sheaf yet, so we emailed an invitation',
+    invited_other: '{{count}} people aren’t on Sheaf yet, so we emailed invitations',
     addFailed: 'The chat is ready, but some people couldn’t be added yet.',
     ambiguous: 'Several people match. Choose one below.',
     openAnyway: 'Open the chat without them',
