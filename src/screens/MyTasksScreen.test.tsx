@@ -72,3 +72,12 @@ it('explains itself when nothing is assigned', async () => {
   await renderScreen(<MyTasksScreen />, await createSyncFixture().startDevice());
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
 });
+
+it('does not claim to be empty before the lists are on the device', async () => {
+  const device = await createSyncFixture().startDevice(ALEX, { isConnected: false });
+
+  await renderScreen(<MyTasksScreen />, device);
+
+  expect(await screen.findByText('Your tasks aren’t on this device yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing to do')).toBeNull();
+});

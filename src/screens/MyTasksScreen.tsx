@@ -26,8 +26,7 @@ export function MyTasksScreen(): ReactElement {
   const { t } = useTranslation('tasks');
   const isOnline = useIsOnline();
   const openThread = useOpenThread();
-  const { isLoading, items, summary, finishTask } = useMyTasks();
-  const isWaiting = isLoading && isOnline && items.length === 0;
+  const { isLoading, isComplete, items, summary, finishTask } = useMyTasks();
 
   function renderItem(item: MyTasksItem): ReactElement {
     if (item.type === 'group') {
@@ -61,7 +60,17 @@ export function MyTasksScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (isWaiting) return <Skeleton />;
+    if (items.length === 0 && isLoading) return <Skeleton />;
+    if (items.length === 0 && !isComplete) {
+      return (
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="warning"
+          title={t('mine.unavailableTitle')}
+          message={t('mine.unavailableMessage')}
+        />
+      );
+    }
     if (items.length === 0) {
       return (
         <EmptyState
@@ -84,9 +93,7 @@ export function MyTasksScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      header={<TabHeader title={t('mine.title')} subtitle={isWaiting ? undefined : summary} />}
-    >
+    <Screen header={<TabHeader title={t('mine.title')} subtitle={summary} />}>
       {!isOnline && <Banner icon="cloud-off-outline" message={t('mine.offline')} />}
       {renderContent()}
     </Screen>

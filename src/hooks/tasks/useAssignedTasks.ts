@@ -8,6 +8,8 @@ import { useIsScreenVisible } from '../useIsScreenVisible';
 
 interface AssignedTasks {
   isLoading: boolean;
+  /** Some list is not on this device, and the server cannot be reached. */
+  isIncomplete: boolean;
   tasks: readonly Task[];
 }
 
@@ -27,6 +29,7 @@ function observeAssignedTasks(
   function notifyListener(): void {
     listener({
       isLoading: views.some((view) => view.getLoadState() === 'loading'),
+      isIncomplete: views.some((view) => view.getLoadState() === 'unavailable'),
       tasks: views.flatMap((view) => view.listEntities('tasks').filter(isAssigned)),
     });
   }
@@ -40,7 +43,11 @@ function observeAssignedTasks(
 export function useAssignedTasks(): AssignedTasks {
   const { syncClient } = useSession();
   const isVisible = useIsScreenVisible();
-  const [assignedTasks, setAssignedTasks] = useState<AssignedTasks>({ isLoading: true, tasks: [] });
+  const [assignedTasks, setAssignedTasks] = useState<AssignedTasks>({
+    isLoading: true,
+    isIncomplete: false,
+    tasks: [],
+  });
   // A sorted string, so that activity in the Inbox does not reload the lists.
   const threadIdList = useInbox()
     .items.flatMap(({ thread }) => (thread.type === 'tasklist' ? [thread.id] : []))

@@ -9,7 +9,7 @@ import { groupByDueDate, type DueGroup } from '../../domain/tasks/dueDates';
 import { createSaveTask } from '../../domain/tasks/taskEdits';
 import { createExcerpt } from '../../domain/text';
 import { playHaptic } from '../../utils/haptics';
-import { useInbox } from '../sync';
+import { useInbox, useIsOnline } from '../sync';
 import { useNow } from '../useNow';
 import { useAssignedTasks } from './useAssignedTasks';
 
@@ -18,6 +18,8 @@ export type MyTasksItem =
   | { type: 'task'; key: string; task: Task; listTitle: string; canEdit: boolean };
 
 interface MyTasks {
+  /** False while the Inbox or one of the lists is not on this device. */
+  isComplete: boolean;
   isLoading: boolean;
   items: readonly MyTasksItem[];
   summary: string;
@@ -29,7 +31,9 @@ export function useMyTasks(): MyTasks {
   const { syncClient } = useSession();
   const showSnackbar = useSnackbar();
   const { isLoaded, itemsById } = useInbox();
-  const { isLoading, tasks } = useAssignedTasks();
+  const { isLoading, isIncomplete, tasks } = useAssignedTasks();
+  const isComplete = isLoaded && !isLoading && !isIncomplete;
+  const isOnline = useIsOnline();
   const now = useNow();
   const groups = useMemo(() => groupByDueDate(tasks, now), [now, tasks]);
 
@@ -49,7 +53,7 @@ export function useMyTasks(): MyTasks {
   ]);
 
   function getSummary(): string {
-    if (tasks.length === 0) return t('mine.nothingOpen');
+    if (tasks.length === 0) return t(isComplete ? 'mine.nothingOpen' : 'mine.subtitle');
     const summary = t('mine.summary', { count: tasks.length });
     const overdueCount = groups.find(({ group }) => group === 'overdue')?.tasks.length;
     return overdueCount ? t('mine.summaryWithOverdue', { summary, overdueCount }) : summary;
@@ -69,5 +73,11 @@ export function useMyTasks(): MyTasks {
     });
   }
 
-  return { isLoading: isLoading || !isLoaded, items, summary: getSummary(), finishTask };
+  return {
+    isComplete,
+    isLoading: isLoading || (!isLoaded && isOnline),
+    items,
+    summary: getSummary(),
+    finishTask,
+  };
 }

@@ -24,6 +24,7 @@ export default {
   empty: {
     title: 'Nothing on this list yet',
     editor: 'Add the first task below, or paste a whole list at once.',
+    rename: 'Name this list',
     commenter: 'Tasks show up here as soon as someone adds them.',
   },
   sheet: {
@@ -45,6 +46,9 @@ export default {
     summary_one: '{{count}} task',
     summary_other: '{{count, number}} tasks',
     summaryWithOverdue: '{{summary}} · {{overdueCount, number}} overdue',
+    subtitle: 'Assigned to you',
+    unavailableTitle: 'Your tasks aren’t on this device yet',
+    unavailableMessage: 'They appear by themselves as soon as you’re back online.',
     nothingOpen: 'Nothing to do',
     emptyTitle: 'You’re all caught up',
     emptyMessage: 'Tasks assigned to you in any list show up here, by due date.',

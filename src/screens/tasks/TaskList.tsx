@@ -14,6 +14,7 @@ import { useMemberProfiles } from '../../hooks/members/useMemberProfiles';
 import { useEntity, useThread } from '../../hooks/sync';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { useTaskSections } from '../../hooks/tasks/useTaskSections';
+import { ThreadActionDialog } from '../thread/ThreadActionDialog';
 import { TaskComposer } from './TaskComposer';
 import { TaskSheet } from './TaskSheet';
 
@@ -23,16 +24,19 @@ interface TaskListProps {
 }
 
 export function TaskList({ threadId, targetTaskId }: TaskListProps): ReactElement {
-  const { t } = useTranslation('tasks');
+  const { t } = useTranslation(['tasks', 'inbox']);
   const insets = useSafeAreaInsets();
   const userId = useSession().user.id;
-  const canEdit = hasPermission(useThread(threadId)?.membership, 'edit');
+  const item = useThread(threadId);
+  const canEdit = hasPermission(item?.membership, 'edit');
+  const isUntitled = item?.thread.title === t('inbox:new.defaultTitle.tasklist');
   const members = useMemberProfiles(threadId);
   const actions = useTaskActions(threadId);
   const { items, openCount, doneCount, totalCount, toggleDoneSection, holdTask } =
     useTaskSections(threadId);
   const [openTaskId, setOpenTaskId] = useState<string>();
   const [addedTaskId, setAddedTaskId] = useState<string>();
+  const [isRenaming, setIsRenaming] = useState(false);
   const openTask = useEntity(threadId, 'tasks', openTaskId ?? '');
 
   const rowContext = useMemo<TaskRowContext>(() => {
@@ -70,6 +74,11 @@ export function TaskList({ threadId, targetTaskId }: TaskListProps): ReactElemen
           {...threadTypeIcons.tasklist}
           title={t('empty.title')}
           message={t(canEdit ? 'empty.editor' : 'empty.commenter')}
+          secondaryAction={
+            canEdit && isUntitled
+              ? { label: t('empty.rename'), onPress: () => setIsRenaming(true) }
+              : undefined
+          }
         />
       ) : (
         <>
@@ -89,6 +98,13 @@ export function TaskList({ threadId, targetTaskId }: TaskListProps): ReactElemen
       {canEdit && <TaskComposer threadId={threadId} onAdd={addTasks} />}
       {canEdit && openTask && isLive(openTask) && (
         <TaskSheet task={openTask} actions={actions} onClose={() => setOpenTaskId(undefined)} />
+      )}
+      {isRenaming && (
+        <ThreadActionDialog
+          threadId={threadId}
+          action="rename"
+          onClose={() => setIsRenaming(false)}
+        />
       )}
     </>
   );
