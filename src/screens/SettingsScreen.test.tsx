@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { ALEX, createSyncFixture, MAYA, renderScreen, TOM } from '../../tests/support';
 import { DAY_MS, DEFAULT_NOTIFICATION_SETTINGS } from '../domain/api';
-import { updateProfile } from '../services/authentication';
+import { commitProfile, updateProfile } from '../services/authentication';
 import { restoreThread } from '../services/members';
 import { deleteAccount } from '../services/settings/deleteAccount';
 import { pickProfilePhoto } from '../services/settings/profilePhoto';
@@ -33,7 +33,8 @@ function setPermission(status: string) {
 }
 
 beforeEach(() => {
-  for (const mock of [updateProfile, restoreThread, deleteAccount]) jest.mocked(mock).mockReset();
+  for (const mock of [commitProfile, updateProfile, restoreThread, deleteAccount])
+    jest.mocked(mock).mockReset();
   setPermission('granted');
 });
 
@@ -102,7 +103,7 @@ describe('Edit profile', () => {
 
     await pressText('Save');
 
-    expect(updateProfile).toHaveBeenCalledWith({}, 'alex', { displayName: 'Alex R.', avatarUrl });
+    expect(commitProfile).toHaveBeenCalledWith({}, 'alex', { displayName: 'Alex R.', avatarUrl });
     await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
   });
 
@@ -113,7 +114,7 @@ describe('Edit profile', () => {
     await pressText('Save');
 
     expect(screen.getByText('Enter the name that others will see')).toBeOnTheScreen();
-    expect(updateProfile).not.toHaveBeenCalled();
+    expect(commitProfile).not.toHaveBeenCalled();
   });
 
   it('asks before it discards changes', async () => {

@@ -1,6 +1,7 @@
 import { doc, updateDoc } from 'firebase/firestore';
 
 import type { RequestCodeResponse, User, VerifyCodeResponse } from '../domain/api';
+import { commitWrites } from './commitWrites';
 import { callFunction, type Firebase } from './firebase';
 
 export type ProfileFields = Partial<
@@ -28,4 +29,15 @@ export function updateProfile(
   fields: ProfileFields,
 ): Promise<void> {
   return updateDoc(doc(firestore, 'users', userId), fields);
+}
+
+/** The session's user changes only once the server has the fields. Rejects when it is unreachable. */
+export function commitProfile(
+  { firestore }: Firebase,
+  userId: string,
+  fields: ProfileFields,
+): Promise<void> {
+  return commitWrites(firestore, (transaction) =>
+    transaction.update(doc(firestore, 'users', userId), fields),
+  );
 }

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { FIRESTORE_URL } from '../../dev/settings';
 import {
   createAccount,
   createThread,
@@ -59,6 +60,21 @@ test('a deletion on another device signs this one out and erases its data', asyn
 
   await expect(page.getByRole('textbox', { name: 'Email address' })).toBeVisible();
   expect(await readDeviceStorage(page)).not.toContain('Private diary');
+});
+
+test('a profile save that cannot reach the server fails and keeps the name', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createAccount('Alex Rivera'), { path: '/settings/profile' });
+  const nameField = page.getByRole('textbox', { name: 'Display name' });
+  await nameField.fill('Alex R.');
+  await page.route(`${FIRESTORE_URL}/**`, (route) => route.abort());
+
+  await page.getByRole('button', { name: 'Save' }).tap();
+
+  await expect(page.getByText('Something went wrong. Try again.')).toBeVisible();
+  await expect(nameField).toHaveValue('Alex R.');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
 test('signing out deletes the device token', async ({ openApp }) => {

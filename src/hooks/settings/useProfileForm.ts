@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import { displayNameSchema } from '../../domain/api';
-import { updateProfile } from '../../services/authentication';
+import { commitProfile } from '../../services/authentication';
 import { pickProfilePhoto } from '../../services/settings/profilePhoto';
 import { useOnlineAction } from '../useOnlineAction';
 
@@ -48,7 +48,7 @@ export function useProfileForm(): ProfileForm {
     setWasSubmitted(true);
     if (displayName === undefined) return;
     const failure = await runAction(() =>
-      updateProfile(firebase, user.id, { displayName, avatarUrl }),
+      commitProfile(firebase, user.id, { displayName, avatarUrl }),
     );
     setIsSaved(!failure);
   }
