@@ -35,11 +35,11 @@ export function ChatPreviewBar({
   const flingGesture = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onOpen);
   const authorName = getFirstName(author?.displayName ?? '') || t('formerMember');
   const preview = lastMessage
-    ? t('peekMessage', {
+    ? t('previewMessage', {
         name: isOwnMessage ? t('common:you') : authorName,
         text: createExcerpt(lastMessage.text),
       })
-    : t('peekEmpty');
+    : t('previewEmpty');
 
   return (
     <GestureDetector gesture={flingGesture}>

@@ -1,8 +1,8 @@
 export default {
   title: 'Chat',
   openChat: 'Open chat',
-  peekEmpty: 'No messages yet. Say something.',
-  peekMessage: '{{name}}: {{text}}',
+  previewEmpty: 'No messages yet. Say something.',
+  previewMessage: '{{name}}: {{text}}',
   placeholder: 'Message',
   send: 'Send',
   saveEdit: 'Save changes',
