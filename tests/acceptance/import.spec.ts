@@ -1,4 +1,4 @@
-import { chooseFile, IMPORT_REQUESTS } from '../support/import/chooseFile';
+import { chooseImportFile, IMPORT_REQUESTS } from '../support/import/chooseFile';
 import { createEnex, createNote } from '../support/import/enexFiles';
 import { createDocx, createParagraph } from '../support/import/officeFiles';
 import { createAccount, expect, goOffline, test } from './support';
@@ -7,11 +7,15 @@ test('a Word file chosen from the empty Inbox opens as a document', async ({ ope
   const page = await openApp(await createAccount('Alex Rivera'));
   await page.getByRole('button', { name: 'Import a file' }).tap();
 
-  await chooseFile(page, 'Plan.docx', 'Not an archive');
+  await chooseImportFile(page, 'Plan.docx', 'Not an archive');
   await expect(page.getByText('Could not read this file')).toBeVisible();
   await expect(page.getByText(/^The file is damaged/)).toBeVisible();
 
-  await chooseFile(page, 'Plan.DOCX', createDocx(createParagraph('We open the beta in March.')));
+  await chooseImportFile(
+    page,
+    'Plan.DOCX',
+    createDocx(createParagraph('We open the beta in March.')),
+  );
   await expect(
     page.frameLocator('iframe').getByRole('textbox', { name: 'Document text' }),
   ).toHaveText('We open the beta in March.');
@@ -24,7 +28,7 @@ test('a cancelled import adds nothing, and a retried one adds each note once', a
   await page.getByRole('button', { name: 'Import a file' }).tap();
 
   await page.route(IMPORT_REQUESTS, () => {}, { times: 1 });
-  await chooseFile(page, 'Cancelled.txt', 'Text');
+  await chooseImportFile(page, 'Cancelled.txt', 'Text');
   await page.getByRole('button', { name: 'Cancel' }).tap();
   await expect(page.getByText('Import cancelled')).toBeVisible();
 
@@ -34,7 +38,7 @@ test('a cancelled import adds nothing, and a retried one adds each note once', a
     createNote('Recipes', '<en-media type="image/png"/>'),
     createNote('Trip', 'Lisbon'),
   ];
-  await chooseFile(page, 'Notebook.enex', createEnex(...notes));
+  await chooseImportFile(page, 'Notebook.enex', createEnex(...notes));
   await expect(page.getByText('The import didn’t finish')).toBeVisible();
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).tap();

@@ -1,6 +1,6 @@
 import ExcelJS from 'exceljs';
 
-import { chooseFile, IMPORT_REQUESTS } from '../support/import/chooseFile';
+import { chooseImportFile, IMPORT_REQUESTS } from '../support/import/chooseFile';
 import { createEnex, createNote } from '../support/import/enexFiles';
 import { captureScreen, createAccount, goOffline, goOnline, test } from './support';
 
@@ -39,7 +39,7 @@ test('import', async ({ openApp }) => {
   await captureWithText('Needs a connection', 'import-offline');
   await goOnline(page);
 
-  await chooseFile(page, 'Orders 2026.csv', 'a,1\n'.repeat(5_001));
+  await chooseImportFile(page, 'Orders 2026.csv', 'a,1\n'.repeat(5_001));
   await captureWithText('Could not read this file', 'import-refused');
 
   const heldRoute = new Promise<() => Promise<void>>((resolve) => {
@@ -47,7 +47,7 @@ test('import', async ({ openApp }) => {
   });
   const body = '<en-media type="image/png"/><en-crypt>RU5DMA==</en-crypt>';
   const notes = NOTE_TITLES.map((title) => createNote(title, body));
-  await chooseFile(
+  await chooseImportFile(
     page,
     'Family notebook, exported from Evernote in 2026.enex',
     createEnex(...notes),
@@ -64,7 +64,7 @@ test('import', async ({ openApp }) => {
   await tapButton('Try again');
   await captureWithText('3 documents are ready', 'import-summary-notes');
 
-  await chooseFile(page, 'Lisbon trip budget.xlsx', await createBudget());
+  await chooseImportFile(page, 'Lisbon trip budget.xlsx', await createBudget());
   await captureWithText('Your spreadsheet is ready', 'import-summary-workbook');
   await page.getByRole('button', { name: 'Open spreadsheet' }).tap();
   await captureWithText('$828.00', 'import-opened-workbook');
