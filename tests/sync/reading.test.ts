@@ -45,6 +45,15 @@ it('updates the Inbox row of a closed thread when a message arrives', async () =
   });
 });
 
+it('describes a new spreadsheet as created, not by its first sheet', async () => {
+  const fixture = createSyncFixture();
+  const threadId = await fixture.createThread('spreadsheet');
+
+  const { lastEvent } = getInboxItem(await fixture.startDevice(), threadId)!;
+
+  expect(lastEvent).toMatchObject({ change: { kind: 'threadCreated' } });
+});
+
 it("does not count the user's own messages as unread", async () => {
   const { fixture, threadId } = await createChat(3);
 

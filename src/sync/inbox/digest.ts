@@ -1,4 +1,4 @@
-import type { Change } from '../../domain/changes';
+import { createChange, type Change } from '../../domain/changes';
 import { isLive, type ChangeLogEntry } from '../../domain/entities';
 import { parseCellId } from '../../domain/ids';
 import { formatColumnLabel, listLiveLineIds } from '../../domain/sheetAxis';
@@ -35,11 +35,23 @@ function getCellLabel(view: ThreadView, { targetCollection, targetId }: Change):
     : `${formatColumnLabel(columnIndex)}${rowIndex + 1}`;
 }
 
+/** A spreadsheet's first sheet is part of creating it. */
+function isFirstSheet(view: ThreadView, { kind, targetCollection }: Change): boolean {
+  const isSpreadsheet = view.getEntity('threads', view.threadId)?.type === 'spreadsheet';
+  const isSheetAdded = kind === 'added' && targetCollection === 'sheets';
+  return isSpreadsheet && isSheetAdded && view.listEntities('sheets').length === 1;
+}
+
 function createChangeEvent(
   view: ThreadView,
   { actorId, at, count, ...details }: Change & Pick<ChangeLogEntry, 'actorId' | 'at' | 'count'>,
 ): ThreadEvent {
-  const { kind, targetCollection, targetId, excerpt, subjectId, role, lineIds } = details;
+  const { kind, targetCollection, targetId, excerpt, subjectId, role, lineIds } = isFirstSheet(
+    view,
+    details,
+  )
+    ? createChange('threadCreated', 'threads', view.threadId)
+    : details;
   const change = { kind, targetCollection, targetId, excerpt, subjectId, role, lineIds };
   return {
     type: 'change',

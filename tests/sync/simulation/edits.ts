@@ -159,6 +159,14 @@ const SHEET_EDITS: EditFactory[] = [
       mentionIds: [],
     },
   })),
+  editEntity('cellComments', ({ id }, { view, random }) => ({
+    operation: {
+      type: 'moveComment',
+      collection: 'cellComments',
+      id,
+      targetId: pickCellId(view.listEntities('sheets')[0]!, random),
+    },
+  })),
   editEntity('cellComments', ({ id, resolved }) => ({
     operation: { type: 'resolveComment', collection: 'cellComments', id, resolved: !resolved },
   })),
