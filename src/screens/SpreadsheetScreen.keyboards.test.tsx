@@ -77,7 +77,7 @@ describe('keyboards', () => {
     act(() =>
       fireGestureHandler(getByGestureTestId('pick-range'), [
         { ...touch, state: State.BEGAN },
-        { ...touch, state: State.ACTIVE, absoluteY: 130 },
+        { ...touch, state: State.ACTIVE, absoluteY: 138 },
         { ...touch, state: State.END },
       ]),
     );

@@ -57,6 +57,30 @@ test('check 4: =SUM(A1:A3) over 1, 2 and 3 is 6 in a spreadsheet inserted in a d
   await expect(document.getByText('6', { exact: true })).toBeVisible();
 });
 
+test('the grid and the format panel have 44-point targets on a narrow phone', async ({
+  openApp,
+}) => {
+  const alex = await createAccount('Alex Rivera');
+  const threadId = await createThread(
+    alex,
+    'spreadsheet',
+    'Budget',
+    listSheetOperations({ A1: '1' }),
+  );
+  const page = await openApp(alex, { threadId, viewport: { width: 320, height: 568 } });
+  await tapButtons(page, 'Format');
+
+  const targets = [
+    getCell(page, 'A1'),
+    ...['Column A', 'Row 1', 'Select all', 'Bold'].map((name) => getButton(page, name)),
+    page.getByRole('radio', { name: 'Fill, red' }),
+  ];
+  for (const target of targets) {
+    const { width, height } = (await target.boundingBox())!;
+    expect(Math.min(width, height), String(target)).toBeGreaterThanOrEqual(44);
+  }
+});
+
 test('check 5: =A1 in A1 shows #CIRC', async ({ openApp }) => {
   const alex = await createAccount('Alex Rivera');
   const page = await openApp(alex, { threadId: await createThread(alex, 'spreadsheet', 'Budget') });
@@ -133,7 +157,7 @@ test('dragged ranges and an offline edit follow a row that someone inserts', asy
   await getCell(page, 'B1').tap();
   await goOffline(page);
 
-  await dragByTouch(page.getByTestId('selection-handle-end'), { x: 0, y: 80 });
+  await dragByTouch(page.getByTestId('selection-handle-end'), { x: 0, y: 88 });
   await tapButtons(page, 'Fill down');
   await expect(page.getByText('Sum 60')).toBeVisible();
 
@@ -141,7 +165,7 @@ test('dragged ranges and an offline edit follow a row that someone inserts', asy
   await tapButtons(page, 'Show keyboard');
   await selectKeyboard(page, 'Functions');
   await tapButtons(page, 'SUM');
-  await dragByTouch(getCell(page, 'B1'), { x: 0, y: 80 });
+  await dragByTouch(getCell(page, 'B1'), { x: 0, y: 88 });
   await tapButtons(page, 'Confirm');
   await submitOperations(alex, threadId, [
     { type: 'insertLines', id: SHEET_ID, axis: 'rows', beforeId: '2', lineIds: ['111111111111'] },

@@ -37,7 +37,7 @@ test('spreadsheet keyboards', async ({ openApp }) => {
   await captureScreen(page, 'spreadsheet-function-search');
   await page.getByPlaceholder('Search by name').fill('sumif');
   await page.getByPlaceholder('Search by name').press('Enter');
-  await dragByTouch(getCell(page, 'B2'), { x: 0, y: 160 });
+  await dragByTouch(getCell(page, 'B2'), { x: 0, y: 176 });
   await tapButtons(page, 'Comma');
   await getCell(page, 'C3').tap();
   await captureScreen(page, 'spreadsheet-picking');
@@ -59,7 +59,7 @@ test('spreadsheet ranges, formats and comments', async ({ openApp }) => {
   const { alex, threadId } = await createTripBudget();
   const page = await openApp(alex, { threadId });
   await getCell(page, 'C2').tap();
-  await dragByTouch(page.getByTestId('selection-handle-end'), { x: 0, y: 160 });
+  await dragByTouch(page.getByTestId('selection-handle-end'), { x: 0, y: 176 });
   await captureScreen(page, 'spreadsheet-range');
 
   await tapButtons(page, 'Format');
@@ -138,6 +138,6 @@ test('spreadsheet that is empty, and one with frozen lines', async ({ openApp })
   await expect(getCell(page, 'D20')).toHaveCSS('width', '128px');
   await dragByTouch(getCell(page, 'D20'), { x: 0, y: -320 });
   await getCell(page, 'D24').tap();
-  await dragByTouch(page.getByTestId('selection-handle-end'), { x: 60, y: 120 });
+  await dragByTouch(page.getByTestId('selection-handle-end'), { x: 60, y: 132 });
   await captureScreen(page, 'spreadsheet-frozen');
 });

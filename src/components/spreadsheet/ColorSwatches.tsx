@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { CELL_COLORS, type CellColor } from '../../domain/fields';
 import { getCellPalette } from '../../styles/cellColors';
@@ -32,7 +32,13 @@ export function ColorSwatches({ kind, value, onChange }: ColorSwatchesProps): Re
       >
         {title}
       </Text>
-      <View style={styles.swatches}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.swatches}
+      >
         {[null, ...CELL_COLORS].map((color) => (
           <Pressable
             key={color ?? 'none'}
@@ -68,16 +74,19 @@ export function ColorSwatches({ kind, value, onChange }: ColorSwatchesProps): Re
             </View>
           </Pressable>
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
 
 const createStyles = defineStyles(({ colors }) => ({
   title: { paddingHorizontal: spacing.xs },
-  swatches: { flexDirection: 'row' },
+  // The row spans the panel's padding, and scrolls on a phone too narrow for all its targets.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.sm },
+  swatches: { flexGrow: 1 },
   target: {
-    flex: 1,
+    flexGrow: 1,
+    width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

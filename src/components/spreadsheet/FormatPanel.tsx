@@ -75,7 +75,11 @@ export function FormatPanel({
 
   return (
     <PanelFrame>
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="always"
@@ -115,8 +119,10 @@ export function FormatPanel({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'space-between' },
+  // The padding is inside the scroll view, which would clip the touch targets that extend into it.
+  scroller: { marginHorizontal: -spacing.sm },
+  content: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.sm },
   chipScroller: { flexGrow: 0 },
   chips: { gap: KEY_GAP, paddingRight: spacing.sm },
-  styleKeys: { height: 52, marginTop: -KEY_GAP, paddingHorizontal: KEY_GAP / 2 },
+  styleKeys: { height: 52, marginTop: -KEY_GAP },
 });

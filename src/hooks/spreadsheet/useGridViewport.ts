@@ -25,7 +25,7 @@ import {
 } from '../../domain/spreadsheet/gridGeometry';
 import { useStableCallback } from './useStableCallback';
 
-const ROW_HEIGHT = 40;
+const ROW_HEIGHT = 44;
 export const MAXIMUM_GRID_FONT_SCALE = 1.5;
 /** A wider first column is not frozen, since it would leave no room to scroll. */
 const MAXIMUM_FROZEN_FRACTION = 0.6;
