@@ -103,6 +103,7 @@ const previewCellSchema = z.object({
   isBold: z.boolean(),
   isItalic: z.boolean(),
   hasComment: z.boolean(),
+  hasNote: z.boolean(),
   /** CSS colours; "" for the default. */
   color: z.string(),
   fill: z.string(),
@@ -113,6 +114,8 @@ const embedPreviewSchema = z.object({
   sheetId: idSchema,
   name: z.string(),
   rows: z.array(z.array(previewCellSchema)),
+  /** Relative to each other. */
+  columnWidths: z.array(z.number().positive()),
   /** Says that the sheet is empty or has more cells than `rows`; otherwise "". */
   footer: z.string(),
   openLabel: z.string(),

@@ -7,7 +7,7 @@ import type { WorkbookModel } from './workbookModel';
 
 const PREVIEW_ROW_COUNT = 8;
 const PREVIEW_COLUMN_COUNT = 4;
-const MINIMUM_PREVIEW_LINE_COUNT = 3;
+const EMPTY_PREVIEW_LINE_COUNT = 3;
 
 /** Everything that decides how a cell is drawn. All fields are primitives, so props compare fast. */
 export type CellDisplay = {
@@ -66,7 +66,7 @@ export function getCellDisplay(
 }
 
 function countPreviewLines(usedCount: number, maximumCount: number): number {
-  return Math.min(Math.max(usedCount, MINIMUM_PREVIEW_LINE_COUNT), maximumCount);
+  return usedCount === 0 ? EMPTY_PREVIEW_LINE_COUNT : Math.min(usedCount, maximumCount);
 }
 
 /** The top left corner of a sheet, as a document shows it. */

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, Text, View, type GestureResponderEvent, type TextStyle } from 'react-native';
 
 import { formatCellLabel, type CellDisplay, type GridPosition } from '../../../domain/spreadsheet';
+import { getValueFontSize } from '../../../domain/spreadsheet/valueFitting';
 import { MAXIMUM_GRID_FONT_SCALE } from '../../../hooks/spreadsheet/useGridViewport';
 import { i18n } from '../../../locales';
 import { CELL_PADDING, type GridStyles } from './gridStyles';
@@ -9,6 +10,8 @@ import { CELL_PADDING, type GridStyles } from './gridStyles';
 const LONG_PRESS_DELAY_MS = 400;
 /** More than the widest cell shows. Laying out the rest of a long text would only cost time. */
 const MAXIMUM_DRAWN_LENGTH = 200;
+/** The padding on one side, the margin that text keeps on the other, and the border. */
+const TEXT_INSET = CELL_PADDING + 3;
 
 export type CellHandlers = {
   onPress(position: GridPosition, isExtending: boolean): void;
@@ -82,6 +85,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactEleme
             getFontStyle(props),
             textColor && styles.textColors[textColor],
             kind !== 'text' && kind !== 'empty' && styles[kind],
+            kind === 'value' && { fontSize: getValueFontSize(text, width - TEXT_INSET) },
             overflowWidth > 0 && [
               styles.overflowingText,
               { width: width + overflowWidth - 2 * CELL_PADDING },

@@ -1,11 +1,12 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { CELL_COLORS, type CellColor } from '../../../domain/fields';
+import { CELL_FONT_SIZE } from '../../../domain/spreadsheet/valueFitting';
 import { getCellPalette } from '../../../styles/cellColors';
 import { defineStyles, fontFamilies, radii, sizes, type AppTheme } from '../../../styles/theme';
 
-export const ROW_HEADER_WIDTH = 44;
-export const COLUMN_HEADER_HEIGHT = 32;
+export const ROW_HEADER_WIDTH = sizes.touchTarget;
+export const COLUMN_HEADER_HEIGHT = sizes.touchTarget;
 export const CELL_PADDING = 8;
 const MARKER_SIZE = 10;
 
@@ -24,7 +25,7 @@ const createBaseStyles = defineStyles(({ colors }) => ({
   text: {
     color: colors.onSurface,
     fontFamily: fontFamilies.regular,
-    fontSize: 14,
+    fontSize: CELL_FONT_SIZE,
     // react-native-web limits a single line to its parent's width by default.
     maxWidth: 10_000,
     userSelect: 'none',

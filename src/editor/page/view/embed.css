@@ -75,6 +75,7 @@
   padding: 0 8px;
   overflow: hidden;
   border-top: 1px solid var(--outlineVariant);
+  background-image: var(--comment-corner, none), var(--note-corner, none);
   text-overflow: ellipsis;
 }
 
@@ -83,7 +84,11 @@
 }
 
 .embed .has-comment {
-  background: linear-gradient(225deg, var(--commentMarker) 7px, transparent 7px);
+  --comment-corner: linear-gradient(225deg, var(--commentMarker) 7px, transparent 7px);
+}
+
+.embed .has-note {
+  --note-corner: linear-gradient(135deg, var(--document) 6px, transparent 6px);
 }
 
 .embed-footer {

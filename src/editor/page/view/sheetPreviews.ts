@@ -13,7 +13,9 @@ export type SheetPreviews = {
 };
 
 function createCell(cell: PreviewCell): HTMLElement {
-  const element = createElement('td', cell.hasComment ? { class: 'has-comment' } : {}, [cell.text]);
+  const element = createElement('td', {}, [cell.text]);
+  element.classList.toggle('has-comment', cell.hasComment);
+  element.classList.toggle('has-note', cell.hasNote);
   Object.assign(element.style, {
     textAlign: cell.alignment,
     fontWeight: cell.isBold ? '600' : '',
@@ -24,9 +26,16 @@ function createCell(cell: PreviewCell): HTMLElement {
   return element;
 }
 
-function createTable(rows: EmbedPreview['rows']): HTMLElement {
+function createTable({ rows, columnWidths }: EmbedPreview): HTMLElement {
+  const totalWidth = columnWidths.reduce((sum, width) => sum + width, 0);
+  const columnElements = columnWidths.map((width) =>
+    createElement('col', { style: `width: ${(100 * width) / totalWidth}%` }, []),
+  );
   const rowElements = rows.map((cells) => createElement('tr', {}, cells.map(createCell)));
-  return createElement('table', {}, [createElement('tbody', {}, rowElements)]);
+  return createElement('table', {}, [
+    createElement('colgroup', {}, columnElements),
+    createElement('tbody', {}, rowElements),
+  ]);
 }
 
 function renderPreview(
@@ -53,7 +62,7 @@ function renderPreview(
       menuButton,
       openButton,
     ]),
-    createTable(preview.rows),
+    createTable(preview),
     ...(preview.footer ? [createElement('div', { class: 'embed-footer' }, [preview.footer])] : []),
   ];
 }
