@@ -20,7 +20,7 @@ export interface ThreadHeaderOptions {
   actions?: readonly HeaderAction[];
   /** Listed first in the menu. */
   menuActions?: readonly (SheetAction | false)[];
-  /** Replaces the thread's title. */
+  /** The name of embedded content, which replaces the thread's title. */
   title?: string;
   /** Replaces the sync state. */
   subtitle?: string;
@@ -41,7 +41,8 @@ export function ThreadHeader({
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
   const threadId = item.thread.id;
-  const canRename = title === undefined && hasPermission(item.membership, 'edit');
+  const isEmbedded = title !== undefined;
+  const canRename = !isEmbedded && hasPermission(item.membership, 'edit');
 
   function renderAction(action: HeaderAction): ReactNode {
     switch (action) {
@@ -106,6 +107,7 @@ export function ThreadHeader({
       <ThreadMenu
         threadId={isMenuOpen ? threadId : null}
         extraActions={menuActions}
+        isEmbedded={isEmbedded}
         onClose={() => setIsMenuOpen(false)}
         onRemoved={() => navigation.dispatch(StackActions.popToTop())}
       />

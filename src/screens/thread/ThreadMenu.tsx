@@ -14,6 +14,8 @@ interface ThreadMenuProps {
   threadId: string | null;
   /** Listed before the common actions. */
   extraActions?: readonly (SheetAction | false)[];
+  /** Omits Rename, Leave and Delete, which would appear to apply to the embedded content. */
+  isEmbedded?: boolean;
   onClose: () => void;
   /** Called after the user left or deleted the thread. */
   onRemoved?: () => void;
@@ -25,6 +27,7 @@ type FollowUp = { threadId: string; action: ThreadAction | 'export' };
 export function ThreadMenu({
   threadId,
   extraActions = [],
+  isEmbedded = false,
   onClose,
   onRemoved,
 }: ThreadMenuProps): ReactElement {
@@ -36,6 +39,7 @@ export function ThreadMenu({
         <ThreadActionSheet
           threadId={threadId}
           extraActions={extraActions}
+          isEmbedded={isEmbedded}
           onSelect={(action) => setFollowUp({ threadId, action })}
           onClose={onClose}
         />
@@ -58,6 +62,7 @@ export function ThreadMenu({
 interface ThreadActionSheetProps {
   threadId: string;
   extraActions: readonly (SheetAction | false)[];
+  isEmbedded: boolean;
   onSelect: (action: FollowUp['action']) => void;
   onClose: () => void;
 }
@@ -65,6 +70,7 @@ interface ThreadActionSheetProps {
 function ThreadActionSheet({
   threadId,
   extraActions,
+  isEmbedded,
   onSelect,
   onClose,
 }: ThreadActionSheetProps): ReactElement | null {
@@ -86,11 +92,12 @@ function ThreadActionSheet({
       onClose={onClose}
       actions={[
         ...extraActions,
-        hasPermission(membership, 'edit') && {
-          icon: 'pencil-outline',
-          label: t('actions.rename'),
-          onPress: () => onSelect('rename'),
-        },
+        !isEmbedded &&
+          hasPermission(membership, 'edit') && {
+            icon: 'pencil-outline',
+            label: t('actions.rename'),
+            onPress: () => onSelect('rename'),
+          },
         {
           icon: isChat ? 'account-multiple-outline' : 'account-plus-outline',
           label: t(isChat ? 'actions.members' : 'actions.share'),
@@ -112,18 +119,19 @@ function ThreadActionSheet({
           onPress: () => setMuted(!isMuted),
         },
         { icon: 'link-variant', label: t('actions.copyLink'), onPress: copyLink },
-        {
+        !isEmbedded && {
           icon: 'exit-to-app',
           label: t('actions.leave'),
           isDestructive: true,
           onPress: () => onSelect('leave'),
         },
-        hasPermission(membership, 'manage') && {
-          icon: 'trash-can-outline',
-          label: t('actions.delete'),
-          isDestructive: true,
-          onPress: () => onSelect('delete'),
-        },
+        !isEmbedded &&
+          hasPermission(membership, 'manage') && {
+            icon: 'trash-can-outline',
+            label: t('actions.delete'),
+            isDestructive: true,
+            onPress: () => onSelect('delete'),
+          },
       ]}
     />
   );
