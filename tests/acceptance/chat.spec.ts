@@ -34,6 +34,12 @@ test('check 8: a message gives the two other members a push and an unread badge'
     await expect.poll(() => countUserDocuments('deviceTokens', recipient.userId)).toBe(1);
   }
 
+  // Being added is unread too, so it is cleared first.
+  await pages[1]!.getByRole('button', { name: /^Design team.*1 unread/ }).tap();
+  await expect(pages[1]!.getByText('No messages yet')).toBeVisible();
+  await pages[1]!.getByRole('button', { name: 'Back' }).tap();
+  await expect(pages[1]!.getByText('All caught up')).toBeVisible();
+
   await alexPage.getByRole('textbox', { name: 'Message' }).fill('New icons are ready');
   await alexPage.getByRole('button', { name: 'Send' }).tap();
 
@@ -47,7 +53,7 @@ test('check 8: a message gives the two other members a push and an unread badge'
   );
   await pages[0]!.getByTestId('notification-banner').tap();
   await expect(pages[0]!.getByTestId('message')).toContainText('New icons are ready');
-  await expect(pages[1]!.getByRole('button', { name: /^Design team.*\d unread/ })).toBeVisible();
+  await expect(pages[1]!.getByRole('button', { name: /^Design team.*1 unread/ })).toBeVisible();
   expect(await countUserDocuments('pushNotifications', alex.userId)).toBe(0);
 });
 

@@ -103,21 +103,30 @@ export function createDigest(view: ProjectedThreadView, userId: string): Digest 
       .slice(-UNREAD_TIME_COUNT);
 
   const messages = view.listEntities('messages').filter(isLive);
-  const entries = view.listEntities('changeLog').filter(isLive).filter(isContentChange);
+  const entries = view.listEntities('changeLog').filter(isLive);
   const tasks = view.listEntities('tasks').filter(isLive);
+  const selectEntryTimes = (predicate: (entry: ChangeLogEntry) => boolean): number[] =>
+    selectUnreadTimes(
+      entries.filter((entry) => entry.actorId !== userId && predicate(entry)).map(({ at }) => at),
+      membership?.lastViewedAt,
+    );
+
+  const messageTimes = selectUnreadTimes(
+    messages.filter(({ authorId }) => authorId !== userId).map(({ sentAt }) => sentAt),
+    membership?.lastReadAt,
+  );
+  const changeTimes = selectEntryTimes(isContentChange);
+  const joinTimes = selectEntryTimes(
+    ({ kind, subjectId }) => kind === 'memberJoined' && subjectId === userId,
+  );
   return {
     lastEvent: findLastEvent(view, userId),
     taskProgress:
       tasks.length === 0
         ? null
         : { doneCount: tasks.filter((task) => task.done).length, totalCount: tasks.length },
-    messageTimes: selectUnreadTimes(
-      messages.filter(({ authorId }) => authorId !== userId).map(({ sentAt }) => sentAt),
-      membership?.lastReadAt,
-    ),
-    changeTimes: selectUnreadTimes(
-      entries.filter(({ actorId }) => actorId !== userId).map(({ at }) => at),
-      membership?.lastViewedAt,
-    ),
+    messageTimes,
+    // Being added marks the thread as unread, but does not increase a count of other events.
+    changeTimes: messageTimes.length + changeTimes.length > 0 ? changeTimes : joinTimes,
   };
 }
