@@ -169,6 +169,13 @@ test('embedded spreadsheets and comments, for an editor and then a commenter', a
     await expect(previewCell).toBeVisible();
   });
 
+  await test.step('the preview marks a cell that has a note', async () => {
+    await submitOperations(alex, threadId, [
+      { type: 'saveCell', id: 'costs-A1', fields: { note: 'With tax' } },
+    ]);
+    await expect(previewCell).toHaveCSS('background-image', /linear-gradient/);
+  });
+
   await test.step('deleting a spreadsheet can be undone with its cells', async () => {
     await editor.getByRole('button', { name: 'Options for Launch costs' }).tap();
     await page.getByRole('button', { name: 'Delete spreadsheet' }).tap();
