@@ -50,7 +50,12 @@ export async function openSyncClient(options: SyncClientOptions): Promise<SyncCl
 
   const context = { transport, connection, runtime, inbox, cache };
   const inboxListener = createInboxListener(context);
-  const liveThreads = createLiveThreads(context, () => fetcher.requestRound());
+  const liveThreads = createLiveThreads(context, {
+    onClose: () => fetcher.requestRound(),
+    // The user may have lost access. When one commit both denies a listener and changes the Inbox,
+    // the Firestore emulator withholds the Inbox's snapshot until another write or a new query.
+    onListenerError: inboxListener.restart,
+  });
   // On full storage, fetching one thread would only evict another.
   const fetcher = createBackgroundFetcher(
     context,

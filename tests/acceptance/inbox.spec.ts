@@ -143,3 +143,17 @@ test('the owner deletes a thread, undoes that, then leaves it to the first edito
     await expect(page.getByText('You don’t have access to this')).toBeVisible();
   });
 });
+
+test('a removal closes the thread on the screen of the removed member', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const maya = await createAccount('Maya Chen');
+  const threadId = await createThread(alex, 'chat', 'Design team');
+  await shareThread(alex, threadId, maya);
+  const page = await openApp(maya, { threadId });
+  await sendMessage(alex, threadId, 'Goodbye');
+  await expect(page.getByTestId('message')).toContainText('Goodbye');
+
+  await alex.call('removeMember', { threadId, userId: maya.userId });
+
+  await expect(page.getByText('You don’t have access to this')).toBeVisible();
+});

@@ -14,10 +14,20 @@ export type LiveThreads = {
   restart(): void;
 };
 
+type LiveThreadCallbacks = {
+  onClose(): void;
+  /** Called when a thread's listeners fail, and not again while their retries keep failing. */
+  onListenerError(): void;
+};
+
 type ThreadListener = { restart(): void; restartIfAccessChanged(): void; stop(): void };
 
 // Listeners leave the cursor alone. The background fetch advances it once the thread is closed.
-function startThreadListener(context: ReadingContext, threadId: string): ThreadListener {
+function startThreadListener(
+  context: ReadingContext,
+  threadId: string,
+  onListenerError: () => void,
+): ThreadListener {
   const { transport, connection, runtime, inbox, cache } = context;
   const release = cache.retainThread(threadId);
   const { replica, view } = cache.getThread(threadId);
@@ -25,6 +35,7 @@ function startThreadListener(context: ReadingContext, threadId: string): ThreadL
   let unsubscribes: Unsubscribe[] = [];
   let currentAttempt = 0;
   let attemptedAccess = '';
+  let hasFailed = false;
 
   /** Changes when the thread becomes readable or unreadable, and when its cache is erased. */
   const describeAccess = (): string =>
@@ -34,6 +45,13 @@ function startThreadListener(context: ReadingContext, threadId: string): ThreadL
     currentAttempt += 1;
     for (const unsubscribe of unsubscribes) unsubscribe();
     unsubscribes = [];
+  }
+
+  function handleListenerError(): void {
+    retryTimer.schedule();
+    if (hasFailed) return;
+    hasFailed = true;
+    onListenerError();
   }
 
   async function subscribe(thread: Thread, attempt: number): Promise<void> {
@@ -52,7 +70,7 @@ function startThreadListener(context: ReadingContext, threadId: string): ThreadL
             replica.merge(records);
             void replica.persist();
           },
-          onError: retryTimer.schedule,
+          onError: handleListenerError,
         },
       ),
     );
@@ -72,6 +90,7 @@ function startThreadListener(context: ReadingContext, threadId: string): ThreadL
   }
 
   function restart(): void {
+    hasFailed = false;
     retryTimer.reset();
     view.setUnreachable(!connection.isConnected());
     resubscribe();
@@ -92,7 +111,10 @@ function startThreadListener(context: ReadingContext, threadId: string): ThreadL
   };
 }
 
-export function createLiveThreads(context: ReadingContext, onClose: () => void): LiveThreads {
+export function createLiveThreads(
+  context: ReadingContext,
+  { onClose, onListenerError }: LiveThreadCallbacks,
+): LiveThreads {
   const openThreads = new Map<string, { listener: ThreadListener; openCount: number }>();
   context.inbox.subscribeToHeads((threadId) =>
     openThreads.get(threadId)?.listener.restartIfAccessChanged(),
@@ -101,7 +123,7 @@ export function createLiveThreads(context: ReadingContext, onClose: () => void):
   return {
     openThread(threadId) {
       const openThread = getOrCreate(openThreads, threadId, () => ({
-        listener: startThreadListener(context, threadId),
+        listener: startThreadListener(context, threadId, onListenerError),
         openCount: 0,
       }));
       openThread.openCount += 1;
