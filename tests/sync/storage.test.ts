@@ -68,6 +68,22 @@ it('fetches a thread again when its stored copy is corrupt', async () => {
   expect(view.listEntities('blocks')).toHaveLength(3);
 });
 
+it('finishes erasing a deleted thread after a crash', async () => {
+  const { fixture, device, threadId } = await openDocumentOffline();
+  device.storage.beforeChange = (key) => {
+    if (key.includes(':thread.')) throw new Error('The process has crashed');
+  };
+  await fixture.deleteThread(threadId);
+  device.client.setConnected(true);
+  await waitUntil(() => device.client.inbox.getState().trash.length === 1);
+  await device.client.stop();
+  device.storage.beforeChange = () => {};
+
+  await (await fixture.restartDevice(device, { isConnected: false })).client.stop();
+
+  expect([...device.storage.values.keys()].filter((key) => key.includes(':thread.'))).toEqual([]);
+});
+
 it('refuses to open a store of a later format', async () => {
   const { fixture, device } = await openDocumentOffline();
   device.storage.values.set(

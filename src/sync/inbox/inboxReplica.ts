@@ -158,7 +158,6 @@ export async function openInboxReplica(options: InboxOptions): Promise<InboxRepl
     const { threadId, version } = entity;
     const field = HEAD_FIELDS[collection];
     if (version <= (entries.get(threadId)?.[field]?.version ?? 0)) return false;
-    // The content goes first, so that a crash cannot leave it behind a stored removal.
     if (isOwnMembership && !isActiveMember(entity)) eraseContent(threadId);
     updateEntry(threadId, { [field]: entity });
     return true;

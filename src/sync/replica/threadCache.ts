@@ -120,6 +120,10 @@ export function createThreadCache(options: CacheOptions): ThreadCache {
     entries.get(threadId)?.view.refresh(inbox.listHeadKeys(threadId)),
   );
   inbox.subscribeToAccessLoss(eraseThread);
+  // Finishes an erasure that the end of the previous run interrupted.
+  for (const threadId of replicaStorage.listThreadIds()) {
+    if (!inbox.getReadableThread(threadId)) eraseThread(threadId);
+  }
 
   return {
     getThread: getEntry,

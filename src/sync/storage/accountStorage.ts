@@ -39,6 +39,7 @@ export async function eraseAccountStorage(
 /** One account's values, in groups that are read whole. */
 export type AccountStorage = {
   hasGroup(group: string): boolean;
+  listGroups(): string[];
   readGroup(group: string): Promise<Map<string, string>>;
   write(group: string, entries: readonly (readonly [name: string, value: string])[]): Promise<void>;
   remove(group: string, names: readonly string[]): Promise<void>;
@@ -70,6 +71,7 @@ export async function openAccountStorage(
 
   return {
     hasGroup: (group) => getNames(group).size > 0,
+    listGroups: () => [...namesByGroup.keys()],
     async readGroup(group) {
       const keys = [...getNames(group)].map((name) => formatKey(group, name));
       const nameOffset = formatKey(group, '').length;
