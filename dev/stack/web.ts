@@ -11,7 +11,8 @@ export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Exports the dev entry point for the web, and serves it at `WEB_URL`. */
 export async function startWebExport(): Promise<void> {
-  await runCommand('expo', ['export', 'dev', '--platform=web', '--no-minify'], {
+  await runCommand('expo', ['export', '--platform=web', '--no-minify'], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
     env: EXPO_ENVIRONMENT,
   });
   const serveFile = sirv(path.join(ROOT_DIRECTORY, 'dev/dist'), { single: true });
