@@ -4,8 +4,9 @@ import { findFunction } from '../functions/table';
 import { chargeText, chargeWork, recoverError } from '../limits';
 import { broadcast, getBroadcastValue } from '../values/broadcast';
 import { dereference, normalizeNumber, toScalar } from '../values/coercion';
-
 import { Matrix } from '../values/matrix';
+import { Reference } from '../values/reference';
+import { ReferenceMatrix } from '../values/referenceMatrix';
 import type { Value } from '../values/types';
 import type { Evaluator, FormulaCell } from '../workbook/model';
 import { reportProblem, type CompileContext, type Compiled, type Usage } from './context';
@@ -28,6 +29,11 @@ function matchParameters(
     matched.push(repeated[index % repeated.length]!);
   }
   return matched;
+}
+
+function isBroadcastArray(parameter: Parameter, value: Value | undefined): value is Matrix {
+  if (parameter.broadcastsReferences) return value instanceof ReferenceMatrix;
+  return parameter.isScalar && value instanceof Matrix;
 }
 
 /** Evaluates the arguments, broadcasts over arrays given to scalar parameters, and coerces. */
@@ -69,15 +75,23 @@ function createEagerEvaluator(
 
   function invokeForEachElement(values: (Value | undefined)[], cell: FormulaCell): Matrix {
     const arrays = values.map((value, index) =>
-      parameters[index]!.isScalar && value instanceof Matrix ? value : undefined,
+      isBroadcastArray(parameters[index]!, value) ? value : undefined,
     );
-    return broadcast(arrays, (rowIndex, columnIndex) => {
+    const references: (Reference | undefined)[] = [];
+    const matrix = broadcast(arrays, (rowIndex, columnIndex) => {
       chargeWork(WORK_PER_CALL + argumentCount);
-      const elements = arrays.map((array, index) =>
-        array ? getBroadcastValue(array, rowIndex, columnIndex) : values[index],
-      );
-      return toScalar(invoke(elements, cell));
+      const elements = arrays.map((array, index) => {
+        if (!array) return values[index];
+        return array instanceof ReferenceMatrix && !parameters[index]!.isScalar
+          ? array.getBroadcastReference(rowIndex, columnIndex)
+          : getBroadcastValue(array, rowIndex, columnIndex);
+      });
+      const result = invoke(elements, cell);
+      // OFFSET and INDIRECT are the only functions with `needsCell` that return a reference.
+      if (needsCell) references.push(result instanceof Reference ? result : undefined);
+      return toScalar(result);
     });
+    return references.some(Boolean) ? new ReferenceMatrix(matrix, references) : matrix;
   }
 
   return (cell, variables) => {
@@ -89,6 +103,8 @@ function createEagerEvaluator(
       if (isObject && parameters[index]!.isScalar) {
         value = dereference(value as Value);
         hasArray ||= value instanceof Matrix;
+      } else if (isObject && parameters[index]!.broadcastsReferences) {
+        hasArray ||= value instanceof ReferenceMatrix;
       }
       values[index] = value;
     }
@@ -129,6 +145,9 @@ export function compileFunctionCall(
     evaluate: createEagerEvaluator(definition, parameters, operands),
     canBeArray:
       definition.canReturnArray ||
-      operands.some((operand, index) => operand?.canBeArray && parameters[index]!.isScalar),
+      parameters.some(
+        ({ isScalar, broadcastsReferences }, index) =>
+          operands[index]?.canBeArray && (isScalar || broadcastsReferences),
+      ),
   };
 }

@@ -7,6 +7,8 @@ export type Parameter<Argument = unknown, IsRepeated extends boolean = boolean> 
   isRepeated: IsRepeated;
   /** A scalar parameter that is given an array makes the function run once for each element. */
   isScalar: boolean;
+  /** An array of references from OFFSET or INDIRECT makes the function run once for each. */
+  broadcastsReferences: boolean;
   usage: Usage;
   defaultValue?: Argument;
   /** `value` is undefined for an empty argument, as in F(1,,3). Throws an error value to refuse. */

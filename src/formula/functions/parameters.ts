@@ -19,6 +19,7 @@ export function createScalarParameter<Argument>(
     isOptional: false,
     isRepeated: false,
     isScalar: true,
+    broadcastsReferences: false,
     usage: 'value',
     convert: (value = null) => convert(value as Scalar),
   };
@@ -100,6 +101,11 @@ export const lambda = (name: string): Single<Lambda> =>
 /** Declares that the function uses the position of a reference and never its cells. */
 export function address<Argument>(parameter: Single<Argument>): Single<Argument> {
   return { ...parameter, usage: 'address' };
+}
+
+/** Runs the function for each reference of an array, as in SUMIF(INDIRECT({"A:A","B:B"}),">0"). */
+export function eachReference<Argument>(parameter: Single<Argument>): Single<Argument> {
+  return { ...parameter, broadcastsReferences: true };
 }
 
 /** Takes the first element of an array instead of running the function for each. */

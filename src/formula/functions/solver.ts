@@ -11,9 +11,9 @@ function iterateNewton(getResidual: (rate: number) => number, guess: number): nu
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
     chargeWork(3 * WORK_PER_EVALUATION);
     const residual = getResidual(rate);
-    if (residual === 0) return rate;
     const delta = (1 + rate) * 1e-6;
     const slope = (getResidual(rate + delta) - getResidual(rate - delta)) / (2 * delta);
+    // A residual that underflows to 0 has no slope, so `step` is NaN and the rate is not a root.
     const step = residual / slope;
     if (!Number.isFinite(step) || !Number.isFinite(slope)) return undefined;
     if (Math.abs(step) < 1e-12 * (1 + rate)) return rate - step;

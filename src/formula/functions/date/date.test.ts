@@ -21,6 +21,7 @@ describe('dates and times', () => {
 describe('spans', () => {
   testFormulas([
     ['=DATEDIF(DATE(2001,6,1),DATE(2002,8,15),"YD")', 75],
+    ['=DATEDIF(DATE(2024,1,31),DATE(2025,4,30),"YD")', 90],
     ['=DAYS360(DATE(2011,1,30),DATE(2011,12,31))', 330],
     ['=YEARFRAC(DATE(2012,1,1),DATE(2012,7,30),1)', 0.5765027],
     ['=NETWORKDAYS(DATE(2012,10,1),DATE(2013,3,1),DATE(2012,11,22))', 109],

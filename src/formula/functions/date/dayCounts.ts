@@ -44,6 +44,16 @@ export function countDays(startSerial: number, endSerial: number, basis: number)
   return countMonths(start, end) * 30 + (isEndAdjusted ? 30 : end.day) - startDay;
 }
 
+/** Like `countDays`, except that the US method treats the end of any month as its 30th day. */
+export function countPeriodDays(startSerial: number, endSerial: number, basis: number): number {
+  if (basis !== BASIS.us360) return countDays(startSerial, endSerial, basis);
+  const start = toCalendarDate(startSerial);
+  const end = toCalendarDate(endSerial);
+  const getDay = (calendarDate: CalendarDate): number =>
+    isLastDayOfMonth(calendarDate) ? 30 : calendarDate.day;
+  return countMonths(start, end) * 30 + getDay(end) - getDay(start);
+}
+
 export function getYearLength(startSerial: number, endSerial: number, basis: number): number {
   if (basis !== BASIS.actual) return basis === BASIS.actual365 ? 365 : 360;
   const start = toCalendarDate(startSerial);
@@ -67,15 +77,21 @@ export function getYearFraction(first: number, second: number, basis: number): n
   return countDays(start, end, basis) / getYearLength(start, end, basis);
 }
 
+/** Excel moves both dates back until `start` is the 1st, and then counts in the year of `start`. */
+function countDaysIgnoringYears(start: CalendarDate, endSerial: number): number {
+  const end = toCalendarDate(endSerial - start.day + 1);
+  const endYear = end.month < start.month ? start.year + 1 : start.year;
+  return toSerial(endYear, end.month, end.day) - toSerial(start.year, start.month, 1);
+}
+
 function getDateDifference(startSerial: number, endSerial: number, unit: string): number {
   check(startSerial <= endSerial);
   const start = toCalendarDate(startSerial);
   const end = toCalendarDate(endSerial);
   const monthCount = countMonths(start, end) - (end.day < start.day ? 1 : 0);
-  const yearCount = Math.floor(monthCount / 12);
   switch (unit.toUpperCase()) {
     case 'Y':
-      return yearCount;
+      return Math.floor(monthCount / 12);
     case 'M':
       return monthCount;
     case 'D':
@@ -85,7 +101,7 @@ function getDateDifference(startSerial: number, endSerial: number, unit: string)
     case 'MD':
       return endSerial - toSerial(start.year, start.month + monthCount, start.day);
     case 'YD':
-      return endSerial - toSerial(start.year + yearCount, start.month, start.day);
+      return countDaysIgnoringYears(start, endSerial);
     default:
       throw ERRORS.number;
   }

@@ -21,6 +21,7 @@ describe('special functions', () => {
   testFormulas([
     ['=ERF(0.745)', 0.7079289],
     ['=BESSELI(1.5,1)', 0.9816664],
+    ['=BESSELI(-8,1)', -399.8731],
     ['=BESSELJ(1.9,2)', 0.3299258],
     ['=BESSELK(1.5,1)', 0.2773878],
     ['=BESSELY(2.5,1)', 0.1459181],

@@ -1,7 +1,7 @@
 import { erf, erfc } from 'jstat';
 import { chargeWork } from '../../limits';
 import { addAliases, defineFunction, type EagerFunction } from '../definition';
-import { callLibrary, defineLibraryFunction } from '../library';
+import { callLibrary } from '../library';
 import {
   bounded,
   nonNegative,
@@ -26,7 +26,8 @@ function defineBessel(name: string, description: string, parameter: typeof X): E
     (x, order) => {
       // The recurrence takes a step for each order.
       chargeWork(order * 4);
-      return callLibrary(name, x, order);
+      // The library's BESSELI is wrong below x = -3.75. In and Jn have the parity of their order.
+      return callLibrary(name, Math.abs(x), order) * (x < 0 && order % 2 === 1 ? -1 : 1);
     },
   );
 }
@@ -47,12 +48,16 @@ export const SPECIAL_FUNCTIONS = [
   defineBessel('BESSELJ', 'The Bessel function Jn(x).', X),
   defineBessel('BESSELK', 'The modified Bessel function Kn(x).', positive(X)),
   defineBessel('BESSELY', 'The Bessel function Yn(x).', positive(X)),
-  defineLibraryFunction('DELTA', '1 if two numbers are equal, and otherwise 0.', [
-    strictNumber('number1'),
-    optional(strictNumber('number2'), 0),
-  ]),
-  defineLibraryFunction('GESTEP', '1 if a number is at least a threshold, and otherwise 0.', [
-    strictNumber('number'),
-    optional(strictNumber('step'), 0),
-  ]),
+  defineFunction(
+    'DELTA',
+    '1 if two numbers are equal, and otherwise 0.',
+    [strictNumber('number1'), optional(strictNumber('number2'), 0)],
+    (first, second) => Number(first === second),
+  ),
+  defineFunction(
+    'GESTEP',
+    '1 if a number is at least a threshold, and otherwise 0.',
+    [strictNumber('number'), optional(strictNumber('step'), 0)],
+    (value, step) => Number(value >= step),
+  ),
 ];

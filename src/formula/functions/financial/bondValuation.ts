@@ -1,13 +1,13 @@
 import { chargeWork } from '../../limits';
 import { check } from '../../values/errors';
-import { BASIS, countDays } from '../date/dayCounts';
+import { countDays } from '../date/dayCounts';
 import { solveRate } from '../solver';
 import { findCouponPeriod, getCouponDate, getPeriodLength } from './coupons';
 
-const WORK_PER_PERIOD = 20;
+export const WORK_PER_PERIOD = 20;
 
 /** Amounts are per 100 of face value, and times are in coupon periods from settlement. */
-type Bond = {
+export type Bond = {
   frequency: number;
   coupon: number;
   firstCoupon: number;
@@ -97,63 +97,6 @@ function countPeriods(
     periodStart = periodEnd;
   }
   return count;
-}
-
-export function createOddFirstBond(
-  settlement: number,
-  maturity: number,
-  issue: number,
-  firstCouponDate: number,
-  rate: number,
-  redemption: number,
-  frequency: number,
-  basis: number,
-): Bond {
-  check(issue < settlement && settlement < firstCouponDate && firstCouponDate < maturity);
-  const regular = createRegularBond(firstCouponDate, maturity, rate, redemption, frequency, basis);
-  const countPeriodsBetween = (start: number, end: number): number =>
-    countPeriods(start, end, firstCouponDate, frequency, basis);
-  const { end, length, remainingCount } = findCouponPeriod(
-    settlement,
-    firstCouponDate,
-    frequency,
-    basis,
-  );
-  return {
-    ...regular,
-    firstCoupon: regular.coupon * countPeriodsBetween(issue, firstCouponDate),
-    couponCount: regular.couponCount + 1,
-    firstCouponTime: remainingCount - 1 + countDays(settlement, end, basis) / length,
-    accruedInterest: regular.coupon * countPeriodsBetween(issue, settlement),
-    isSimpleInterest: false,
-  };
-}
-
-export function createOddLastBond(
-  settlement: number,
-  maturity: number,
-  lastInterest: number,
-  rate: number,
-  redemption: number,
-  frequency: number,
-  basis: number,
-): Bond {
-  check(lastInterest < settlement && settlement < maturity);
-  const coupon = (100 * rate) / frequency;
-  // Here Excel measures a period by its own days under every basis that counts actual days.
-  const periodBasis = basis === BASIS.actual360 || basis === BASIS.actual365 ? BASIS.actual : basis;
-  const countPeriodsBetween = (start: number, end: number): number =>
-    countPeriods(start, end, lastInterest, frequency, periodBasis);
-  return {
-    frequency,
-    coupon,
-    firstCoupon: coupon * countPeriodsBetween(lastInterest, maturity),
-    couponCount: 1,
-    firstCouponTime: countPeriodsBetween(settlement, maturity),
-    redemption,
-    accruedInterest: coupon * countPeriodsBetween(lastInterest, settlement),
-    isSimpleInterest: true,
-  };
 }
 
 export function getDuration(

@@ -2,8 +2,6 @@ import { strictDate } from '../date/serial';
 import { defineFunction } from '../definition';
 import { boolean, nonNegative, optional, positive, strictNumber } from '../parameters';
 import {
-  createOddFirstBond,
-  createOddLastBond,
   createRegularBond,
   getAccruedInterest,
   getDuration,
@@ -11,6 +9,7 @@ import {
   getYield,
 } from './bondValuation';
 import { SCHEDULE, TERM } from './coupons';
+import { createOddFirstBond, createOddLastBond } from './oddBonds';
 
 const RATE = nonNegative(strictNumber('rate'));
 const YIELD = nonNegative(strictNumber('yield'));

@@ -1,5 +1,5 @@
 import { check } from '../../values/errors';
-import { BASIS, BASIS_PARAMETER, countDays } from '../date/dayCounts';
+import { BASIS, BASIS_PARAMETER, countDays, countPeriodDays } from '../date/dayCounts';
 import { addMonths, isLastDayOfMonth, strictDate, toCalendarDate } from '../date/serial';
 import { defineFunction, type EagerFunction } from '../definition';
 import { constrained, strictInteger } from '../parameters';
@@ -89,7 +89,9 @@ export const COUPON_FUNCTIONS = [
   defineCouponFunction(
     'COUPDAYSNC',
     'The number of days from settlement to the next coupon.',
-    ({ end, length, elapsedDays }, settlement, basis) =>
-      basis === BASIS.us360 ? length - elapsedDays : countDays(settlement, end, basis),
+    ({ start, end, elapsedDays }, settlement, basis) =>
+      basis === BASIS.us360
+        ? countPeriodDays(start, end, basis) - elapsedDays
+        : countDays(settlement, end, basis),
   ),
 ];

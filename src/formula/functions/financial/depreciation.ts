@@ -1,9 +1,8 @@
 import { chargeWork } from '../../limits';
 import { check, ERRORS } from '../../values/errors';
-import { BASIS, BASIS_PARAMETER, getYearFraction } from '../date/dayCounts';
-import { strictDate } from '../date/serial';
+import { BASIS, BASIS_PARAMETER, countDays, getYearLength } from '../date/dayCounts';
+import { strictDate, toCalendarDate } from '../date/serial';
 import { defineFunction } from '../definition';
-import { defineLibraryFunction } from '../library';
 import { roundToDigits } from '../math/rounding';
 import {
   boolean,
@@ -14,7 +13,6 @@ import {
   number,
   optional,
   positive,
-  strictInteger,
   strictNumber,
 } from '../parameters';
 
@@ -70,6 +68,17 @@ function depreciateVariableDeclining(
   return total;
 }
 
+/** Measures the first period in years of the purchase year's length. */
+function getFirstPeriodFraction(purchase: number, firstPeriodEnd: number, basis: number): number {
+  const countsActualDays = basis === BASIS.actual || basis === BASIS.actual365;
+  const skipLeapDay = (serial: number): number => {
+    const { month, day } = toCalendarDate(serial);
+    return countsActualDays && month === 2 && day === 29 ? serial - 1 : serial;
+  };
+  const dayCount = countDays(skipLeapDay(purchase), skipLeapDay(firstPeriodEnd), basis);
+  return dayCount / getYearLength(purchase, purchase, basis);
+}
+
 function depreciateFrenchLinear(
   cost: number,
   purchase: number,
@@ -82,11 +91,12 @@ function depreciateFrenchLinear(
   check(purchase <= firstPeriodEnd && salvage <= cost);
   const full = cost * rate;
   const first = Math.min(
-    full * (getYearFraction(purchase, firstPeriodEnd, basis) || 1),
+    full * (getFirstPeriodFraction(purchase, firstPeriodEnd, basis) || 1),
     cost - salvage,
   );
   if (period === 0) return first;
-  return Math.max(0, Math.min(full, cost - salvage - first - full * (period - 1)));
+  if (period < 1) return full;
+  return Math.max(0, Math.min(full, cost - salvage - first - full * (Math.floor(period) - 1)));
 }
 
 function getFrenchCoefficient(life: number): number {
@@ -107,9 +117,13 @@ function depreciateFrenchDeclining(
   check(purchase <= firstPeriodEnd && salvage <= cost);
   chargeWork(period);
   const decliningRate = rate * getFrenchCoefficient(1 / rate);
-  const firstFraction = getYearFraction(purchase, firstPeriodEnd, basis);
+  const firstFraction = getFirstPeriodFraction(purchase, firstPeriodEnd, basis);
   const lastPeriod = Math.ceil(1 / rate) - (firstFraction > 0 ? 0 : 1) - 1;
-  let amount = Math.min(Math.round(cost * decliningRate * (firstFraction || 1)), cost - salvage);
+  if (period > 0 && period < 1) return 0;
+  let amount = roundToDigits(
+    Math.min(cost * decliningRate * (firstFraction || 1), cost - salvage),
+    0,
+  );
   let bookValue = cost;
   for (let index = 1; index <= period; index++) {
     bookValue -= amount;
@@ -117,7 +131,7 @@ function depreciateFrenchDeclining(
     // The last two periods take half of the book value, and then the rest.
     amount = bookValue * (index >= lastPeriod - 1 ? 1 / (lastPeriod - index + 1) : decliningRate);
   }
-  return Math.round(amount);
+  return roundToDigits(amount, 0);
 }
 
 const ASSET = [
@@ -132,17 +146,22 @@ const FRENCH_PARAMETERS = [
   strictDate('date_purchased'),
   strictDate('first_period_end'),
   nonNegative(strictNumber('salvage')),
-  nonNegative(strictInteger('period')),
+  nonNegative(strictNumber('period')),
   positive(strictNumber('rate')),
   constrained(BASIS_PARAMETER, (basis) => basis !== BASIS.actual360),
 ] as const;
 
 export const DEPRECIATION_FUNCTIONS = [
-  defineLibraryFunction('SLN', 'The straight-line depreciation for one period.', [
-    number('cost'),
-    number('salvage'),
-    constrained(number('life'), (life) => life !== 0, ERRORS.divideByZero),
-  ]),
+  defineFunction(
+    'SLN',
+    'The straight-line depreciation for one period.',
+    [
+      number('cost'),
+      number('salvage'),
+      constrained(number('life'), (life) => life !== 0, ERRORS.divideByZero),
+    ],
+    (cost, salvage, life) => (cost - salvage) / life,
+  ),
   defineFunction(
     'SYD',
     'The sum-of-years’-digits depreciation for a period.',

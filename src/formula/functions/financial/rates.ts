@@ -32,11 +32,12 @@ export const RATE_FUNCTIONS = [
     positive(strictNumber('effective_rate')),
     PERIODS_PER_YEAR,
   ]),
-  defineLibraryFunction('RRI', 'The rate at which an investment grows to a value.', [
-    positive(number('periods')),
-    number('present_value'),
-    number('future_value'),
-  ]),
+  defineFunction(
+    'RRI',
+    'The rate at which an investment grows to a value.',
+    [positive(number('periods')), number('present_value'), number('future_value')],
+    (periodCount, present, future) => (future / present) ** (1 / periodCount) - 1,
+  ),
   defineLibraryFunction('PDURATION', 'The number of periods until an investment reaches a value.', [
     positive(number('rate')),
     positive(number('present_value')),

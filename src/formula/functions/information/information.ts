@@ -15,6 +15,7 @@ import {
 import {
   address,
   anyValue,
+  eachReference,
   firstElement,
   nonError,
   optional,
@@ -147,7 +148,7 @@ export const INFORMATION_FUNCTIONS = [
   defineFunction(
     'N',
     'A value as a number, or 0 for text.',
-    [firstElement(nonError('value'))],
+    [eachReference(firstElement(nonError('value')))],
     (value) => (typeof value === 'string' ? 0 : Number(value)),
   ),
   defineFunction('TYPE', 'A number for the kind of a value.', [anyValue('value')], getTypeNumber),

@@ -1,10 +1,11 @@
 import { getBroadcastValue } from '../../values/broadcast';
-import { dereference } from '../../values/coercion';
+import { dereference, toGrid } from '../../values/coercion';
 import { check, ERRORS } from '../../values/errors';
 import { createMatrix, Matrix } from '../../values/matrix';
+import { Reference } from '../../values/reference';
 import type { Grid, Lambda, Scalar, Value } from '../../values/types';
 import { defineArrayFunction, type FunctionDefinition } from '../definition';
-import { anyValue, grid, integer, lambda, matrix, positive, repeated } from '../parameters';
+import { anyValue, grid, integer, lambda, positive, repeated } from '../parameters';
 
 /** An array cannot hold another array. */
 function toElement(value: Value): Scalar {
@@ -17,27 +18,49 @@ function checkArity(callback: Lambda, argumentCount: number): void {
   check(callback.parameterCount === argumentCount, ERRORS.value);
 }
 
+type Operand = { source: Grid; array: Matrix };
+
+function createOperand(source: Grid): Operand {
+  return { source, array: source.toMatrix() };
+}
+
+/** The cell of a range stays a reference, so that a LAMBDA can pass it to OFFSET or ROW. */
+function getElement({ source, array }: Operand, rowIndex: number, columnIndex: number): Value {
+  const isInside = rowIndex < array.rowCount && columnIndex < array.columnCount;
+  return source instanceof Reference && isInside
+    ? source.slice(rowIndex, columnIndex, 1, 1)
+    : getBroadcastValue(array, rowIndex, columnIndex);
+}
+
 function mapElements(...values: Value[]): Matrix {
   const callback = LAMBDA.convert(values.pop());
   checkArity(callback, values.length);
-  const arrays = values.map(matrix('array').convert);
-  const rowCount = Math.max(...arrays.map((array) => array.rowCount));
-  const columnCount = Math.max(...arrays.map((array) => array.columnCount));
+  const operands = values.map(toGrid).map(createOperand);
+  const rowCount = Math.max(...operands.map(({ array }) => array.rowCount));
+  const columnCount = Math.max(...operands.map(({ array }) => array.columnCount));
   return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
-    toElement(callback(arrays.map((array) => getBroadcastValue(array, rowIndex, columnIndex)))),
+    toElement(callback(operands.map((operand) => getElement(operand, rowIndex, columnIndex)))),
   );
 }
 
-function reduceElements(initial: Value, { values }: Matrix, callback: Lambda): Value {
+function reduceElements(initial: Value, source: Grid, callback: Lambda): Value {
   checkArity(callback, 2);
-  return values.reduce<Value>((total, value) => callback([total, value]), initial);
+  const operand = createOperand(source);
+  const { columnCount, values } = operand.array;
+  return values.reduce<Value>(
+    (total, _, index) =>
+      callback([total, getElement(operand, Math.floor(index / columnCount), index % columnCount)]),
+    initial,
+  );
 }
 
-function scanElements(initial: Value, array: Matrix, callback: Lambda): Matrix {
+function scanElements(initial: Value, source: Grid, callback: Lambda): Matrix {
   checkArity(callback, 2);
+  const operand = createOperand(source);
+  const { rowCount, columnCount } = operand.array;
   let total = initial;
-  return createMatrix(array.rowCount, array.columnCount, (rowIndex, columnIndex) => {
-    total = callback([total, array.getValue(rowIndex, columnIndex)]);
+  return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) => {
+    total = callback([total, getElement(operand, rowIndex, columnIndex)]);
     return toElement(total);
   });
 }
@@ -57,7 +80,7 @@ function mapColumns(array: Grid, callback: Lambda): Matrix {
 }
 
 const LAMBDA = lambda('lambda');
-const ACCUMULATION = [anyValue('initial_value'), matrix('array'), LAMBDA] as const;
+const ACCUMULATION = [anyValue('initial_value'), grid('array'), LAMBDA] as const;
 
 export const LAMBDA_FUNCTIONS: FunctionDefinition[] = [
   {

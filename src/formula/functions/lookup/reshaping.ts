@@ -1,4 +1,4 @@
-import { toNumber } from '../../values/coercion';
+import { toGrid, toNumber } from '../../values/coercion';
 import { check, ERRORS, ErrorValue } from '../../values/errors';
 import {
   createColumnVector,
@@ -14,6 +14,7 @@ import { defineArrayFunction } from '../definition';
 import {
   boolean,
   bounded,
+  createValueParameter,
   firstElement,
   grid,
   integer,
@@ -97,6 +98,14 @@ function wrapRows(
   });
 }
 
+/** A single error is stacked like any other value, except #CALC!, which stands for an empty array. */
+const STACKED_ARRAYS = repeated(
+  createValueParameter('array', (value) =>
+    value instanceof ErrorValue && value !== ERRORS.calculation
+      ? createColumnVector([value])
+      : toGrid(value).toMatrix(),
+  ),
+);
 const SIZE = [optional(integer('rows')), optional(integer('columns'))] as const;
 const PADDING = optional(firstElement(scalar('pad_with')), ERRORS.notAvailable);
 const FLATTENING = [
@@ -140,14 +149,11 @@ export const RESHAPING_FUNCTIONS = [
   defineArrayFunction(
     'VSTACK',
     'Puts ranges under one another.',
-    [repeated(matrix('array'))],
+    [STACKED_ARRAYS],
     stackVertically,
   ),
-  defineArrayFunction(
-    'HSTACK',
-    'Puts ranges side by side.',
-    [repeated(matrix('array'))],
-    (...arrays) => transposeMatrix(stackVertically(...arrays.map(transposeMatrix))),
+  defineArrayFunction('HSTACK', 'Puts ranges side by side.', [STACKED_ARRAYS], (...arrays) =>
+    transposeMatrix(stackVertically(...arrays.map(transposeMatrix))),
   ),
   defineArrayFunction(
     'CHOOSEROWS',

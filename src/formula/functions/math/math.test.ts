@@ -26,6 +26,7 @@ describe('sums', () => {
       ['=SUBTOTAL(9,B1:B3)', 12],
       ['=AGGREGATE(9,2,B1:B4)', 12],
       ['=AGGREGATE(14,6,B1:B4,2)', 7],
+      ['=SUM(AGGREGATE(14,6,{1,5,9},{1,2}))', 14],
     ],
     CELLS,
   );

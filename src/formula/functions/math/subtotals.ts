@@ -1,13 +1,14 @@
 import { chargeWork } from '../../limits';
-import { toGrid, toScalar } from '../../values/coercion';
+import { broadcast } from '../../values/broadcast';
+import { dereference, toGrid, toScalar } from '../../values/coercion';
 import { check, ERRORS, ErrorValue } from '../../values/errors';
-import { createColumnVector } from '../../values/matrix';
+import { createColumnVector, Matrix } from '../../values/matrix';
 import { Reference, ReferenceUnion } from '../../values/reference';
 import type { Grid, Scalar, Value } from '../../values/types';
 import { getColumn } from '../../workbook/model';
 import { listGrids } from '../collections';
-import { callFunction, defineFunction } from '../definition';
-import { anyValue, bounded, integer, repeated } from '../parameters';
+import { callFunction, defineArrayFunction, defineFunction } from '../definition';
+import { anyValue, bounded, eachReference, integer, repeated } from '../parameters';
 import { AVERAGE_FUNCTIONS } from '../statistics/averages';
 import { DISPERSION_FUNCTIONS } from '../statistics/dispersion';
 import { RANK_FUNCTIONS } from '../statistics/ranks';
@@ -76,18 +77,23 @@ function calculateAggregate(functionNumber: number, options: number, ...operands
   const values = (isRanked ? [toGrid(operands[0] ?? null)] : operands.flatMap(listGrids))
     .flatMap((grid) => listValues(grid, options < 4))
     .filter((value) => !(skipsErrors && value instanceof ErrorValue));
-  const rest = isRanked ? [toScalar(operands[1] ?? null)] : [];
-  return applyAggregate(AGGREGATE_NAMES[functionNumber - 1]!, values, ...rest);
+  const name = AGGREGATE_NAMES[functionNumber - 1]!;
+  if (!isRanked) return applyAggregate(name, values);
+  const ranks = dereference(operands[1] ?? null);
+  if (!(ranks instanceof Matrix)) return applyAggregate(name, values, ranks);
+  return broadcast([ranks], (rowIndex, columnIndex) =>
+    toScalar(applyAggregate(name, values, ranks.getValue(rowIndex, columnIndex))),
+  );
 }
 
 export const SUBTOTAL_FUNCTIONS = [
   defineFunction(
     'SUBTOTAL',
     'A sum, average or count that leaves out other subtotals.',
-    [integer('function_number'), repeated(anyValue('range'))],
+    [integer('function_number'), repeated(eachReference(anyValue('range')))],
     calculateSubtotal,
   ),
-  defineFunction(
+  defineArrayFunction(
     'AGGREGATE',
     'A sum, average or other summary that can skip errors.',
     [

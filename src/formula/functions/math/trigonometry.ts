@@ -39,13 +39,19 @@ export const TRIGONOMETRY_FUNCTIONS = [
   defineReciprocal('CSC', 'The cosecant of an angle in radians.', ANGLE, Math.sin),
   defineReciprocal('SEC', 'The secant of an angle in radians.', ANGLE, Math.cos),
   defineReciprocal('COT', 'The cotangent of an angle in radians.', ANGLE, Math.tan),
-  defineLibraryFunction('ASIN', 'The angle, in radians, that has this sine.', [
-    bounded(NUMBER, -1, 1),
-  ]),
-  defineLibraryFunction('ACOS', 'The angle, in radians, that has this cosine.', [
-    bounded(NUMBER, -1, 1),
-  ]),
-  defineLibraryFunction('ATAN', 'The angle, in radians, that has this tangent.', [NUMBER]),
+  defineFunction(
+    'ASIN',
+    'The angle, in radians, that has this sine.',
+    [bounded(NUMBER, -1, 1)],
+    Math.asin,
+  ),
+  defineFunction(
+    'ACOS',
+    'The angle, in radians, that has this cosine.',
+    [bounded(NUMBER, -1, 1)],
+    Math.acos,
+  ),
+  defineFunction('ATAN', 'The angle, in radians, that has this tangent.', [NUMBER], Math.atan),
   defineFunction('ACOT', 'The angle, in radians, that has this cotangent.', [NUMBER], (value) =>
     Math.atan2(1, value),
   ),

@@ -6,7 +6,7 @@ import { trackRange } from '../../workbook/dependencies';
 import type { FormulaCell } from '../../workbook/model';
 import { findMatches, parseConditions, parseCriterion, type Condition } from '../criteria';
 import { defineCellFunction, defineFunction, type EagerFunction } from '../definition';
-import { grid, optional, repeated, scalar } from '../parameters';
+import { eachReference, grid, optional, repeated, scalar } from '../parameters';
 import { getAverage, getMax, getMin } from './averages';
 
 type SelectResult = (summary: Summary) => Scalar;
@@ -39,7 +39,7 @@ function resizeTarget(cell: FormulaCell, target: Grid, { rowCount, columnCount }
   return trackRange(cell, new Reference(target.sheet, target.top, target.left, bottom, right));
 }
 
-const CONDITIONS = [repeated(grid('range')), repeated(scalar('criterion'))] as const;
+const CONDITIONS = [repeated(eachReference(grid('range'))), repeated(scalar('criterion'))] as const;
 
 function defineSingleCondition(
   name: string,
@@ -50,7 +50,7 @@ function defineSingleCondition(
   return defineCellFunction(
     name,
     description,
-    [grid('range'), scalar('criterion'), optional(grid(targetName))],
+    [eachReference(grid('range')), scalar('criterion'), optional(eachReference(grid(targetName)))],
     (cell, range, criterion, target = range) => {
       const conditions = [{ range, criterion: parseCriterion(criterion) }];
       const summary = summarizeMatches(conditions, resizeTarget(cell, target, range));
@@ -68,7 +68,7 @@ function defineMultipleConditions(
   return defineFunction(
     name,
     description,
-    [grid(targetName), ...CONDITIONS],
+    [eachReference(grid(targetName)), ...CONDITIONS],
     (target, ...values) => {
       const summary = summarizeMatches(parseConditions(values, target), target);
       return summary.error ?? select(summary);
@@ -95,7 +95,7 @@ export const CONDITIONAL_STATISTICS_FUNCTIONS = [
   defineFunction(
     'COUNTIF',
     'Counts the cells that meet a condition.',
-    [grid('range'), scalar('criterion')],
+    [eachReference(grid('range')), scalar('criterion')],
     countMatches,
   ),
   defineFunction(
@@ -104,8 +104,11 @@ export const CONDITIONAL_STATISTICS_FUNCTIONS = [
     CONDITIONS,
     countMatches,
   ),
-  defineFunction('COUNTBLANK', 'Counts the empty cells in a range.', [grid('range')], (range) =>
-    countMatches(range, ''),
+  defineFunction(
+    'COUNTBLANK',
+    'Counts the empty cells in a range.',
+    [eachReference(grid('range'))],
+    (range) => countMatches(range, ''),
   ),
   defineSingleCondition(
     'AVERAGEIF',

@@ -136,7 +136,16 @@ export const DISCRETE_DISTRIBUTION_FUNCTIONS = [
     'HYPGEOMDIST',
     'The probability of successes when drawing without replacement.',
     HYPERGEOMETRIC_PARAMETERS,
-    evaluateHypergeometric,
+    (successCount, sampleSize, populationSuccessCount, populationSize) => {
+      check(successCount <= Math.min(sampleSize, populationSuccessCount));
+      check(sampleSize - successCount <= populationSize - populationSuccessCount);
+      return evaluateHypergeometric(
+        successCount,
+        sampleSize,
+        populationSuccessCount,
+        populationSize,
+      );
+    },
   ),
   defineDistribution(
     'NEGBINOM.DIST',

@@ -87,6 +87,7 @@ describe('distributions and tests', () => {
       ['=BINOM.DIST(6,10,0.5,FALSE)', 0.2050781],
       ['=BINOM.INV(6,0.5,0.75)', 4],
       ['=HYPGEOMDIST(1,4,8,20)', 0.3632611],
+      ['=HYPGEOMDIST(5,4,8,20)', '#NUM!'],
       ['=NEGBINOMDIST(10,5,0.25)', 0.05504866],
       ['=POISSON(2,5,TRUE)', 0.124652],
       ['=T.TEST({3,4,5,8,9,1,2,4,5},{6,19,3,2,14,4,5,17,1},2,1)', 0.196016],

@@ -9,6 +9,7 @@ import { roundToDigits } from '../math/rounding';
 import {
   boolean,
   bounded,
+  eachReference,
   firstElement,
   integer,
   matrix,
@@ -112,7 +113,7 @@ export const CONVERSION_FUNCTIONS = [
   defineFunction(
     'T',
     'A value if it is text, and otherwise empty text.',
-    [firstElement(nonError('value'))],
+    [eachReference(firstElement(nonError('value')))],
     (value) => (typeof value === 'string' ? value : ''),
   ),
   defineFunction('VALUETOTEXT', 'Any value as text.', [scalar('value'), IS_STRICT], describeValue),

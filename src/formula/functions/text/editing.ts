@@ -4,7 +4,6 @@ import { ERRORS } from '../../values/errors';
 import type { Grid, Value } from '../../values/types';
 import { listGrids, listScalars } from '../collections';
 import { addAliases, defineFunction } from '../definition';
-import { callLibraryForText } from '../library';
 import {
   anyValue,
   boolean,
@@ -59,11 +58,22 @@ function substituteText(
   return parts.slice(0, instance).join(search) + replacement + parts.slice(instance).join(search);
 }
 
+/** Excel keeps a character such as "ß" whose capital form is longer. */
+function toUpperCase(input: string): string {
+  const converted = input.toUpperCase();
+  if (converted.length === input.length) return converted;
+  chargeWork(input.length);
+  return Array.from(input, (character) => {
+    const capital = character.toUpperCase();
+    return capital.length === character.length ? capital : character;
+  }).join('');
+}
+
 function capitalizeWords(input: string): string {
   chargeWork(input.length);
   let isInWord = false;
   return Array.from(input, (character) => {
-    const converted = isInWord ? character.toLowerCase() : character.toUpperCase();
+    const converted = isInWord ? character.toLowerCase() : toUpperCase(character);
     isInWord = character.toLowerCase() !== character.toUpperCase();
     return converted;
   }).join('');
@@ -76,6 +86,8 @@ function findText(search: string, input: string, start: number): Value {
 }
 
 function searchText(pattern: string, input: string, start: number): Value {
+  // Unlike FIND, SEARCH does not match an empty pattern at the end of the text.
+  if (start > input.length) return ERRORS.value;
   if (!hasWildcards(pattern)) return findText(pattern.toLowerCase(), input.toLowerCase(), start);
   const index = searchWildcards(pattern, input, start - 1);
   return index < 0 ? ERRORS.value : index + 1;
@@ -163,14 +175,14 @@ export const EDITING_FUNCTIONS = [
     ],
     substituteText,
   ),
-  defineFunction('UPPER', 'Changes text to capitals.', [TEXT], (input) => input.toUpperCase()),
+  defineFunction('UPPER', 'Changes text to capitals.', [TEXT], toUpperCase),
   defineFunction('LOWER', 'Changes text to lower case.', [TEXT], (input) => input.toLowerCase()),
   defineFunction('PROPER', 'Starts each word with a capital.', [TEXT], capitalizeWords),
   defineFunction('TRIM', 'Removes extra spaces from a text.', [TEXT], (input) =>
     input.replace(/ +/g, ' ').replace(/^ | $/g, ''),
   ),
   defineFunction('CLEAN', 'Removes characters that cannot be printed.', [TEXT], (input) =>
-    callLibraryForText('CLEAN', input),
+    input.replace(/[^ -\uffff]/g, ''),
   ),
   defineFunction(
     'EXACT',
