@@ -93,6 +93,14 @@ function defineNativeProject(displayName, platform, testMatch) {
   };
 }
 
+function addEmulatorSetup(project) {
+  const setupFiles = project.setupFilesAfterEnv ?? [];
+  return {
+    ...project,
+    setupFilesAfterEnv: ['<rootDir>/tests/support/disableKeepAlive.ts', ...setupFiles],
+  };
+}
+
 const SCREEN_TESTS = ['<rootDir>/src/**/*.test.tsx'];
 const NATIVE_FLOW_TESTS = ['<rootDir>/tests/native/**/*.test.tsx'];
 
@@ -103,13 +111,13 @@ module.exports = {
       '<rootDir>/{src,functions/src,dev}/**/*.test.ts',
       '<rootDir>/tests/{sync,config}/**/*.test.ts',
     ]),
-    {
+    addEmulatorSetup({
       ...defineNodeProject('emulator', ['<rootDir>/tests/{rules,functions}/**/*.test.ts']),
       setupFiles: ['<rootDir>/tests/functions/support/environment.ts'],
-    },
+    }),
     defineNativeProject('ios', 'ios', SCREEN_TESTS),
     defineNativeProject('android', 'android', SCREEN_TESTS),
-    defineNativeProject('ios-emulator', 'ios', NATIVE_FLOW_TESTS),
-    defineNativeProject('android-emulator', 'android', NATIVE_FLOW_TESTS),
+    addEmulatorSetup(defineNativeProject('ios-emulator', 'ios', NATIVE_FLOW_TESTS)),
+    addEmulatorSetup(defineNativeProject('android-emulator', 'android', NATIVE_FLOW_TESTS)),
   ],
 };
