@@ -2,6 +2,7 @@ import { POINTS_PER_DIGIT } from '../../common/excel';
 import type { Converter } from '../conversion';
 import { packOfficeParts, readOfficeParts } from '../officeArchive';
 import { ImportRefusal, runParser } from '../refusal';
+import { addCellReferences } from '../xlsx/addCellReferences';
 import { convertStyles } from '../xlsx/cellFormats';
 import { checkSheetSizes } from '../xlsx/checkSheetSizes';
 import { createCellConverter } from '../xlsx/convertCell';
@@ -20,6 +21,7 @@ const PARSER_OPTIONS = {
 
 export const convertXlsx: Converter = async (bytes, context) => {
   const parts = await readOfficeParts(bytes, ARCHIVE_LIMITS);
+  addCellReferences(parts);
   checkSheetSizes(parts);
 
   // The package's CommonJS build cannot load its own dependencies.

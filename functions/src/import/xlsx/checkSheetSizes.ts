@@ -6,11 +6,9 @@ import { getDefaultLineIndex } from '../../../../src/domain/sheetAxis';
 import type { GridPosition } from '../../../../src/domain/spreadsheet';
 import { listPartTexts, type OfficeParts } from '../officeArchive';
 import { assertWithinLimit } from '../refusal';
+import { FILLED_CELL, WORKSHEET_PATH } from './sheetXml';
 
-const WORKSHEET_PATH = /^xl\/worksheets\/[^/]+\.xml$/i;
 const CELL_LABEL = /^([A-Z]{1,3})([1-9]\d{0,6})$/;
-/** A <c> element with a child: one that only has a style is not filled. */
-const FILLED_CELL = /<(?:\w{1,9}:)?c r="(\w{2,10})"[^<>/]{0,200}>\s{0,99}<[^/]/g;
 const FORMULA_TAG_WITH_RANGE = /<(?:\w{1,9}:)?f\s[^<>]{0,200}?\bref=["']([^"']{1,40})[^<>]{0,200}/g;
 const SHARED_FORMULA = /\ssi=["'](\d{1,9})[^<>]{0,200}>([^<]*)/g;
 
