@@ -1,3 +1,5 @@
+import mammoth from 'mammoth';
+
 import {
   convertOutline,
   convertThread,
@@ -106,6 +108,15 @@ describe('refusals', () => {
     const docx = declareSize(createDocx(createParagraph('A'.repeat(100_000))), 1_000);
 
     expect(await getFailure('a.docx', docx)).toEqual({ cause: 'corrupt' });
+  });
+
+  it('refuses more than 10,000 paragraphs without calling the parser', async () => {
+    const convertToHtml = jest.spyOn(mammoth, 'convertToHtml');
+    const docx = createDocx(createParagraph('A').repeat(10_001));
+
+    expect(await getFailure('a.docx', docx)).toEqual({ cause: 'tooManyBlocks', limit: 10_000 });
+    expect(convertToHtml).not.toHaveBeenCalled();
+    convertToHtml.mockRestore();
   });
 
   it('refuses XML that nests too deep', async () => {

@@ -2,6 +2,7 @@ import mammoth from 'mammoth';
 
 import type { ConversionContext, Converter } from '../conversion';
 import { adjustDom } from '../docx/adjustDom';
+import { checkParagraphCount } from '../docx/checkParagraphCount';
 import { inlineChecklistBullets } from '../docx/checklistBullets';
 import { STYLE_MAP } from '../docx/styleMap';
 import { convertDom } from '../html/convertDom';
@@ -15,6 +16,7 @@ import {
 import { runParser } from '../refusal';
 
 const ARCHIVE_LIMITS = { xmlByteCount: 50 * 1024 * 1024, elementCount: 1_000_000 };
+const DOCUMENT_PATH = /^word\/document\d*\.xml$/;
 const BODY_PATH = /^word\/(?:document\d*|footnotes|endnotes)\.xml$/;
 /** A header or footer with only a page number is not worth a warning. */
 const WORD_OR_IMAGE = /<w:drawing[\s>]|<w:t(?: xml:space="preserve")?>[^<\p{L}]*\p{L}/u;
@@ -49,6 +51,7 @@ function inlineBullets(parts: OfficeParts): void {
 
 export const convertDocx: Converter = async (bytes, context) => {
   const parts = await readOfficeParts(bytes, ARCHIVE_LIMITS);
+  listPartTexts(parts, DOCUMENT_PATH).forEach(checkParagraphCount);
   reportOmissions(parts, context);
   inlineBullets(parts);
 
