@@ -30,6 +30,10 @@ const WARNING_ICONS: Record<WarningKind, IconName> = {
   links: 'link-off',
   tags: 'tag-outline',
   frontMatter: 'card-text-outline',
+  textColors: 'format-color-text',
+  highlights: 'marker',
+  borders: 'border-all-variant',
+  rowHeights: 'arrow-expand-vertical',
   conditionalFormats: 'palette-outline',
   dataValidation: 'form-dropdown',
   mergedCells: 'table-split-cell',
@@ -37,6 +41,8 @@ const WARNING_ICONS: Record<WarningKind, IconName> = {
   ambiguousValues: 'calendar-question',
   pivotTables: 'table-pivot',
   hiddenSheets: 'eye-outline',
+  hiddenRows: 'eye-outline',
+  hiddenColumns: 'eye-outline',
 };
 
 type WarningGroupProps = { label: string; tone: Tone; warnings: readonly ImportWarning[] };

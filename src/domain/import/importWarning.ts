@@ -14,6 +14,10 @@ const OMISSION_KINDS = [
   'links',
   'tags',
   'frontMatter',
+  'textColors',
+  'highlights',
+  'borders',
+  'rowHeights',
   'conditionalFormats',
   'dataValidation',
 ] as const;
@@ -25,6 +29,8 @@ const ADAPTATION_KINDS = [
   'ambiguousValues',
   'pivotTables',
   'hiddenSheets',
+  'hiddenRows',
+  'hiddenColumns',
 ] as const;
 
 export const WARNING_KINDS = [...OMISSION_KINDS, ...ADAPTATION_KINDS] as const;

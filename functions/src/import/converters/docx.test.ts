@@ -91,6 +91,36 @@ it('reports comments and a header with text, but not a bare page number', async 
   expect((await convertThread('a.docx', withPageNumber)).warnings).toEqual([]);
 });
 
+describe('colour warnings', () => {
+  function createRun(properties: string, text = 'A') {
+    return `<w:r><w:rPr>${properties}</w:rPr><w:t>${text}</w:t></w:r>`;
+  }
+
+  async function listWarnings(paragraphContent: string) {
+    return (await convertThread('a.docx', createDocx(`<w:p>${paragraphContent}</w:p>`))).warnings;
+  }
+
+  it.each([
+    ['<w:color w:val="C00000"/>', 'Left out: Text colours'],
+    ['<w:highlight w:val="yellow"/>', 'Left out: Highlighting'],
+    ['<w:shd w:val="clear" w:fill="fff2cc"/>', 'Left out: Highlighting'],
+  ])('reports text with %s', async (properties, expected) => {
+    expect(await listWarnings(createRun(properties))).toEqual([expected]);
+  });
+
+  const RED = '<w:color w:val="FF0000"/>';
+
+  it.each([
+    ['dark grey on white', createRun('<w:color w:val="222222"/><w:highlight w:val="white"/>')],
+    ['the automatic colour', createRun('<w:color w:val="auto"/><w:shd w:fill="auto"/>')],
+    ['a coloured link', `<w:hyperlink r:id="rId1">${createRun(RED)}</w:hyperlink>`],
+    ['a coloured space', createRun(RED, ' ') + createRun('')],
+    ['a coloured paragraph mark', `<w:pPr><w:rPr>${RED}</w:rPr></w:pPr>${createRun('')}`],
+  ])('ignores %s', async (_, paragraphContent) => {
+    expect(await listWarnings(paragraphContent)).toEqual([]);
+  });
+});
+
 describe('refusals', () => {
   // Offset 24 of a central directory entry holds its uncompressed size.
   function declareSize(archive: Buffer, byteCount: number) {

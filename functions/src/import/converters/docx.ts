@@ -4,6 +4,7 @@ import type { ConversionContext, Converter } from '../conversion';
 import { adjustDom } from '../docx/adjustDom';
 import { checkParagraphCount } from '../docx/checkParagraphCount';
 import { inlineChecklistBullets } from '../docx/checklistBullets';
+import { reportColors } from '../docx/reportColors';
 import { STYLE_MAP } from '../docx/styleMap';
 import { convertDom } from '../html/convertDom';
 import { parseMarkup } from '../html/parseMarkup';
@@ -32,6 +33,7 @@ function reportOmissions(parts: OfficeParts, context: ConversionContext): void {
   context.addWarning('equations', countMatches(bodies, /<m:oMath[\s>]/g));
   context.addWarning('attachments', countMatches(bodies, /<(?:o:OLEObject|w:altChunk)\s/g));
   context.addWarning('documentComments', countMatches(bodies, /<w:commentReference\s/g));
+  for (const body of bodies) reportColors(body, context);
   // The text of a text box is kept.
   const shapeCount = countMatches(bodies, /<(?:wps:wsp[\s>]|dgm:relIds\s)/g);
   context.addWarning('shapes', shapeCount - countMatches(bodies, /<wps:txbx[\s>]/g));

@@ -63,6 +63,27 @@ describe('text', () => {
     expect(warnings).toEqual(['Left out: 2 images', 'Left out: 1 video or embedded page']);
   });
 
+  it.each([
+    ['<p style="color: rgb(252, 18, 51)"><b>A</b></p>', 'Left out: Text colours'],
+    ['<style>.c1{color:#f00}</style><span class="c1">A</span>', 'Left out: Text colours'],
+    ['<font color="Green">A</font>', 'Left out: Text colours'],
+    ['<span style="background-color:#ffef9e">A</span>', 'Left out: Highlighting'],
+    ['<mark>A</mark>', 'Left out: Highlighting'],
+  ])('reports the colour in %s', async (html, expected) => {
+    expect((await convertThread('page.html', html)).warnings).toEqual([expected]);
+  });
+
+  it.each([
+    '<span style="color:#000000;background-color:transparent">A</span>',
+    '<span style="color:windowtext;background:white">A</span>',
+    '<p style="color:red"> <span style="color:#333">A</span></p>',
+    '<span style="color:#1155cc"><a href="https://example.com/">A</a></span>',
+    '<pre><span style="color:blue">A</span></pre>',
+    '<div style="background-color:yellow">A</div>',
+  ])('ignores the colour in %s', async (html) => {
+    expect((await convertThread('page.html', html)).warnings).toEqual([]);
+  });
+
   it('continues a paragraph past the size of a block in further blocks', async () => {
     const text = `${'Wörter '.repeat(40_000)}Ende`;
     const blocks = await convertOutline('page.html', `<p>${text}</p>`);

@@ -7,6 +7,7 @@ import { convertStyles } from '../xlsx/cellFormats';
 import { checkSheetSizes } from '../xlsx/checkSheetSizes';
 import { createCellConverter } from '../xlsx/convertCell';
 import { convertSheet } from '../xlsx/convertSheet';
+import { reportLayout } from '../xlsx/reportLayout';
 import { reportOmissions } from '../xlsx/reportOmissions';
 
 // A filled cell takes up to four elements: itself, its value and a shared string's two.
@@ -34,6 +35,7 @@ export const convertXlsx: Converter = async (bytes, context) => {
   if (!isComplete) throw new ImportRefusal({ cause: 'corrupt' });
 
   reportOmissions(workbook, context);
+  reportLayout(parts, context);
   const formats = await runParser(() => convertStyles(workbook));
   const convertCell = createCellConverter(workbook, formats, context);
   const sheets = workbook.sheets.map((sheet) =>

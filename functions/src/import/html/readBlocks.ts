@@ -28,6 +28,7 @@ import {
 import type { Style, StyleResolver } from './styles';
 import { isDataTable } from './tableLayout';
 import { CHECKED_GLYPH, hasText, type TextBlock, UNCHECKED_GLYPH } from './textBlocks';
+import { getTextColors, type TextColors } from './textColors';
 
 export type SourceBlock = TextBlock | { table: Element };
 
@@ -45,6 +46,7 @@ type ListItem = { style: BlockStyle; block?: TextBlock };
 type Scope = {
   tagName: string;
   formats: InlineFormats;
+  colors: TextColors;
   isPreformatted: boolean;
   heading: BlockStyle | null;
   list: ListScope | null;
@@ -54,6 +56,7 @@ type Scope = {
 const ROOT_SCOPE: Scope = {
   tagName: '',
   formats: {},
+  colors: { hasTextColor: false, hasHighlight: false },
   isPreformatted: false,
   heading: null,
   list: null,
@@ -69,6 +72,13 @@ function applyLink(
   // A link to a position in the same page loses nothing but the jump.
   if (target === null && !href.startsWith('#')) context.addWarning('links');
   return target === null ? formats : { ...formats, href: target };
+}
+
+/** Links and code have colours that their author did not choose. */
+function reportColors({ colors, formats }: Scope, context: ConversionContext): void {
+  if (formats.code) return;
+  if (colors.hasTextColor && !formats.href) context.addWarning('textColors');
+  if (colors.hasHighlight) context.addWarning('highlights');
 }
 
 function createScope(
@@ -87,6 +97,7 @@ function createScope(
   return {
     tagName: name,
     formats: name === 'a' && attribs.href ? applyLink(formats, attribs.href, context) : formats,
+    colors: getTextColors(element, style, parent.colors),
     isPreformatted: parent.isPreformatted || isCodeBlock(element, style),
     heading: getHeadingStyle(element) ?? parent.heading,
     list: isList ? createListScope(element, style, parent.list) : parent.list,
@@ -100,7 +111,9 @@ export function readBlocks(nodes: readonly ChildNode[], options: ReaderOptions):
   const blocks: SourceBlock[] = [];
   let runs: TextRun[] = [];
 
-  function appendText(sourceText: string, { tagName, formats, isPreformatted }: Scope): void {
+  function appendText(sourceText: string, scope: Scope): void {
+    const { tagName, formats, isPreformatted } = scope;
+    if (sourceText.trim() !== '') reportColors(scope, context);
     let text = convertScriptDigits(sourceText, tagName);
     if (!isPreformatted && !isWhitespaceSignificant) {
       text = text.replace(/[ \t\n\f\r]+/g, ' ');

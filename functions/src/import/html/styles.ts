@@ -9,7 +9,8 @@ export type StyleResolver = (element: Element) => Style;
 const EMPTY_STYLE: Style = new Map();
 const CLASS_SELECTOR = /^(?:span|p|li)?\.([\w-]+)$/;
 /** Only these are kept from a style sheet, so that resolving a class takes constant time. */
-const CLASS_PROPERTIES = /^(?:font-weight|font-style|text-decoration(?:-line)?|text-align)$/;
+const CLASS_PROPERTIES =
+  /^(?:font-weight|font-style|text-decoration(?:-line)?|text-align|color|background(?:-color)?)$/;
 
 function parseDeclarations(declarations: string): [string, string][] {
   return declarations

@@ -1,5 +1,5 @@
 import type { Workbook } from '@borgar/xlsx-convert';
-import type { Graphic } from '@jsfkit/types';
+import type { Graphic, Style } from '@jsfkit/types';
 
 import type { WarningKind } from '../../../../src/domain/import/importWarning';
 import type { ConversionContext } from '../conversion';
@@ -22,6 +22,23 @@ const WARNINGS_BY_UNSUPPORTED_TAG = new Map<string, WarningKind>([
   ['data-validation', 'dataValidation'],
 ]);
 
+/** A thin box around a cell looks like the grid lines that Sheaf draws anyway. */
+function hasDistinctBorder(style: Style): boolean {
+  const { borderTopStyle, borderRightStyle, borderBottomStyle, borderLeftStyle } = style;
+  const sides = [borderTopStyle, borderRightStyle, borderBottomStyle, borderLeftStyle];
+  const isThinBox = sides.every((side) => side === 'thin' || side === 'hair');
+  return !isThinBox && sides.some((side) => side !== undefined && side !== 'none');
+}
+
+/** A workbook also defines styles that no cell uses. */
+function countBorderedCells({ sheets, styles = [] }: Workbook): number {
+  const hasBorderByStyleIndex = styles.map(hasDistinctBorder);
+  if (!hasBorderByStyleIndex.includes(true)) return 0;
+  return sheets
+    .flatMap(({ cells = {} }) => Object.values(cells))
+    .filter((cell) => hasBorderByStyleIndex[cell.s ?? 0]).length;
+}
+
 export function reportOmissions(workbook: Workbook, context: ConversionContext): void {
   for (const sheet of workbook.sheets) {
     context.addWarning('mergedCells', sheet.merges?.length ?? 0);
@@ -31,6 +48,7 @@ export function reportOmissions(workbook: Workbook, context: ConversionContext):
       context.addWarning(WARNINGS_BY_GRAPHIC_TYPE[type]);
     }
   }
+  context.addWarning('borders', countBorderedCells(workbook));
   context.addWarning('pivotTables', workbook.pivotTables?.length ?? 0);
   for (const tag of workbook.unsupported ?? []) {
     const kind = WARNINGS_BY_UNSUPPORTED_TAG.get(tag);

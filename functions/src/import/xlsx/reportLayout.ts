@@ -1,0 +1,50 @@
+import type { ConversionContext } from '../conversion';
+import { listPartTexts, type OfficeParts } from '../officeArchive';
+import { parseCellLabel } from './checkSheetSizes';
+import { type Attributes, FILLED_CELL, parseAttributes, WORKSHEET_PATH } from './sheetXml';
+
+// Read from the XML, since the parser ignores `customHeight` and LibreOffice's hidden="true".
+
+const ROW_START = /<(?:\w{1,9}:)?row(?=[\s/>])/;
+const COLUMN_TAG = /<(?:\w{1,9}:)?col\s[^<>]*/g;
+/** In points: twice Excel's default. Editors also mark the default and padded rows as custom. */
+const MINIMUM_TALL_ROW_HEIGHT = 30;
+
+function isEnabled(attributes: Attributes, name: string): boolean {
+  return attributes.get(name) === '1' || attributes.get(name) === 'true';
+}
+
+function reportRows(sheetXml: string, context: ConversionContext): void {
+  for (const rowXml of sheetXml.split(ROW_START).slice(1)) {
+    if (rowXml.search(FILLED_CELL) === -1) continue;
+    const row = parseAttributes(rowXml.slice(0, rowXml.indexOf('>')));
+    const isTall = Number(row.get('ht')) >= MINIMUM_TALL_ROW_HEIGHT;
+    if (isEnabled(row, 'hidden')) context.addWarning('hiddenRows');
+    else if (isTall && isEnabled(row, 'customHeight')) context.addWarning('rowHeights');
+  }
+}
+
+function countHiddenColumns(sheetXml: string): number {
+  const hiddenRanges = (sheetXml.match(COLUMN_TAG) ?? [])
+    .map(parseAttributes)
+    .filter((column) => isEnabled(column, 'hidden'))
+    .map((column) => ({ first: Number(column.get('min')), last: Number(column.get('max')) }));
+  if (hiddenRanges.length === 0) return 0;
+
+  const filledColumnNumbers = new Set<number>();
+  for (const [, label = ''] of sheetXml.matchAll(FILLED_CELL)) {
+    const position = parseCellLabel(label);
+    if (position) filledColumnNumbers.add(position.columnIndex + 1);
+  }
+  return [...filledColumnNumbers].filter((number) =>
+    hiddenRanges.some(({ first, last }) => first <= number && number <= last),
+  ).length;
+}
+
+/** Reports tall rows, and hidden rows and columns, if they contain a filled cell. */
+export function reportLayout(parts: OfficeParts, context: ConversionContext): void {
+  for (const sheetXml of listPartTexts(parts, WORKSHEET_PATH)) {
+    reportRows(sheetXml, context);
+    context.addWarning('hiddenColumns', countHiddenColumns(sheetXml));
+  }
+}
