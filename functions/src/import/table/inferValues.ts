@@ -62,8 +62,7 @@ function chooseReading(readings: Reading[], evidenceScopes: Evidence[]): Reading
 /** Undefined unless the value displays exactly as `text`, so that nothing is retyped. */
 function createValueCell(text: string, { value, numberFormat }: Reading): CellDraft | undefined {
   if (String(value) === text && formatValue(value, null, 'en-US') === text) return { input: value };
-  // A format code can only display the exponent of 1.5e-07 with a capital E.
-  const isExact = formatValue(value, numberFormat, 'en-US') === text.replace(/(?<=\d)e/, 'E');
+  const isExact = formatValue(value, numberFormat, 'en-US') === text;
   return isExact ? { input: value, format: { numberFormat } } : undefined;
 }
 

@@ -39,7 +39,7 @@ function createIntegerCode(integerPart: string, groupSeparator: string | undefin
 
 function createExponentCode(exponent: string): string {
   const digitsCode = exponent.replace(/\D/g, '').replace(/\d/g, '0');
-  return exponent && `E${exponent.includes('+') ? '+' : '-'}${digitsCode}`;
+  return exponent && `${exponent.charAt(0)}${exponent.includes('+') ? '+' : '-'}${digitsCode}`;
 }
 
 /** Both signs get a section, so that the format still fits after the value is edited. */
