@@ -10,7 +10,7 @@ const LOWER_CASE_EXPONENT = /0e(?=[-+]0)/g;
 export type Alignment = NonNullable<CellFormat['alignment']>;
 
 /** Excel's format codes allow `0.0e-00`, which numfmt accepts only as `0.0E-00`. */
-function normalizeExponent(numberFormat: string): string {
+export function normalizeExponent(numberFormat: string): string {
   return numberFormat.replace(LOWER_CASE_EXPONENT, '0E');
 }
 

@@ -1,7 +1,7 @@
 import { addLocale, getFormatFromId, getFormatInfo, getLocale, isValidFormat } from 'numfmt';
 
 import type { CellFormat } from '../fields';
-import { PLAIN_TEXT_FORMAT } from './displayText';
+import { normalizeExponent, PLAIN_TEXT_FORMAT } from './displayText';
 
 export const NUMBER_FORMAT_KINDS = [
   'automatic',
@@ -95,8 +95,8 @@ export function getShortDateFormat(locale: string): string {
 }
 
 export function getNumberFormatKind(numberFormat: NumberFormat): NumberFormatKind {
-  if (!numberFormat || !isValidFormat(numberFormat)) return 'automatic';
-  const { type } = getFormatInfo(numberFormat);
+  if (!numberFormat || !isValidFormat(normalizeExponent(numberFormat))) return 'automatic';
+  const { type } = getFormatInfo(normalizeExponent(numberFormat));
   if (type === 'general') return 'automatic';
   if (type === 'date' || type === 'datetime') return 'date';
   if (type === 'time' || type === 'percent' || type === 'text' || type === 'currency') return type;
@@ -113,7 +113,7 @@ export function changeDecimalCount(
   if (kind === 'date' || kind === 'time' || kind === 'text') return numberFormat;
   const format = kind === 'automatic' ? null : numberFormat;
   const currentCount = format
-    ? getFormatInfo(format).maxDecimals
+    ? getFormatInfo(normalizeExponent(format)).maxDecimals
     : (String(Number(value.toPrecision(10))).split('.')[1]?.length ?? 0);
   const pattern = createDecimalPattern(Math.min(currentCount + change, MAXIMUM_DECIMAL_COUNT));
   return (format ?? '0').replace(DECIMALS_PATTERN, (text, digit?: string) =>
