@@ -16,7 +16,7 @@ export function pickFormat({ kind, level, depth, ordered, checked }: BlockFormat
 export const PARAGRAPH_FORMAT = pickFormat(DEFAULT_BLOCK_FIELDS);
 
 export function getFormat(node: ModelNode): BlockFormat {
-  return pickFormat({ ...PARAGRAPH_FORMAT, ...node.attrs });
+  return pickFormat(node.type.name === TEXT_BLOCK ? (node.attrs as BlockFormat) : PARAGRAPH_FORMAT);
 }
 
 export function isListItem({ kind }: BlockFormat): boolean {

@@ -8,12 +8,11 @@ h3,
   unicode-bidi: plaintext;
 }
 
-/* Anything but a list item ends a numbered list; see createItemStyle. */
-p,
-h1,
-h2,
-h3,
-.embed {
+/*
+ * Any other block ends a numbered list; see createItemStyle. Counters add layout time, so only a
+ * block that follows an item, or a widget such as the item's comment marker, resets them.
+ */
+:is(.item, .ProseMirror-widget) + :is(p, h1, h2, h3, .embed) {
   counter-reset: depth0 depth1 depth2 depth3 depth4 depth5 depth6 depth7 depth8;
 }
 
