@@ -56,11 +56,16 @@ export async function openSyncClient(options: SyncClientOptions): Promise<SyncCl
     // the Firestore emulator withholds the Inbox's snapshot until another write or a new query.
     onListenerError: inboxListener.restart,
   });
-  // On full storage, fetching one thread would only evict another.
+  // On full storage, fetching one thread would only evict another. A thread with pending edits
+  // waits, since it has to be fetched again once they are applied.
   const fetcher = createBackgroundFetcher(
     context,
-    (threadId) => liveThreads.isOpen(threadId) || scheduler.hasBeenFull(),
+    (threadId) =>
+      liveThreads.isOpen(threadId) || scheduler.hasBeenFull() || queue.getEditCount(threadId) > 0,
   );
+  queue.subscribe((threadId) => {
+    if (queue.getEditCount(threadId) === 0) fetcher.requestRound();
+  });
   const sender = createBatchSender({
     queue,
     connection,
