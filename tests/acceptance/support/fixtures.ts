@@ -12,8 +12,15 @@ export interface OpenAppOptions extends BrowserContextOptions {
 /** Opens the app on a new device, signed in as `account`, or signed out for `null`. */
 export type OpenApp = (account: Account | null, options?: OpenAppOptions) => Promise<Page>;
 
-export const test = base.extend<{ openApp: OpenApp }>({
-  openApp: async ({ browser }, provide) => {
+interface Fixtures {
+  /** Functions that run in each page of `openApp` before the app loads. */
+  initScripts: (() => void)[];
+  openApp: OpenApp;
+}
+
+export const test = base.extend<Fixtures>({
+  initScripts: [],
+  openApp: async ({ browser, initScripts }, provide) => {
     const pages: Page[] = [];
     const uncaughtErrors: string[] = [];
 
@@ -21,6 +28,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
       const page = await createDevicePage(browser, contextOptions);
       pages.push(page);
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+      for (const script of initScripts) await page.addInitScript(script);
       await loadApp(page, account, threadId ? getThreadPath(threadId) : path);
       return page;
     });
