@@ -139,6 +139,12 @@ it.each(['addMember', 'setMemberRole'])('%s refuses to grant the owner role', as
   await expect(postCallable(name, fields, owner.idToken)).rejects.toThrow('INVALID_ARGUMENT');
 });
 
+it("applyOperations refuses a deleted user's edit", async () => {
+  const batch = createBatch(deletedUser, threadId, [{ type: 'renameThread', title: 'New' }]);
+
+  await expect(sendBatch(deletedUser, batch)).rejects.toThrow('UNAUTHENTICATED');
+});
+
 it('applyOperations refuses a batch of too many operations', async () => {
   const operations = Array(LIMITS.batchOperationCount + 1).fill({
     type: 'renameThread',

@@ -2,7 +2,7 @@ import type {
   IdempotencyRecord,
   TransactionStore,
 } from '../../functions/src/operations/transactionStore';
-import { updateEntity } from '../../src/domain/createEntities';
+import { updateEntity, type MemberProfile } from '../../src/domain/createEntities';
 import type { CollectionName, EntityMap, EntityRecord } from '../../src/domain/entities';
 import { createId } from '../../src/domain/ids';
 import { getOrCreate } from '../../src/domain/maps';
@@ -15,6 +15,7 @@ export type MemoryDatabase = ReturnType<typeof createMemoryDatabase>;
 export function createMemoryDatabase(runtime: Runtime, beforeCommit = async () => {}) {
   const tables = new Map<string, Map<string, EntityRecord>>();
   const idempotencyRecords = new Map<string, IdempotencyRecord>();
+  const profiles = new Map<string, MemberProfile>();
   const commits = createEmitter<[EntityRecord[]]>();
   const threadIds = new Set<string>();
   let lastTransaction: Promise<unknown> = Promise.resolve();
@@ -52,6 +53,7 @@ export function createMemoryDatabase(runtime: Runtime, beforeCommit = async () =
         let commit = () => {};
         const result = await task({
           read: async (keys) => ({
+            profile: profiles.get(userId)!,
             idempotency: idempotencyRecords.get(scopeKey),
             records: keys.flatMap((key) => getTable(key.collection, threadId).get(key.id) ?? []),
           }),
@@ -79,6 +81,7 @@ export function createMemoryDatabase(runtime: Runtime, beforeCommit = async () =
 
   return {
     store,
+    profiles,
     idempotencyRecords,
     runtime,
     getEntity,

@@ -20,14 +20,15 @@ const clone = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 
 /** What the `applyOperations` callable does, apart from sending pushes. */
 export async function handleBatchInMemory(
-  { store }: MemoryDatabase,
+  { store, profiles }: MemoryDatabase,
   request: BatchRequest,
   profile: MemberProfile,
 ) {
+  profiles.set(profile.userId, profile);
   const { response, operations } = await applyBatch(
     store,
     batchRequestSchema.parse(request),
-    profile,
+    profile.userId,
   );
   await publishActivity(store, request.threadId, operations);
   return clone(response);

@@ -11,7 +11,7 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 import type { User } from '../../../src/domain/api';
-import { authenticateRequest, requireLiveUser } from './caller';
+import { authenticateRequest, readLiveUser } from './caller';
 
 const MAX_ERROR_MESSAGE_LENGTH = 500;
 
@@ -32,7 +32,7 @@ export function defineCallable<Data, Result>(
   options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<Result>> {
   return onCall(options, async (request) => {
-    const caller = await requireLiveUser(request.auth?.uid);
+    const caller = await readLiveUser(request.auth?.uid);
     return handleCall(parseRequest(schema, request.data), caller);
   });
 }

@@ -1,6 +1,11 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { User } from '../../../src/domain/api';
+import { firestore } from './admin';
 import { queryByField } from './queries';
+
+export function getUserReference(userId: string): DocumentReference {
+  return firestore.collection('users').doc(userId);
+}
 
 export async function findUserByEmail(
   transaction: Transaction,

@@ -1,7 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 import type { User } from '../../../src/domain/api';
-import { firestore } from '../common/admin';
 import { queryByField, readDocuments } from '../common/queries';
+import { getUserReference } from '../common/users';
 import {
   readMembership,
   runThreadTransaction,
@@ -19,7 +19,7 @@ function isSameProfile(left: Profile, right: Profile): boolean {
 /** Copies the current user document, because events can arrive late, twice or out of order. */
 async function copyProfile(scope: ThreadTransaction): Promise<void> {
   const { userId } = scope.context;
-  const userSnapshot = await scope.transaction.get(firestore.collection('users').doc(userId));
+  const userSnapshot = await scope.transaction.get(getUserReference(userId));
   const user = userSnapshot.data() as User | undefined;
   const membership = await readMembership(scope, userId);
   if (!user || membership?.removedAt !== null || isSameProfile(user, membership)) return;

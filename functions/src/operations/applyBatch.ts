@@ -1,4 +1,3 @@
-import type { MemberProfile } from '../../../src/domain/createEntities';
 import type { EntityKey } from '../../../src/domain/entities';
 import { LIMITS } from '../../../src/domain/limits';
 import { applyOperation, listReadKeys } from '../../../src/domain/operations/applyOperation';
@@ -15,6 +14,7 @@ import type {
   BatchScope,
   BatchTransaction,
   IdempotencyRecord,
+  StoredState,
   TransactionStore,
 } from './transactionStore';
 
@@ -26,12 +26,7 @@ const REMEMBERED_OUTCOME_COUNT = 2 * LIMITS.batchOperationCount;
 
 type ValidOperation = { id: string; operation: Operation };
 
-type Batch = {
-  scope: BatchScope;
-  profile: MemberProfile;
-  batchId: string;
-  operations: ValidOperation[];
-};
+type Batch = { scope: BatchScope; batchId: string; operations: ValidOperation[] };
 
 /** `operations` are those that were applied, now or by an earlier delivery of the batch. */
 export type AppliedBatch = { response: BatchResponse; operations: ValidOperation[] };
@@ -40,8 +35,8 @@ type BatchOutcome = Omit<BatchResponse, 'serverTime'> & { applied: ValidOperatio
 
 /** Applies the operations that have no outcome yet, and returns the next idempotency record. */
 function applyNewOperations(
-  { scope, profile, batchId, operations }: Batch,
-  previous: IdempotencyRecord | undefined,
+  { scope, batchId, operations }: Batch,
+  { profile, idempotency: previous }: StoredState,
   table: EntityTable,
   store: TransactionStore,
 ): IdempotencyRecord {
@@ -89,7 +84,7 @@ async function runBatch(
 
   const idempotency = stored.idempotency?.batchIds.includes(batch.batchId)
     ? stored.idempotency
-    : applyNewOperations(batch, stored.idempotency, table, store);
+    : applyNewOperations(batch, stored, table, store);
   const isMember = isActiveMember(table.getEntity('memberships', userId));
   // Someone who is not a member writes nothing, and reads only their own membership.
   if (isMember && idempotency !== stored.idempotency) {
@@ -123,10 +118,10 @@ async function runBatch(
 export async function applyBatch(
   store: TransactionStore,
   request: BatchRequest,
-  profile: MemberProfile,
+  userId: string,
 ): Promise<AppliedBatch> {
   const { threadId, deviceId, batchId } = request;
-  const scope = { threadId, userId: profile.userId, deviceId };
+  const scope = { threadId, userId, deviceId };
   const invalidOperations: BatchResponse['refusals'] = {};
   const operations = request.operations.flatMap(({ id, operation }) => {
     const parsed = operationSchema.safeParse(operation);
@@ -136,10 +131,10 @@ export async function applyBatch(
 
   const serverTime = store.getTime();
   const { applied, refusals, ...outcome } =
-    operations.length === 0
+    request.operations.length === 0
       ? { applied: [], refusals: {}, deferredIds: [], records: [] }
       : await store.runTransaction(scope, (transaction) =>
-          runBatch({ scope, profile, batchId, operations }, transaction, store),
+          runBatch({ scope, batchId, operations }, transaction, store),
         );
   return {
     response: { ...outcome, serverTime, refusals: { ...refusals, ...invalidOperations } },

@@ -1,9 +1,12 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { getMemberProfile } from '../../../src/domain/createEntities';
 import type { EntityRecord } from '../../../src/domain/entities';
 import { createId } from '../../../src/domain/ids';
 import { firestore } from '../common/admin';
+import { requireLiveUser } from '../common/caller';
 import { getEntityReference } from '../common/entities';
+import { getUserReference } from '../common/users';
 import type { IdempotencyRecord, TransactionStore } from './transactionStore';
 
 export const firestoreStore: TransactionStore = {
@@ -18,7 +21,8 @@ export const firestoreStore: TransactionStore = {
     return firestore.runTransaction((transaction) =>
       task({
         async read(keys) {
-          const [idempotency, ...snapshots] = await transaction.getAll(
+          const [user, idempotency, ...snapshots] = await transaction.getAll(
+            getUserReference(userId),
             idempotencyReference,
             ...keys.map(({ collection, id }) => getEntityReference(collection, threadId, id)),
           );
@@ -26,6 +30,7 @@ export const firestoreStore: TransactionStore = {
             .filter((snapshot) => snapshot.exists)
             .map((snapshot) => ({ collection: snapshot.ref.parent.id, entity: snapshot.data() }));
           return {
+            profile: getMemberProfile(requireLiveUser(user!)),
             idempotency: idempotency?.data() as IdempotencyRecord | undefined,
             records: records as EntityRecord[],
           };

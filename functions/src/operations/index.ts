@@ -1,30 +1,32 @@
-import type { User } from '../../../src/domain/api';
-import { getMemberProfile } from '../../../src/domain/createEntities';
+import { onCall } from 'firebase-functions/https';
+
 import {
   batchRequestSchema,
   type BatchRequest,
   type BatchResponse,
 } from '../../../src/domain/operations/batch';
-import { defineCallable } from '../common/defineFunction';
+import { readLiveUser, requireUserId } from '../common/caller';
+import { parseRequest } from '../common/defineFunction';
 import { sendPushNotifications } from '../push';
 import { applyBatch } from './applyBatch';
 import { firestoreStore } from './firestoreStore';
 import { publishActivity } from './publishActivity';
 
 /** If a step after the commit fails, the device resends the batch and the step runs again. */
-export async function handleBatch(request: BatchRequest, caller: User): Promise<BatchResponse> {
+export async function handleBatch(request: BatchRequest, userId: string): Promise<BatchResponse> {
   const { threadId } = request;
-  const profile = getMemberProfile(caller);
-  const { response, operations } = await applyBatch(firestoreStore, request, profile);
+  // The transaction checks the user, which saves a round trip. An empty batch has no transaction.
+  if (request.operations.length === 0) await readLiveUser(userId);
+  const { response, operations } = await applyBatch(firestoreStore, request, userId);
   await Promise.all([
     publishActivity(firestoreStore, threadId, operations),
-    sendPushNotifications({ threadId, actorId: caller.id, operations, records: response.records }),
+    sendPushNotifications({ threadId, actorId: userId, operations, records: response.records }),
   ]);
   return response;
 }
 
 // A warm instance keeps a cold start out of the path of every edit.
-export const applyOperations = defineCallable(batchRequestSchema, handleBatch, {
-  minInstances: 1,
-  memory: '512MiB',
+export const applyOperations = onCall({ minInstances: 1, memory: '512MiB' }, ({ auth, data }) => {
+  const userId = requireUserId(auth?.uid);
+  return handleBatch(parseRequest(batchRequestSchema, data), userId);
 });

@@ -1,3 +1,4 @@
+import type { MemberProfile } from '../../../src/domain/createEntities';
 import type { EntityKey, EntityRecord } from '../../../src/domain/entities';
 import type { RefusalReason } from '../../../src/domain/operations/result';
 import type { OpenGroup } from './changeLog';
@@ -18,9 +19,16 @@ export type IdempotencyRecord = BatchScope & {
   openGroup: OpenGroup | null;
 };
 
-export type BatchTransaction = {
+export type StoredState = {
+  profile: MemberProfile;
+  idempotency?: IdempotencyRecord;
   /** Entities that do not exist are left out. */
-  read(keys: EntityKey[]): Promise<{ idempotency?: IdempotencyRecord; records: EntityRecord[] }>;
+  records: EntityRecord[];
+};
+
+export type BatchTransaction = {
+  /** Rejects if the user's account has been deleted. */
+  read(keys: EntityKey[]): Promise<StoredState>;
   write(idempotency: IdempotencyRecord, records: EntityRecord[]): void;
 };
 

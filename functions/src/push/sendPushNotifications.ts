@@ -7,6 +7,7 @@ import { firestore } from '../common/admin';
 import { getEntityReference } from '../common/entities';
 import { hashText } from '../common/hash';
 import { deleteDocuments, queryByField } from '../common/queries';
+import { getUserReference } from '../common/users';
 import {
   type CommittedBatch,
   listDeletedTargetIds,
@@ -26,7 +27,7 @@ interface Device {
 
 async function readDevices(userId: string): Promise<Device[]> {
   const [userSnapshot, tokens] = await Promise.all([
-    firestore.collection('users').doc(userId).get(),
+    getUserReference(userId).get(),
     queryByField('deviceTokens', 'userId', '==', userId).limit(MAX_DEVICES_PER_USER).get(),
   ]);
   const user = userSnapshot.data() as User | undefined;

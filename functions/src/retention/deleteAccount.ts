@@ -4,6 +4,7 @@ import { deleteAccountRequestSchema, type DoneResponse } from '../../../src/doma
 import { getSignInStateReference } from '../auth/signInCodes';
 import { firestore } from '../common/admin';
 import { defineCallable } from '../common/defineFunction';
+import { getUserReference } from '../common/users';
 import { eraseAccount } from './eraseAccount';
 
 /** Deleting the user document ends all access. The job that is created with it does the rest. */
@@ -15,7 +16,7 @@ export const deleteAccount = defineCallable(
     }
     await firestore
       .batch()
-      .delete(firestore.collection('users').doc(userId))
+      .delete(getUserReference(userId))
       .delete(getSignInStateReference(caller.email))
       .set(firestore.collection('accountDeletions').doc(userId), { createdAt: Date.now() })
       .commit();
