@@ -1,4 +1,7 @@
-import type { IdempotencyRecord } from '../../functions/src/operations/transactionStore';
+import {
+  decodeIdempotencyDocument,
+  type IdempotencyDocument,
+} from '../../functions/src/operations/idempotencyDocument';
 import { contactSchema, userSchema } from '../../src/domain/api';
 import type { EntityRecord } from '../../src/domain/entities';
 import { getPlainText } from '../../src/domain/inlineContent';
@@ -16,8 +19,9 @@ import serverDocuments from './formatVersion1/server.json';
 function loadServer() {
   const fixture = createSyncFixture();
   fixture.database.writeRecords(serverDocuments.records as EntityRecord[]);
-  for (const [key, record] of Object.entries(serverDocuments.idempotencyRecords)) {
-    fixture.database.idempotencyRecords.set(key, record as IdempotencyRecord);
+  for (const [key, document] of Object.entries(serverDocuments.idempotencyRecords)) {
+    const record = decodeIdempotencyDocument(document as IdempotencyDocument);
+    fixture.database.idempotencyRecords.set(key, record);
   }
   return fixture;
 }

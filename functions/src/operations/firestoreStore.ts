@@ -7,7 +7,12 @@ import { firestore } from '../common/admin';
 import { requireLiveUser } from '../common/caller';
 import { getEntityReference } from '../common/entities';
 import { getUserReference } from '../common/users';
-import type { IdempotencyRecord, TransactionStore } from './transactionStore';
+import {
+  decodeIdempotencyDocument,
+  encodeIdempotencyRecord,
+  type IdempotencyDocument,
+} from './idempotencyDocument';
+import type { TransactionStore } from './transactionStore';
 
 export const firestoreStore: TransactionStore = {
   getTime: () => Date.now(),
@@ -31,12 +36,14 @@ export const firestoreStore: TransactionStore = {
             .map((snapshot) => ({ collection: snapshot.ref.parent.id, entity: snapshot.data() }));
           return {
             profile: getMemberProfile(requireLiveUser(user!)),
-            idempotency: idempotency?.data() as IdempotencyRecord | undefined,
+            idempotency: idempotency?.exists
+              ? decodeIdempotencyDocument(idempotency.data() as IdempotencyDocument)
+              : undefined,
             records: records as EntityRecord[],
           };
         },
         write(idempotency, records) {
-          transaction.set(idempotencyReference, idempotency);
+          transaction.set(idempotencyReference, encodeIdempotencyRecord(idempotency));
           for (const { collection, entity } of records) {
             transaction.set(getEntityReference(collection, threadId, entity.id), entity);
           }
