@@ -1,6 +1,6 @@
 import { chargeWork } from '../limits';
 import { coerceNumber, isScalar, toGrid, toNumber } from '../values/coercion';
-import { check, ERRORS, ErrorValue } from '../values/errors';
+import { ERRORS, ErrorValue, throwUnless } from '../values/errors';
 import { isGrid, memoize, ReferenceUnion } from '../values/reference';
 import {
   addSummary,
@@ -87,7 +87,7 @@ export function summarizeArguments(values: readonly Value[]): Summary {
 export function listNumberPairs(first: Grid, second: Grid): [number[], number[]] {
   const firstValues = first.toMatrix().values;
   const secondValues = second.toMatrix().values;
-  check(firstValues.length === secondValues.length, ERRORS.notAvailable);
+  throwUnless(firstValues.length === secondValues.length, ERRORS.notAvailable);
   chargeWork(firstValues.length);
   const pairs: [number[], number[]] = [[], []];
   firstValues.forEach((value, index) => {

@@ -1,7 +1,7 @@
 import { chargeWork, foldCase } from '../limits';
 import { parseBoolean, parseNumericText } from '../values/coercion';
 import { compareScalars } from '../values/comparison';
-import { check, ERRORS, findError } from '../values/errors';
+import { ERRORS, findError, throwUnless } from '../values/errors';
 import type { Matrix } from '../values/matrix';
 import type { Grid, Scalar } from '../values/types';
 import { findValueIndex } from './valueIndex';
@@ -70,12 +70,12 @@ export function parseCriterion(input: Scalar): Criterion {
 
 /** Pairs up the arguments range, criterion, range, criterion… */
 export function parseConditions(values: readonly (Grid | Scalar)[], shape?: Grid): Condition[] {
-  check(values.length % 2 === 0, ERRORS.value);
+  throwUnless(values.length % 2 === 0, ERRORS.value);
   const { rowCount, columnCount } = shape ?? (values[0] as Grid);
   const conditions: Condition[] = [];
   for (let index = 0; index < values.length; index += 2) {
     const range = values[index] as Grid;
-    check(range.rowCount === rowCount && range.columnCount === columnCount, ERRORS.value);
+    throwUnless(range.rowCount === rowCount && range.columnCount === columnCount, ERRORS.value);
     conditions.push({ range, criterion: parseCriterion(values[index + 1] as Scalar) });
   }
   return conditions;

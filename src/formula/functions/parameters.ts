@@ -1,5 +1,5 @@
 import { toBoolean, toGrid, toNumber, toScalar, toText } from '../values/coercion';
-import { check, ERRORS, ErrorValue } from '../values/errors';
+import { ERRORS, ErrorValue, throwUnless } from '../values/errors';
 import type { Matrix } from '../values/matrix';
 import { Reference } from '../values/reference';
 import type { Grid, Lambda, Scalar, Value } from '../values/types';
@@ -39,7 +39,7 @@ export const integer = (name: string): Single<number> =>
 
 /** The functions that came from Excel's Analysis ToolPak refuse booleans. */
 export function toStrictNumber(value: Scalar): number {
-  check(typeof value !== 'boolean', ERRORS.value);
+  throwUnless(typeof value !== 'boolean', ERRORS.value);
   return toNumber(value);
 }
 
@@ -49,7 +49,7 @@ export function createStrictParameter(
   transform: (value: number) => number,
 ): Single<number> {
   const convert = (value: Value | undefined): number => {
-    check(value !== undefined, ERRORS.notAvailable);
+    throwUnless(value !== undefined, ERRORS.notAvailable);
     return transform(toStrictNumber(value as Scalar));
   };
   return { ...number(name), convert };
@@ -87,14 +87,14 @@ export const matrix = (name: string): Single<Matrix> =>
 
 export const reference = (name: string): Single<Reference> =>
   createValueParameter(name, (value) => {
-    check(throwIfError(value) instanceof Reference, ERRORS.value);
+    throwUnless(throwIfError(value) instanceof Reference, ERRORS.value);
     return value as Reference;
   });
 
 export const lambda = (name: string): Single<Lambda> =>
   createValueParameter(name, (value) => {
     throwIfError(value);
-    check(typeof value === 'function', ERRORS.value);
+    throwUnless(typeof value === 'function', ERRORS.value);
     return value;
   });
 
@@ -147,7 +147,7 @@ export function constrained<Argument>(
 ): Single<Argument> {
   const validate = (argument: Argument): void => {
     parameter.validate?.(argument);
-    check(isValid(argument), error);
+    throwUnless(isValid(argument), error);
   };
   return { ...parameter, validate };
 }

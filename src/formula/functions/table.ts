@@ -1,9 +1,9 @@
 import type { FunctionCategory, FunctionInfo } from '../types';
-import type { FunctionDefinition } from './definition';
 import { DATABASE_FUNCTIONS } from './database/database';
 import { CALENDAR_FUNCTIONS } from './date/calendar';
 import { DAY_COUNT_FUNCTIONS } from './date/dayCounts';
 import { WORKDAY_FUNCTIONS } from './date/workdays';
+import type { FunctionDefinition } from './definition';
 import { COMPLEX_FUNCTIONS } from './engineering/complex';
 import { CONVERT_FUNCTIONS } from './engineering/convert';
 import { NUMBER_BASE_FUNCTIONS } from './engineering/numberBases';

@@ -31,6 +31,9 @@ export function findError(code: string): ErrorValue | undefined {
 }
 
 /** Throws `error`, by default #NUM!, unless `condition` holds. */
-export function check(condition: boolean, error: ErrorValue = ERRORS.number): asserts condition {
+export function throwUnless(
+  condition: boolean,
+  error: ErrorValue = ERRORS.number,
+): asserts condition {
   if (!condition) throw error;
 }

@@ -12,10 +12,10 @@ import type {
 import type { Scalar } from '../values/types';
 import { TIMEOUT_SIGNAL } from './deadline';
 import { applyEdit } from './edits';
-import { createInvalidation, markDirty, propagate, type Invalidation } from './invalidation';
+import { createInvalidation, markDirty, propagateChanges, type Invalidation } from './invalidation';
 import { getColumn, type Column } from './model';
-import { abandonStack, peekCell, calculateFinalValue } from './scheduler';
-import { resetSpillEfforts } from './spills';
+import { abandonStack, calculateFinalValue, peekCell } from './scheduler';
+import { resetSpillWork } from './spills';
 import { createWorkbookState } from './state';
 
 function toCellValue(value: Scalar): CellValue {
@@ -42,9 +42,9 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
   function invalidate(markChanges: (invalidation: Invalidation) => void): void {
     abandonStack(state);
     const invalidation = createInvalidation();
-    resetSpillEfforts(invalidation, state);
+    resetSpillWork(invalidation, state);
     markChanges(invalidation);
-    propagate(invalidation);
+    propagateChanges(invalidation);
     revision++;
   }
 

@@ -6,7 +6,7 @@ import {
   markChanged,
   markDirty,
   markRangeChanged,
-  propagate,
+  propagateChanges,
   removeSpill,
   type Invalidation,
 } from './invalidation';
@@ -52,7 +52,7 @@ export function applyEdit(
   const coveringSpill = column.spillsByRow?.get(rowIndex);
   if (coveringSpill) {
     markDirty(invalidation, coveringSpill.anchor);
-    propagate(invalidation);
+    propagateChanges(invalidation);
   }
   const previous = column.formulas[rowIndex];
   if (previous) {

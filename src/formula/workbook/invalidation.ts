@@ -126,7 +126,7 @@ function markRangesChanged(invalidation: Invalidation, column: Column, rowIndexe
 }
 
 /** Marks every transitive dependent of the recorded changes as dirty. */
-export function propagate(invalidation: Invalidation): void {
+export function propagateChanges(invalidation: Invalidation): void {
   const { queue, changedRows } = invalidation;
   do {
     for (let index = 0; index < queue.length; index++) {

@@ -105,8 +105,8 @@ export type WorkbookState = {
   spillsByAnchor: Map<FormulaCell, Spill>;
   /** A heap of the cells that may spill. No value is final until it is empty. */
   spillQueue: CellAddress[];
-  /** The effort spent on writing each anchor's array since the last edit. */
-  spillEfforts: Map<FormulaCell, number>;
+  /** The work spent on writing each anchor's array since the last edit. */
+  spillWork: Map<FormulaCell, number>;
   /** The formulas being calculated. Each one waits for the next. */
   stack: FormulaCell[];
   /** The total depth of the programs on the call stack. */

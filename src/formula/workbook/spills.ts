@@ -8,7 +8,7 @@ import {
   createInvalidation,
   markChanged,
   markDirty,
-  propagate,
+  propagateChanges,
   visitSpillCells,
   type Invalidation,
 } from './invalidation';
@@ -16,20 +16,20 @@ import { readCell, type FormulaCell, type Spill, type WorkbookState } from './mo
 
 // Arrays that depend on one another's size can displace each other forever. An anchor is declared
 // circular after 100 attempts, or fewer if its array is large.
-const MIN_EFFORT = 50_000;
-const MAX_EFFORT = 100 * MIN_EFFORT;
+const MIN_WORK_PER_WRITE = 50_000;
+const MAX_WORK_PER_ANCHOR = 100 * MIN_WORK_PER_WRITE;
 
 export function isSpillUnstable(anchor: FormulaCell): boolean {
-  return (anchor.column.sheet.workbook.spillEfforts.get(anchor) ?? 0) >= MAX_EFFORT;
+  return (anchor.column.sheet.workbook.spillWork.get(anchor) ?? 0) >= MAX_WORK_PER_ANCHOR;
 }
 
 /** Gives the unstable anchors another chance, since an edit may have broken their cycle. */
-export function resetSpillEfforts(invalidation: Invalidation, workbook: WorkbookState): void {
-  if (workbook.spillEfforts.size === 0) return;
-  for (const anchor of workbook.spillEfforts.keys()) {
+export function resetSpillWork(invalidation: Invalidation, workbook: WorkbookState): void {
+  if (workbook.spillWork.size === 0) return;
+  for (const anchor of workbook.spillWork.keys()) {
     if (isSpillUnstable(anchor)) markDirty(invalidation, anchor);
   }
-  workbook.spillEfforts.clear();
+  workbook.spillWork.clear();
 }
 
 /** An array may spill up to twice the workbook's extent, which bounds the memory of all spills. */
@@ -87,9 +87,9 @@ function findOverlappingSpills(spill: Spill): Spill[] {
 export function writeSpill(spill: Spill, matrix: Matrix): void {
   const { anchor, area } = spill;
   const { sheet } = anchor.column;
-  const { spillEfforts } = sheet.workbook;
-  const effort = Math.max(matrix.values.length, MIN_EFFORT);
-  spillEfforts.set(anchor, (spillEfforts.get(anchor) ?? 0) + effort);
+  const { spillWork } = sheet.workbook;
+  const effort = Math.max(matrix.values.length, MIN_WORK_PER_WRITE);
+  spillWork.set(anchor, (spillWork.get(anchor) ?? 0) + effort);
 
   const invalidation = createInvalidation();
   // An edit between two time slices may have filled a cell since the array was queued.
@@ -99,12 +99,12 @@ export function writeSpill(spill: Spill, matrix: Matrix): void {
     markBlocked(spill);
     anchor.column.values[anchor.rowIndex] = ERRORS.spill;
     markChanged(invalidation, anchor.column, anchor.rowIndex);
-    return propagate(invalidation);
+    return propagateChanges(invalidation);
   }
 
   overlapping.forEach((other) => markDirty(invalidation, other.anchor));
   visitSpillCells(spill, (column, rowIndex) => markChanged(invalidation, column, rowIndex));
-  propagate(invalidation);
+  propagateChanges(invalidation);
   if (anchor.state === 'dirty') {
     // The array depends on its own cells.
     anchor.state = 'circular';

@@ -43,7 +43,7 @@ export function createWorkbookState(sheets: readonly (SheetRows | SheetSource)[]
     volatileCells: new Set(),
     spillsByAnchor: new Map(),
     spillQueue: [],
-    spillEfforts: new Map(),
+    spillWork: new Map(),
     stack: [],
     callDepth: 0,
     deadline: Infinity,

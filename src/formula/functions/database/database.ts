@@ -1,7 +1,6 @@
 import { chargeWork, foldCase } from '../../limits';
 import { toNumber } from '../../values/coercion';
-
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { listRows } from '../../values/matrix';
 import type { Grid, Scalar, Value } from '../../values/types';
 import { parseCriterion, type Criterion } from '../criteria';
@@ -27,7 +26,7 @@ function parseDatabaseCriterion(input: Scalar): Criterion {
 /** A record matches if it meets every condition in any one row of `criteria`. */
 function filterRecords(headers: Scalar[], records: Scalar[][], criteria: Grid): Scalar[][] {
   const [criteriaHeaders = [], ...criteriaRows] = listRows(criteria.toMatrix());
-  check(criteriaRows.length > 0, ERRORS.value);
+  throwUnless(criteriaRows.length > 0, ERRORS.value);
   chargeWork((records.length + headers.length) * criteriaRows.length * criteriaHeaders.length);
   const alternatives = criteriaRows.map((row) =>
     row.flatMap((input, index) => {
@@ -55,7 +54,7 @@ function defineDatabaseFunction(
     description,
     [grid('database'), grid('field'), grid('criteria')],
     (database, fieldCell, criteria) => {
-      check(
+      throwUnless(
         database.rowCount > 1 && fieldCell.rowCount * fieldCell.columnCount === 1,
         ERRORS.value,
       );
@@ -65,7 +64,7 @@ function defineDatabaseFunction(
       if (field === null && name.startsWith('DCOUNT')) return matches.length;
       const fieldIndex =
         typeof field === 'string' ? findHeader(headers, field) : Math.trunc(toNumber(field)) - 1;
-      check(fieldIndex >= 0 && fieldIndex < headers.length, ERRORS.value);
+      throwUnless(fieldIndex >= 0 && fieldIndex < headers.length, ERRORS.value);
       return summarize(matches.map((record) => record[fieldIndex] ?? null));
     },
   );

@@ -1,7 +1,7 @@
 import { parseDate, parseTime } from 'numfmt';
 import { chargeWork } from '../../limits';
 import { WORK_PER_FORMATTED_NUMBER } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Scalar } from '../../values/types';
 import { defineFunction, markVolatile, type EagerFunction } from '../definition';
 import {
@@ -36,19 +36,19 @@ function getLocalNow(): number {
 }
 
 function createDate(year: number, month: number, day: number): number {
-  check(year >= 0 && year < 10_000);
+  throwUnless(year >= 0 && year < 10_000);
   const fullYear = Math.floor(year) + (year < 1900 ? 1900 : 0);
   return checkSerial(toSerial(fullYear, Math.floor(month), Math.floor(day)));
 }
 
 function createTime(hours: number, minutes: number, seconds: number): number {
   const total = hours * 3600 + minutes * 60 + seconds;
-  check(total >= 0 && Math.max(hours, minutes, seconds) <= MAX_TIME_PART);
+  throwUnless(total >= 0 && Math.max(hours, minutes, seconds) <= MAX_TIME_PART);
   return (total % SECONDS_PER_DAY) / SECONDS_PER_DAY;
 }
 
 function parseDateText(value: Scalar): number {
-  check(typeof value === 'string' && value.length <= MAX_DATE_TEXT_LENGTH, ERRORS.value);
+  throwUnless(typeof value === 'string' && value.length <= MAX_DATE_TEXT_LENGTH, ERRORS.value);
   chargeWork(WORK_PER_FORMATTED_NUMBER);
   const parsed = parseDate(value.trim()) ?? parseTime(value.trim());
   if (!parsed) throw ERRORS.value;
@@ -58,7 +58,7 @@ function parseDateText(value: Scalar): number {
 /** Returns the weekday index on which a week of WEEKDAY's or WEEKNUM's `type` starts. */
 function getWeekStart(type: number): number {
   if (type === 1 || type === 2) return type === 1 ? 6 : 0;
-  check(type >= 11 && type <= 17);
+  throwUnless(type >= 11 && type <= 17);
   return type - 11;
 }
 

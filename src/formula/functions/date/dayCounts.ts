@@ -1,4 +1,4 @@
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { defineFunction } from '../definition';
 import { boolean, bounded, optional, strictInteger, text } from '../parameters';
 import {
@@ -85,7 +85,7 @@ function countDaysIgnoringYears(start: CalendarDate, endSerial: number): number 
 }
 
 function getDateDifference(startSerial: number, endSerial: number, unit: string): number {
-  check(startSerial <= endSerial);
+  throwUnless(startSerial <= endSerial);
   const start = toCalendarDate(startSerial);
   const end = toCalendarDate(endSerial);
   const monthCount = countMonths(start, end) - (end.day < start.day ? 1 : 0);

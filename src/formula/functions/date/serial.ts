@@ -1,6 +1,6 @@
 import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
-import { check } from '../../values/errors';
+import { throwUnless } from '../../values/errors';
 import type { Parameter } from '../definition';
 import { constrained, createScalarParameter, createStrictParameter } from '../parameters';
 
@@ -17,7 +17,7 @@ const FALSE_LEAP_DAY_SERIAL = 60;
 const WORK_PER_DATE = 10;
 
 export function checkSerial(serial: number): number {
-  check(isSerial(serial));
+  throwUnless(isSerial(serial));
   return serial;
 }
 

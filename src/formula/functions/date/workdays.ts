@@ -1,6 +1,6 @@
 import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Scalar, Value } from '../../values/types';
 import { listScalars } from '../collections';
 import { defineFunction } from '../definition';
@@ -20,12 +20,12 @@ const DEFAULT_WEEKEND: Weekend = '0000011';
 
 function toWeekend(value: Scalar): Weekend {
   if (typeof value === 'string') {
-    check(/^[01]{7}$/.test(value), ERRORS.value);
+    throwUnless(/^[01]{7}$/.test(value), ERRORS.value);
     return value;
   }
   // 1–7 are pairs of days from Saturday and Sunday on, and 11–17 single days from Sunday on.
   const code = Math.trunc(toNumber(value));
-  check((code >= 1 && code <= 7) || (code >= 11 && code <= 17));
+  throwUnless((code >= 1 && code <= 7) || (code >= 11 && code <= 17));
   const daysOff = code <= 7 ? [(code + 4) % 7, (code + 5) % 7] : [(code - 5) % 7];
   return Array.from(DEFAULT_WEEKEND, (_, index) => (daysOff.includes(index) ? '1' : '0')).join('');
 }
@@ -56,7 +56,7 @@ function countWorkdays(start: number, end: number, weekend: Weekend, holidays: n
 
 /** Bisects for the shortest span from `start` that holds the number of workdays. */
 function addWorkdays(start: number, offset: number, weekend: Weekend, holidays: number[]): number {
-  check(weekend.includes('0'), ERRORS.value);
+  throwUnless(weekend.includes('0'), ERRORS.value);
   const count = Math.abs(Math.floor(offset));
   if (count === 0) return start;
   const direction = Math.sign(offset);

@@ -1,4 +1,4 @@
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Value } from '../../values/types';
 import { listScalars } from '../collections';
 import { defineFunction, type EagerFunction } from '../definition';
@@ -69,7 +69,7 @@ function combineOperands(
   combine: (left: Complex, right: Complex) => Complex,
 ): string {
   const [suffix, ...otherSuffixes] = new Set(operands.flatMap((operand) => operand.suffix ?? []));
-  check(otherSuffixes.length === 0, ERRORS.value);
+  throwUnless(otherSuffixes.length === 0, ERRORS.value);
   return operands.length > 0 ? formatComplex(operands.reduce(combine), suffix) : '0';
 }
 
@@ -138,7 +138,7 @@ export const COMPLEX_FUNCTIONS = [
     'Raises a complex number to a power.',
     [COMPLEX, strictNumber('power')],
     (value, power) => {
-      check(power > 0 || getModulus(value) > 0);
+      throwUnless(power > 0 || getModulus(value) > 0);
       return formatComplex(raiseComplex(value, power), value.suffix);
     },
   ),

@@ -1,5 +1,5 @@
 import { formatNumber } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Scalar } from '../../values/types';
 import { throwIfError } from '../parameters';
 
@@ -14,7 +14,7 @@ const COMPLEX_PATTERN = new RegExp(`^([+-]?${NUMERAL}(?=[+-]|$))?(?:([+-]?)(${NU
 
 export function parseComplex(input: Scalar): ParsedComplex {
   const value = throwIfError(input) ?? 0;
-  check(typeof value !== 'boolean', ERRORS.value);
+  throwUnless(typeof value !== 'boolean', ERRORS.value);
   if (typeof value === 'number') return { real: value, imaginary: 0 };
   const match = value.length <= MAX_TEXT_LENGTH ? COMPLEX_PATTERN.exec(value) : null;
   if (!match) throw ERRORS.number;
@@ -23,7 +23,7 @@ export function parseComplex(input: Scalar): ParsedComplex {
 }
 
 export function formatComplex({ real, imaginary }: Complex, suffix = 'i'): string {
-  check(Number.isFinite(real) && Number.isFinite(imaginary));
+  throwUnless(Number.isFinite(real) && Number.isFinite(imaginary));
   if (imaginary === 0) return formatNumber(real);
   const magnitude = formatNumber(Math.abs(imaginary));
   const term = magnitude === '1' ? suffix : magnitude + suffix;

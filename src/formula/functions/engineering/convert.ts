@@ -1,4 +1,4 @@
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { defineFunction } from '../definition';
 import { strictNumber, text } from '../parameters';
 import { BINARY_PREFIXES, METRIC_PREFIXES, UNITS, type Unit } from './units';
@@ -21,7 +21,7 @@ function findUnit(name: string): Unit {
 function convertUnits(value: number, fromName: string, toName: string): number {
   const from = findUnit(fromName);
   const to = findUnit(toName);
-  check(from.quantity === to.quantity, ERRORS.notAvailable);
+  throwUnless(from.quantity === to.quantity, ERRORS.notAvailable);
   const result = ((value + from.offset) * from.factor) / to.factor - to.offset;
   // Subtracting the offset of a temperature scale exposes the rounding error of the sum.
   return to.offset === 0 ? result : Number(result.toFixed(11));

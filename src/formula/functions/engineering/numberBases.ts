@@ -1,5 +1,5 @@
 import { toText } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { defineFunction, type EagerFunction, type Parameter } from '../definition';
 import { callLibrary, callLibraryForText } from '../library';
 import {
@@ -25,9 +25,9 @@ const HALF_WORD = 2 ** 24;
 
 function declareDigits({ pattern }: Base): Parameter<string, false> {
   return createScalarParameter('number', (value) => {
-    check(typeof value !== 'boolean', ERRORS.value);
+    throwUnless(typeof value !== 'boolean', ERRORS.value);
     const digits = toText(value);
-    check(pattern.test(digits));
+    throwUnless(pattern.test(digits));
     return digits || '0';
   });
 }
@@ -88,7 +88,7 @@ function defineBitwise(
 
 function shiftLeft(value: number, bitCount: number): number {
   const result = Math.floor(value * 2 ** bitCount);
-  check(result <= MAX_BIT_VALUE);
+  throwUnless(result <= MAX_BIT_VALUE);
   return result;
 }
 

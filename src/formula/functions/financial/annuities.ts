@@ -1,5 +1,5 @@
 import { toNumber } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { defineFunction, type EagerFunction } from '../definition';
 import {
   constrained,
@@ -28,7 +28,7 @@ function getFutureValue(
   present: number,
   type: number,
 ): number {
-  check(rate !== -1 || periodCount >= 0, ERRORS.divideByZero);
+  throwUnless(rate !== -1 || periodCount >= 0, ERRORS.divideByZero);
   return -(
     present * (1 + rate) ** periodCount +
     payment * getAnnuityFactor(rate, periodCount, type)
@@ -42,7 +42,7 @@ function getPresentValue(
   future: number,
   type: number,
 ): number {
-  check(rate !== -1 || periodCount === 0, ERRORS.divideByZero);
+  throwUnless(rate !== -1 || periodCount === 0, ERRORS.divideByZero);
   return (
     -(future + payment * getAnnuityFactor(rate, periodCount, type)) / (1 + rate) ** periodCount
   );
@@ -55,7 +55,7 @@ function getPayment(
   future: number,
   type: number,
 ): number {
-  check(rate > -1);
+  throwUnless(rate > -1);
   return (
     -(future + present * (1 + rate) ** periodCount) / getAnnuityFactor(rate, periodCount, type)
   );
@@ -69,7 +69,7 @@ function getInterestPayment(
   future: number,
   type: number,
 ): number {
-  check(period >= 1 && period < periodCount + 1);
+  throwUnless(period >= 1 && period < periodCount + 1);
   if (period === 1 && type === 1) return 0;
   const payment = getPayment(rate, periodCount, present, future, type);
   return (getFutureValue(rate, period - 1, payment, present, type) * rate) / (1 + rate * type);
@@ -107,7 +107,7 @@ function findRate(
   type: number,
   guess: number,
 ): number {
-  check(guess > -1, ERRORS.value);
+  throwUnless(guess > -1, ERRORS.value);
   return solveRate(
     (rate) => future - getFutureValue(rate, periodCount, payment, present, type),
     guess,
@@ -131,7 +131,7 @@ function defineCumulative(
       constrained(strictNumber('type'), (type) => type === 0 || type === 1),
     ],
     (rate, periodCount, present, start, end, type) => {
-      check(start >= 1 && start <= end && end <= periodCount);
+      throwUnless(start >= 1 && start <= end && end <= periodCount);
       const payment = getPayment(rate, periodCount, present, 0, type);
       const first = Math.ceil(start);
       const count = Math.floor(end) - first + 1;

@@ -1,5 +1,5 @@
 import { chargeWork } from '../../limits';
-import { check } from '../../values/errors';
+import { throwUnless } from '../../values/errors';
 import { countDays } from '../date/dayCounts';
 import { solveRate } from '../solver';
 import { findCouponPeriod, getCouponDate, getPeriodLength } from './coupons';
@@ -57,7 +57,7 @@ export function createRegularBond(
   frequency: number,
   basis: number,
 ): Bond {
-  check(settlement < maturity);
+  throwUnless(settlement < maturity);
   const { remainingCount, length, elapsedDays } = findCouponPeriod(
     settlement,
     maturity,
@@ -124,7 +124,7 @@ export function getAccruedInterest(
   basis: number,
   isFromIssue: boolean,
 ): number {
-  check(issue < settlement);
+  throwUnless(issue < settlement);
   const anchorStart = getCouponDate(firstInterest, -1, frequency);
   const isPastFirstInterest = settlement > firstInterest && isFromIssue;
   const current = findCouponPeriod(

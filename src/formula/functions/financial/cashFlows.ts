@@ -1,5 +1,5 @@
 import { chargeWork } from '../../limits';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Matrix } from '../../values/matrix';
 import { listNumbers, numberList } from '../collections';
 import { checkSerial } from '../date/serial';
@@ -34,11 +34,11 @@ function hasBothSigns(amounts: number[]): boolean {
 }
 
 function toDatedFlows(values: Matrix, dates: Matrix): DatedFlows {
-  check(values.values.length === dates.values.length);
+  throwUnless(values.values.length === dates.values.length);
   const amounts = values.values.map(toStrictNumber);
   const serials = dates.values.map((value) => Math.floor(checkSerial(toStrictNumber(value))));
   const years = serials.map((serial) => (serial - serials[0]!) / 365);
-  check(years.every((year) => year >= 0));
+  throwUnless(years.every((year) => year >= 0));
   return { amounts, years };
 }
 
@@ -47,7 +47,7 @@ function getModifiedReturn(amounts: number[], financeRate: number, reinvestRate:
     financeRate,
     amounts.map((amount) => Math.min(amount, 0)),
   );
-  check(costs !== 0 && Number.isFinite(costs), ERRORS.divideByZero);
+  throwUnless(costs !== 0 && Number.isFinite(costs), ERRORS.divideByZero);
   const lastIndex = amounts.length - 1;
   const gains = discountAmounts(
     reinvestRate,
@@ -72,8 +72,8 @@ export const CASH_FLOW_FUNCTIONS = [
     'The internal rate of return of regular cash flows.',
     [numberList('values'), optional(number('guess'), 0.1)],
     (amounts, guess) => {
-      check(guess > -1, ERRORS.value);
-      check(hasBothSigns(amounts));
+      throwUnless(guess > -1, ERRORS.value);
+      throwUnless(hasBothSigns(amounts));
       return solveRate((rate) => discountAmounts(rate, amounts), guess);
     },
   ),
@@ -88,7 +88,7 @@ export const CASH_FLOW_FUNCTIONS = [
     'What cash flows on given dates are worth today.',
     [positive(strictNumber('rate')), matrix('values'), matrix('dates')],
     (rate, values, dates) => {
-      check(values.values.every((value) => typeof throwIfError(value) === 'number'));
+      throwUnless(values.values.every((value) => typeof throwIfError(value) === 'number'));
       const { amounts, years } = toDatedFlows(values, dates);
       return discountAmounts(rate, amounts, years);
     },
@@ -99,7 +99,7 @@ export const CASH_FLOW_FUNCTIONS = [
     [matrix('values'), matrix('dates'), optional(strictNumber('guess'), 0.1)],
     (values, dates, guess) => {
       const { amounts, years } = toDatedFlows(values, dates);
-      check(guess > -1 && hasBothSigns(amounts));
+      throwUnless(guess > -1 && hasBothSigns(amounts));
       return solveRate((rate) => discountAmounts(rate, amounts, years), guess);
     },
   ),

@@ -1,4 +1,4 @@
-import { check } from '../../values/errors';
+import { throwUnless } from '../../values/errors';
 import { BASIS, BASIS_PARAMETER, countDays, countPeriodDays } from '../date/dayCounts';
 import { addMonths, isLastDayOfMonth, strictDate, toCalendarDate } from '../date/serial';
 import { defineFunction, type EagerFunction } from '../definition';
@@ -60,7 +60,7 @@ function defineCouponFunction(
     description,
     [...TERM, ...SCHEDULE],
     (settlement, maturity, frequency, basis) => {
-      check(settlement < maturity);
+      throwUnless(settlement < maturity);
       return select(findCouponPeriod(settlement, maturity, frequency, basis), settlement, basis);
     },
   );

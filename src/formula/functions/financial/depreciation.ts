@@ -1,5 +1,5 @@
 import { chargeWork } from '../../limits';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { BASIS, BASIS_PARAMETER, countDays, getYearLength } from '../date/dayCounts';
 import { strictDate, toCalendarDate } from '../date/serial';
 import { defineFunction } from '../definition';
@@ -23,7 +23,7 @@ function depreciateFixedDeclining(
   period: number,
   monthCount: number,
 ): number {
-  check(period <= (monthCount < 12 ? life + 1 : life));
+  throwUnless(period <= (monthCount < 12 ? life + 1 : life));
   if (cost === 0) return 0;
   const rate = roundToDigits(1 - (salvage / cost) ** (1 / life), 3);
   const first = (cost * rate * monthCount) / 12;
@@ -39,7 +39,7 @@ function depreciateDeclining(
   period: number,
   factor: number,
 ): number {
-  check(period <= life);
+  throwUnless(period <= life);
   const rate = Math.min(1, factor / life);
   const bookValue = cost * (1 - rate) ** Math.max(0, period - 1);
   return Math.max(0, Math.min(bookValue * rate, bookValue - salvage));
@@ -54,7 +54,7 @@ function depreciateVariableDeclining(
   factor: number,
   neverSwitches: boolean,
 ): number {
-  check(start <= end && end <= life);
+  throwUnless(start <= end && end <= life);
   chargeWork(end);
   let bookValue = cost;
   let total = 0;
@@ -88,7 +88,7 @@ function depreciateFrenchLinear(
   rate: number,
   basis: number,
 ): number {
-  check(purchase <= firstPeriodEnd && salvage <= cost);
+  throwUnless(purchase <= firstPeriodEnd && salvage <= cost);
   const full = cost * rate;
   const first = Math.min(
     full * (getFirstPeriodFraction(purchase, firstPeriodEnd, basis) || 1),
@@ -100,7 +100,7 @@ function depreciateFrenchLinear(
 }
 
 function getFrenchCoefficient(life: number): number {
-  check(life >= 3 && !(life > 4 && life < 5));
+  throwUnless(life >= 3 && !(life > 4 && life < 5));
   if (life < 5) return 1.5;
   return life <= 6 ? 2 : 2.5;
 }
@@ -114,7 +114,7 @@ function depreciateFrenchDeclining(
   rate: number,
   basis: number,
 ): number {
-  check(purchase <= firstPeriodEnd && salvage <= cost);
+  throwUnless(purchase <= firstPeriodEnd && salvage <= cost);
   chargeWork(period);
   const decliningRate = rate * getFrenchCoefficient(1 / rate);
   const firstFraction = getFirstPeriodFraction(purchase, firstPeriodEnd, basis);
@@ -167,7 +167,7 @@ export const DEPRECIATION_FUNCTIONS = [
     'The sum-of-years’-digits depreciation for a period.',
     [number('cost'), ASSET[1], ASSET[2], PERIOD],
     (cost, salvage, life, period) => {
-      check(period <= life);
+      throwUnless(period <= life);
       return ((cost - salvage) * (life - period + 1) * 2) / (life * (life + 1));
     },
   ),

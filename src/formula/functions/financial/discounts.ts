@@ -1,4 +1,4 @@
-import { check } from '../../values/errors';
+import { throwUnless } from '../../values/errors';
 import { BASIS_PARAMETER, countDays, getYearFraction, getYearLength } from '../date/dayCounts';
 import { addMonths, strictDate, toCalendarDate } from '../date/serial';
 import { defineFunction, type EagerFunction } from '../definition';
@@ -22,7 +22,7 @@ function defineDiscountFunction(
       BASIS_PARAMETER,
     ],
     (settlement, maturity, first, second, basis) => {
-      check(settlement < maturity);
+      throwUnless(settlement < maturity);
       return calculate(getYearFraction(settlement, maturity, basis), first, second);
     },
   );
@@ -39,7 +39,7 @@ function defineBillFunction(
     description,
     [...TERM, positive(strictNumber(parameterName))],
     (settlement, maturity, value) => {
-      check(settlement < maturity && maturity <= addMonths(toCalendarDate(settlement), 12));
+      throwUnless(settlement < maturity && maturity <= addMonths(toCalendarDate(settlement), 12));
       return calculate(maturity - settlement, value);
     },
   );
@@ -47,7 +47,7 @@ function defineBillFunction(
 
 function getBillPrice(dayCount: number, discount: number): number {
   const price = 100 * (1 - (discount * dayCount) / 360);
-  check(price > 0);
+  throwUnless(price > 0);
   return price;
 }
 
@@ -67,7 +67,7 @@ function measureSecurity(
   rate: number,
   basis: number,
 ): { repayment: number; accruedInterest: number; remainingYears: number } {
-  check(issue < settlement && settlement < maturity);
+  throwUnless(issue < settlement && settlement < maturity);
   const yearLength = getYearLength(issue, settlement, basis);
   const totalYears = countDays(issue, maturity, basis) / yearLength;
   const elapsedYears = countDays(issue, settlement, basis) / yearLength;
@@ -110,7 +110,7 @@ export const DISCOUNT_FUNCTIONS = [
     'The amount received at maturity for a fully invested security.',
     ['investment', 'discount'],
     (years, investment, discount) => {
-      check(discount * years < 1);
+      throwUnless(discount * years < 1);
       return investment / (1 - discount * years);
     },
   ),
@@ -168,7 +168,7 @@ export const DISCOUNT_FUNCTIONS = [
       BASIS_PARAMETER,
     ],
     (issue, settlement, rate, par, basis) => {
-      check(issue <= settlement);
+      throwUnless(issue <= settlement);
       return par * rate * getYearFraction(issue, settlement, basis);
     },
   ),

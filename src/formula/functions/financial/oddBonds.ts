@@ -1,5 +1,5 @@
 import { chargeWork } from '../../limits';
-import { check } from '../../values/errors';
+import { throwUnless } from '../../values/errors';
 import { BASIS, countDays, countPeriodDays } from '../date/dayCounts';
 import { addMonths, isLastDayOfMonth, toCalendarDate } from '../date/serial';
 import { createRegularBond, WORK_PER_PERIOD, type Bond } from './bondValuation';
@@ -59,7 +59,7 @@ export function createOddFirstBond(
   frequency: number,
   basis: number,
 ): Bond {
-  check(issue < settlement && settlement < firstCouponDate && firstCouponDate < maturity);
+  throwUnless(issue < settlement && settlement < firstCouponDate && firstCouponDate < maturity);
   const regular = createRegularBond(firstCouponDate, maturity, rate, redemption, frequency, basis);
   const bond = { ...regular, couponCount: regular.couponCount + 1, isSimpleInterest: false };
   const current = findCouponPeriod(settlement, firstCouponDate, frequency, basis);
@@ -105,7 +105,7 @@ export function createOddLastBond(
   frequency: number,
   basis: number,
 ): Bond {
-  check(lastInterest < settlement && settlement < maturity);
+  throwUnless(lastInterest < settlement && settlement < maturity);
   const { remainingCount } = findCouponPeriod(lastInterest, maturity, frequency, basis);
   const periods = listQuasiPeriods(lastInterest, 12 / frequency, remainingCount);
   let oddPeriodCount = 0;

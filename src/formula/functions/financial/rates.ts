@@ -1,4 +1,4 @@
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { listScalars } from '../collections';
 import { defineFunction } from '../definition';
 import { callLibrary, defineLibraryFunction } from '../library';
@@ -14,7 +14,7 @@ import {
 } from '../parameters';
 
 function convertDollarFraction(price: number, denominator: number): number {
-  check(denominator >= 1, ERRORS.divideByZero);
+  throwUnless(denominator >= 1, ERRORS.divideByZero);
   const whole = Math.trunc(price);
   const divisor = Math.trunc(denominator);
   return whole + ((price - whole) * 10 ** Math.ceil(Math.log10(divisor))) / divisor;

@@ -1,6 +1,6 @@
 import { toCol } from '@borgar/fx';
 import { dereference } from '../../values/coercion';
-import { check, ERRORS, ErrorValue } from '../../values/errors';
+import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import { createMatrix, Matrix } from '../../values/matrix';
 import { Reference, ReferenceUnion } from '../../values/reference';
 import type { Scalar, Value } from '../../values/types';
@@ -153,7 +153,7 @@ export const INFORMATION_FUNCTIONS = [
   ),
   defineFunction('TYPE', 'A number for the kind of a value.', [anyValue('value')], getTypeNumber),
   defineFunction('ERROR.TYPE', 'A number for the kind of an error.', [scalar('error')], (value) => {
-    check(value instanceof ErrorValue, ERRORS.notAvailable);
+    throwUnless(value instanceof ErrorValue, ERRORS.notAvailable);
     return value.typeNumber ?? ERRORS.notAvailable;
   }),
   defineCellFunction(

@@ -1,5 +1,5 @@
 import { isScalar, parseBoolean } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Value } from '../../values/types';
 import { listScalars } from '../collections';
 import { defineFunction } from '../definition';
@@ -19,7 +19,7 @@ function listBooleans(values: Value[]): boolean[] {
         booleans.push(Boolean(throwIfError(element)));
     }
   }
-  check(booleans.length > 0, ERRORS.value);
+  throwUnless(booleans.length > 0, ERRORS.value);
   return booleans;
 }
 

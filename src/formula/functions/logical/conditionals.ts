@@ -2,7 +2,7 @@ import { recoverError } from '../../limits';
 import { broadcast, getBroadcastValue } from '../../values/broadcast';
 import { dereference, toBoolean, toNumber } from '../../values/coercion';
 import { compareScalars } from '../../values/comparison';
-import { check, ERRORS, ErrorValue } from '../../values/errors';
+import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import { Matrix } from '../../values/matrix';
 import type { Scalar, Value } from '../../values/types';
 import type { Evaluator, FormulaCell, Variables } from '../../workbook/model';
@@ -96,7 +96,7 @@ function createSwitch(operands: Evaluator[]): Evaluator {
     for (let index = 1; index + 1 < operands.length; index += 2) {
       if (compareScalars(value, throwIfError(readOperand(index))) === 0) return index + 1;
     }
-    check(operands.length % 2 === 0, ERRORS.notAvailable);
+    throwUnless(operands.length % 2 === 0, ERRORS.notAvailable);
     return operands.length - 1;
   });
 }
@@ -104,7 +104,7 @@ function createSwitch(operands: Evaluator[]): Evaluator {
 function createChoose(operands: Evaluator[]): Evaluator {
   return createSelection(operands, (readOperand) => {
     const index = Math.trunc(toNumber(readOperand(0)));
-    check(index >= 1 && index < operands.length, ERRORS.value);
+    throwUnless(index >= 1 && index < operands.length, ERRORS.value);
     return index;
   });
 }

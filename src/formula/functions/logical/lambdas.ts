@@ -1,6 +1,6 @@
 import { getBroadcastValue } from '../../values/broadcast';
 import { dereference, toGrid } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix, Matrix } from '../../values/matrix';
 import { Reference } from '../../values/reference';
 import type { Grid, Lambda, Scalar, Value } from '../../values/types';
@@ -10,12 +10,12 @@ import { anyValue, grid, integer, lambda, positive, repeated } from '../paramete
 /** An array cannot hold another array. */
 function toElement(value: Value): Scalar {
   const element = dereference(value);
-  check(!(element instanceof Matrix), ERRORS.calculation);
+  throwUnless(!(element instanceof Matrix), ERRORS.calculation);
   return element;
 }
 
 function checkArity(callback: Lambda, argumentCount: number): void {
-  check(callback.parameterCount === argumentCount, ERRORS.value);
+  throwUnless(callback.parameterCount === argumentCount, ERRORS.value);
 }
 
 type Operand = { source: Grid; array: Matrix };

@@ -1,7 +1,7 @@
 import { chargeWork } from '../../limits';
 import { toBoolean, toNumber } from '../../values/coercion';
 import { getEqualityKey } from '../../values/comparison';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import {
   createMatrix,
   createMatrixFromRows,
@@ -26,7 +26,7 @@ export function transformAlongAxis(
 }
 
 export function selectRows(array: Matrix, rowIndexes: readonly number[]): Matrix {
-  check(rowIndexes.length > 0, ERRORS.calculation);
+  throwUnless(rowIndexes.length > 0, ERRORS.calculation);
   return createMatrix(rowIndexes.length, array.columnCount, (index, columnIndex) =>
     array.getValue(rowIndexes[index]!, columnIndex),
   );
@@ -35,7 +35,7 @@ export function selectRows(array: Matrix, rowIndexes: readonly number[]): Matrix
 /** Returns whether `vector` has a value for each column of `array`, rather than for each row. */
 function isAlongColumns(array: Matrix, vector: Matrix): boolean {
   if (vector.columnCount === 1 && vector.rowCount === array.rowCount) return false;
-  check(vector.rowCount === 1 && vector.columnCount === array.columnCount, ERRORS.value);
+  throwUnless(vector.rowCount === 1 && vector.columnCount === array.columnCount, ERRORS.value);
   return true;
 }
 
@@ -51,7 +51,7 @@ function filterArray(array: Matrix, include: Matrix, ifEmpty: Value): Value {
 }
 
 function sortRows(array: Matrix, keys: SortKey[]): Matrix {
-  check(
+  throwUnless(
     keys.every(({ direction }) => Math.abs(direction) === 1),
     ERRORS.value,
   );
@@ -81,7 +81,7 @@ function sortArray(
   return transformAlongAxis(array, isByColumn, (rows) => {
     const keys = (positions?.values ?? [1]).map((position, index) => {
       const columnIndex = Math.trunc(toNumber(position)) - 1;
-      check(columnIndex >= 0 && columnIndex < rows.columnCount, ERRORS.value);
+      throwUnless(columnIndex >= 0 && columnIndex < rows.columnCount, ERRORS.value);
       const direction = toNumber(directions?.values[index] ?? directions?.values[0] ?? 1);
       return { values: rows.slice(0, columnIndex, rows.rowCount, 1).values, direction };
     });
@@ -94,7 +94,7 @@ function sortByArrays(array: Matrix, ...operands: (Matrix | undefined)[]): Matri
   const keys: SortKey[] = [];
   for (let index = 0; index < operands.length; index += 2) {
     const vector = operands[index]!;
-    check(isAlongColumns(array, vector) === isByColumn, ERRORS.value);
+    throwUnless(isAlongColumns(array, vector) === isByColumn, ERRORS.value);
     keys.push({ values: vector.values, direction: toNumber(operands[index + 1]?.values[0] ?? 1) });
   }
   return transformAlongAxis(array, isByColumn, (rows) => sortRows(rows, keys));
@@ -111,7 +111,7 @@ function listUniqueRows(array: Matrix, isExactlyOnce: boolean): Matrix {
     else groups.set(key, [row]);
   }
   const kept = [...groups.values()].filter((group) => !isExactlyOnce || group.length === 1);
-  check(kept.length > 0, ERRORS.calculation);
+  throwUnless(kept.length > 0, ERRORS.calculation);
   return createMatrixFromRows(kept.map((group) => group[0]!));
 }
 

@@ -1,5 +1,5 @@
 import { toGrid, toText } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Grid, Scalar, Value } from '../../values/types';
 import { defineArrayFunction, defineFunction } from '../definition';
 import {
@@ -46,9 +46,9 @@ function findExtendedMatch(
   matchMode: number,
   searchMode: number,
 ): number {
-  check(isVector(vector), ERRORS.value);
+  throwUnless(isVector(vector), ERRORS.value);
   if (Math.abs(searchMode) === 2) {
-    check(matchMode < WILDCARD_MODE, ERRORS.value);
+    throwUnless(matchMode < WILDCARD_MODE, ERRORS.value);
     return findByBisection(vector, target, matchMode, searchMode);
   }
   const isReversed = searchMode < 0;
@@ -104,7 +104,7 @@ function lookUpExtended(
   searchMode: number,
 ): Value {
   const isVertical = vector.columnCount === 1 && vector.rowCount === results.rowCount;
-  check(
+  throwUnless(
     isVertical || (vector.rowCount === 1 && vector.columnCount === results.columnCount),
     ERRORS.value,
   );

@@ -1,7 +1,7 @@
 import { parseR1C1Ref, stringifyA1Ref, toCol, translateFormulaToA1 } from '@borgar/fx';
 import { parseReference } from '../../compiler/references';
 import { chargeWork, LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../../limits';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix } from '../../values/matrix';
 import { Reference } from '../../values/reference';
 import { trimReference, type TrimmedEdges } from '../../values/trimming';
@@ -67,20 +67,23 @@ function offsetReference(
   const top = rowOffset + Math.min(0, height + 1);
   const left = columnOffset + Math.min(0, width + 1);
   const target = origin.slice(top, left, Math.abs(height), Math.abs(width));
-  check(height !== 0 && width !== 0 && target.top >= 0 && target.left >= 0, ERRORS.reference);
-  check(target.bottom <= LAST_ROW_INDEX && target.right <= LAST_COLUMN_INDEX, ERRORS.reference);
+  throwUnless(height !== 0 && width !== 0 && target.top >= 0 && target.left >= 0, ERRORS.reference);
+  throwUnless(
+    target.bottom <= LAST_ROW_INDEX && target.right <= LAST_COLUMN_INDEX,
+    ERRORS.reference,
+  );
   return trackRange(cell, target);
 }
 
 function convertR1C1(cell: FormulaCell, input: string): string {
-  check(Boolean(parseR1C1Ref(input, { allowNamed: false })), ERRORS.reference);
+  throwUnless(Boolean(parseR1C1Ref(input, { allowNamed: false })), ERRORS.reference);
   return translateFormulaToA1(input, `${toCol(cell.column.index)}${cell.rowIndex + 1}`, {
     wrapEdges: false,
   });
 }
 
 function resolveReferenceText(cell: FormulaCell, input: string, isA1: boolean): Reference {
-  check(input.length <= MAX_REFERENCE_TEXT_LENGTH, ERRORS.reference);
+  throwUnless(input.length <= MAX_REFERENCE_TEXT_LENGTH, ERRORS.reference);
   chargeWork(WORK_PER_DYNAMIC_REFERENCE);
   const parsed = parseReference(isA1 ? input.trim() : convertR1C1(cell, input.trim()));
   if (!parsed) throw ERRORS.reference;

@@ -1,5 +1,6 @@
+import { chargeArray } from '../../limits';
 import { toGrid, toNumber } from '../../values/coercion';
-import { check, ERRORS, ErrorValue } from '../../values/errors';
+import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import {
   createColumnVector,
   createMatrix,
@@ -9,7 +10,6 @@ import {
   type Matrix,
 } from '../../values/matrix';
 import type { Grid, Scalar } from '../../values/types';
-import { chargeArray } from '../../limits';
 import { defineArrayFunction } from '../definition';
 import {
   boolean,
@@ -39,12 +39,12 @@ function getRemainingSpan(size: number, count = 0): Span {
 }
 
 function sliceSpans(array: Grid, rows: Span, columns: Span): Grid {
-  check(rows.length > 0 && columns.length > 0, ERRORS.calculation);
+  throwUnless(rows.length > 0 && columns.length > 0, ERRORS.calculation);
   return array.slice(rows.start, columns.start, rows.length, columns.length);
 }
 
 function padMatrix(array: Matrix, rowCount: number, columnCount: number, padding: Scalar): Matrix {
-  check(rowCount >= array.rowCount && columnCount >= array.columnCount, ERRORS.value);
+  throwUnless(rowCount >= array.rowCount && columnCount >= array.columnCount, ERRORS.value);
   return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
     rowIndex < array.rowCount && columnIndex < array.columnCount
       ? array.getValue(rowIndex, columnIndex)
@@ -70,7 +70,7 @@ function chooseRows(array: Matrix, positions: Matrix[]): Matrix {
     .flatMap(({ values }) => values)
     .map((value) => {
       const position = Math.trunc(toNumber(value));
-      check(position !== 0 && Math.abs(position) <= array.rowCount, ERRORS.value);
+      throwUnless(position !== 0 && Math.abs(position) <= array.rowCount, ERRORS.value);
       return position > 0 ? position - 1 : array.rowCount + position;
     });
   return selectRows(array, rowIndexes);
@@ -82,7 +82,7 @@ function flattenToColumn(array: Matrix, skipMode: number, isByColumn: boolean): 
     (value) =>
       !(skipMode % 2 === 1 && value === null) && !(skipMode >= 2 && value instanceof ErrorValue),
   );
-  check(values.length > 0, ERRORS.calculation);
+  throwUnless(values.length > 0, ERRORS.calculation);
   return createColumnVector(values);
 }
 
@@ -91,7 +91,7 @@ function wrapRows(
   width: number,
   padding: Scalar,
 ): Matrix {
-  check(rowCount === 1 || columnCount === 1, ERRORS.value);
+  throwUnless(rowCount === 1 || columnCount === 1, ERRORS.value);
   return createMatrix(Math.ceil(values.length / width), width, (rowIndex, columnIndex) => {
     const value = values[rowIndex * width + columnIndex];
     return value === undefined ? padding : value;

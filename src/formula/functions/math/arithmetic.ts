@@ -1,5 +1,5 @@
 import { raiseToPower } from '../../compiler/operators';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { defineFunction } from '../definition';
 import { defineLibraryFunction } from '../library';
 import { nonNegative, number, positive, strictNumber, trailing } from '../parameters';
@@ -8,14 +8,14 @@ import { nonNegative, number, positive, strictNumber, trailing } from '../parame
 const MAX_MOD_QUOTIENT = 1_125_900_000_000;
 
 function getRemainder(dividend: number, divisor: number): number {
-  check(divisor !== 0, ERRORS.divideByZero);
-  check(Math.abs(dividend / divisor) < MAX_MOD_QUOTIENT);
+  throwUnless(divisor !== 0, ERRORS.divideByZero);
+  throwUnless(Math.abs(dividend / divisor) < MAX_MOD_QUOTIENT);
   const remainder = dividend % divisor;
   return remainder !== 0 && remainder < 0 !== divisor < 0 ? remainder + divisor : remainder;
 }
 
 function getLogarithm(value: number, base: number): number {
-  check(base !== 1, ERRORS.divideByZero);
+  throwUnless(base !== 1, ERRORS.divideByZero);
   return Math.log10(value) / Math.log10(base);
 }
 

@@ -1,5 +1,5 @@
 import { chargeWork } from '../../limits';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Value } from '../../values/types';
 import { listScalars } from '../collections';
 import { defineFunction } from '../definition';
@@ -18,7 +18,7 @@ const MAX_EXACT_INTEGER = 2 ** 53;
 
 /** The loop ends within about 1,000 steps, because the product then overflows. */
 function countCombinations(total: number, chosen: number): number {
-  check(chosen <= total);
+  throwUnless(chosen <= total);
   const stepCount = Math.min(chosen, total - chosen);
   let count = 1;
   for (let step = 1; step <= stepCount && count < Infinity; step++) {
@@ -29,7 +29,7 @@ function countCombinations(total: number, chosen: number): number {
 }
 
 function countPermutations(total: number, chosen: number): number {
-  check(chosen <= total);
+  throwUnless(chosen <= total);
   let count = 1;
   for (let step = 0; step < chosen && count < Infinity; step++) {
     chargeWork(1);
@@ -42,8 +42,8 @@ function listNaturalNumbers(values: Value[]): number[] {
   const numbers = listScalars(values)
     .filter((value) => value !== null)
     .map(toStrictNumber);
-  check(numbers.length > 0, ERRORS.value);
-  check(numbers.every((value) => value >= 0 && value <= MAX_EXACT_INTEGER));
+  throwUnless(numbers.length > 0, ERRORS.value);
+  throwUnless(numbers.every((value) => value >= 0 && value <= MAX_EXACT_INTEGER));
   return numbers.map(Math.trunc);
 }
 
@@ -53,7 +53,7 @@ function findGcd(first: number, second: number): number {
 
 function findLcm(first: number, second: number): number {
   const multiple = first && second && (first / findGcd(first, second)) * second;
-  check(multiple <= MAX_EXACT_INTEGER);
+  throwUnless(multiple <= MAX_EXACT_INTEGER);
   return multiple;
 }
 

@@ -1,5 +1,5 @@
 import { normalizeNumber } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix, type Matrix } from '../../values/matrix';
 import { defineArrayFunction, defineFunction, markVolatile, type Parameter } from '../definition';
 import {
@@ -24,7 +24,7 @@ function createRandomArray(
   max: number,
   isInteger: boolean,
 ): Matrix {
-  check(min <= max, ERRORS.value);
+  throwUnless(min <= max, ERRORS.value);
   return createMatrix(rowCount, columnCount, () =>
     normalizeNumber(isInteger ? pickInteger(min, max) : min + Math.random() * (max - min)),
   );

@@ -1,20 +1,21 @@
 import { chargeWork } from '../../limits';
 import { normalizeNumber } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix, createMatrixFromRows, listRows, type Matrix } from '../../values/matrix';
 import { defineArrayFunction, defineFunction } from '../definition';
 import { firstElement, integer, matrix, positive, throwIfError } from '../parameters';
 
 export function listNumericRows(input: Matrix): number[][] {
   chargeWork(input.values.length);
-  for (const value of input.values) check(typeof throwIfError(value) === 'number', ERRORS.value);
+  for (const value of input.values)
+    throwUnless(typeof throwIfError(value) === 'number', ERRORS.value);
   return listRows(input) as number[][];
 }
 
 /** Gauss-Jordan elimination with partial pivoting. A singular matrix has no inverse. */
 function invertRows(input: number[][]): { determinant: number; inverse?: number[][] } {
   const size = input.length;
-  check(input[0]?.length === size, ERRORS.value);
+  throwUnless(input[0]?.length === size, ERRORS.value);
   chargeWork(2 * size ** 3);
   const rows = input.map((row, rowIndex) => [
     ...row,
@@ -42,7 +43,7 @@ function invertRows(input: number[][]): { determinant: number; inverse?: number[
 }
 
 function multiplyMatrices(left: Matrix, right: Matrix): Matrix {
-  check(left.columnCount === right.rowCount, ERRORS.value);
+  throwUnless(left.columnCount === right.rowCount, ERRORS.value);
   const leftRows = listNumericRows(left);
   const rightRows = listNumericRows(right);
   chargeWork(left.values.length * right.columnCount);

@@ -1,6 +1,6 @@
 import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Scalar } from '../../values/types';
 import { defineFunction } from '../definition';
 import { callLibraryForText } from '../library';
@@ -37,7 +37,7 @@ function formatRoman(value: number, form: number): string {
 
 function parseRoman(input: string): number {
   const numeral = input.trim().toUpperCase();
-  check(numeral.length <= MAX_NUMERAL_LENGTH && /^-?[MDCLXVI]*$/.test(numeral), ERRORS.value);
+  throwUnless(numeral.length <= MAX_NUMERAL_LENGTH && /^-?[MDCLXVI]*$/.test(numeral), ERRORS.value);
   chargeWork(numeral.length * 2);
   let total = 0;
   let largest = 0;
@@ -55,7 +55,7 @@ function toRomanForm(value: Scalar): number {
 }
 
 function parseDigits(digits: string, radix: number): number {
-  check(digits.length <= MAX_NUMERAL_LENGTH, ERRORS.value);
+  throwUnless(digits.length <= MAX_NUMERAL_LENGTH, ERRORS.value);
   chargeWork(digits.length * 2);
   return digits
     .trim()

@@ -1,5 +1,5 @@
 import { roundToPrecision } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { addAliases, defineFunction } from '../definition';
 import { integer, number, optional, strictNumber } from '../parameters';
 
@@ -72,17 +72,17 @@ export const ROUNDING_FUNCTIONS = [
     'Rounds a number to the nearest multiple.',
     [strictNumber('number'), strictNumber('multiple')],
     (value, multiple) => {
-      check(value * multiple >= 0);
+      throwUnless(value * multiple >= 0);
       return roundToMultiple(value, multiple, Math.round);
     },
   ),
   defineFunction('CEILING', 'Rounds a number up to a multiple.', MULTIPLE, (value, multiple) => {
-    check(value <= 0 || multiple >= 0);
+    throwUnless(value <= 0 || multiple >= 0);
     return roundToMultiple(value, multiple, Math.ceil);
   }),
   defineFunction('FLOOR', 'Rounds a number down to a multiple.', MULTIPLE, (value, multiple) => {
-    check(value <= 0 || multiple >= 0);
-    check(value === 0 || multiple !== 0, ERRORS.divideByZero);
+    throwUnless(value <= 0 || multiple >= 0);
+    throwUnless(value === 0 || multiple !== 0, ERRORS.divideByZero);
     return roundToMultiple(value, multiple, Math.floor);
   }),
   defineFunction(

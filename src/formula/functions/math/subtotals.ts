@@ -1,7 +1,7 @@
 import { chargeWork } from '../../limits';
 import { broadcast } from '../../values/broadcast';
 import { dereference, toGrid, toScalar } from '../../values/coercion';
-import { check, ERRORS, ErrorValue } from '../../values/errors';
+import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import { createColumnVector, Matrix } from '../../values/matrix';
 import { Reference, ReferenceUnion } from '../../values/reference';
 import type { Grid, Scalar, Value } from '../../values/types';
@@ -63,7 +63,7 @@ function listValues(grid: Grid, skipsSubtotals: boolean): readonly Scalar[] {
 function calculateSubtotal(functionNumber: number, ...ranges: Value[]): Value {
   // Sheaf has no hidden rows, so 101–111 are the same as 1–11.
   const index = (functionNumber > 100 ? functionNumber - 100 : functionNumber) - 1;
-  check(index >= 0 && index < 11, ERRORS.value);
+  throwUnless(index >= 0 && index < 11, ERRORS.value);
   const values = ranges.flatMap(listGrids).flatMap((grid) => listValues(grid, true));
   return applyAggregate(AGGREGATE_NAMES[index]!, values);
 }
@@ -72,7 +72,7 @@ function calculateAggregate(functionNumber: number, options: number, ...operands
   const isRanked = functionNumber >= FIRST_RANKED_FUNCTION_NUMBER;
   const isReference = (value: Value): boolean =>
     value instanceof Reference || value instanceof ReferenceUnion;
-  check(isRanked ? operands.length === 2 : operands.every(isReference), ERRORS.value);
+  throwUnless(isRanked ? operands.length === 2 : operands.every(isReference), ERRORS.value);
   const skipsErrors = options % 4 >= 2;
   const values = (isRanked ? [toGrid(operands[0] ?? null)] : operands.flatMap(listGrids))
     .flatMap((grid) => listValues(grid, options < 4))

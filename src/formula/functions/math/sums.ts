@@ -1,6 +1,6 @@
 import { chargeWork } from '../../limits';
 import { toGrid } from '../../values/coercion';
-import { check, ERRORS, ErrorValue } from '../../values/errors';
+import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import type { Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
 import { listNumberPairs, listNumbers, summarizeArguments, sumNumbers } from '../collections';
@@ -15,7 +15,7 @@ function multiplyNumbers(numbers: readonly number[]): number {
 function sumProducts(...matrices: Matrix[]): Scalar {
   const { rowCount, columnCount, values } = matrices[0]!;
   for (const other of matrices) {
-    check(other.rowCount === rowCount && other.columnCount === columnCount, ERRORS.value);
+    throwUnless(other.rowCount === rowCount && other.columnCount === columnCount, ERRORS.value);
   }
   chargeWork(values.length * matrices.length);
   let sum = 0;

@@ -1,4 +1,4 @@
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { createColumnVector } from '../../values/matrix';
 import { summarizeValues, type Summary } from '../../values/summary';
 import type { Scalar, Value } from '../../values/types';
@@ -26,7 +26,7 @@ export function getMin({ min, numberCount }: Summary): number {
 }
 
 export function calculateMean(numbers: readonly number[]): number {
-  check(numbers.length > 0, ERRORS.divideByZero);
+  throwUnless(numbers.length > 0, ERRORS.divideByZero);
   return sumNumbers(numbers) / numbers.length;
 }
 
@@ -39,13 +39,13 @@ function listModes(values: Value[]): number[] {
     counts.set(value, count);
     maxCount = Math.max(maxCount, count);
   }
-  check(maxCount > 1, ERRORS.notAvailable);
+  throwUnless(maxCount > 1, ERRORS.notAvailable);
   return [...counts.keys()].filter((value) => counts.get(value) === maxCount);
 }
 
 function listPositiveNumbers(values: Value[]): number[] {
   const numbers = listNumbers(values);
-  check(numbers.length > 0 && numbers.every((value) => value > 0));
+  throwUnless(numbers.length > 0 && numbers.every((value) => value > 0));
   return numbers;
 }
 
@@ -115,7 +115,7 @@ export const AVERAGE_FUNCTIONS = [
     'The average without the highest and lowest values.',
     [numberList('array'), constrained(number('percent'), (percent) => percent >= 0 && percent < 1)],
     (numbers, percent) => {
-      check(numbers.length > 0);
+      throwUnless(numbers.length > 0);
       const trimmedCount = Math.floor((numbers.length * percent) / 2);
       numbers.sort((first, second) => first - second);
       return calculateMean(numbers.slice(trimmedCount, numbers.length - trimmedCount));

@@ -1,5 +1,5 @@
 import { beta, gammafn, gammaln, weibull } from 'jstat';
-import { check } from '../../values/errors';
+import { throwUnless } from '../../values/errors';
 import { addAliases, defineFunction } from '../definition';
 import { constrained, nonNegative, number, optional, positive } from '../parameters';
 import {
@@ -20,7 +20,7 @@ function evaluateBeta(
   lower: number,
   upper: number,
 ): number {
-  check(lower < upper && x >= lower && x <= upper);
+  throwUnless(lower < upper && x >= lower && x <= upper);
   const width = upper - lower;
   const scaled = (x - lower) / width;
   return isCumulative
@@ -79,7 +79,7 @@ export const CONTINUOUS_DISTRIBUTION_FUNCTIONS = [
       'The inverse of the beta distribution.',
       [OPEN_PROBABILITY, ...SHAPES, ...BOUNDS],
       (probability, alpha, betaShape, lower, upper) => {
-        check(lower < upper);
+        throwUnless(lower < upper);
         return lower + (upper - lower) * beta.inv(probability, alpha, betaShape);
       },
     ),

@@ -1,4 +1,4 @@
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Grid } from '../../values/types';
 import { listNumberPairs, sumNumbers } from '../collections';
 import { addAliases, defineFunction, type EagerFunction } from '../definition';
@@ -8,9 +8,9 @@ import { grid, number, optional } from '../parameters';
 /** The library gives NaN or an infinity where the data has no variance. */
 function callPairStatistic(name: string, first: Grid, second: Grid, ...leading: number[]): number {
   const pairs = listNumberPairs(first, second);
-  check(pairs[0].length > 0, ERRORS.divideByZero);
+  throwUnless(pairs[0].length > 0, ERRORS.divideByZero);
   const result = callLibrary(name, ...leading, ...pairs);
-  check(Number.isFinite(result), ERRORS.divideByZero);
+  throwUnless(Number.isFinite(result), ERRORS.divideByZero);
   return result;
 }
 
@@ -29,7 +29,7 @@ function definePairStatistic(
 
 function sumProbabilities(range: Grid, weights: Grid, lower: number, upper = lower): number {
   const [values, probabilities] = listNumberPairs(range, weights);
-  check(Math.abs(sumNumbers(probabilities) - 1) < 1e-7);
+  throwUnless(Math.abs(sumNumbers(probabilities) - 1) < 1e-7);
   return sumNumbers(
     probabilities.filter((_, index) => values[index]! >= lower && values[index]! <= upper),
   );

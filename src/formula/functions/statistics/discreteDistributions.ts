@@ -1,6 +1,6 @@
 import { beta, binomial, combinationln, poisson } from 'jstat';
 import { chargeWork } from '../../limits';
-import { check } from '../../values/errors';
+import { throwUnless } from '../../values/errors';
 import { addAliases } from '../definition';
 import { bounded, constrained, number, optional, positive } from '../parameters';
 import {
@@ -46,7 +46,7 @@ function evaluateHypergeometric(
   populationSize: number,
   isCumulative = false,
 ): number {
-  check(sampleSize <= populationSize && populationSuccessCount <= populationSize);
+  throwUnless(sampleSize <= populationSize && populationSuccessCount <= populationSize);
   const failureCount = populationSize - populationSuccessCount;
   const first = Math.max(isCumulative ? 0 : successCount, sampleSize - failureCount);
   const last = Math.min(successCount, sampleSize, populationSuccessCount);
@@ -94,7 +94,7 @@ export const DISCRETE_DISTRIBUTION_FUNCTIONS = [
       'The probability of a number of successes in a number of trials.',
       [count('successes'), count('trials'), PROBABILITY, CUMULATIVE],
       (successCount, trialCount, probability, isCumulative) => {
-        check(successCount <= trialCount);
+        throwUnless(successCount <= trialCount);
         return (isCumulative ? getBinomialCdf : binomial.pdf)(
           successCount,
           trialCount,
@@ -109,7 +109,7 @@ export const DISCRETE_DISTRIBUTION_FUNCTIONS = [
     'The probability that the number of successes lies in a range.',
     [count('trials'), PROBABILITY, count('successes'), optional(count('max_successes'))],
     (trialCount, probability, first, last = first) => {
-      check(first <= last && last <= trialCount);
+      throwUnless(first <= last && last <= trialCount);
       return sumTerms(first, last, (index) => binomial.pdf(index, trialCount, probability));
     },
   ),
@@ -137,8 +137,8 @@ export const DISCRETE_DISTRIBUTION_FUNCTIONS = [
     'The probability of successes when drawing without replacement.',
     HYPERGEOMETRIC_PARAMETERS,
     (successCount, sampleSize, populationSuccessCount, populationSize) => {
-      check(successCount <= Math.min(sampleSize, populationSuccessCount));
-      check(sampleSize - successCount <= populationSize - populationSuccessCount);
+      throwUnless(successCount <= Math.min(sampleSize, populationSuccessCount));
+      throwUnless(sampleSize - successCount <= populationSize - populationSuccessCount);
       return evaluateHypergeometric(
         successCount,
         sampleSize,

@@ -1,4 +1,4 @@
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { isGrid, memoize } from '../../values/reference';
 import type { Value } from '../../values/types';
 import { listNumbers, listValuesAsNumbers, sumNumbers } from '../collections';
@@ -15,7 +15,7 @@ function sumSquaredDeviations(numbers: readonly number[]): number {
 }
 
 export function calculateSampleVariance(numbers: readonly number[]): number {
-  check(numbers.length > 1, ERRORS.divideByZero);
+  throwUnless(numbers.length > 1, ERRORS.divideByZero);
   return sumSquaredDeviations(numbers) / (numbers.length - 1);
 }
 

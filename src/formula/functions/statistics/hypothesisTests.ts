@@ -1,5 +1,5 @@
 import { centralF, chisquare, normal, studentt } from 'jstat';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import type { Grid } from '../../values/types';
 import { listNumberPairs, listNumbers, numberList, sumNumbers } from '../collections';
 import { addAliases } from '../definition';
@@ -41,13 +41,13 @@ function runTTest(first: Grid, second: Grid, tailCount: number, type: number): n
     type === 1
       ? estimatePaired(first, second)
       : estimateUnpaired(listNumbers([first]), listNumbers([second]), type === 2);
-  check(variance > 0, ERRORS.divideByZero);
+  throwUnless(variance > 0, ERRORS.divideByZero);
   return tailCount * studentt.sf(Math.abs(difference) / Math.sqrt(variance), degrees);
 }
 
 function runFTest(first: number[], second: number[]): number {
   const ratio = calculateSampleVariance(first) / calculateSampleVariance(second);
-  check(ratio > 0 && ratio < Infinity, ERRORS.divideByZero);
+  throwUnless(ratio > 0 && ratio < Infinity, ERRORS.divideByZero);
   const degrees = [first.length - 1, second.length - 1] as const;
   return 2 * Math.min(centralF.cdf(ratio, ...degrees), centralF.sf(ratio, ...degrees));
 }
@@ -55,19 +55,19 @@ function runFTest(first: number[], second: number[]): number {
 function runChiSquaredTest(actual: Grid, expected: Grid): number {
   const [observations, expectations] = listNumberPairs(actual, expected);
   const { rowCount, columnCount } = actual;
-  check(rowCount * columnCount > 1, ERRORS.notAvailable);
-  check(expectations.length > 0 && !expectations.includes(0), ERRORS.divideByZero);
+  throwUnless(rowCount * columnCount > 1, ERRORS.notAvailable);
+  throwUnless(expectations.length > 0 && !expectations.includes(0), ERRORS.divideByZero);
   const statistic = sumNumbers(
     expectations.map((value, index) => (observations[index]! - value) ** 2 / value),
   );
-  check(statistic >= 0);
+  throwUnless(statistic >= 0);
   return chisquare.sf(statistic, Math.max(1, rowCount - 1) * Math.max(1, columnCount - 1));
 }
 
 function runZTest(sample: number[], mean: number, sigma: number | undefined): number {
-  check(sample.length > 0, ERRORS.notAvailable);
+  throwUnless(sample.length > 0, ERRORS.notAvailable);
   const deviation = sigma ?? Math.sqrt(calculateSampleVariance(sample));
-  check(deviation > 0, ERRORS.divideByZero);
+  throwUnless(deviation > 0, ERRORS.divideByZero);
   return normal.sf(calculateMean(sample), mean, deviation / Math.sqrt(sample.length));
 }
 

@@ -1,5 +1,5 @@
 import { lognormal, normal } from 'jstat';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { addAliases } from '../definition';
 import { defineLibraryFunction } from '../library';
 import { constrained, integer, number, positive } from '../parameters';
@@ -94,7 +94,7 @@ export const NORMAL_DISTRIBUTION_FUNCTIONS = [
     'The margin of error of a mean, from the t-distribution.',
     CONFIDENCE_PARAMETERS,
     (alpha, deviation, size) => {
-      check(size > 1, ERRORS.divideByZero);
+      throwUnless(size > 1, ERRORS.divideByZero);
       return (-invertStudentT(alpha / 2, size - 1) * deviation) / Math.sqrt(size);
     },
   ),

@@ -1,6 +1,6 @@
 import { chargeWork } from '../../limits';
 import { roundToPrecision } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { createColumnVector, type Matrix } from '../../values/matrix';
 import { memoize } from '../../values/reference';
 import type { Grid } from '../../values/types';
@@ -38,14 +38,14 @@ function countLeading(sorted: Float64Array, isBefore: (value: number) => boolean
 /** `position` is a zero-based index that may fall between two elements. */
 function interpolate(sorted: Float64Array, position: number): number {
   const exactPosition = roundToPrecision(position);
-  check(exactPosition >= 0 && exactPosition <= sorted.length - 1);
+  throwUnless(exactPosition >= 0 && exactPosition <= sorted.length - 1);
   const index = Math.floor(exactPosition);
   const lower = sorted[index]!;
   return lower + (exactPosition - index) * ((sorted[index + 1] ?? lower) - lower);
 }
 
 function getInclusivePercentile(sorted: Float64Array, fraction: number): number {
-  check(fraction >= 0 && fraction <= 1);
+  throwUnless(fraction >= 0 && fraction <= 1);
   return interpolate(sorted, fraction * (sorted.length - 1));
 }
 
@@ -54,7 +54,7 @@ function getExclusivePercentile(sorted: Float64Array, fraction: number): number 
 }
 
 function getOrderedValue(sorted: Float64Array, rank: number, isDescending: boolean): number {
-  check(rank >= 1 && rank <= sorted.length);
+  throwUnless(rank >= 1 && rank <= sorted.length);
   return sorted[isDescending ? sorted.length - Math.ceil(rank) : Math.floor(rank) - 1]!;
 }
 
@@ -70,7 +70,7 @@ function defineRank(name: string, description: string, tieWeight: number): Eager
       );
       const lowerCount = countLeading(sorted, (value) => value < target);
       const tieCount = countLeading(sorted, (value) => value <= target) - lowerCount;
-      check(tieCount > 0, ERRORS.notAvailable);
+      throwUnless(tieCount > 0, ERRORS.notAvailable);
       const precedingCount = isAscending ? lowerCount : sorted.length - lowerCount - tieCount;
       return precedingCount + 1 + (tieCount - 1) * tieWeight;
     },
@@ -83,7 +83,7 @@ function definePercentRank(name: string, description: string, isExclusive: boole
     description,
     [sortedNumberList('array'), number('x'), optional(positive(integer('digits')), 3)],
     (sorted, x, digitCount) => {
-      check(x >= sorted[0]! && x <= sorted[sorted.length - 1]!, ERRORS.notAvailable);
+      throwUnless(x >= sorted[0]! && x <= sorted[sorted.length - 1]!, ERRORS.notAvailable);
       if (sorted.length === 1) return 1;
       const index = countLeading(sorted, (value) => value < x);
       const upper = sorted[index]!;

@@ -1,5 +1,5 @@
 import { normalizeNumber } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix, Matrix, transposeMatrix } from '../../values/matrix';
 import { defineArrayFunction, type EagerFunction } from '../definition';
 import { listNumericRows } from '../math/matrices';
@@ -12,7 +12,7 @@ type Layout = 'single' | 'rows' | 'columns';
 function getLayout(ys: Matrix, xs: Matrix): Layout {
   if (ys.rowCount === xs.rowCount && ys.columnCount === xs.columnCount) return 'single';
   if (ys.columnCount === 1 && ys.rowCount === xs.rowCount) return 'rows';
-  check(ys.rowCount === 1 && ys.columnCount === xs.columnCount, ERRORS.reference);
+  throwUnless(ys.rowCount === 1 && ys.columnCount === xs.columnCount, ERRORS.reference);
   return 'columns';
 }
 
@@ -32,7 +32,7 @@ function createDefaultXs({ rowCount, columnCount }: Matrix): Matrix {
 function fitModel(ys: Matrix, xs: Matrix, hasIntercept: boolean, isExponential: boolean): Fit {
   const predictors = listNumericRows(transposeMatrix(toObservationRows(xs, getLayout(ys, xs))));
   const values = listNumericRows(ys).flat();
-  check(!isExponential || values.every((value) => value > 0));
+  throwUnless(!isExponential || values.every((value) => value > 0));
   return fitLeastSquares(isExponential ? values.map(Math.log) : values, predictors, hasIntercept);
 }
 
@@ -88,7 +88,7 @@ function definePrediction(
       const layout = getLayout(ys, xs);
       const { slopes, intercept } = fitModel(ys, xs, hasIntercept, isExponential);
       const predictions = listNumericRows(toObservationRows(targets, layout)).map((observation) => {
-        check(observation.length === slopes.length, ERRORS.reference);
+        throwUnless(observation.length === slopes.length, ERRORS.reference);
         const value = intercept + getDotProduct(slopes, observation);
         return normalizeNumber(isExponential ? Math.exp(value) : value);
       });

@@ -1,4 +1,4 @@
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { defineFunction } from '../definition';
 import { bounded, constrained, integer, text } from '../parameters';
 
@@ -50,7 +50,7 @@ export const CHARACTER_FUNCTIONS = [
     'The character with a Unicode number.',
     [bounded(integer('code'), 1, 0x10ffff, ERRORS.value)],
     (code) => {
-      check(code < 0xd800 || code > 0xdfff, ERRORS.notAvailable);
+      throwUnless(code < 0xd800 || code > 0xdfff, ERRORS.notAvailable);
       return String.fromCodePoint(code);
     },
   ),

@@ -1,7 +1,7 @@
 import { format } from 'numfmt';
 import { chargeWork } from '../../limits';
 import { parseNumericText, toNumber, toText } from '../../values/coercion';
-import { check, ERRORS, ErrorValue } from '../../values/errors';
+import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import { listRows, type Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
 import { defineFunction } from '../definition';
@@ -27,7 +27,7 @@ const WORK_PER_FORMAT = 200;
 const FORMAT_OPTIONS = { nbsp: false, dateSpanLarge: false, dateErrorThrows: true };
 
 function formatValue(value: Exclude<Scalar, ErrorValue>, pattern: string): string {
-  check(pattern.length <= MAX_PATTERN_LENGTH, ERRORS.value);
+  throwUnless(pattern.length <= MAX_PATTERN_LENGTH, ERRORS.value);
   if (typeof value === 'boolean') return toText(value);
   const input = typeof value === 'string' ? (parseNumericText(value) ?? value) : (value ?? 0);
   if (pattern === '') return typeof input === 'string' ? input : '';
@@ -50,7 +50,7 @@ function formatDollars(value: number, digitCount: number): string {
 }
 
 function parseLocalNumber(input: string, [decimalMark]: string, [groupMark]: string): number {
-  check(
+  throwUnless(
     decimalMark !== undefined && groupMark !== undefined && decimalMark !== groupMark,
     ERRORS.value,
   );
@@ -58,7 +58,7 @@ function parseLocalNumber(input: string, [decimalMark]: string, [groupMark]: str
   let length = compact.length;
   while (compact[length - 1] === '%') length--;
   const [whole = '', ...fractions] = compact.slice(0, length).split(decimalMark);
-  check(fractions.length <= 1 && !fractions[0]?.includes(groupMark), ERRORS.value);
+  throwUnless(fractions.length <= 1 && !fractions[0]?.includes(groupMark), ERRORS.value);
   const numeral = [whole.split(groupMark).join(''), ...fractions].join('.');
   return compact === '' ? 0 : toNumber(numeral) / 100 ** (compact.length - length);
 }

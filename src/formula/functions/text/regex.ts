@@ -1,6 +1,6 @@
 import { RE2JS } from 're2js';
 import { chargeWork } from '../../limits';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { Matrix } from '../../values/matrix';
 import type { Value } from '../../values/types';
 import { defineArrayFunction, defineFunction } from '../definition';
@@ -18,7 +18,7 @@ let lastCompiled: RE2JS | undefined;
 
 function compilePattern(pattern: string, flags: number): RE2JS {
   if (lastCompiled?.pattern() === pattern && lastCompiled.flags() === flags) return lastCompiled;
-  check(pattern.length <= MAX_PATTERN_LENGTH, ERRORS.value);
+  throwUnless(pattern.length <= MAX_PATTERN_LENGTH, ERRORS.value);
   try {
     lastCompiled = RE2JS.compile(pattern, flags);
   } catch {

@@ -1,6 +1,6 @@
 import { chargeSearch, chargeWork } from '../../limits';
 import { toText } from '../../values/coercion';
-import { check, ERRORS } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix, type Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
 import {
@@ -44,7 +44,10 @@ function splitText(
   padding: Scalar,
 ): Matrix {
   const allDelimiters = [...(columnDelimiters ?? []), ...(rowDelimiters ?? [])];
-  check(input !== '' && allDelimiters.length > 0 && !allDelimiters.includes(''), ERRORS.value);
+  throwUnless(
+    input !== '' && allDelimiters.length > 0 && !allDelimiters.includes(''),
+    ERRORS.value,
+  );
   const split = (whole: string, delimiters: string[] = []): string[] => {
     const matches = findDelimiters(whole, delimiters, ignoresCase);
     return [0, ...matches.map(({ end }) => end)]
@@ -54,7 +57,7 @@ function splitText(
   const rows = split(input, rowDelimiters)
     .map((row) => split(row, columnDelimiters))
     .filter((row) => row.length > 0);
-  check(rows.length > 0, ERRORS.calculation);
+  throwUnless(rows.length > 0, ERRORS.calculation);
   const columnCount = rows.reduce((count, row) => Math.max(count, row.length), 0);
   return createMatrix(
     rows.length,
@@ -89,7 +92,7 @@ function defineTextPart(
       const origin = instance < 0 ? input.length : 0;
       if (instance !== 0 && delimiters.includes(''))
         return select(input, { start: origin, end: origin });
-      check(instance !== 0 && Math.abs(instance) <= Math.max(1, input.length), ERRORS.value);
+      throwUnless(instance !== 0 && Math.abs(instance) <= Math.max(1, input.length), ERRORS.value);
       const matches = findDelimiters(input, delimiters, ignoresCase);
       if (instance < 0) matches.reverse();
       const edge = input.length - origin;
