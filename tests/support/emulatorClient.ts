@@ -11,6 +11,9 @@ import { openSyncClient } from '../../src/sync/openSyncClient';
 import type { SyncTransport } from '../../src/sync/ports';
 import { createMemoryStorage } from './memoryStorage';
 
+/** The part of an account that can be serialized and passed to another process or a page. */
+export type Credentials = Omit<Account, 'call'>;
+
 export function connectToEmulators(): Firebase {
   const settings = getFirebaseSettings(LOOPBACK_HOST);
   const firebase = createFirebase(settings, inMemoryPersistence, createId());
@@ -23,7 +26,7 @@ export type EmulatorDevice = Awaited<ReturnType<typeof startEmulatorDevice>>;
 
 /** The app's sync client and Firebase transport in Node, signed in as `account`. */
 export async function startEmulatorDevice(
-  account: Account,
+  account: Credentials,
   overrides: Partial<SyncTransport> = {},
 ) {
   const { userId, displayName, email } = account;
