@@ -1,10 +1,14 @@
 import { isLive, type Block, type EntityKey } from '../domain/entities';
 import type { Operation } from '../domain/operations/operation';
+import { sortByOrder } from '../domain/order';
 import type { ThreadView } from '../sync/types';
 import type { BlockEdit, EditorBlock, HostMessage, PageSettings } from './protocol';
 
 /** The page reports every keystroke, and the session collects them for this long. */
 const SUBMIT_DELAY_MS = 200;
+/** Enough one-line blocks to fill a tablet's screen. */
+const FIRST_SCREEN_BLOCK_COUNT = 50;
+const LOAD_PATCH_BLOCK_COUNT = 512;
 
 /** The host's half of the synchronization, for one load of the page. */
 export type EditorSession = {
@@ -38,6 +42,22 @@ function listEditOperations({ saves, deletions }: BlockEdit): Operation[] {
       ...deletion,
     })),
   ];
+}
+
+/** The first screen, then patches with the rest, so that the page paints and scrolls meanwhile. */
+export function listLoadMessages(
+  blocks: readonly EditorBlock[],
+  settings: PageSettings,
+): HostMessage[] {
+  const remainingBlocks = sortByOrder(blocks);
+  const messages: HostMessage[] = [
+    { type: 'load', blocks: remainingBlocks.splice(0, FIRST_SCREEN_BLOCK_COUNT), settings },
+  ];
+  while (remainingBlocks.length > 0) {
+    const patchBlocks = remainingBlocks.splice(0, LOAD_PATCH_BLOCK_COUNT);
+    messages.push({ type: 'patch', blocks: patchBlocks, deletedIds: [], sequence: 0 });
+  }
+  return messages;
 }
 
 /** Loads the document into the page, then sends it each block that changes. */
@@ -97,7 +117,7 @@ export function openEditorSession({
   }
 
   const blocks = view.listEntities('blocks').filter(isLive).map(toEditorBlock);
-  postMessage({ type: 'load', blocks, settings });
+  for (const message of listLoadMessages(blocks, settings)) postMessage(message);
   const unsubscribe = view.subscribe(handleViewChange);
 
   return {

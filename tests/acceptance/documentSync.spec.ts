@@ -109,7 +109,7 @@ test('check 7: an offline edit is pending, then appears on another device', asyn
 });
 
 test('a long document stays steady while someone else edits it', async ({ openApp }) => {
-  const drafts = Array.from({ length: 95 }, (_, index) => `Paragraph ${index} end`);
+  const drafts = Array.from({ length: 295 }, (_, index) => `Paragraph ${index} end`);
   const { alex, maya, threadId } = await createSharedDocument([
     ...drafts,
     { kind: 'checklist', text: 'Sign off' },
@@ -160,7 +160,7 @@ test('a long document stays steady while someone else edits it', async ({ openAp
   });
 
   await test.step('a composed word appears once, and its block waits for the composition', async () => {
-    await placeCaretAfter(page, 'Paragraph 40 end');
+    await placeCaretAfter(page, 'Paragraph 140 end');
     for (let count = 0; count < 'end'.length; count += 1) await page.keyboard.press('ArrowLeft');
     await waitForSelection(page);
     const session = await page.context().newCDPSession(page);
@@ -175,22 +175,32 @@ test('a long document stays steady while someone else edits it', async ({ openAp
     await expect.poll(() => JSON.stringify(edits)).toContain('weekend');
     await waitUntilSaved(page);
     await submitOperations(maya, threadId, [
-      createTextOperation('b40', 'Replaced'),
-      createTextOperation('b39', 'Neighbour'),
+      createTextOperation('b140', 'Replaced'),
+      createTextOperation('b139', 'Neighbour'),
     ]);
     await expect(editor).toContainText('Neighbour');
-    await expect(editor).toContainText('Paragraph 40 weekend');
+    await expect(editor).toContainText('Paragraph 140 weekend');
     await compose('weekly');
     await session.send('Input.insertText', { text: 'weekly ' });
     await expect.poll(() => JSON.stringify(edits)).toContain('weekly end');
     await waitUntilSaved(page);
-    await expect(editor.getByText(/week/)).toHaveText('Paragraph 40 weekly end');
+    await expect(editor.getByText(/week/)).toHaveText('Paragraph 140 weekly end');
+  });
+
+  await test.step('Backspace and Enter join and split blocks of two groups', async () => {
+    await placeCaretAfter(page, 'Paragraph 82 end');
+    await page.keyboard.press('Home');
+    await waitForSelection(page);
+    await page.keyboard.press('Backspace');
+    await expect(editor.getByText('Paragraph 81 endParagraph 82 end')).toBeVisible();
+    await page.keyboard.type('\nNew ');
+    await expect(editor.getByText('New Paragraph 82 end', { exact: true })).toBeVisible();
   });
 
   await test.step('a History entry scrolls to its block', async () => {
     await page.getByRole('button', { name: 'Done' }).tap();
     await submitOperations(maya, threadId, [
-      { type: 'saveBlock', id: 'b95', fields: { checked: true } },
+      { type: 'saveBlock', id: 'b295', fields: { checked: true } },
     ]);
     await page.getByRole('button', { name: 'History' }).tap();
     await page.getByText('Maya checked “Sign off”').filter({ visible: true }).tap();

@@ -131,7 +131,7 @@ svg {
   display: block;
 }
 
-.ProseMirror.empty > p::before {
+.ProseMirror.empty p::before {
   content: var(--placeholder);
   position: absolute;
   color: var(--onSurfaceVariant);

@@ -7,6 +7,8 @@ import { listBlockOperations, type BlockDraft } from '../../support/editor/block
 
 export { createTextOperation, toContent } from '../../support/editor/blocks';
 
+const BLOCK_SELECTOR = 'p, h1, h2, h3, .item';
+
 export function getEditorFrame(page: Page) {
   return page.frameLocator('iframe');
 }
@@ -30,7 +32,7 @@ export async function createSharedDocument(
 
 /** Taps the one-line block that contains `text`, past the end of its text. */
 export async function placeCaretAfter(page: Page, text: string) {
-  const block = getEditor(page).locator('> *', { hasText: text });
+  const block = getEditor(page).locator(BLOCK_SELECTOR, { hasText: text });
   await block.tap({ position: { x: 270, y: 12 } });
   await expect(page.getByRole('toolbar', { name: 'Formatting' })).toBeVisible();
   await waitForSelection(page);
@@ -53,7 +55,7 @@ export async function waitUntilSaved(page: Page) {
 
 /** Each block as "class or tag, depth: text", with "[x]" for a checked item. */
 export function readOutline(editor: Locator) {
-  return editor.locator('> :is(p, h1, h2, h3, .item)').evaluateAll((blocks) =>
+  return editor.locator(BLOCK_SELECTOR).evaluateAll((blocks) =>
     blocks.map((block) => {
       const style = block.classList[1] ?? block.localName;
       const indent = '  '.repeat(Number(block.getAttribute('aria-level') ?? 1) - 1);

@@ -3,7 +3,7 @@ import { history } from '@tiptap/pm/history';
 import { EditorState, TextSelection, type Command, type Transaction } from '@tiptap/pm/state';
 
 import {
-  createDocumentJson,
+  createDocumentNode,
   getBlockId,
   getNodeFields,
 } from '../../../src/editor/page/model/blockNodes';
@@ -11,6 +11,7 @@ import { SCHEMA_EXTENSIONS } from '../../../src/editor/page/model/schemaExtensio
 import { createBlockIdPlugin } from '../../../src/editor/page/sync/blockIdPlugin';
 import { createBlockSync } from '../../../src/editor/page/sync/blockSync';
 import { createLimitPlugin } from '../../../src/editor/page/sync/limitPlugin';
+import { createBlockGroupPlugin } from '../../../src/editor/page/view/blockGroupPlugin';
 import type { BlockEdit, BlockPatch, EditorBlock, LimitName } from '../../../src/editor/protocol';
 
 const schema = getSchema(SCHEMA_EXTENSIONS);
@@ -23,10 +24,11 @@ export function createPageModel(blocks: EditorBlock[]) {
   const exceededLimits: LimitName[] = [];
   const blockSync = createBlockSync(blocks);
   let state = EditorState.create({
-    doc: schema.nodeFromJSON(createDocumentJson(blocks)),
+    doc: createDocumentNode(schema, blocks),
     plugins: [
       history(),
       createBlockIdPlugin(),
+      createBlockGroupPlugin(),
       createLimitPlugin((limit) => exceededLimits.push(limit)),
     ],
   });

@@ -1,7 +1,9 @@
 import { Selection, type Command, type EditorState, type Transaction } from '@tiptap/pm/state';
 
 import { LIMITS } from '../../../domain/limits';
+import { isEmpty, pickChangedFields } from '../../../domain/operations/result';
 import type { BlockStyle } from '../../protocol';
+import { changeMarkup, type MarkupChange } from '../model/blockMarkupStep';
 import { createEmptyParagraph, findBlock } from '../model/blockNodes';
 import { SHEET_EMBED } from '../model/sheetEmbed';
 import { getFormat, isListItem, PARAGRAPH_FORMAT, type BlockFormat } from '../model/textBlock';
@@ -29,19 +31,25 @@ export function convertFormat(format: BlockFormat, style: BlockStyle): BlockForm
   return isListItem(newFormat) ? { ...newFormat, depth: format.depth } : newFormat;
 }
 
+type SelectedBlock = { position: number; format: BlockFormat };
+
+/** Only the differing fields are recorded, so that undo leaves a collaborator's change of another. */
+function createFormatChange(
+  { position, format }: SelectedBlock,
+  newFormat: Partial<BlockFormat>,
+): MarkupChange[] {
+  const attributes = pickChangedFields(format, newFormat);
+  return isEmpty(attributes) ? [] : [{ position, attributes }];
+}
+
 export function setFormat(
   transaction: Transaction,
   position: number,
-  format: Partial<BlockFormat>,
+  newFormat: Partial<BlockFormat>,
 ): Transaction {
-  const attributes = transaction.doc.nodeAt(position)?.attrs;
-  for (const [name, value] of Object.entries(format)) {
-    if (attributes?.[name] !== value) transaction.setNodeAttribute(position, name, value);
-  }
-  return transaction;
+  const format = getFormat(transaction.doc.resolve(position + 1).parent);
+  return changeMarkup(transaction, createFormatChange({ position, format }, newFormat));
 }
-
-type SelectedBlock = { position: number; format: BlockFormat };
 
 function listSelectedBlocks({ doc, selection }: EditorState): SelectedBlock[] {
   const blocks: SelectedBlock[] = [];
@@ -57,11 +65,10 @@ export function toggleStyle(style: BlockStyle): Command {
   return (state, dispatch) => {
     const blocks = listSelectedBlocks(state);
     const isActive = blocks.every(({ format }) => getBlockStyle(format) === style);
-    const transaction = state.tr;
-    for (const { position, format } of blocks) {
-      setFormat(transaction, position, convertFormat(format, isActive ? 'paragraph' : style));
-    }
-    dispatch?.(transaction.scrollIntoView());
+    const changes = blocks.flatMap((block) =>
+      createFormatChange(block, convertFormat(block.format, isActive ? 'paragraph' : style)),
+    );
+    dispatch?.(changeMarkup(state.tr, changes).scrollIntoView());
     return true;
   };
 }
@@ -75,11 +82,10 @@ export function changeDepth(step: 1 | -1): Command {
     );
     if (items.length === 0) return false;
     if (!dispatch) return true;
-    const transaction = state.tr;
-    for (const { position, format } of items) {
-      setFormat(transaction, position, { depth: format.depth + step });
-    }
-    dispatch(transaction);
+    const changes = items.flatMap((item) =>
+      createFormatChange(item, { depth: item.format.depth + step }),
+    );
+    dispatch(changeMarkup(state.tr, changes));
     return true;
   };
 }

@@ -4,15 +4,18 @@ import type { EditorView } from '@tiptap/pm/view';
 
 import { createId } from '../../../domain/ids';
 import { isAllowedLink } from '../../../domain/inlineContent';
-import { LINK } from '../model/link';
+import { LINK, linkAddresses } from '../model/link';
 import { SHEET_EMBED } from '../model/sheetEmbed';
 import { getFormat } from '../model/textBlock';
 import { setFormat } from './blockCommands';
 import { ClipboardSerializer } from './clipboardSerializer';
 import { normalizePastedHtml } from './normalizePastedHtml';
 
-function assignNewId(node: Node): Node {
-  return node.isBlock ? node.type.create({ ...node.attrs, id: createId() }, node.content) : node;
+/** Links the addresses in `node`. A block also gets a new id and leaves its group. */
+function preparePastedNode(node: Node): Node[] {
+  if (node.isInline) return linkAddresses(node);
+  const attributes = { ...node.attrs, id: createId() };
+  return [node.type.create(attributes, node.children.flatMap(linkAddresses))];
 }
 
 /** Pasting an address over selected text links that text. */
@@ -33,8 +36,7 @@ function pasteIntoEmptyParagraph({ state, dispatch }: EditorView, slice: Slice):
   if (!empty || !isEmptyParagraph || !firstChild?.isTextblock) return false;
   const transaction = state.tr.replaceSelection(slice);
   setFormat(transaction, $from.before(), getFormat(firstChild));
-  // Tiptap runs its paste rules on transactions with this metadata.
-  dispatch(transaction.scrollIntoView().setMeta('uiEvent', 'paste'));
+  dispatch(transaction.scrollIntoView());
   return true;
 }
 
@@ -46,7 +48,7 @@ export function createClipboardPlugin(
   function preparePastedSlice({ content, openStart, openEnd }: Slice): Slice {
     const nodes = content.content
       .filter((node) => node.type.name !== SHEET_EMBED || hasSheet(node.attrs.sheetId))
-      .map(assignNewId);
+      .flatMap(preparePastedNode);
     return nodes.length > 0 ? new Slice(Fragment.from(nodes), openStart, openEnd) : Slice.empty;
   }
 

@@ -5,6 +5,7 @@ import { Selection, type Command } from '@tiptap/pm/state';
 import type { EditorCommand } from '../../protocol';
 import { LINK } from '../model/link';
 import { changeDepth, deleteBlock, insertSheet, toggleStyle } from './blockCommands';
+import { toggleTextMark } from './toggleTextMark';
 
 /** Runs `command` as an undo step of its own. */
 export function dispatchCommand({ state, view }: Editor, command: Command): void {
@@ -38,7 +39,7 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
     case 'outdent':
       return dispatchCommand(editor, changeDepth(-1));
     case 'toggleMark':
-      return void editor.commands.toggleMark(command.mark);
+      return dispatchCommand(editor, toggleTextMark(command.mark));
     case 'toggleStyle':
       return dispatchCommand(editor, toggleStyle(command.style));
     case 'setLink':

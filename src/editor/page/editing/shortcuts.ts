@@ -1,6 +1,6 @@
-import { Extension, InputRule } from '@tiptap/core';
+import { Extension, InputRule, isiOS, isMacOS } from '@tiptap/core';
 import { keymap } from '@tiptap/pm/keymap';
-import type { Command } from '@tiptap/pm/state';
+import { Selection, TextSelection, type Command } from '@tiptap/pm/state';
 
 import type { BlockStyle } from '../../protocol';
 import { getFormat, isListItem, type BlockFormat } from '../model/textBlock';
@@ -13,6 +13,7 @@ import {
   toggleChecked,
   toggleStyle,
 } from './blockCommands';
+import { toggleTextMark } from './toggleTextMark';
 
 function createStyleRule(
   find: RegExp,
@@ -36,7 +37,21 @@ function createStyleRule(
 const toggleSelectedChecked: Command = (state, dispatch) =>
   toggleChecked(state.selection.$from.before(1))(state, dispatch);
 
-/** Markdown prefixes, and the keys that act on blocks. Each mark's extension brings its own. */
+/** The browser's own jump stops short of the block groups that it has not laid out. */
+function moveToEdge(edge: 'atStart' | 'atEnd', isExtending: boolean): Command {
+  return ({ doc, selection, tr }, dispatch) => {
+    const target = Selection[edge](doc);
+    const newSelection = isExtending
+      ? TextSelection.between(selection.$anchor, target.$head)
+      : target;
+    dispatch?.(tr.setSelection(newSelection).scrollIntoView());
+    return true;
+  };
+}
+
+const [START_KEY, END_KEY] = isMacOS() || isiOS() ? ['ArrowUp', 'ArrowDown'] : ['Home', 'End'];
+
+/** The Markdown prefixes of blocks, and the shortcuts of a hardware keyboard. */
 export const Shortcuts = Extension.create({
   name: 'shortcuts',
   // Runs before Tiptap's own handling of Enter and Backspace.
@@ -62,6 +77,15 @@ export const Shortcuts = Extension.create({
             : liftBlock(state, dispatch),
         Tab: changeDepth(1),
         'Shift-Tab': changeDepth(-1),
+        [`Mod-${START_KEY}`]: moveToEdge('atStart', false),
+        [`Mod-${END_KEY}`]: moveToEdge('atEnd', false),
+        [`Mod-Shift-${START_KEY}`]: moveToEdge('atStart', true),
+        [`Mod-Shift-${END_KEY}`]: moveToEdge('atEnd', true),
+        'Mod-b': toggleTextMark('bold'),
+        'Mod-i': toggleTextMark('italic'),
+        'Mod-u': toggleTextMark('underline'),
+        'Mod-Shift-s': toggleTextMark('strike'),
+        'Mod-e': toggleTextMark('code'),
         'Mod-Enter': toggleSelectedChecked,
         'Mod-Alt-0': toggleStyle('paragraph'),
         'Mod-Alt-1': toggleStyle('heading1'),

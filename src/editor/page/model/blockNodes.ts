@@ -1,5 +1,4 @@
-import type { JSONContent } from '@tiptap/core';
-import type { Node, Schema } from '@tiptap/pm/model';
+import type { Mark, Node, Schema } from '@tiptap/pm/model';
 
 import type { BlockFields } from '../../../domain/fields';
 import { createId } from '../../../domain/ids';
@@ -25,42 +24,34 @@ export function getBlockId(node: Node): string {
   return node.attrs.id;
 }
 
-function listMarks(run: TextRun): JSONContent['marks'] {
-  const marks = MARK_NAMES.filter((name) => run[name]).map((type) => ({ type }));
-  const { href = '' } = run;
-  return isAllowedLink(href) ? [{ type: LINK, attrs: { href } }, ...marks] : marks;
+function listMarks(schema: Schema, run: TextRun): Mark[] {
+  const marks = MARK_NAMES.filter((name) => run[name]).map((name) => schema.mark(name));
+  const { href } = run;
+  return href && isAllowedLink(href) ? [schema.mark(LINK, { href }), ...marks] : marks;
 }
 
-function createInlineJson(content: string): JSONContent[] {
-  return parseRuns(content).flatMap((run) => {
-    const marks = listMarks(run);
-    return (run.text.match(/\n|[^\n]+/g) ?? []).map((text) =>
-      text === '\n' ? { type: HARD_BREAK, marks } : { type: 'text', text, marks },
-    );
-  });
-}
-
-function createBlockJson(block: EditorBlock): JSONContent {
-  const { id, sheetId, content } = block;
-  if (block.kind === 'sheetEmbed') return { type: SHEET_EMBED, attrs: { id, sheetId } };
-  return {
-    type: TEXT_BLOCK,
-    attrs: { id, ...pickFormat(block) },
-    content: createInlineJson(content),
-  };
-}
-
-/** An empty document gets a paragraph that is not stored until the user edits it. */
-export function createDocumentJson(blocks: readonly EditorBlock[]): JSONContent {
-  const emptyContent = [{ type: TEXT_BLOCK, attrs: { id: createId() } }];
-  return {
-    type: 'doc',
-    content: blocks.length > 0 ? sortByOrder(blocks).map(createBlockJson) : emptyContent,
-  };
+function createInlineNodes(schema: Schema, content: string): Node[] {
+  const nodes: Node[] = [];
+  for (const run of parseRuns(content)) {
+    const marks = listMarks(schema, run);
+    run.text.split('\n').forEach((line, index) => {
+      if (index > 0) nodes.push(schema.node(HARD_BREAK, null, undefined, marks));
+      if (line !== '') nodes.push(schema.text(line, marks));
+    });
+  }
+  return nodes;
 }
 
 export function createBlockNode(schema: Schema, block: EditorBlock): Node {
-  return schema.nodeFromJSON(createBlockJson(block));
+  const { id, sheetId, content } = block;
+  if (block.kind === 'sheetEmbed') return schema.node(SHEET_EMBED, { id, sheetId });
+  return schema.node(TEXT_BLOCK, { id, ...pickFormat(block) }, createInlineNodes(schema, content));
+}
+
+/** An empty document gets a paragraph that is not stored until the user edits it. */
+export function createDocumentNode(schema: Schema, blocks: readonly EditorBlock[]): Node {
+  const nodes = sortByOrder(blocks).map((block) => createBlockNode(schema, block));
+  return schema.topNodeType.create(null, nodes.length > 0 ? nodes : createEmptyParagraph(schema));
 }
 
 export function createEmptyParagraph(schema: Schema): Node {

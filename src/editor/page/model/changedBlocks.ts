@@ -2,6 +2,7 @@ import type { Node } from '@tiptap/pm/model';
 
 export type ChangedBlocks = {
   /** Where the changed blocks start in both documents. */
+  index: number;
   position: number;
   oldNodes: readonly Node[];
   newNodes: readonly Node[];
@@ -24,8 +25,17 @@ export function findChangedBlocks(oldDoc: Node, newDoc: Node): ChangedBlocks {
     newEnd -= 1;
   }
   return {
+    index: start,
     position,
     oldNodes: oldNodes.slice(start, oldEnd),
     newNodes: newNodes.slice(start, newEnd),
   };
+}
+
+/** Whether only the text of one block differs. */
+export function isTextChange(oldDoc: Node, newDoc: Node): boolean {
+  const { oldNodes, newNodes } = findChangedBlocks(oldDoc, newDoc);
+  const [oldNode] = oldNodes;
+  if (!oldNode || oldNodes.length > 1 || newNodes.length > 1) return false;
+  return newNodes[0]?.sameMarkup(oldNode) ?? false;
 }

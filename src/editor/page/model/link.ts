@@ -1,4 +1,5 @@
-import { InputRule, Mark, PasteRule } from '@tiptap/core';
+import { InputRule, Mark } from '@tiptap/core';
+import type { Node } from '@tiptap/pm/model';
 
 import { isAllowedLink } from '../../../domain/inlineContent';
 
@@ -6,6 +7,7 @@ export const LINK = 'link';
 
 // A web address, without the punctuation that ends its sentence.
 const ADDRESS = String.raw`https?:\/\/\S*[^\s.,;:!?)"'”’]`;
+const CAPTURED_ADDRESS = new RegExp(`(${ADDRESS})`, 'i');
 const TYPED_ADDRESS = new RegExp(String.raw`(${ADDRESS})[.,;:!?)"'”’]* $`, 'i');
 const MARKDOWN_LINK = /\[([^[\]]+)\]\((\S+)\)$/;
 
@@ -42,16 +44,15 @@ export const Link = Mark.create({
       }),
     ];
   },
-
-  addPasteRules() {
-    return [
-      new PasteRule({
-        find: new RegExp(ADDRESS, 'gi'),
-        handler: ({ state, range: { from, to }, match: [href] }) => {
-          if (state.doc.rangeHasMark(from, to, this.type)) return;
-          state.tr.addMark(from, to, this.type.create({ href }));
-        },
-      }),
-    ];
-  },
 });
+
+/** The text node `node`, split so that each web address in it is a link. */
+export function linkAddresses(node: Node): Node[] {
+  const { schema } = node.type;
+  if (!node.text || node.marks.some(({ type }) => type.name === LINK)) return [node];
+  // The pattern has one capture group, so the addresses are at the odd indexes.
+  return node.text.split(CAPTURED_ADDRESS).flatMap((text, index) => {
+    if (index % 2 === 0) return text === '' ? [] : schema.text(text, node.marks);
+    return schema.text(text, schema.mark(LINK, { href: text }).addToSet(node.marks));
+  });
+}

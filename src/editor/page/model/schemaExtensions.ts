@@ -8,13 +8,15 @@ import { Strike } from '@tiptap/extension-strike';
 import { Text } from '@tiptap/extension-text';
 import { Underline } from '@tiptap/extension-underline';
 
+import { BLOCK_GROUP, BlockGroup } from './blockGroup';
 import { Link } from './link';
 import { SheetEmbed } from './sheetEmbed';
 import { TextBlock } from './textBlock';
 
 /** The nodes and marks of a document. */
 export const SCHEMA_EXTENSIONS: Extensions = [
-  Document,
+  Document.extend({ marks: BLOCK_GROUP }),
+  BlockGroup,
   TextBlock,
   SheetEmbed,
   Text,

@@ -4,6 +4,8 @@ import type { DOMOutputSpec, Node as ModelNode, TagParseRule } from '@tiptap/pm/
 import { DEFAULT_BLOCK_FIELDS } from '../../../domain/createEntities';
 import type { BlockFields } from '../../../domain/fields';
 import { LIMITS } from '../../../domain/limits';
+import { MARK_NAMES } from '../../protocol';
+import { LINK } from './link';
 
 export const TEXT_BLOCK = 'textBlock';
 
@@ -23,25 +25,36 @@ export function isListItem({ kind }: BlockFormat): boolean {
   return kind === 'list' || kind === 'checklist';
 }
 
+export function isNumbered({ kind, ordered }: BlockFormat): boolean {
+  return kind === 'list' && ordered;
+}
+
 const NUMBER_STYLES = ['decimal', 'lower-alpha', 'lower-roman'];
 const BULLETS = ['•', '–'];
 
 /** Items are siblings, so each depth has a CSS counter that every shallower item resets. */
-function createItemStyle({ kind, depth, ordered }: BlockFormat): string {
-  const isNumbered = kind === 'list' && ordered;
-  const resetCounters = [];
-  for (let index = isNumbered ? depth + 1 : depth; index <= LIMITS.listDepth; index += 1) {
+function createItemStyle(format: BlockFormat): string {
+  const { depth } = format;
+  const resetCounters = ['var(--continued-counters,)'];
+  const firstResetDepth = isNumbered(format) ? depth + 1 : depth;
+  for (let index = firstResetDepth; index <= LIMITS.listDepth; index += 1) {
     resetCounters.push(`depth${index}`);
   }
-  const marker = isNumbered
+  const marker = isNumbered(format)
     ? `counter(depth${depth}, ${NUMBER_STYLES[depth % NUMBER_STYLES.length]}) "."`
     : `"${BULLETS[depth % BULLETS.length]}"`;
   return [
     `--depth: ${depth}`,
     `--marker: ${marker}`,
-    `counter-reset: ${resetCounters.join(' ') || 'none'}`,
-    `counter-increment: ${isNumbered ? `depth${depth}` : 'none'}`,
+    `counter-reset: ${resetCounters.join(' ')}`,
+    `counter-increment: ${isNumbered(format) ? `depth${depth}` : 'none'}`,
   ].join('; ');
+}
+
+/** The style of an item that continues lists whose last numbers, by depth, are `numbers`. */
+export function formatContinuedCounters(numbers: readonly number[]): string {
+  const counters = numbers.map((number, depth) => `depth${depth} ${number}`);
+  return `--continued-counters: ${counters.join(' ')}`;
 }
 
 function renderBlock(node: ModelNode): DOMOutputSpec {
@@ -89,6 +102,7 @@ export const TextBlock = Node.create({
   priority: 1000,
   group: 'block',
   content: 'inline*',
+  marks: [LINK, ...MARK_NAMES].join(' '),
   addAttributes: () =>
     Object.fromEntries(
       Object.entries({ id: null, ...PARAGRAPH_FORMAT }).map(([name, value]) => [

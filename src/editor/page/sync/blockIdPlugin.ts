@@ -2,6 +2,7 @@ import type { Node } from '@tiptap/pm/model';
 import { Plugin, type EditorState, type Transaction } from '@tiptap/pm/state';
 
 import { createId } from '../../../domain/ids';
+import { changeMarkup, type MarkupChange } from '../model/blockMarkupStep';
 import { getBlockId } from '../model/blockNodes';
 import { findChangedBlocks } from '../model/changedBlocks';
 import { isRemoteTransaction } from './remoteTransaction';
@@ -27,16 +28,16 @@ function assignIds(oldDoc: Node, state: EditorState): Transaction | null {
   const isTaken = (id: string): boolean =>
     !replacedIds.has(id) && (existingIds ??= new Set(oldDoc.children.map(getBlockId))).has(id);
 
-  const transaction = state.tr;
+  const changes: MarkupChange[] = [];
   let nodePosition = position;
   newNodes.forEach((node, index) => {
     const id = getBlockId(node);
     if (!id || ownerIndexes.get(id) !== index || isTaken(id)) {
-      transaction.setNodeAttribute(nodePosition, 'id', createId());
+      changes.push({ position: nodePosition, attributes: { id: createId() } });
     }
     nodePosition += node.nodeSize;
   });
-  return transaction.docChanged ? transaction.setStoredMarks(state.storedMarks) : null;
+  return changes.length > 0 ? changeMarkup(state.tr, changes) : null;
 }
 
 /** Keeps the id of every block present and unique. */

@@ -105,7 +105,8 @@ export function createBlockSync(initialBlocks: readonly EditorBlock[]): BlockSyn
 
   function isShown({ doc, schema }: EditorState, block: EditorBlock | null): boolean {
     if (!block || orders.get(block.id) !== block.order) return false;
-    return findBlock(doc, block.id)?.node.eq(createBlockNode(schema, block)) ?? false;
+    const node = findBlock(doc, block.id)?.node;
+    return node?.eq(createBlockNode(schema, block).mark(node.marks)) ?? false;
   }
 
   function createTransaction(state: EditorState, composingId: string | null): Transaction | null {

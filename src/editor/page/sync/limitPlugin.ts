@@ -11,9 +11,11 @@ import { isRemoteTransaction } from './remoteTransaction';
 function findExceededLimit(oldDoc: Node, newDoc: Node): LimitName | null {
   // Concurrent inserts can take a document past the limit, and it must stay editable then.
   if (newDoc.childCount > Math.max(LIMITS.blockCount, oldDoc.childCount)) return 'blockCount';
-  const hasOversizedBlock = findChangedBlocks(oldDoc, newDoc).newNodes.some(
-    (node) => getByteCount(serializeContent(node)) > LIMITS.blockByteCount,
-  );
+  const { oldNodes, newNodes } = findChangedBlocks(oldDoc, newDoc);
+  const oldContents = new Set(oldNodes.map((node) => node.content));
+  const hasOversizedBlock = newNodes
+    .filter((node) => !oldContents.has(node.content))
+    .some((node) => getByteCount(serializeContent(node)) > LIMITS.blockByteCount);
   return hasOversizedBlock ? 'blockByteCount' : null;
 }
 

@@ -1,6 +1,7 @@
 import type { Node } from '@tiptap/pm/model';
 import { TextSelection, type EditorState, type Transaction } from '@tiptap/pm/state';
 
+import { changeMarkup } from '../model/blockMarkupStep';
 import { createEmptyParagraph, findBlock, getBlockId } from '../model/blockNodes';
 
 const REMOTE_META = 'remote';
@@ -10,10 +11,7 @@ export function isRemoteTransaction(transaction: Transaction): boolean {
 }
 
 /** Replaces only the text that differs, so the caret and the undo history map through it. */
-function updateBlock(transaction: Transaction, position: number, node: Node, newNode: Node): void {
-  for (const [name, value] of Object.entries(newNode.attrs)) {
-    if (node.attrs[name] !== value) transaction.setNodeAttribute(position, name, value);
-  }
+function updateText(transaction: Transaction, position: number, node: Node, newNode: Node): void {
   const start = node.content.findDiffStart(newNode.content);
   const end = node.content.findDiffEnd(newNode.content);
   if (start === null || end === null) return;
@@ -72,13 +70,18 @@ function planSplices(doc: Node, blockIds: string[], changedNodes: Map<string, No
 }
 
 function updateBlocks(transaction: Transaction, changedNodes: Map<string, Node>): void {
-  const { doc } = transaction;
-  let position = doc.content.size;
-  for (let index = doc.childCount - 1; index >= 0; index -= 1) {
-    const node = doc.child(index);
-    position -= node.nodeSize;
+  const updates: { position: number; node: Node; newNode: Node }[] = [];
+  transaction.doc.forEach((node, position) => {
     const newNode = changedNodes.get(getBlockId(node));
-    if (newNode) updateBlock(transaction, position, node, newNode);
+    if (newNode) updates.push({ position, node, newNode });
+  });
+  const markupChanges = updates
+    .filter(({ node, newNode }) => !node.hasMarkup(newNode.type, newNode.attrs, node.marks))
+    .map(({ position, newNode }) => ({ position, attributes: newNode.attrs }));
+  changeMarkup(transaction, markupChanges);
+  // From the end, so that a change of length leaves the earlier positions valid.
+  for (const { position, node, newNode } of updates.reverse()) {
+    updateText(transaction, position, node, newNode);
   }
 }
 

@@ -5,7 +5,7 @@ import { Decoration, DecorationSet, type EditorView } from '@tiptap/pm/view';
 
 import type { CommentMarker } from '../../protocol';
 import { getBlockId } from '../model/blockNodes';
-import { findChangedBlocks } from '../model/changedBlocks';
+import { isTextChange } from '../model/changedBlocks';
 import { createButton, createElement, createIcon } from './elements';
 
 type Annotations = { markers: readonly CommentMarker[]; highlightedId: string | null };
@@ -50,17 +50,6 @@ function createDecorations(
     );
   });
   return DecorationSet.create(doc, decorations);
-}
-
-function isTextChange(oldDoc: Node, newDoc: Node): boolean {
-  const { oldNodes, newNodes } = findChangedBlocks(oldDoc, newDoc);
-  const [oldNode] = oldNodes;
-  return (
-    oldNodes.length === 1 &&
-    newNodes.length === 1 &&
-    !!oldNode &&
-    !!newNodes[0]?.sameMarkup(oldNode)
-  );
 }
 
 /** Draws the comment markers and the highlight of a revealed block. */

@@ -9,10 +9,24 @@ h3,
 }
 
 /*
+ * A group that was never shown has an estimated height. Only with scroll anchoring does the text
+ * stay still when the real height replaces it.
+ */
+@supports (overflow-anchor: auto) {
+  .block-group {
+    content-visibility: auto;
+    contain-intrinsic-block-size: auto 100rem;
+    /* Checkboxes, comment markers and the highlight extend past their blocks. */
+    overflow-clip-margin: 44px;
+  }
+}
+
+/*
  * Any other block ends a numbered list; see createItemStyle. Counters add layout time, so only a
  * block that follows an item, or a widget such as the item's comment marker, resets them.
  */
-:is(.item, .ProseMirror-widget) + :is(p, h1, h2, h3, .embed) {
+:is(.item, .ProseMirror-widget, .block-group) + :is(p, h1, h2, h3, .embed),
+.block-group > :is(p, h1, h2, h3, .embed):first-child {
   counter-reset: depth0 depth1 depth2 depth3 depth4 depth5 depth6 depth7 depth8;
 }
 

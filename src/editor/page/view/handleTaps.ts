@@ -24,7 +24,7 @@ export function handleTaps(
   }
 
   function findBlockPosition(event: MouseEvent): number | null {
-    const element = findTarget(event, '.ProseMirror > :is(p, h1, h2, h3, .item)');
+    const element = findTarget(event, 'p, h1, h2, h3, .item');
     return element && view.state.doc.resolve(view.posAtDOM(element, 0)).before(1);
   }
 
