@@ -8,6 +8,7 @@ const IGNORED_DIRECTORIES = ['<rootDir>/functions/lib/', '<rootDir>/dev/.data/',
 // Jest cannot require an ES module or React Native source, so these packages are transformed.
 const ES_MODULE_PACKAGES = [
   '@borgar',
+  '@exodus',
   '@jsfkit',
   '@noble',
   'dom-serializer',
@@ -35,6 +36,7 @@ const NATIVE_SOURCE_PACKAGES = [
   '@react-navigation',
   '@?expo',
   '@shopify/flash-list',
+  '@exodus',
   '@borgar',
   'numfmt',
   '@formatjs',

@@ -1,10 +1,10 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { i18n } from '../src/locales';
-import { describeAddressBook, describeError, describeFile } from './conversion/describeFile';
+import { textEncodingSchema } from '../src/domain/import/encodings';
+import { describeAddressBook, describeError, describeFile } from './conversion/convertPath';
 
-const USAGE = 'Usage: npm run -s convert -- [--contacts] FILE';
+const USAGE = 'Usage: npm run -s convert -- [--contacts] [--encoding LABEL] FILE';
 
 function reportFailure(message: string): void {
   console.error(message);
@@ -13,7 +13,7 @@ function reportFailure(message: string): void {
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { contacts: { type: 'boolean' } },
+    options: { contacts: { type: 'boolean' }, encoding: { type: 'string' } },
     allowPositionals: true,
   });
   const [fileArgument] = positionals;
@@ -21,11 +21,9 @@ async function main(): Promise<void> {
 
   // npm runs a script in the project's root, wherever the command was typed.
   const filePath = path.resolve(process.env.INIT_CWD ?? '.', fileArgument);
-  const description = await (values.contacts ? describeAddressBook : describeFile)(filePath);
-  if (description) return console.log(JSON.stringify(description, null, 2));
-  reportFailure(
-    `${i18n.t('import:failureTitle')}\nIt is neither a vCard nor a CSV file with an email column.`,
-  );
+  const encoding = textEncodingSchema.optional().parse(values.encoding);
+  const describe = values.contacts ? describeAddressBook : describeFile;
+  console.log(JSON.stringify(await describe(filePath, encoding), null, 2));
 }
 
 main().catch((error: unknown) => reportFailure(describeError(error)));

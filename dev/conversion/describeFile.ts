@@ -1,16 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import { type ConvertedThread, convertFile } from '../../functions/src/import/convertFile';
-import { ImportRefusal } from '../../functions/src/import/refusal';
 import { createContentRecords } from '../../functions/src/import/threadRecords';
-import { parseAddressBook } from '../../src/domain/contacts/addressBook';
-import {
-  type ContactFields,
-  type ContactImportCounts,
-  planContactImport,
-} from '../../src/domain/contacts/planContactImport';
 import type { Block, CollectionName, EntityMap, EntityRecord } from '../../src/domain/entities';
+import type { TextEncoding } from '../../src/domain/import/encodings';
 import type { ImportWarning } from '../../src/domain/import/importWarning';
 import { getPlainText, parseRuns, type TextRun } from '../../src/domain/inlineContent';
 import {
@@ -24,7 +15,7 @@ import {
 } from '../../src/domain/spreadsheet';
 import type { CellValue } from '../../src/formula';
 import { i18n } from '../../src/locales';
-import { describeFailure, describeWarning } from '../../src/utils/describeImport';
+import { describeWarning } from '../../src/utils/describeImport';
 
 // Describes the entities that an import would store, as a device would read them.
 
@@ -49,8 +40,6 @@ export type ThreadDescription = Pick<ConvertedThread, 'title' | 'type'> & {
 };
 
 export type FileDescription = { threads: ThreadDescription[]; warnings: string[] };
-
-export type AddressBookDescription = ContactImportCounts & { contacts: ContactFields[] };
 
 function listEntities<Name extends CollectionName>(
   records: readonly EntityRecord[],
@@ -117,28 +106,11 @@ function formatWarning(warning: ImportWarning): string {
   return detail ? `${title}: ${detail}` : `${i18n.t('import:summary.omissions')}: ${title}`;
 }
 
-export async function describeBytes(fileName: string, bytes: Uint8Array): Promise<FileDescription> {
-  const { threads, warnings } = await convertFile(fileName, bytes);
+export async function describeBytes(
+  fileName: string,
+  bytes: Uint8Array,
+  encoding?: TextEncoding,
+): Promise<FileDescription> {
+  const { threads, warnings } = await convertFile(fileName, bytes, encoding);
   return { threads: threads.map(describeThread), warnings: warnings.map(formatWarning) };
-}
-
-export async function describeFile(filePath: string): Promise<FileDescription> {
-  return describeBytes(path.basename(filePath), await readFile(filePath));
-}
-
-/** Null for a file that is not an address book. */
-export async function describeAddressBook(
-  filePath: string,
-): Promise<AddressBookDescription | null> {
-  const addressBook = parseAddressBook(await readFile(filePath));
-  if (!addressBook) return null;
-  const plan = planContactImport(addressBook.entries, []);
-  const { addedCount, skippedCount, mergedCount, addedContacts } = plan;
-  return { addedCount, skippedCount, mergedCount, contacts: addedContacts };
-}
-
-/** The two lines that the app shows for a refusal, or the message of any other error. */
-export function describeError(error: unknown): string {
-  if (!(error instanceof ImportRefusal)) return String(error);
-  return `${i18n.t('import:failureTitle')}\n${describeFailure(error.failure)}`;
 }

@@ -5,8 +5,8 @@ import { format } from 'numfmt';
 
 import type { TextRun } from '../../src/domain/inlineContent';
 import { getDefaultLineIndex } from '../../src/domain/sheetAxis';
+import type { AddressBookDescription } from './convertPath';
 import type {
-  AddressBookDescription,
   BlockDescription,
   FileDescription,
   SheetDescription,
@@ -126,11 +126,7 @@ export function assertFile(
   if (expected.merges) assertPhrases(warnings.join('\n'), ['merged cell']);
 }
 
-export function assertAddressBook(
-  actual: AddressBookDescription | null,
-  expected: FileExpectation,
-): void {
-  assert.ok(actual, 'the address book was refused');
+export function assertAddressBook(actual: AddressBookDescription, expected: FileExpectation): void {
   const { addedCount, skippedCount, mergedCount, contacts } = actual;
   assert.deepEqual(
     [addedCount + skippedCount + mergedCount, addedCount, skippedCount, mergedCount],

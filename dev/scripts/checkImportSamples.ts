@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { describeAddressBook, describeError, describeFile } from '../conversion/describeFile';
+import { describeAddressBook, describeError, describeFile } from '../conversion/convertPath';
 import { assertAddressBook, assertFile } from '../conversion/sampleAssertions';
 import { expectationsSchema, type FileExpectation } from '../conversion/sampleExpectations';
 

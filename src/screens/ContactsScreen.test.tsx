@@ -189,13 +189,13 @@ describe('Import address book', () => {
       .join('');
   }
 
-  async function importText(text: string) {
+  async function importText(text: string, encoding: BufferEncoding = 'utf8') {
     const device = await createSyncFixture().startDevice();
     const { dependencies } = await renderScreen(<ImportContactsScreen />, device);
     jest.mocked(dependencies.fileGateway.pickFile).mockResolvedValue({
       name: 'contacts.vcf',
       size: text.length,
-      readBytes: async () => new TextEncoder().encode(text),
+      readBytes: async () => Uint8Array.from(Buffer.from(text, encoding)),
       upload: jest.fn(),
     });
     await act(async () => fireEvent.press(screen.getByText('Choose a file')));
@@ -213,6 +213,16 @@ describe('Import address book', () => {
     await importText(formatCards('a@example.com', 'A@example.com', MAYA.email));
 
     expect(await screen.findByText('1 added, 0 skipped, 2 merged')).toBeOnTheScreen();
+  });
+
+  it('asks which spelling is right before it saves names in a legacy encoding', async () => {
+    await importText('Name,Email\nZoë,zoe@example.com', 'latin1');
+
+    await act(async () => fireEvent.press(screen.getByText('Zoë')));
+
+    expect(jest.mocked(callFunction).mock.lastCall?.[2]).toMatchObject({
+      entries: [{ name: 'Zoë' }],
+    });
   });
 
   it('refuses a file that is not an address book', async () => {

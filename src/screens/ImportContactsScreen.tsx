@@ -3,28 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import {
-  Banner,
-  BottomBar,
-  Button,
-  EmptyState,
-  Header,
-  Screen,
-  ScreenScrollView,
-  Text,
-} from '../components/common';
+import { Banner, EmptyState, Header, Screen, ScreenScrollView, Text } from '../components/common';
 import { ContactsIllustration } from '../components/contacts/ContactsIllustration';
 import { ProviderDirections } from '../components/contacts/ProviderDirections';
-import { MAX_CONTACT_COUNT } from '../domain/contacts/contact';
-import { IMPORT_LIMITS } from '../domain/import/limits';
+import { EncodingOptions } from '../components/import/EncodingOptions';
+import { ImportActions } from '../components/import/ImportActions';
 import { useAddressBookImport } from '../hooks/contacts/useAddressBookImport';
 import { useIsOnline } from '../hooks/sync';
-import { radii, sizes, spacing } from '../styles/theme';
-
-const LIMIT_VALUES = {
-  megabytes: IMPORT_LIMITS.fileByteCount / 2 ** 20,
-  contactCount: MAX_CONTACT_COUNT,
-};
+import { radii, spacing } from '../styles/theme';
+import { describeAddressBookRefusal } from '../utils/describeImport';
 
 export function ImportContactsScreen(): ReactElement {
   const { t } = useTranslation(['contacts', 'common']);
@@ -39,9 +26,13 @@ export function ImportContactsScreen(): ReactElement {
         return (
           <>
             <Directions />
-            <BottomBar style={styles.bottomBar}>
-              <Button icon="folder-open-outline" label={t('import.chooseFile')} {...chooseAction} />
-            </BottomBar>
+            <ImportActions
+              action={{
+                icon: 'folder-open-outline',
+                label: t('import.chooseFile'),
+                ...chooseAction,
+              }}
+            />
           </>
         );
       case 'importing':
@@ -71,17 +62,35 @@ export function ImportContactsScreen(): ReactElement {
           />
         );
       }
-      case 'refused':
+      case 'refused': {
+        const { refusal, file } = state;
+        if (refusal.cause === 'unknownEncoding' && file) {
+          return (
+            <>
+              <ScreenScrollView>
+                <EncodingOptions
+                  file={file}
+                  options={refusal.options}
+                  isDisabled={!isOnline}
+                  onSelect={(encoding) => importFile(file, encoding)}
+                />
+              </ScreenScrollView>
+              <ImportActions
+                action={{ label: t('import.chooseAnother'), variant: 'secondary', ...chooseAction }}
+              />
+            </>
+          );
+        }
         return (
           <EmptyState
             icon="file-alert-outline"
             tone="error"
-            title={t(`import.refused.${state.reason}.title`)}
-            message={t(`import.refused.${state.reason}.message`, LIMIT_VALUES)}
+            {...describeAddressBookRefusal(refusal)}
             action={{ label: t('import.chooseAnother'), ...chooseAction }}
             secondaryAction={{ label: t('import.showDirections'), onPress: resetImport }}
           />
         );
+      }
       case 'interrupted':
         return (
           <EmptyState
@@ -92,8 +101,9 @@ export function ImportContactsScreen(): ReactElement {
             action={{
               label: t('common:retry'),
               isDisabled: !isOnline,
-              onPress: () => importFile(state.file),
+              onPress: () => importFile(state.file, state.encoding),
             }}
+            secondaryAction={{ label: t('import.chooseAnother'), ...chooseAction }}
           />
         );
     }
@@ -147,7 +157,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   privacy: { paddingTop: spacing.md },
-  bottomBar: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
   progressFrame: { width: 200, height: 6 },
   progress: { height: 6, borderRadius: radii.round },
 });

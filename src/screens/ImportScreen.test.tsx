@@ -90,6 +90,20 @@ it('names what was left out before it opens the thread', async () => {
   expect(navigation.getCurrentRoute()?.name).toBe('Thread');
 });
 
+it('imports a file again in the encoding that the user chooses', async () => {
+  const { chooseFile } = await renderImportScreen();
+  const options = [{ encoding: 'windows-1251' as const, sample: 'Иван' }];
+  const refusedJob = createJob({ failure: { cause: 'unknownEncoding', options } });
+  jest.mocked(importFile).mockResolvedValueOnce(refusedJob);
+  await chooseFile({ name: 'Names.csv' });
+  const { requestId } = getLastImportCall().attempt;
+
+  await pressButtonAsync(/Иван/);
+
+  expect(getLastImportCall().attempt.encoding).toBe('windows-1251');
+  expect(getLastImportCall().attempt.requestId).not.toBe(requestId);
+});
+
 it('opens the thread only once the Inbox has received it', async () => {
   const { chooseFile, fixture, navigation, thread } = await renderImportScreen();
   jest.mocked(importFile).mockResolvedValue(createJob({ threads: [{ ...thread, id: 'late' }] }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ConfirmDialog, Header, Screen, ScreenScrollView } from '../components/common';
 import type { ButtonProps } from '../components/common/Button';
+import { EncodingOptions } from '../components/import/EncodingOptions';
 import { ImportActions } from '../components/import/ImportActions';
 import { ImportIntro } from '../components/import/ImportIntro';
 import { ImportOutcome } from '../components/import/ImportOutcome';
@@ -17,7 +18,8 @@ import { describeFailure } from '../utils/describeImport';
 
 type SectionProps = ImportController & ImportNavigation & { isOnline: boolean };
 
-function ImportContent({ state, canOpenThreads }: SectionProps): ReactElement {
+function ImportContent(props: SectionProps): ReactElement {
+  const { state, canOpenThreads, isOnline, selectEncoding } = props;
   const { t } = useTranslation('import');
   const openThread = useOpenThread();
   if (state.status === 'idle') return <ImportIntro />;
@@ -36,7 +38,14 @@ function ImportContent({ state, canOpenThreads }: SectionProps): ReactElement {
         />
       );
     case 'refused':
-      return (
+      return state.failure.cause === 'unknownEncoding' ? (
+        <EncodingOptions
+          file={file}
+          options={state.failure.options}
+          isDisabled={!isOnline}
+          onSelect={selectEncoding}
+        />
+      ) : (
         <ImportOutcome
           icon="file-alert-outline"
           tone="error"
@@ -59,7 +68,7 @@ function ImportContent({ state, canOpenThreads }: SectionProps): ReactElement {
 }
 
 function ImportFooter(props: SectionProps): ReactElement {
-  const { state, isPicking, isOnline, isOpening, pickFile, retry, cancel } = props;
+  const { state, isPicking, isOnline, isOpening, pickFile, retryImport, stopImport } = props;
   const { t } = useTranslation(['import', 'common']);
   const navigation = useNavigation();
   const createPickAction = (label: string): ButtonProps => ({
@@ -79,14 +88,18 @@ function ImportFooter(props: SectionProps): ReactElement {
     case 'running': {
       const isLoading = state.isCancelling;
       const label = isLoading ? t('progress.cancelling') : t('common:cancel');
-      return <ImportActions action={{ label, variant: 'secondary', isLoading, onPress: cancel }} />;
+      return (
+        <ImportActions action={{ label, variant: 'secondary', isLoading, onPress: stopImport }} />
+      );
     }
-    case 'refused':
-      return <ImportActions action={createPickAction(t('chooseAnotherFile'))} />;
+    case 'refused': {
+      const variant = state.failure.cause === 'unknownEncoding' ? 'secondary' : 'primary';
+      return <ImportActions action={{ ...createPickAction(t('chooseAnotherFile')), variant }} />;
+    }
     case 'interrupted':
       return (
         <ImportActions
-          action={{ label: t('common:retry'), isDisabled: !isOnline, onPress: retry }}
+          action={{ label: t('common:retry'), isDisabled: !isOnline, onPress: retryImport }}
           secondaryAction={createPickAction(t('chooseAnotherFile'))}
         />
       );

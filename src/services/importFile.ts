@@ -1,5 +1,6 @@
 import { onSnapshot } from 'firebase/firestore';
 
+import type { TextEncoding } from '../domain/import/encodings';
 import {
   getImportJobId,
   type ImportJob,
@@ -21,13 +22,14 @@ export type ImportProgress = {
 };
 
 /** A file and the id that its retries share. */
-export type ImportAttempt = { file: PickedFile; requestId: string };
+export type ImportAttempt = { file: PickedFile; requestId: string; encoding?: TextEncoding };
 
 export type ImportObserver = { onProgress(progress: ImportProgress): void; signal: AbortSignal };
 
-function createRequest({ file, requestId }: ImportAttempt): ImportRequest {
+function createRequest({ file, requestId, encoding }: ImportAttempt): ImportRequest {
   // The end of the name has the extension, which selects the converter.
-  return { requestId, fileName: file.name.slice(-IMPORT_LIMITS.fileNameLength) };
+  const fileName = file.name.slice(-IMPORT_LIMITS.fileNameLength);
+  return { requestId, fileName, ...(encoding && { encoding }) };
 }
 
 /** Resolves to the response body, and rejects only if no response arrives. */

@@ -1,4 +1,5 @@
 import type { BlockFields } from '../../../src/domain/fields';
+import type { TextEncoding } from '../../../src/domain/import/encodings';
 import {
   type ImportWarning,
   WARNING_KINDS,
@@ -15,8 +16,10 @@ export type ThreadContent = { blocks: BlockDraft[]; sheets: SheetDraft[] };
 /** Without a `title`, the thread is named after the file. */
 export type ThreadDraft = ThreadContent & { title?: string };
 
-/** The totals of one file, across all its threads. */
+/** The encoding of one file, and its totals across all its threads. */
 export type ConversionContext = {
+  /** Undefined unless the user chose one. */
+  encoding?: TextEncoding;
   addWarning(kind: WarningKind, count?: number): void;
   listWarnings(): ImportWarning[];
   /** Throws once the file has too many filled cells. */
@@ -29,12 +32,13 @@ export type ConversionContext = {
 
 export type Converter = (bytes: Uint8Array, context: ConversionContext) => Promise<ThreadDraft[]>;
 
-export function createConversionContext(): ConversionContext {
+export function createConversionContext(encoding?: TextEncoding): ConversionContext {
   const warningCounts = new Map<WarningKind, number>();
   let filledCellCount = 0;
   let entityCount = 0;
   let characterCount = 0;
   return {
+    encoding,
     addWarning(kind, count = 1) {
       warningCounts.set(kind, (warningCounts.get(kind) ?? 0) + count);
     },

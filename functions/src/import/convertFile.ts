@@ -1,3 +1,4 @@
+import type { TextEncoding } from '../../../src/domain/import/encodings';
 import { checkImportFile } from '../../../src/domain/import/importFailure';
 import {
   getImportedThreadType,
@@ -28,13 +29,17 @@ const CONVERTER_LOADERS: Record<ImportFormat, () => Promise<Converter>> = {
 };
 
 /** Converts a file in memory, without any I/O. Throws `ImportRefusal` for a file that it cannot. */
-export async function convertFile(fileName: string, bytes: Uint8Array): Promise<ConvertedFile> {
+export async function convertFile(
+  fileName: string,
+  bytes: Uint8Array,
+  encoding?: TextEncoding,
+): Promise<ConvertedFile> {
   const format = getImportFormat(fileName);
   const failure = checkImportFile(fileName, bytes.length);
   if (failure || !format) throw new ImportRefusal(failure ?? { cause: 'unsupportedFormat' });
 
   const convert = await CONVERTER_LOADERS[format]();
-  const context = createConversionContext();
+  const context = createConversionContext(encoding);
   const drafts = await convert(bytes, context);
   const fileTitle = splitFileName(fileName).baseName.trim() || fileName;
   const threads = drafts.map(({ title, blocks, sheets }) => ({

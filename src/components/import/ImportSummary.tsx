@@ -32,6 +32,7 @@ const WARNING_ICONS: Record<WarningKind, IconName> = {
   frontMatter: 'card-text-outline',
   textColors: 'format-color-text',
   highlights: 'marker',
+  strikethrough: 'format-strikethrough-variant',
   borders: 'border-all-variant',
   rowHeights: 'arrow-expand-vertical',
   conditionalFormats: 'palette-outline',

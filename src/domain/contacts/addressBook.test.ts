@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
 import { contactSchema } from '../api';
+import type { TextEncoding } from '../import/encodings';
 import { parseAddressBook } from './addressBook';
 
-function parseEntries(text: string) {
-  return parseAddressBook(Buffer.from(text))?.entries;
+function parseEntries(content: string | Uint8Array, encoding?: TextEncoding) {
+  const result = parseAddressBook(Buffer.from(content), encoding);
+  return 'entries' in result ? result.entries : undefined;
 }
 
 function createCard(...lines: string[]) {
@@ -60,6 +62,9 @@ describe('CSV', () => {
     ['Outlook', 'First Name,Last Name,E-mail Address,E-mail 2 Address\nAnn,Lee,,a@example.com'],
     ['German Outlook', 'Vorname;Nachname;E-Mail-Adresse\nAnn;Lee;a@example.com'],
     ['Yahoo', '"First","Last","Email","Alternate Email 1"\n"Ann","Lee","","a@example.com"'],
+    ['Italian Outlook', 'Nome,Cognome,Società,Posta elettronica\nAnn,Lee,,a@example.com'],
+    ['headerless', 'Ann,Lee,a@example.com'],
+    ['address-first', 'a@example.com,Ann Lee'],
     ['hand-made', 'Our club\n\nNAME;EMAIL\n;\nAnn Lee;Ann <A@example.com>\n'],
   ])('reads the %s layout', (_, text) => {
     expect(parseEntries(text)).toEqual([{ name: 'Ann Lee', email: 'a@example.com' }]);
@@ -77,15 +82,39 @@ describe('CSV', () => {
     ]);
   });
 
-  it.each([
-    ['no email column', 'Item,Price\nTea,3'],
-    ['a quote that hides the remaining rows', 'Name,Email\n"Ann,a@example.com\nBen,b@example.com'],
-  ])('refuses a file with %s', (_, text) => {
-    expect(parseAddressBook(Buffer.from(text))).toBeNull();
+  it('refuses a file without an address', () => {
+    expect(parseAddressBook(Buffer.from('Item,Price\nTea,3'))).toEqual({ cause: 'noEmailColumn' });
+  });
+
+  it('names the row of a quote that hides the remaining rows', () => {
+    const text = 'Name,Email\n"Ann,a@example.com\nBen,b@example.com';
+
+    expect(parseAddressBook(Buffer.from(text))).toEqual({ cause: 'unclosedQuote', rowNumber: 2 });
   });
 });
 
-it('returns storable contacts or null for any input', () => {
+describe('a legacy encoding', () => {
+  it.each([
+    ['a CSV file', 'Name,Email\nZoë,z@example.com'],
+    ['a quoted-printable value', createCard('FN;QUOTED-PRINTABLE:Zo=EB', 'EMAIL:z@example.com')],
+  ])('in %s is offered, and read once it is chosen', (_, text) => {
+    const bytes = Buffer.from(text, 'latin1');
+
+    expect(parseAddressBook(bytes)).toEqual({
+      cause: 'unknownEncoding',
+      options: expect.arrayContaining([{ encoding: 'windows-1252', sample: 'Zoë' }]),
+    });
+    expect(parseEntries(bytes, 'windows-1252')).toEqual([{ name: 'Zoë', email: 'z@example.com' }]);
+  });
+
+  it('needs no choice when only the ignored columns use it', () => {
+    const bytes = Buffer.from('Name,Email,City\nAnn,a@example.com,Köln', 'latin1');
+
+    expect(parseEntries(bytes)).toEqual([{ name: 'Ann', email: 'a@example.com' }]);
+  });
+});
+
+it('returns storable contacts or a failure for any input', () => {
   const token = fc.oneof(
     fc.constantFrom(
       ...'BEGIN:VCARD\n¦END:VCARD¦\nFN¦\nN¦\nEMAIL¦\nAGENT:\n¦;CHARSET=¦hex¦;QUOTED-PRINTABLE¦:¦=¦=FF¦\n¦ ¦"¦\\¦;¦,¦Name,Email\n¦a@example.com'.split(
@@ -106,9 +135,7 @@ it('returns storable contacts or null for any input', () => {
 
   fc.assert(
     fc.property(bytes, (value) => {
-      expect(() =>
-        entrySchema.array().optional().parse(parseAddressBook(value)?.entries),
-      ).not.toThrow();
+      expect(() => entrySchema.array().optional().parse(parseEntries(value))).not.toThrow();
     }),
     { seed: 20270110, numRuns: 300 },
   );

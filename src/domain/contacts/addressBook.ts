@@ -1,15 +1,44 @@
-import { decodeText } from '../import/decodeText';
+import {
+  decodeText,
+  hasDecodingError,
+  isBinaryText,
+  listEncodingOptions,
+} from '../import/decodeText';
+import type { EncodingOption, TextEncoding } from '../import/encodings';
 import type { AddressBookEntry } from './addressBookEntry';
-import { parseContactsCsv } from './contactsCsv';
+import { type ContactsCsvFailure, parseContactsCsv } from './contactsCsv';
 import { isVCardText, parseVCards } from './vCard';
 
 export type AddressBook = { source: 'vcf' | 'csv'; entries: AddressBookEntry[] };
 
-/** Reads a .vcf or a mail provider's .csv, told apart by content. Null for any other file. */
-export function parseAddressBook(bytes: Uint8Array): AddressBook | null {
-  const text = decodeText(bytes);
-  if (text === null) return null;
-  if (isVCardText(text)) return { source: 'vcf', entries: parseVCards(text) };
-  const entries = parseContactsCsv(text);
-  return entries && { source: 'csv', entries };
+export type AddressBookFailure =
+  | ContactsCsvFailure
+  | { cause: 'empty' | 'notText' }
+  | { cause: 'unknownEncoding'; options: EncodingOption[] };
+
+function parseBytes(bytes: Uint8Array, encoding?: string): AddressBook | AddressBookFailure {
+  const text = decodeText(bytes, encoding);
+  if (isBinaryText(text)) return { cause: 'notText' };
+  if (text.trim() === '') return { cause: 'empty' };
+  if (isVCardText(text)) return { source: 'vcf', entries: parseVCards(text, encoding) };
+  const result = parseContactsCsv(text);
+  return 'cause' in result ? result : { source: 'csv', entries: result };
+}
+
+function joinNames(result: AddressBook | AddressBookFailure): string {
+  return 'cause' in result ? '' : result.entries.map(({ name }) => name).join('\n');
+}
+
+/**
+ * Reads a .vcf or a mail provider's .csv, told apart by content. Without an `encoding`, it fails if
+ * a name is not Unicode.
+ */
+export function parseAddressBook(
+  bytes: Uint8Array,
+  encoding?: TextEncoding,
+): AddressBook | AddressBookFailure {
+  const result = parseBytes(bytes, encoding);
+  if (encoding || !hasDecodingError(joinNames(result))) return result;
+  const options = listEncodingOptions((candidate) => joinNames(parseBytes(bytes, candidate)));
+  return options.length > 1 ? { cause: 'unknownEncoding', options } : result;
 }

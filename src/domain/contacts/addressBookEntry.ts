@@ -7,7 +7,7 @@ export type AddressBookEntry = { name: string; email: string | null };
 // Google joins addresses with " ::: ", and people type "Ana <ana@example.com>; ben@example.com".
 const ADDRESS_SEPARATOR = /[\s,;:<>()"]+/;
 
-function findFirstValidEmail(emailFields: readonly string[]): string | null {
+export function findFirstValidEmail(emailFields: readonly string[]): string | null {
   for (const candidate of emailFields.flatMap((field) => field.split(ADDRESS_SEPARATOR))) {
     if (!candidate.includes('@')) continue;
     const result = emailSchema.safeParse(candidate.replace(/^'(.*)'$/, '$1'));

@@ -1,3 +1,5 @@
+import { normalizeEncoding } from '@exodus/bytes/encoding.js';
+
 import { decodeText } from '../import/decodeText';
 import { type AddressBookEntry, createAddressBookEntry } from './addressBookEntry';
 
@@ -42,14 +44,14 @@ function listProperties(text: string): Property[] {
   return properties;
 }
 
-function decodeValue({ parameters, value }: Property): string {
+function decodeValue({ parameters, value }: Property, fileEncoding?: string): string {
   if (!QUOTED_PRINTABLE.test(parameters)) return value;
-  const charset = /CHARSET="?([\w-]+)/i.exec(parameters)?.[1];
+  const charset = /CHARSET="?([\w-]+)/i.exec(parameters)?.[1] ?? '';
   const byteString = value
     .replace(/=(?:\n|$)/g, '')
     .replace(/=([0-9A-F]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
   const bytes = Uint8Array.from(byteString, (character) => character.charCodeAt(0));
-  return decodeText(bytes, charset) ?? '';
+  return decodeText(bytes, normalizeEncoding(charset) ?? fileEncoding);
 }
 
 function unescapeText(text: string): string {
@@ -60,9 +62,11 @@ function splitComponents(value: string): string[] {
   return value.split(/(?<!\\);/).map(unescapeText);
 }
 
-function createEntry(card: readonly Property[]): AddressBookEntry {
+function createEntry(card: readonly Property[], fileEncoding?: string): AddressBookEntry {
   const listValues = (name: string): string[] =>
-    card.filter((property) => property.name === name).map(decodeValue);
+    card
+      .filter((property) => property.name === name)
+      .map((property) => decodeValue(property, fileEncoding));
   const [family = '', given = '', additional = ''] = splitComponents(listValues('N')[0] ?? '');
   const [organization = ''] = splitComponents(listValues('ORG')[0] ?? '');
   return createAddressBookEntry(
@@ -71,8 +75,11 @@ function createEntry(card: readonly Property[]): AddressBookEntry {
   );
 }
 
-/** Reads vCard 2.1, 3.0 and 4.0. `text` has LF line ends. A card needs no END line. */
-export function parseVCards(text: string): AddressBookEntry[] {
+/**
+ * Reads vCard 2.1, 3.0 and 4.0. `text` has LF line ends, and a card needs no END line.
+ * `fileEncoding` decodes a quoted-printable value that names no character set.
+ */
+export function parseVCards(text: string, fileEncoding?: string): AddressBookEntry[] {
   const cards: Property[][] = [];
   let openCard: Property[] | undefined;
   // Version 2.1 nests the card of an assistant after an empty AGENT property.
@@ -91,5 +98,5 @@ export function parseVCards(text: string): AddressBookEntry[] {
       openCard?.push(property);
     }
   }
-  return cards.map(createEntry);
+  return cards.map((card) => createEntry(card, fileEncoding));
 }

@@ -1,31 +1,42 @@
-import { Buffer } from 'buffer';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
-const WINDOW_BYTE_COUNT = 4_096;
-const WINDOW_LEAD_BYTE_COUNT = 1_024;
-const MAXIMUM_UTF8_TRAIL_BYTE_COUNT = 3;
+import { createExcerpt } from '../text';
+import { type EncodingOption, TEXT_ENCODINGS } from './encodings';
 
-/**
- * chardet reads about 1 MB a second, so it gets a window around the first non-ASCII byte. It gets
- * four copies, since it ranks English with under four UTF-8 sequences as Latin-1 ("cafÃ©").
- */
-function createSample(bytes: Uint8Array): Uint8Array {
-  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - WINDOW_LEAD_BYTE_COUNT);
-  let end = start + WINDOW_BYTE_COUNT;
-  const maximumEnd = end + MAXIMUM_UTF8_TRAIL_BYTE_COUNT;
-  while (end < maximumEnd && (bytes[end] ?? 0) >> 6 === 0b10) end += 1;
-  const window = Buffer.from(bytes.subarray(start, end));
-  return Buffer.concat([window, window, window, window]);
+const REPLACEMENT_CHARACTER = '\uFFFD';
+/** A decoder returns these for the bytes that its encoding does not define. */
+const UNDEFINED_CHARACTER = /[\u0080-\u009F\uFFFD]/;
+const NON_ASCII_WORD = /[a-z]{0,20}[^\0-\x7F][^\0-@]*/gi;
+const SAMPLE_WORD_COUNT = 8;
+const SAMPLE_LENGTH = 60;
+
+/** Returns text with LF line ends. A byte order mark overrides `encoding`, a WHATWG label. */
+export function decodeText(bytes: Uint8Array, encoding = 'utf-8'): string {
+  // iOS ends the lines of a vCard with CR CR LF.
+  return legacyHookDecode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n');
 }
 
-/** Returns the text of `bytes` with LF line ends, or null if they are not text. */
-export function decodeText(
-  bytes: Uint8Array,
-  encoding: string | null = chardet.detect(createSample(bytes)),
-): string | null {
-  if (encoding === null || !iconv.encodingExists(encoding)) return null;
-  const text = iconv.decode(Buffer.from(bytes), encoding);
-  // iOS ends the lines of a vCard with CR CR LF.
-  return text.includes('\0') ? null : text.replace(/\r{1,2}\n|\r/g, '\n');
+export function isBinaryText(text: string): boolean {
+  return text.includes('\0');
+}
+
+export function hasDecodingError(text: string): boolean {
+  return text.includes(REPLACEMENT_CHARACTER);
+}
+
+/**
+ * The distinct results of `decode` in the encodings that define all of its bytes, and in UTF-8.
+ * The user chooses among them, since no detector can tell code pages apart by a few words.
+ */
+export function listEncodingOptions(decode: (encoding: string) => string): EncodingOption[] {
+  const optionsByWords = new Map<string, EncodingOption>();
+  for (const encoding of TEXT_ENCODINGS) {
+    const text = decode(encoding);
+    if (encoding !== 'utf-8' && UNDEFINED_CHARACTER.test(text)) continue;
+    const words = [...new Set(text.match(NON_ASCII_WORD))];
+    const sample = createExcerpt(words.slice(0, SAMPLE_WORD_COUNT).join(', '), SAMPLE_LENGTH);
+    const key = words.join();
+    if (!optionsByWords.has(key)) optionsByWords.set(key, { encoding, sample });
+  }
+  return [...optionsByWords.values()];
 }

@@ -5,6 +5,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_LENGTH = 200_000;
 const SEPARATOR_LINE = /^"?sep=([^"\n])"?[,;\t]*\n/i;
+const QUOTED_FIELD = /"[^"]*"/g;
 const DECIMAL_COMMA_NUMBER = /^-?[\d.]+,\d+ ?[€%]?$/;
 
 export type DelimitedText = {
@@ -56,9 +57,11 @@ function detectDelimiter(text: string): string {
 }
 
 /** People who type a table put a space after every delimiter, before an opening quote too. */
-function includePadding(delimiter: string, text: string): string {
-  const isPadded = /[,;]/.test(delimiter) && !new RegExp(`${delimiter}(?! )`).test(text);
-  return isPadded ? `${delimiter} ` : delimiter;
+function removePadding(text: string, delimiter: string): string {
+  if (!/[,;]/.test(delimiter)) return text;
+  const unquotedSample = text.slice(0, SAMPLE_LENGTH).replace(QUOTED_FIELD, '""');
+  if (new RegExp(`${delimiter}[^ "\\n]`).test(unquotedSample)) return text;
+  return text.replace(new RegExp(`(${QUOTED_FIELD.source})|(${delimiter}) `, 'g'), '$1$2');
 }
 
 /** Parses at most `rowLimit` rows of `text`, which has LF line ends. Every field stays a string. */
@@ -66,12 +69,13 @@ export function parseDelimitedText(text: string, rowLimit: number): DelimitedTex
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(text) ?? [];
   const body = text.slice(separatorLine.length);
   const delimiter = declaredDelimiter ?? detectDelimiter(body);
-  const { data, errors, meta } = parseRows(body, includePadding(delimiter, body), rowLimit);
+  const unpaddedBody = removePadding(body, delimiter);
+  const { data, errors, meta } = parseRows(unpaddedBody, delimiter, rowLimit);
   const unclosedQuote = errors.find((error) => error.code === 'MissingQuotes');
   return {
     rows: data,
     delimiter,
     unclosedQuoteRowIndex: unclosedQuote?.row ?? null,
-    isTruncated: meta.cursor < body.length,
+    isTruncated: meta.cursor < unpaddedBody.length,
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { encodingOptionSchema } from './encodings';
 import { getImportFormat } from './importFormat';
 import { IMPORT_LIMITS } from './limits';
 
@@ -36,6 +37,7 @@ export const importFailureSchema = z.discriminatedUnion('cause', [
     limit: z.number(),
   }),
   z.object({ cause: z.literal('unclosedQuote'), rowNumber: z.number() }),
+  z.object({ cause: z.literal('unknownEncoding'), options: z.array(encodingOptionSchema) }),
 ]);
 
 /** Why a file was not imported, as data, so that each device words it in its own language. */

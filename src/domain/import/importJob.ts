@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../ids';
+import { textEncodingSchema } from './encodings';
 import { importFailureSchema } from './importFailure';
 import { IMPORT_FORMATS } from './importFormat';
 import { importWarningSchema } from './importWarning';
@@ -10,10 +11,10 @@ import { IMPORT_LIMITS } from './limits';
 export const importRequestSchema = z.object({
   requestId: idSchema,
   fileName: z.string().min(1).max(IMPORT_LIMITS.fileNameLength),
+  /** The user's choice for a text file that failed with `unknownEncoding`. */
+  encoding: textEncodingSchema.optional(),
 });
 export type ImportRequest = z.infer<typeof importRequestSchema>;
-
-export const cancelImportRequestSchema = importRequestSchema;
 
 const importedThreadSchema = z.object({
   id: idSchema,

@@ -16,6 +16,7 @@ const OMISSION_KINDS = [
   'frontMatter',
   'textColors',
   'highlights',
+  'strikethrough',
   'borders',
   'rowHeights',
   'conditionalFormats',

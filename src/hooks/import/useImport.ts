@@ -5,6 +5,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { createId } from '../../domain/ids';
+import type { TextEncoding } from '../../domain/import/encodings';
 import { checkImportFile, type ImportFailure } from '../../domain/import/importFailure';
 import { IMPORT_EXTENSIONS } from '../../domain/import/importFormat';
 import { type ImportJob, isJobFinal } from '../../domain/import/importJob';
@@ -30,8 +31,10 @@ export type ImportController = {
   /** True while the picker is open or copies the file from a cloud drive. */
   isPicking: boolean;
   pickFile(): Promise<void>;
-  retry(): void;
-  cancel(): Promise<void>;
+  /** Imports the refused file again in `encoding`. */
+  selectEncoding(encoding: TextEncoding): void;
+  retryImport(): void;
+  stopImport(): Promise<void>;
 };
 
 function getFinalState(attempt: ImportAttempt, job: ImportJob): ImportState {
@@ -87,11 +90,17 @@ export function useImport(): ImportController {
     else await runAttempt(attempt);
   }
 
-  function retry(): void {
+  function selectEncoding(encoding: TextEncoding): void {
+    if (state.status !== 'refused') return;
+    // The refused job is final, so this attempt needs an id of its own.
+    void runAttempt({ file: state.attempt.file, requestId: createId(), encoding });
+  }
+
+  function retryImport(): void {
     if (state.status === 'interrupted') void runAttempt(state.attempt);
   }
 
-  async function cancel(): Promise<void> {
+  async function stopImport(): Promise<void> {
     if (state.status !== 'running') return;
     const { attempt, progress } = state;
     abortController.current?.abort();
@@ -107,5 +116,5 @@ export function useImport(): ImportController {
     setState({ status: 'idle' });
   }
 
-  return { state, isPicking, pickFile, retry, cancel };
+  return { state, isPicking, pickFile, selectEncoding, retryImport, stopImport };
 }

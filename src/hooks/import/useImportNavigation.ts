@@ -19,7 +19,10 @@ export type ImportNavigation = {
   leaveRequest: { confirm(): void; dismiss(): void } | null;
 };
 
-function useLeaveRequest({ state, cancel }: ImportController): ImportNavigation['leaveRequest'] {
+function useLeaveRequest({
+  state,
+  stopImport,
+}: ImportController): ImportNavigation['leaveRequest'] {
   const navigation = useNavigation();
   const isRunning = state.status === 'running' && !state.isCancelling;
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
@@ -29,7 +32,7 @@ function useLeaveRequest({ state, cancel }: ImportController): ImportNavigation[
   return (
     leaveAction && {
       confirm() {
-        void cancel();
+        void stopImport();
         navigation.dispatch(leaveAction);
       },
       dismiss: () => setLeaveAction(null),

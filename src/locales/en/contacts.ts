@@ -61,13 +61,10 @@ export default {
       message: 'Check your connection and try again. Nobody will be added twice.',
     },
     refused: {
-      unreadable: {
-        title: 'Could not read this file',
-        message: 'Choose a .vcf file, or a .csv file with a column of email addresses.',
-      },
+      unsupported: 'Choose a .vcf file, or a .csv file with a column of email addresses.',
       fileTooLarge: {
         title: 'This file is too large',
-        message: 'The limit is {{megabytes}} MB. Export without photos, or in several parts.',
+        message: 'The limit is {{size}}. Export without photos, or in several parts.',
       },
       tooManyContacts: {
         title: 'That’s too many contacts',
@@ -78,15 +75,15 @@ export default {
       gmail: {
         name: 'Gmail or Google',
         steps: [
-          'Open contacts.google.com.',
-          'Choose Export, at the top of the list.',
+          'Open contacts.google.com on a computer.',
+          'Select the contacts, then choose More actions and Export.',
           'Pick Google CSV or vCard.',
         ],
       },
       outlook: {
         name: 'Outlook or Hotmail',
         steps: [
-          'Open outlook.com and go to People.',
+          'Open outlook.com on a computer and go to People.',
           'Choose Manage contacts, then Export contacts.',
           'Pick All contacts and choose Export.',
         ],
@@ -94,7 +91,7 @@ export default {
       yahoo: {
         name: 'Yahoo Mail',
         steps: [
-          'Open mail.yahoo.com and go to Contacts.',
+          'Open mail.yahoo.com on a computer and go to Contacts.',
           'Open the More options menu.',
           'Choose Export to CSV file.',
         ],
@@ -104,14 +101,14 @@ export default {
         steps: [
           'Open Contacts and go to Lists.',
           'Touch and hold All Contacts, then choose Export.',
-          'Choose Save to Files.',
+          'Keep the email addresses selected, and choose Save to Files.',
         ],
       },
       android: {
         name: 'Android',
         steps: [
-          'Open Contacts and go to Organize, or Fix & manage.',
-          'Choose Export to file.',
+          'Open Contacts and go to Organize, or Fix & manage. On a Samsung, go to Manage contacts.',
+          'Choose Export to file, or Export.',
           'Save the .vcf file.',
         ],
       },

@@ -3,7 +3,7 @@ import { IMPORT_LIMITS } from '../../domain/import/limits';
 import { callFunction, type Firebase } from '../firebase';
 import { importAddressBook } from './importAddressBook';
 
-jest.mock('../firebase', () => ({ callFunction: jest.fn() }));
+jest.mock('../firebase', () => ({ callFunction: jest.fn(async () => ({ status: 'done' })) }));
 
 function importText(text: string, size = text.length) {
   const file = { size, readBytes: async () => new TextEncoder().encode(text) };
@@ -20,11 +20,11 @@ it('sends only names and addresses', async () => {
 });
 
 it('refuses a file over the size limit', async () => {
-  expect(await importText('', IMPORT_LIMITS.fileByteCount + 1)).toEqual({ status: 'fileTooLarge' });
+  expect(await importText('', IMPORT_LIMITS.fileByteCount + 1)).toEqual({ cause: 'fileTooLarge' });
 });
 
 it('refuses more entries than the server accepts', async () => {
   const text = `Name,Email\n${'Tom,\n'.repeat(MAX_ENTRY_COUNT + 1)}`;
 
-  expect(await importText(text)).toEqual({ status: 'tooManyContacts' });
+  expect(await importText(text)).toEqual({ cause: 'tooManyContacts' });
 });

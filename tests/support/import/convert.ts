@@ -1,12 +1,13 @@
 import { describeBytes } from '../../../dev/conversion/describeFile';
 import { convertFile } from '../../../functions/src/import/convertFile';
 import { ImportRefusal } from '../../../functions/src/import/refusal';
+import type { TextEncoding } from '../../../src/domain/import/encodings';
 
 type Content = string | Uint8Array;
 
 /** The first thread of a file as a device would read it, with the file's warnings. */
-export async function convertThread(fileName: string, content: Content) {
-  const { threads, warnings } = await describeBytes(fileName, Buffer.from(content));
+export async function convertThread(fileName: string, content: Content, encoding?: TextEncoding) {
+  const { threads, warnings } = await describeBytes(fileName, Buffer.from(content), encoding);
   return { ...threads[0]!, warnings };
 }
 

@@ -5,6 +5,9 @@ it.each([
   ['=IFS(A1>1,"CONCAT(")', '_xlfn.IFS(A1>1,"CONCAT(")'],
   ['=SORT(UNIQUE(A1:A3))', '_xlfn._xlws.SORT(_xlfn.UNIQUE(A1:A3))'],
   ['=LET(rate,2,rate*A1)', '_xlfn.LET(_xlpm.rate,2,_xlpm.rate*A1)'],
+  ['=BYROW(A1:B3,sum)', '_xlfn.BYROW(A1:B3,_xleta.SUM)'],
+  ['=LET(f, SUM, f(1))', '_xlfn.LET(_xlpm.f, _xleta.SUM, _xlpm.f(1))'],
+  ['=MAP(A1,LAMBDA(rate,rate))', '_xlfn.MAP(A1,_xlfn.LAMBDA(_xlpm.rate,_xlpm.rate))'],
   ['=SUM(A1#)', 'SUM(_xlfn.ANCHORARRAY(A1))'],
 ])('stores %s as %s', (formula, expectedText) => {
   expect(toExcelFormula(formula)?.text).toBe(expectedText);

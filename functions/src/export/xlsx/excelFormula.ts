@@ -1,4 +1,5 @@
 import { isFunction, isRange, isWhitespace, type Token, tokenize, tokenTypes } from '@borgar/fx';
+import { findFunctionInfo } from '../../../../src/formula';
 import { RANGE_FUNCTIONS, toFileFunctionName } from './functionNames';
 
 export interface ExcelFormula {
@@ -9,7 +10,6 @@ export interface ExcelFormula {
 }
 
 const SPILL_OPERATOR = '#';
-const PARAMETER_DECLARING_FUNCTIONS = ['LET', 'LAMBDA'];
 const ARGUMENT_DELIMITERS = ['(', ',', ')'];
 
 function getFunctionName(token: Token | undefined): string {
@@ -30,14 +30,29 @@ function hasRangeOperand(tokens: readonly Token[]): boolean {
   });
 }
 
-// Sheaf has no defined names, so each name in a formula with LET or LAMBDA is a parameter.
+/** A function's name without a call, as in `BYROW(A1:B3,SUM)`. */
+function isFunctionValue({ type, value }: Token): boolean {
+  return type === tokenTypes.REF_NAMED && findFunctionInfo(value) !== undefined;
+}
+
+/** The names at the even argument indexes of LET, and before the last argument of LAMBDA. */
 function listParameterNames(tokens: readonly Token[]): string[] {
-  if (!tokens.some((token) => PARAMETER_DECLARING_FUNCTIONS.includes(getFunctionName(token)))) {
-    return [];
-  }
-  return tokens
-    .filter((token) => token.type === tokenTypes.REF_NAMED)
-    .map((token) => token.value.toUpperCase());
+  const callStack: { name: string; argumentIndex: number }[] = [];
+  const names: string[] = [];
+  tokens.forEach(({ type, value }, index) => {
+    const call = callStack.at(-1);
+    if (value === '(' || value === '{') {
+      callStack.push({ name: getFunctionName(tokens[index - 1]), argumentIndex: 0 });
+    } else if (value === ')' || value === '}') {
+      callStack.pop();
+    } else if (call && value === ',') {
+      call.argumentIndex += 1;
+    } else if (call && type === tokenTypes.REF_NAMED && tokens[index + 1]?.value === ',') {
+      const isLetName = call.name === 'LET' && call.argumentIndex % 2 === 0;
+      if (isLetName || call.name === 'LAMBDA') names.push(value.toUpperCase());
+    }
+  });
+  return names;
 }
 
 /** A reference to a table or another workbook, which an export does not contain. */
@@ -49,17 +64,19 @@ function isExternalReference({ type, value }: Token): boolean {
 export function toExcelFormula(formula: string): ExcelFormula | null {
   const tokens = tokenize(formula).slice(1);
   if (tokens.some(isExternalReference)) return null;
-  const parameterNames = listParameterNames(tokens);
+  const significantTokens = tokens.filter((token) => !isWhitespace(token));
+  const parameterNames = listParameterNames(significantTokens);
 
   function formatToken(token: Token, index: number): string {
     if (token.value === SPILL_OPERATOR) return '';
     if (tokens[index + 1]?.value === SPILL_OPERATOR) return `_xlfn.ANCHORARRAY(${token.value})`;
     if (parameterNames.includes(token.value.toUpperCase())) return `_xlpm.${token.value}`;
+    if (isFunctionValue(token)) return `_xleta.${token.value.toUpperCase()}`;
     return isFunction(token) ? toFileFunctionName(getFunctionName(token)) : token.value;
   }
 
   return {
     text: tokens.map(formatToken).join(''),
-    needsArrayFlag: hasRangeOperand(tokens.filter((token) => !isWhitespace(token))),
+    needsArrayFlag: hasRangeOperand(significantTokens),
   };
 }

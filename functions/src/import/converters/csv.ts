@@ -18,7 +18,7 @@ function dropTrailingEmptyRows(text: string): string {
 }
 
 export const convertCsv: Converter = async (bytes, context) => {
-  const text = dropTrailingEmptyRows(readText(bytes));
+  const text = dropTrailingEmptyRows(readText(bytes, context));
   const { rows, delimiter, unclosedQuoteRowIndex, isTruncated } = parseDelimitedText(
     text,
     LIMITS.rowCount,

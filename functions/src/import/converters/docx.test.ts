@@ -23,6 +23,16 @@ it('keeps the levels of a numbered outline', async () => {
   ]);
 });
 
+it('takes the depth of a built-in list style from its name', async () => {
+  const styles =
+    '<w:style w:type="paragraph" w:styleId="L2"><w:name w:val="List Number 2"/></w:style>';
+  const docx = createDocx(createParagraph('Inner', '<w:pStyle w:val="L2"/>'), { styles });
+
+  expect(await convertOutline('a.docx', docx)).toEqual([
+    { kind: 'list', text: 'Inner', depth: 1, ordered: true },
+  ]);
+});
+
 it('keeps the ninth list level', async () => {
   const docx = createDocx(createListParagraph('Deep', 2, 8), { numbering });
 

@@ -84,3 +84,12 @@ it('refuses more than 500 notes', async () => {
 
   expect(await getFailure('a.enex', enex)).toEqual({ cause: 'tooManyThreads', limit: 500 });
 });
+
+it('ends a clipped note with a link to its source', async () => {
+  const url = 'https://example.com/bread';
+  const attributes = `<note-attributes><source-url>${url}</source-url></note-attributes>`;
+
+  const { blocks } = await convertThread('a.enex', createEnex(createNote('A', 'Text', attributes)));
+
+  expect(blocks.at(-1)?.content).toEqual([{ text: url, href: url }]);
+});

@@ -73,9 +73,18 @@ function insertTasks(body: Document, tasks: readonly Element[]): void {
   if (remainingChecklist) appendChild(body, remainingChecklist);
 }
 
+/** A clipped page has its address outside the body. */
+function appendSourceLink(body: Document, note: Element): void {
+  const [attributes] = listChildren(note, 'note-attributes');
+  const url = escapeHtml(attributes ? getChildText(attributes, 'source-url') : '');
+  const [paragraph] = parseMarkup(`<p><a href="${url}">${url}</a></p>`).children;
+  if (url.startsWith('http') && paragraph) appendChild(body, paragraph);
+}
+
 function convertNote(note: Element, context: ConversionContext): ThreadDraft {
   const body = parseMarkup(getChildText(note, 'content'), { recognizeSelfClosing: true });
   insertTasks(body, listChildren(note, 'task'));
+  appendSourceLink(body, note);
 
   // A resource that the body shows is reported with the body.
   const shownMediaCount = getElementsByTagName('en-media', body).length;
@@ -86,7 +95,7 @@ function convertNote(note: Element, context: ConversionContext): ThreadDraft {
 }
 
 export const convertEnex: Converter = async (bytes, context) => {
-  const text = readText(bytes);
+  const text = readText(bytes, context);
   const { children } = parseMarkup(text, { xmlMode: true });
   const root = findOne(({ name }) => name === 'en-export', children);
   // The parser accepts a truncated file, whose last notes would be missing without a word.

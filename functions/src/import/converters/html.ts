@@ -4,5 +4,5 @@ import { parseMarkup } from '../html/parseMarkup';
 import { readText } from '../readText';
 
 export const convertHtml: Converter = async (bytes, context) => [
-  convertDom(parseMarkup(readText(bytes), { recognizeSelfClosing: true }), context),
+  convertDom(parseMarkup(readText(bytes, context), { recognizeSelfClosing: true }), context),
 ];

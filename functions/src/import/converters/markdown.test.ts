@@ -47,3 +47,9 @@ it('embeds a table', async () => {
 it('refuses nesting that overflows the parser', async () => {
   expect(await getFailure('notes.md', `${'>'.repeat(20_000)} a`)).toEqual({ cause: 'tooComplex' });
 });
+
+it('keeps a placeholder in angle brackets, and reads HTML tags', async () => {
+  const [block] = await convertOutline('a.md', 'Log in as <name> with <kbd>Enter</kbd>');
+
+  expect(block?.text).toBe('Log in as <name> with Enter');
+});

@@ -9,7 +9,7 @@ function splitParagraphs(text: string, separator: string | RegExp): string[] {
 
 /** Each line is a paragraph. In a text with too many lines, empty lines separate paragraphs. */
 export const convertPlainText: Converter = async (bytes, context) => {
-  const text = readText(bytes);
+  const text = readText(bytes, context);
   const lines = splitParagraphs(text, '\n');
   const paragraphs = lines.length <= LIMITS.blockCount ? lines : splitParagraphs(text, /\n{2,}/);
   const builder = createDocumentBuilder(context);

@@ -217,6 +217,15 @@ describe('layout warnings', () => {
     expect(await listWarnings(bytes)).toEqual(expected);
   });
 
+  it('reports strike-through', async () => {
+    const bytes = await writeWorkbook((sheet) => {
+      sheet.getCell('A1').value = 'Cancelled';
+      sheet.getCell('A1').font = { strike: true };
+    });
+
+    expect(await listWarnings(bytes)).toEqual(['Left out: Lines through crossed-out text']);
+  });
+
   it('ignores an empty hidden row', async () => {
     const bytes = createXlsx('<row hidden="1"/><row><c r="A2"><v>1</v></c></row>');
 

@@ -7,6 +7,7 @@ import { convertStyles } from '../xlsx/cellFormats';
 import { checkSheetSizes } from '../xlsx/checkSheetSizes';
 import { createCellConverter } from '../xlsx/convertCell';
 import { convertSheet } from '../xlsx/convertSheet';
+import { extractPlainCells, listSheetCells } from '../xlsx/plainCells';
 import { reportLayout } from '../xlsx/reportLayout';
 import { reportOmissions } from '../xlsx/reportOmissions';
 
@@ -24,6 +25,8 @@ export const convertXlsx: Converter = async (bytes, context) => {
   const parts = await readOfficeParts(bytes, ARCHIVE_LIMITS);
   addCellReferences(parts);
   checkSheetSizes(parts);
+  reportLayout(parts, context);
+  const plainCellsBySheet = extractPlainCells(parts);
 
   // The package's CommonJS build cannot load its own dependencies.
   const { convertBinary } = await import('@borgar/xlsx-convert');
@@ -34,12 +37,14 @@ export const convertXlsx: Converter = async (bytes, context) => {
   const isComplete = workbook.sheets.length > 0 && Array.from(workbook.sheets).every(Boolean);
   if (!isComplete) throw new ImportRefusal({ cause: 'corrupt' });
 
-  reportOmissions(workbook, context);
-  reportLayout(parts, context);
+  const cellsBySheet = workbook.sheets.map((sheet, index) =>
+    listSheetCells(sheet, plainCellsBySheet[index] ?? []),
+  );
+  reportOmissions(workbook, cellsBySheet.flat(), context);
   const formats = await runParser(() => convertStyles(workbook));
   const convertCell = createCellConverter(workbook, formats, context);
-  const sheets = workbook.sheets.map((sheet) =>
-    convertSheet(sheet, workbook.people ?? [], convertCell, context),
+  const sheets = workbook.sheets.map((sheet, index) =>
+    convertSheet(sheet, cellsBySheet[index] ?? [], workbook.people ?? [], convertCell, context),
   );
   return [{ blocks: [], sheets }];
 };

@@ -17,6 +17,12 @@ export const BLOCK_TAGS = createTagSet(
     'section summary table td th tr ul',
 );
 
+const OTHER_HTML_TAGS = createTagSet(
+  'a abbr b bdi bdo big br button cite code col colgroup del dfn em font head html i input ins ' +
+    'kbd label link mark meta picture q rp rt ruby s samp small source span strike strong sub sup ' +
+    'tbody tfoot thead time track tt u var wbr',
+);
+
 const OMISSIONS_BY_TAG = new Map<string, WarningKind>([
   ['img', 'images'],
   ['svg', 'images'],
@@ -29,6 +35,13 @@ const OMISSIONS_BY_TAG = new Map<string, WarningKind>([
   ['math', 'equations'],
   ['en-crypt', 'encryptedSections'],
 ]);
+
+export function isHtmlTagName(tagName: string): boolean {
+  const name = tagName.toLowerCase();
+  return [BLOCK_TAGS, INVISIBLE_TAGS, OTHER_HTML_TAGS, OMISSIONS_BY_TAG].some((tags) =>
+    tags.has(name),
+  );
+}
 
 /** Google Docs draws the box of a checklist item as an image. */
 export function isCheckboxImage({ name, attribs }: Element): boolean {

@@ -35,7 +35,7 @@ export async function runImport(
   const job = await saveJob(createPendingJob(userId, request));
   if (isJobFinal(job)) return job;
   try {
-    return await storeThreads(job, await convertFile(request.fileName, bytes));
+    return await storeThreads(job, await convertFile(request.fileName, bytes, request.encoding));
   } catch (error) {
     if (error instanceof ImportRefusal) return saveJob(createFailedJob(job, error.failure));
     logger.error(`Import job ${job.id} failed.`, error);

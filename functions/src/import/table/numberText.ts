@@ -45,6 +45,7 @@ function createExponentCode(exponent: string): string {
 /** Both signs get a section, so that the format still fits after the value is edited. */
 function createSignedCode(code: string, { prefix, suffix }: Affixes): string {
   const written = quoteLiteral(prefix) + code + quoteLiteral(suffix);
+  if (!/[-−+()]/.test(prefix + suffix)) return written;
   const removeSign = (affix: string): string => quoteLiteral(affix.replace(/[-−+()]/g, ''));
   const unsigned = removeSign(prefix) + code + removeSign(suffix);
   if (prefix.includes('+')) return `${written};-${unsigned}`;

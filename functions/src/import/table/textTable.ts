@@ -44,7 +44,7 @@ export function convertTextTable(
     assertWithinLimit('tooManyColumns', row.length, LIMITS.columnCount);
     for (const { length } of row) assertWithinLimit('cellTooLong', length, LIMITS.cellTextLength);
     // An empty cell between filled ones is stored too.
-    context.countCharacters(row.join(' ').length);
+    context.countCharacters(row.reduce((length, text) => length + text.length + 1, 0));
     context.countFilledCells(row.filter((text) => text !== '').length);
   }
 

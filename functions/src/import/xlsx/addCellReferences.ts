@@ -2,8 +2,7 @@ import { LIMITS } from '../../../../src/domain/limits';
 import { formatColumnLabel } from '../../../../src/domain/sheetAxis';
 import type { OfficeParts } from '../officeArchive';
 import { ImportRefusal } from '../refusal';
-import { parseCellLabel } from './checkSheetSizes';
-import { parseAttributes, WORKSHEET_PATH } from './sheetXml';
+import { parseAttributes, parseCellLabel, WORKSHEET_PATH } from './sheetXml';
 
 const EXCEL_COLUMN_COUNT = 16_384;
 const CELL_WITHOUT_REFERENCE = /<(?:\w{1,9}:)?c(?=[\s/>])(?![^<>]*?\sr\s*=)/;

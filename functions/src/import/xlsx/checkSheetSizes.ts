@@ -2,24 +2,13 @@ import { parseA1Ref } from '@borgar/fx';
 
 import { IMPORT_LIMITS } from '../../../../src/domain/import/limits';
 import { LIMITS } from '../../../../src/domain/limits';
-import { getDefaultLineIndex } from '../../../../src/domain/sheetAxis';
 import type { GridPosition } from '../../../../src/domain/spreadsheet';
 import { listPartTexts, type OfficeParts } from '../officeArchive';
 import { assertWithinLimit } from '../refusal';
-import { FILLED_CELL, WORKSHEET_PATH } from './sheetXml';
+import { FILLED_CELL, parseCellLabel, WORKSHEET_PATH } from './sheetXml';
 
-const CELL_LABEL = /^([A-Z]{1,3})([1-9]\d{0,6})$/;
 const FORMULA_TAG_WITH_RANGE = /<(?:\w{1,9}:)?f\s[^<>]{0,200}?\bref=["']([^"']{1,40})[^<>]{0,200}/g;
 const SHARED_FORMULA = /\ssi=["'](\d{1,9})[^<>]{0,200}>([^<]*)/g;
-
-export function parseCellLabel(label: string): GridPosition | null {
-  const [, letters, digits] = CELL_LABEL.exec(label) ?? [];
-  if (!letters || !digits) return null;
-  return {
-    rowIndex: Number(digits) - 1,
-    columnIndex: getDefaultLineIndex('columns', letters) ?? 0,
-  };
-}
 
 export function assertInsideSheet({ rowIndex, columnIndex }: GridPosition): void {
   assertWithinLimit('tooManyRows', rowIndex + 1, LIMITS.rowCount);

@@ -7,19 +7,16 @@ import type { CellDraft, GridPosition } from '../../../../src/domain/spreadsheet
 import { type CellValue, checkFormula } from '../../../../src/formula';
 import type { ConversionContext } from '../conversion';
 import { assertWithinLimit } from '../refusal';
-import { parseCellLabel } from './checkSheetSizes';
 import { createReferenceResolver } from './namedReferences';
+import type { PositionedCell } from './plainCells';
+import { parseCellLabel } from './sheetXml';
 
 /** From 30 December 1899 to 1 January 1904. */
 const EPOCH_1904_OFFSET = 1462;
 /** The row number of a reference. Without them, a formula that was filled down is checked once. */
 const ROW_NUMBER = /(?<=[A-Z$])\d+(?![\w.(!'])/g;
 
-export type CellConverter = (
-  cell: Cell,
-  sheet: Worksheet,
-  position: GridPosition,
-) => CellDraft | undefined;
+export type CellConverter = (cell: PositionedCell, sheet: Worksheet) => CellDraft | undefined;
 
 function hasCalendarDate(format: CellFormat | undefined): boolean {
   const type = format?.numberFormat && getFormatInfo(format.numberFormat).type;
@@ -55,10 +52,14 @@ export function createCellConverter(
   function toCalculableFormula(
     formula: string,
     sheet: Worksheet,
-    position: GridPosition,
+    { rowIndex, columnIndex }: GridPosition,
   ): string | null {
     if (isCalculable(formula)) return formula;
-    const resolvedFormula = resolveReferences(formula, { ...position, sheetName: sheet.name });
+    const resolvedFormula = resolveReferences(formula, {
+      rowIndex,
+      columnIndex,
+      sheetName: sheet.name,
+    });
     return isCalculable(resolvedFormula) ? resolvedFormula : null;
   }
 
@@ -81,7 +82,7 @@ export function createCellConverter(
     return toCalculableFormula(`=${anchorFormula}`, sheet, anchorPosition) !== null;
   }
 
-  function convertContent(cell: Cell, sheet: Worksheet, position: GridPosition): CellDraft {
+  function convertContent(cell: PositionedCell, sheet: Worksheet): CellDraft {
     const value = getCachedValue(cell);
     if (typeof cell.f !== 'string' || cell.f === '') {
       if (cell.dt) context.addWarning('uncalculatedFormulas');
@@ -89,14 +90,14 @@ export function createCellConverter(
     }
     const formula = `=${cell.f}`;
     assertWithinLimit('cellTooLong', formula.length, LIMITS.cellTextLength);
-    const calculableFormula = toCalculableFormula(formula, sheet, position);
+    const calculableFormula = toCalculableFormula(formula, sheet, cell);
     if (calculableFormula !== null) return { input: calculableFormula };
     context.addWarning('uncalculatedFormulas');
     return value === null ? { input: formula } : { input: formula, importedValue: value };
   }
 
-  return (cell, sheet, position) => {
-    const draft = convertContent(cell, sheet, position);
+  return (cell, sheet) => {
+    const draft = convertContent(cell, sheet);
     const format = formats[cell.s ?? 0];
     if (format) draft.format = format;
     if (cell.l && cell.l !== cell.v) {

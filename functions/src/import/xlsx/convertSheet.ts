@@ -6,32 +6,32 @@ import type { CellDraft, CommentDraft, SheetDraft } from '../../../../src/domain
 import { createExcerpt } from '../../../../src/domain/text';
 import type { ConversionContext } from '../conversion';
 import { splitText } from '../splitText';
-import { assertInsideSheet, parseCellLabel } from './checkSheetSizes';
+import { assertInsideSheet } from './checkSheetSizes';
 import type { CellConverter } from './convertCell';
+import type { PositionedCell } from './plainCells';
+import { parseCellLabel } from './sheetXml';
 
 const MINIMUM_COLUMN_WIDTH = 24;
 const MAXIMUM_COLUMN_WIDTH = 1000;
 
 function convertRows(
   sheet: Worksheet,
+  cells: readonly PositionedCell[],
   convertCell: CellConverter,
   context: ConversionContext,
 ): CellDraft[][] {
   const rows: CellDraft[][] = [];
   const formatOnlyCells: [number, number, CellDraft][] = [];
-  const cells = sheet.cells ?? {};
   let columnCount = 0;
-  for (const label in cells) {
-    const position = parseCellLabel(label);
-    const cell = cells[label];
-    const draft = cell && position && convertCell(cell, sheet, position);
-    if (!position || !draft) continue;
-    const { rowIndex, columnIndex } = position;
+  for (const cell of cells) {
+    const draft = convertCell(cell, sheet);
+    if (!draft) continue;
+    const { rowIndex, columnIndex } = cell;
     if (draft.input === null && !cell.F && !draft.note) {
       formatOnlyCells.push([rowIndex, columnIndex, draft]);
       continue;
     }
-    assertInsideSheet(position);
+    assertInsideSheet(cell);
     const row = (rows[rowIndex] ??= []);
     // An empty cell between filled ones is stored too.
     const gapLength = Math.max(0, columnIndex - row.length);
@@ -57,11 +57,11 @@ function convertColumnWidths({ columns = [] }: Worksheet): number[] {
     if (!size) continue;
     const clampedWidth = Math.min(Math.max(size, MINIMUM_COLUMN_WIDTH), MAXIMUM_COLUMN_WIDTH);
     for (
-      let number = Math.max(1, start);
-      number <= Math.min(end, LIMITS.columnCount);
-      number += 1
+      let index = Math.max(0, start - 1);
+      index < Math.min(end, LIMITS.columnCount);
+      index += 1
     ) {
-      widths[number - 1] = clampedWidth;
+      widths[index] = clampedWidth;
     }
   }
   return widths;
@@ -90,6 +90,7 @@ function convertComments(sheet: Worksheet, people: readonly Person[]): CommentDr
 
 export function convertSheet(
   sheet: Worksheet,
+  cells: readonly PositionedCell[],
   people: readonly Person[],
   convertCell: CellConverter,
   context: ConversionContext,
@@ -100,7 +101,7 @@ export function convertSheet(
   return {
     id: createId(),
     name: sheet.name.trim() === '' ? 'Sheet' : truncateName(sheet.name),
-    rows: convertRows(sheet, convertCell, context),
+    rows: convertRows(sheet, cells, convertCell, context),
     columnWidths: convertColumnWidths(sheet),
     isFirstRowFrozen: Boolean(panes?.rows),
     isFirstColumnFrozen: Boolean(panes?.columns),

@@ -1,12 +1,19 @@
 import type { ConversionContext } from '../conversion';
 import { listPartTexts, type OfficeParts } from '../officeArchive';
-import { parseCellLabel } from './checkSheetSizes';
-import { type Attributes, FILLED_CELL, parseAttributes, WORKSHEET_PATH } from './sheetXml';
+import {
+  type Attributes,
+  FILLED_CELL,
+  parseAttributes,
+  parseCellLabel,
+  WORKSHEET_PATH,
+} from './sheetXml';
 
-// Read from the XML, since the parser ignores `customHeight` and LibreOffice's hidden="true".
+// Read from the XML, since the parser ignores `customHeight`, `strike` and hidden="true".
 
 const ROW_START = /<(?:\w{1,9}:)?row(?=[\s/>])/;
 const COLUMN_TAG = /<(?:\w{1,9}:)?col\s[^<>]*/g;
+const FONT_PART_PATH = /^xl\/(?:styles|sharedStrings)\.xml$/i;
+const STRIKE_TAG = /<(?:\w{1,9}:)?strike(?:\s*\/| val="(?:1|true)")/;
 /** In points: twice Excel's default. Editors also mark the default and padded rows as custom. */
 const MINIMUM_TALL_ROW_HEIGHT = 30;
 
@@ -41,8 +48,11 @@ function countHiddenColumns(sheetXml: string): number {
   ).length;
 }
 
-/** Reports tall rows, and hidden rows and columns, if they contain a filled cell. */
+/** Reports strike-through, and the tall and hidden rows and columns that have a filled cell. */
 export function reportLayout(parts: OfficeParts, context: ConversionContext): void {
+  if (listPartTexts(parts, FONT_PART_PATH).some((xml) => STRIKE_TAG.test(xml))) {
+    context.addWarning('strikethrough');
+  }
   for (const sheetXml of listPartTexts(parts, WORKSHEET_PATH)) {
     reportRows(sheetXml, context);
     context.addWarning('hiddenColumns', countHiddenColumns(sheetXml));

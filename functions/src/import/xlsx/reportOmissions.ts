@@ -1,5 +1,5 @@
 import type { Workbook } from '@borgar/xlsx-convert';
-import type { Graphic, Style } from '@jsfkit/types';
+import type { Cell, Graphic, Style } from '@jsfkit/types';
 
 import type { WarningKind } from '../../../../src/domain/import/importWarning';
 import type { ConversionContext } from '../conversion';
@@ -31,15 +31,16 @@ function hasDistinctBorder(style: Style): boolean {
 }
 
 /** A workbook also defines styles that no cell uses. */
-function countBorderedCells({ sheets, styles = [] }: Workbook): number {
+function countBorderedCells({ styles = [] }: Workbook, cells: readonly Cell[]): number {
   const hasBorderByStyleIndex = styles.map(hasDistinctBorder);
-  if (!hasBorderByStyleIndex.includes(true)) return 0;
-  return sheets
-    .flatMap(({ cells = {} }) => Object.values(cells))
-    .filter((cell) => hasBorderByStyleIndex[cell.s ?? 0]).length;
+  return cells.filter((cell) => hasBorderByStyleIndex[cell.s ?? 0]).length;
 }
 
-export function reportOmissions(workbook: Workbook, context: ConversionContext): void {
+export function reportOmissions(
+  workbook: Workbook,
+  cells: readonly Cell[],
+  context: ConversionContext,
+): void {
   for (const sheet of workbook.sheets) {
     context.addWarning('mergedCells', sheet.merges?.length ?? 0);
     context.addWarning('conditionalFormats', sheet.conditionalFormatting?.length ?? 0);
@@ -48,7 +49,7 @@ export function reportOmissions(workbook: Workbook, context: ConversionContext):
       context.addWarning(WARNINGS_BY_GRAPHIC_TYPE[type]);
     }
   }
-  context.addWarning('borders', countBorderedCells(workbook));
+  context.addWarning('borders', countBorderedCells(workbook, cells));
   context.addWarning('pivotTables', workbook.pivotTables?.length ?? 0);
   for (const tag of workbook.unsupported ?? []) {
     const kind = WARNINGS_BY_UNSUPPORTED_TAG.get(tag);
