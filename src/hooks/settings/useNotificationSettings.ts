@@ -1,17 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import type { NotificationKind, NotificationSettings } from '../../domain/api';
-import { updateProfile } from '../../services/authentication';
 import { isNotificationPermissionDenied } from '../../services/settings/notificationPermission';
-import { useOnlineAction } from '../useOnlineAction';
+import { useNotificationOutbox } from './useNotificationOutbox';
 
 interface NotificationControls {
   settings: NotificationSettings;
+  hasUnsentChanges: boolean;
   isPermissionDenied: boolean;
-  setEnabled: (kind: NotificationKind, isEnabled: boolean) => Promise<void>;
+  setEnabled: (kind: NotificationKind, isEnabled: boolean) => void;
 }
 
 /** Checks again whenever the app returns to the foreground, as from the system settings. */
@@ -30,19 +30,23 @@ function useIsPermissionDenied(): boolean {
 }
 
 export function useNotificationSettings(): NotificationControls {
-  const { firebase } = useDependencies();
+  const { t } = useTranslation('settings');
   const { user } = useSession();
-  const { runAction } = useOnlineAction();
   const showSnackbar = useSnackbar();
   const isPermissionDenied = useIsPermissionDenied();
+  const outbox = useNotificationOutbox();
+  const unsentChanges = useSyncExternalStore(outbox.subscribe, outbox.getState);
 
-  async function setEnabled(kind: NotificationKind, isEnabled: boolean): Promise<void> {
-    const notificationSettings = { ...user.notificationSettings, [kind]: isEnabled };
-    const failure = await runAction(() =>
-      updateProfile(firebase, user.id, { notificationSettings }),
-    );
-    if (failure) showSnackbar({ message: failure });
+  function setEnabled(kind: NotificationKind, isEnabled: boolean): void {
+    outbox
+      .setEnabled(kind, isEnabled)
+      .catch(() => showSnackbar({ message: t('notifications.notSaved') }));
   }
 
-  return { settings: user.notificationSettings, isPermissionDenied, setEnabled };
+  return {
+    settings: { ...user.notificationSettings, ...unsentChanges },
+    hasUnsentChanges: Object.keys(unsentChanges).length > 0,
+    isPermissionDenied,
+    setEnabled,
+  };
 }

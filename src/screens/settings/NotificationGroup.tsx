@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '../../components/common';
 import { SwitchRow } from '../../components/settings/SwitchRow';
 import { useNotificationSettings } from '../../hooks/settings/useNotificationSettings';
+import { useIsOnline } from '../../hooks/sync';
 import {
   CAN_OPEN_SYSTEM_SETTINGS,
   openSystemSettings,
@@ -17,7 +18,8 @@ const NOTIFICATION_ROWS = [
 
 export function NotificationGroup(): ReactElement {
   const { t } = useTranslation('settings');
-  const { settings, isPermissionDenied, setEnabled } = useNotificationSettings();
+  const isOnline = useIsOnline();
+  const { settings, hasUnsentChanges, isPermissionDenied, setEnabled } = useNotificationSettings();
   return (
     <RowGroup label={t('groups.notifications')}>
       {isPermissionDenied && (
@@ -43,6 +45,14 @@ export function NotificationGroup(): ReactElement {
           onChange={(isOn) => setEnabled(kind, isOn)}
         />
       ))}
+      {hasUnsentChanges && !isOnline && (
+        <Row
+          icon="cloud-upload-outline"
+          tone="warning"
+          title={t('notifications.pending')}
+          subtitle={t('notifications.pendingDetail')}
+        />
+      )}
     </RowGroup>
   );
 }
