@@ -3,11 +3,16 @@ import type { Connection } from '../connection';
 import type { Runtime } from '../ports';
 import { createRetryTimer } from '../retryTimer';
 import type { Batch, OperationQueue } from './operationQueue';
+import { isReadPosition } from './pendingOperation';
+
+// Every member who has a thread open receives the others' read positions. Sending one for each
+// change seen would make an edit cost the square of their number in reads.
+export const READ_POSITION_INTERVAL_MS = 5_000;
 
 export type BatchSender = {
   /** Starts sending the thread's operations, unless a batch is in flight or awaits a retry. */
   sendThread(threadId: string): void;
-  /** Drops the backoff, and sends every thread's operations if the device is connected. */
+  /** Drops the backoff and the throttles, and sends every thread's operations if the device is connected. */
   restart(): void;
 };
 
@@ -23,7 +28,18 @@ export function createBatchSender(options: SenderOptions): BatchSender {
   const { queue, connection, runtime, storeResponse } = options;
   const sendingThreadIds = new Set<string>();
   const failedThreadIds = new Set<string>();
+  /** By thread id, the function that cancels the timer that holds its read positions back. */
+  const throttleTimers = new Map<string, () => void>();
   const retryTimer = createRetryTimer(runtime, sendAllThreads);
+
+  function throttleReadPositions(threadId: string): void {
+    throttleTimers.get(threadId)?.();
+    const cancelTimer = runtime.startTimer(() => {
+      throttleTimers.delete(threadId);
+      sendThread(threadId);
+    }, READ_POSITION_INTERVAL_MS);
+    throttleTimers.set(threadId, cancelTimer);
+  }
 
   async function sendBatch(threadId: string, batch: Batch): Promise<void> {
     // On full storage the batch is sent all the same, since that is what frees space. The server
@@ -44,8 +60,11 @@ export function createBatchSender(options: SenderOptions): BatchSender {
       // Operations submitted in the same tick join the first batch.
       await Promise.resolve();
       while (connection.isConnected()) {
-        const batch = queue.takeBatch(threadId);
+        const batch = queue.takeBatch(threadId, {
+          omitReadPositions: throttleTimers.has(threadId),
+        });
         if (!batch) break;
+        if (batch.operations.some(isReadPosition)) throttleReadPositions(threadId);
         await sendBatch(threadId, batch);
         if (failedThreadIds.size === 0) retryTimer.reset();
       }
@@ -72,6 +91,8 @@ export function createBatchSender(options: SenderOptions): BatchSender {
     sendThread,
     restart() {
       retryTimer.reset();
+      for (const cancelTimer of throttleTimers.values()) cancelTimer();
+      throttleTimers.clear();
       sendAllThreads();
     },
   };

@@ -13,6 +13,7 @@ import type { Unsubscribe } from '../types';
 import {
   coalesceOperations,
   isEdit,
+  isReadPosition,
   pendingOperationSchema,
   type PendingOperation,
 } from './pendingOperation';
@@ -24,7 +25,7 @@ export type OperationQueue = {
   /** Keeps operations that the device itself refused, so that their text can be copied. */
   keepRefused(threadId: string, operations: readonly Operation[], reason: RefusalReason): void;
   /** The unanswered batch of the thread, or else a new one, which is marked `sent`. */
-  takeBatch(threadId: string): Batch | null;
+  takeBatch(threadId: string, options: { omitReadPositions: boolean }): Batch | null;
   completeBatch(threadId: string, batch: Batch, response: BatchResponse): void;
   /** Resolves to false if storage is full. */
   persist(): Promise<boolean>;
@@ -49,6 +50,14 @@ type QueueOptions = {
   scheduler: StorageScheduler;
   runtime: Runtime;
 };
+
+function* omitUnsentReadPositions(
+  operations: Iterable<PendingOperation>,
+): Iterable<PendingOperation> {
+  for (const pending of operations) {
+    if (pending.state === 'sent' || !isReadPosition(pending)) yield pending;
+  }
+}
 
 /** The oldest operations that fit in one batch. A batch that was sent takes in no later ones. */
 function selectBatchOperations(operations: Iterable<PendingOperation>): PendingOperation[] {
@@ -148,8 +157,11 @@ export async function openOperationQueue(options: QueueOptions): Promise<Operati
       for (const operation of operations) markRefused(createPending(threadId, operation), reason);
       publishChange(threadId, []);
     },
-    takeBatch(threadId) {
-      const operations = selectBatchOperations(threadQueues.get(threadId)?.operations ?? []);
+    takeBatch(threadId, { omitReadPositions }) {
+      const queued = threadQueues.get(threadId)?.operations ?? [];
+      const operations = selectBatchOperations(
+        omitReadPositions ? omitUnsentReadPositions(queued) : queued,
+      );
       const [first] = operations;
       if (!first) return null;
       if (first.batchId) return { batchId: first.batchId, operations };

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { operationSchema, type Operation } from '../../domain/operations/operation';
 import { REFUSAL_REASONS } from '../../domain/operations/result';
 
+const READ_POSITION_FIELDS = ['lastReadAt', 'lastViewedAt'];
+
 /**
  * An edit is `queued` until it joins a batch, then `sent` until the server answers. A refused one
  * stays as `conflict` so that its text can be copied, and one that is done leaves the queue.
@@ -23,6 +25,12 @@ export type PendingOperation = z.infer<typeof pendingOperationSchema>;
 /** Read positions and muting sync like edits, but are not shown as pending changes. */
 export function isEdit({ operation }: PendingOperation): boolean {
   return operation.type !== 'saveMembership';
+}
+
+/** An operation that does nothing but advance the user's read position. */
+export function isReadPosition({ operation }: PendingOperation): boolean {
+  if (operation.type !== 'saveMembership') return false;
+  return Object.keys(operation.fields).every((field) => READ_POSITION_FIELDS.includes(field));
 }
 
 function getEarliestVersion(left?: number, right?: number): number | undefined {
