@@ -19,9 +19,8 @@ service cloud.firestore {
     }
 
     function isMember(threadId) {
-      return isLiveUser()
-        && getMembership(threadId).removedAt == null
-        && getMembership(threadId).deletedAt == null;
+      let membership = getMembership(threadId);
+      return isLiveUser() && membership.removedAt == null && membership.deletedAt == null;
     }
 
     function hasExactKeys(fields, keys) {
