@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, IconButton, Pressable, Text, type IconName } from '../components/common';
+import { Badge, Icon, IconButton, Pressable, Text, type IconName } from '../components/common';
 import { defineStyles, radii, shadows, useStyles } from '../styles/theme';
 import type { TabParamList } from './routes';
 
@@ -20,23 +20,27 @@ const tabIcons: Record<TabName, { selected: IconName; unselected: IconName }> = 
 
 interface TabBarProps {
   selectedTab: TabName;
+  /** Shown on the Inbox tab. */
+  badgeCount: number;
   onSelect: (tab: TabName) => void;
   onNew: () => void;
 }
 
-export function TabBar({ selectedTab, onSelect, onNew }: TabBarProps): ReactElement {
-  const { t } = useTranslation('inbox');
+export function TabBar({ selectedTab, badgeCount, onSelect, onNew }: TabBarProps): ReactElement {
+  const { t } = useTranslation(['inbox', 'common']);
   const styles = useStyles(createStyles);
   const { bottom, left, right } = useSafeAreaInsets();
 
   function renderTab(tab: TabName): ReactElement {
     const isSelected = tab === selectedTab;
     const color = isSelected ? 'primary' : 'onSurfaceVariant';
+    const count = tab === 'Inbox' ? badgeCount : 0;
     return (
       <Pressable
         role="tab"
         aria-selected={isSelected}
         aria-label={t(`tabs.${tab}`)}
+        accessibilityValue={count > 0 ? { text: t('common:unreadCount', { count }) } : undefined}
         onPress={() => onSelect(tab)}
         style={styles.tab}
       >
@@ -55,6 +59,7 @@ export function TabBar({ selectedTab, onSelect, onNew }: TabBarProps): ReactElem
         >
           {t(`tabs.${tab}`)}
         </Text>
+        <Badge count={count} style={styles.badge} />
       </Pressable>
     );
   }
@@ -99,6 +104,7 @@ const createStyles = defineStyles(({ colors }) => ({
     outlineOffset: -2,
   },
   label: { fontSize: 11 },
+  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 4 },
   center: { flex: 1, alignItems: 'center' },
   newButton: {
     width: NEW_BUTTON_SIZE,

@@ -6,7 +6,7 @@ import { ThreadLayout } from './thread/ThreadLayout';
 
 export function ChatScreen({ threadId, target }: ThreadContentProps): ReactElement {
   return (
-    <ThreadLayout threadId={threadId} actions={['members']}>
+    <ThreadLayout threadId={threadId} actions={['share']}>
       <ChatPanel
         threadId={threadId}
         targetMessageId={target?.collection === 'messages' ? target.id : undefined}

@@ -8,7 +8,7 @@ import { useDisplayNameForm } from '../hooks/signIn/useDisplayNameForm';
 /** The last step of a new user's sign-in. */
 export function DisplayNameScreen(): ReactElement {
   const { t } = useTranslation('signIn');
-  const { name, error, changeName, saveName } = useDisplayNameForm();
+  const { name, error, isSaving, changeName, saveName } = useDisplayNameForm();
   return (
     <SignInLayout title={t('name.title')} message={t('name.message')}>
       <TextField
@@ -25,7 +25,7 @@ export function DisplayNameScreen(): ReactElement {
         onChangeText={changeName}
         onSubmitEditing={saveName}
       />
-      <Button label={t('name.submit')} onPress={saveName} />
+      <Button label={t('name.submit')} isLoading={isSaving} onPress={saveName} />
     </SignInLayout>
   );
 }

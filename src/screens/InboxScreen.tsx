@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Avatar,
-  Banner,
-  EmptyState,
+  OfflineBanner,
+  OfflineState,
   Pressable,
   Screen,
   SearchField,
@@ -42,7 +42,7 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
   const { user } = useSession();
   const isOnline = useIsOnline();
   const { query, filter, setQuery, setFilter } = useInboxCriteria();
-  const { isLoaded, items, subtitle, openItem } = useInboxScreen(selectedThreadId);
+  const { isLoaded, items, subtitle, openItem } = useInboxScreen();
   const { createThread, openImport } = useNewThread();
   const [menuThreadId, setMenuThreadId] = useState<string | null>(null);
   const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
@@ -81,14 +81,7 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
       );
     }
     if (isOnline) return <Skeleton />;
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="warning"
-        title={t('unavailable.title')}
-        message={t('unavailable.message')}
-      />
-    );
+    return <OfflineState title={t('unavailable.title')} message={t('unavailable.message')} />;
   }
 
   const profileButton = (
@@ -119,7 +112,7 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
         </TabHeader>
       }
     >
-      {!isOnline && <Banner icon="cloud-off-outline" message={t('offline')} />}
+      {!isOnline && (isLoaded || items.length > 0) && <OfflineBanner />}
       <UnsavedWorkBanners />
       {renderContent()}
       <ThreadMenu threadId={menuThreadId} onClose={() => setMenuThreadId(null)} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Banner,
   Header,
+  OfflineBanner,
   Row,
   RowGroup,
   Screen,
@@ -17,36 +17,41 @@ import { InvitationList } from '../components/members/InvitationList';
 import { hasPermission } from '../domain/permissions';
 import { useInvitations } from '../hooks/members/useInvitations';
 import { useMemberActions } from '../hooks/members/useMemberActions';
-import { useIsOnline, useMembers, useThread } from '../hooks/sync';
+import { useIsOnline, useLoadState, useMembers } from '../hooks/sync';
 import type { RootScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/theme';
 import type { InboxItem } from '../sync/types';
 import { AddMemberForm } from './members/AddMemberForm';
 import { MemberList } from './members/MemberList';
 import { ThreadActionDialog } from './thread/ThreadActionDialog';
-import { ThreadUnavailable } from './thread/ThreadUnavailable';
+import { ThreadGuard } from './thread/ThreadGuard';
+import { getMembersLink } from './thread/threadScreenLinks';
 
 export function MembersScreen({ route }: RootScreenProps<'Members'>): ReactElement {
-  const { threadId } = route.params;
-  const item = useThread(threadId);
-  return item ? <ThreadMembers item={item} /> : <ThreadUnavailable threadId={threadId} />;
+  return (
+    <ThreadGuard threadId={route.params.threadId}>
+      {(item) => <ThreadMembers item={item} />}
+    </ThreadGuard>
+  );
 }
 
-function ThreadMembers({ item: { thread, membership } }: { item: InboxItem }): ReactElement {
+function ThreadMembers({ item }: { item: InboxItem }): ReactElement {
+  const { thread, membership } = item;
   const { t } = useTranslation('members');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const canManage = hasPermission(membership, 'manage');
   const members = useMembers(thread.id);
+  const loadState = useLoadState(thread.id);
   const invitations = useInvitations(thread.id, canManage);
   const actions = useMemberActions(thread.id);
   const [isLeaving, setIsLeaving] = useState(false);
   const threadNoun = t(`threadNoun.${thread.type}`);
-  const title = t(canManage && thread.type !== 'chat' ? 'share' : 'members');
+  const title = t(getMembersLink(item).name);
 
   return (
     <Screen header={<Header title={title} subtitle={thread.title} />}>
-      {!isOnline && <Banner icon="cloud-off-outline" message={t('offline')} />}
+      {!isOnline && <OfflineBanner message={t('offline')} />}
       <ScreenScrollView contentStyle={!canManage && styles.listOnly}>
         {canManage && (
           <AddMemberForm
@@ -55,9 +60,13 @@ function ThreadMembers({ item: { thread, membership } }: { item: InboxItem }): R
             actions={actions}
           />
         )}
-        {members.length === 0 ? (
-          <Skeleton count={3} />
-        ) : (
+        {loadState === 'loading' && <Skeleton count={3} style={styles.skeleton} />}
+        {loadState === 'unavailable' && (
+          <Text color="onSurfaceVariant" isCentered style={styles.unavailable}>
+            {t('unavailable')}
+          </Text>
+        )}
+        {loadState === 'ready' && (
           <MemberList
             members={members}
             userId={membership.userId}
@@ -72,7 +81,11 @@ function ThreadMembers({ item: { thread, membership } }: { item: InboxItem }): R
           </Text>
         )}
         {invitations.length > 0 && (
-          <InvitationList invitations={invitations} onWithdraw={actions.withdrawInvitation} />
+          <InvitationList
+            invitations={invitations}
+            busyEmail={actions.busyEmail}
+            onWithdraw={actions.withdrawInvitation}
+          />
         )}
         <View style={styles.leave}>
           <RowGroup>
@@ -99,6 +112,8 @@ function ThreadMembers({ item: { thread, membership } }: { item: InboxItem }): R
 
 const styles = StyleSheet.create({
   listOnly: { paddingTop: 0 },
+  skeleton: { paddingHorizontal: 0, paddingBottom: 0 },
+  unavailable: { paddingVertical: spacing.xl },
   hint: { marginTop: spacing.sm },
   leave: { marginTop: 20 },
 });

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
-  Banner,
   EmptyState,
+  OfflineBanner,
+  OfflineState,
   Screen,
   SectionLabel,
   Skeleton,
@@ -14,11 +15,12 @@ import {
   threadTypeIcons,
 } from '../components/common';
 import { TaskCard } from '../components/tasks/TaskCard';
+import { TaskListCell } from '../components/tasks/TaskListCell';
 import type { DueGroup } from '../domain/tasks/dueDates';
 import { useIsOnline } from '../hooks/sync';
 import { useMyTasks, type MyTasksItem } from '../hooks/tasks/useMyTasks';
 import { useOpenThread } from '../hooks/useOpenThread';
-import { sizes, spacing, type ColorName } from '../styles/theme';
+import { spacing, type ColorName } from '../styles/theme';
 
 const GROUP_COLORS: Partial<Record<DueGroup, ColorName>> = { overdue: 'error', today: 'warning' };
 
@@ -63,12 +65,7 @@ export function MyTasksScreen(): ReactElement {
     if (items.length === 0 && isLoading) return <Skeleton />;
     if (items.length === 0 && !isComplete) {
       return (
-        <EmptyState
-          icon="cloud-off-outline"
-          tone="warning"
-          title={t('mine.unavailableTitle')}
-          message={t('mine.unavailableMessage')}
-        />
+        <OfflineState title={t('mine.unavailableTitle')} message={t('mine.unavailableMessage')} />
       );
     }
     if (items.length === 0) {
@@ -85,7 +82,7 @@ export function MyTasksScreen(): ReactElement {
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+        renderItem={({ item }) => <TaskListCell>{renderItem(item)}</TaskListCell>}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
@@ -94,7 +91,7 @@ export function MyTasksScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title={t('mine.title')} subtitle={summary} />}>
-      {!isOnline && <Banner icon="cloud-off-outline" message={t('mine.offline')} />}
+      {!isOnline && (isComplete || items.length > 0) && <OfflineBanner />}
       {renderContent()}
     </Screen>
   );
@@ -102,13 +99,6 @@ export function MyTasksScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
-  cell: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
-  },
   label: { paddingTop: spacing.md, paddingBottom: 0 },
   listTitle: { flexShrink: 1 },
 });

@@ -22,27 +22,20 @@ import {
 import { PersonSuggestions } from '../components/members/PersonSuggestions';
 import { SelectedPeople } from '../components/members/SelectedPeople';
 import { useSession } from '../context/SessionContext';
-import { suggestPeople, type Person } from '../domain/members/people';
+import type { Person } from '../domain/members/people';
 import { useNewChat } from '../hooks/chat/useNewChat';
-import { useKnownPeople } from '../hooks/members/useKnownPeople';
-import { spacing } from '../styles/theme';
+import { usePersonSearch } from '../hooks/members/usePersonSearch';
+import { centeredColumn, spacing } from '../styles/theme';
 
 export function NewChatScreen(): ReactElement {
   const { t } = useTranslation(['chat', 'members', 'common']);
   const navigation = useNavigation();
   const { user } = useSession();
   const chat = useNewChat();
-  const knownPeople = useKnownPeople();
-  const [query, setQuery] = useState('');
-  const [queryError, setQueryError] = useState<string | null>(null);
+  const search = usePersonSearch([user, ...chat.people].map(({ email }) => email));
   const [threadIdToOpen, setThreadIdToOpen] = useState<string | null>(null);
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  const hasQuery = query.trim() !== '';
-  const suggestions = suggestPeople(
-    knownPeople,
-    query,
-    [user, ...chat.people].map(({ email }) => email),
-  );
+  const isPartlyCreated = chat.error !== null && chat.threadId !== null;
   const hasInput = chat.name !== '' || chat.people.length > 0;
 
   usePreventRemove(hasInput && chat.threadId === null, ({ data }) => setLeaveAction(data.action));
@@ -52,26 +45,17 @@ export function NewChatScreen(): ReactElement {
     navigation.dispatch(StackActions.replace('Thread', { threadId: threadIdToOpen }));
   }, [navigation, threadIdToOpen]);
 
-  function changeQuery(text: string): void {
-    setQuery(text);
-    setQueryError(null);
-  }
-
   function selectPerson(person: Person): void {
     chat.selectPerson(person);
-    changeQuery('');
+    search.changeQuery('');
   }
 
   /** Takes what is typed as a selection. Returns null if it does not name exactly one person. */
   function commitQuery(): Person[] | null {
-    const [person] = suggestions;
-    if (!hasQuery) return [];
-    if (!person || suggestions.length > 1) {
-      setQueryError(t(person ? 'newChat.ambiguous' : 'members:invalidEmail'));
-      return null;
-    }
-    selectPerson(person);
-    return [person];
+    if (!search.hasQuery) return [];
+    const person = search.resolveQuery();
+    if (person) selectPerson(person);
+    return person && [person];
   }
 
   async function createChat(): Promise<void> {
@@ -102,9 +86,9 @@ export function NewChatScreen(): ReactElement {
             autoCorrect={false}
             submitBehavior="submit"
             hint={chat.people.length === 0 ? t('newChat.hint') : undefined}
-            value={query}
-            error={queryError}
-            onChangeText={changeQuery}
+            value={search.query}
+            error={search.error}
+            onChangeText={search.changeQuery}
             onSubmitEditing={commitQuery}
           />
           {chat.people.length > 0 && (
@@ -112,21 +96,19 @@ export function NewChatScreen(): ReactElement {
           )}
         </Card>
         <PersonSuggestions
-          people={suggestions}
-          hasQuery={hasQuery && queryError === null}
+          people={search.suggestions}
+          hasQuery={search.hasQuery && search.error === null}
           onAdd={selectPerson}
         />
       </ScreenScrollView>
-      <BottomBar>
+      <BottomBar style={centeredColumn}>
         {chat.error !== null && <FieldError message={chat.error} />}
         <Button
-          label={t(
-            chat.error !== null && chat.threadId !== null ? 'common:retry' : 'newChat.create',
-          )}
+          label={t(isPartlyCreated ? 'common:retry' : 'newChat.create')}
           isLoading={chat.isCreating}
           onPress={createChat}
         />
-        {chat.error !== null && chat.threadId !== null && (
+        {isPartlyCreated && (
           <Button
             variant="text"
             label={t('newChat.openAnyway')}

@@ -5,6 +5,7 @@ import { NotificationBanner } from '../components/notifications/NotificationBann
 import type { PushNotification } from '../domain/api';
 import { useNotificationBanner } from '../hooks/notifications/useNotificationBanner';
 import { usePushRegistration } from '../hooks/notifications/usePushRegistration';
+import { useNotificationOutbox } from '../hooks/settings/useNotificationOutbox';
 import type { ThreadTarget } from '../navigation/routes';
 
 interface NotificationHostProps {
@@ -20,6 +21,7 @@ export function NotificationHost({
   const openTarget = ({ threadId, target }: PushNotification): void => onOpen(threadId, target);
   const { notification, dismiss } = useNotificationBanner(openThreadId, openTarget);
   usePushRegistration();
+  useNotificationOutbox();
 
   if (!notification) return null;
   return (

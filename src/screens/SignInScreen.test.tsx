@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { ALEX, createSyncFixture, pressButtonAsync, renderScreen } from '../../tests/support';
-import { requestCode, updateProfile, verifyCode } from '../services/authentication';
+import type { RequestCodeResponse } from '../domain/api';
+import { requestCode, commitProfile, verifyCode } from '../services/authentication';
+import { RESPONSE_TIMEOUT_MS } from '../utils/timeout';
 import { DisplayNameScreen } from './DisplayNameScreen';
 import { SignInScreen } from './SignInScreen';
 
@@ -97,6 +99,15 @@ describe('SignInScreen', () => {
     expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
   });
 
+  it('offers a new code at once when the entered one has expired', async () => {
+    jest.mocked(verifyCode).mockResolvedValue({ status: 'expired' });
+    await submitEmail();
+
+    await typeCode('481207');
+
+    expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+  });
+
   it('reuses the token when the connection drops after the code was accepted', async () => {
     const { sessionActions } = await submitEmail();
     sessionActions.signIn.mockRejectedValueOnce(new Error('network-request-failed'));
@@ -109,9 +120,50 @@ describe('SignInScreen', () => {
   });
 });
 
+describe('SignInScreen on a stalled connection', () => {
+  /** Returns a function that delivers the response after the timeout. */
+  async function submitEmailUntilTimeout() {
+    let resolveRequest: (response: RequestCodeResponse) => void;
+    jest.mocked(requestCode).mockReturnValue(new Promise((resolve) => (resolveRequest = resolve)));
+    await renderScreen(<SignInScreen />, null);
+    jest.useFakeTimers();
+    fireEvent.changeText(screen.getByLabelText('Email address'), 'alex@example.com');
+    await pressButtonAsync('Send code');
+    await act(() => jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS));
+    return () => act(async () => resolveRequest({ status: 'sent', resendAfterMs: 30_000 }));
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  it('stops waiting after the timeout', async () => {
+    await submitEmailUntilTimeout();
+
+    expect(screen.getByText(/Can’t reach Sheaf/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send code' })).not.toBeBusy();
+  });
+
+  it('asks for the code when the response arrives late', async () => {
+    const deliverResponse = await submitEmailUntilTimeout();
+
+    await deliverResponse();
+
+    expect(screen.getByText('Check your email')).toBeOnTheScreen();
+    expect(screen.queryByText(/Can’t reach Sheaf/)).toBeNull();
+  });
+
+  it('ignores a late response once the address has been edited', async () => {
+    const deliverResponse = await submitEmailUntilTimeout();
+    fireEvent.changeText(screen.getByLabelText('Email address'), 'maya@');
+
+    await deliverResponse();
+
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue('maya@');
+  });
+});
+
 describe('DisplayNameScreen', () => {
   beforeEach(async () => {
-    jest.mocked(updateProfile).mockReset().mockResolvedValue();
+    jest.mocked(commitProfile).mockReset().mockResolvedValue();
     await renderScreen(<DisplayNameScreen />, await createSyncFixture().startDevice());
   });
 
@@ -119,7 +171,17 @@ describe('DisplayNameScreen', () => {
     await pressButtonAsync('Continue');
 
     expect(screen.getByText('Enter your name')).toBeOnTheScreen();
-    expect(updateProfile).not.toHaveBeenCalled();
+    expect(commitProfile).not.toHaveBeenCalled();
+  });
+
+  it('keeps the name and reports a failed save', async () => {
+    jest.mocked(commitProfile).mockRejectedValue(new Error('unavailable'));
+    fireEvent.changeText(screen.getByLabelText('Your name'), 'Alex Rivera');
+
+    await pressButtonAsync('Continue');
+
+    expect(screen.getByText('Something went wrong. Try again.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alex Rivera');
   });
 
   it('saves the trimmed name', async () => {
@@ -128,7 +190,7 @@ describe('DisplayNameScreen', () => {
     await pressButtonAsync('Continue');
 
     await waitFor(() =>
-      expect(updateProfile).toHaveBeenCalledWith(expect.anything(), ALEX.id, {
+      expect(commitProfile).toHaveBeenCalledWith(expect.anything(), ALEX.id, {
         displayName: 'Alex Rivera',
       }),
     );

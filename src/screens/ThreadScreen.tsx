@@ -7,7 +7,7 @@ import { ChatScreen } from './ChatScreen';
 import { DocumentScreen } from './DocumentScreen';
 import { SpreadsheetScreen } from './SpreadsheetScreen';
 import { TaskListScreen } from './TaskListScreen';
-import { ThreadUnavailable } from './thread/ThreadUnavailable';
+import { ThreadGuard } from './thread/ThreadGuard';
 
 // Each thread opened from the sidebar adds a route, so that Back returns to the previous one.
 // Only the latest keep their listeners and editors.
@@ -25,7 +25,7 @@ export function ThreadScreen({
   navigation,
 }: RootScreenProps<'Thread'>): ReactElement | null {
   const { threadId, target } = route.params;
-  const thread = useThread(threadId)?.thread;
+  const title = useThread(threadId)?.thread.title;
   const isRecent = useNavigationState(({ routes }) => {
     const olderRoutes = routes
       .filter(({ name }) => name === 'Thread')
@@ -33,10 +33,15 @@ export function ThreadScreen({
     return olderRoutes.every(({ key }) => key !== route.key);
   });
 
-  useEffect(() => navigation.setOptions({ title: thread?.title }), [navigation, thread?.title]);
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (!isRecent) return null;
-  if (!thread) return <ThreadUnavailable threadId={threadId} />;
-  const ContentScreen = screensByType[thread.type];
-  return <ContentScreen key={threadId} threadId={threadId} target={target} />;
+  return (
+    <ThreadGuard threadId={threadId}>
+      {({ thread: { type } }) => {
+        const ContentScreen = screensByType[type];
+        return <ContentScreen key={threadId} threadId={threadId} target={target} />;
+      }}
+    </ThreadGuard>
+  );
 }

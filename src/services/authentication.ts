@@ -1,4 +1,4 @@
-import { doc, updateDoc } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 
 import type { RequestCodeResponse, User, VerifyCodeResponse } from '../domain/api';
 import { commitWrites } from './commitWrites';
@@ -20,15 +20,6 @@ export function verifyCode(
   code: string,
 ): Promise<VerifyCodeResponse> {
   return callFunction(firebase, 'verifyCode', { email, code });
-}
-
-/** The session's user changes at once. The promise stays pending for as long as the device is offline. */
-export function updateProfile(
-  { firestore }: Firebase,
-  userId: string,
-  fields: ProfileFields,
-): Promise<void> {
-  return updateDoc(doc(firestore, 'users', userId), fields);
 }
 
 /** The session's user changes only once the server has the fields. Rejects when it is unreachable. */

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   configureFonts,
@@ -7,23 +6,38 @@ import {
   useTheme,
   type MD3Theme,
 } from 'react-native-paper';
+import { getOrCreate } from '../domain/maps';
 import { darkColors, lightColors, type AppColors } from './colors';
 import { fontFamilies } from './typography';
 
 export { avatarColors, tones, type ColorName, type Tone } from './colors';
-export { fontFamilies, typography, type FontWeight, type TextVariant } from './typography';
+export {
+  fontFamilies,
+  fontScaleLimits,
+  typography,
+  type FontWeight,
+  type TextVariant,
+} from './typography';
 
 export const spacing = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32 } as const;
 
-export const radii = { small: 8, card: 12, sheet: 20, round: 999 } as const;
+export const radii = { small: 8, card: 12, bubble: 18, sheet: 20, round: 999 } as const;
 
 export const sizes = {
   touchTarget: 44,
   field: 48,
   button: 52,
   iconTile: 44,
+  avatar: 40,
   formWidth: 420,
   contentWidth: 720,
+} as const;
+
+/** The style of content that is centred at a readable width on a wide screen. */
+export const centeredColumn = {
+  width: '100%',
+  maxWidth: sizes.contentWidth,
+  alignSelf: 'center',
 } as const;
 
 export const shadows = {
@@ -48,15 +62,16 @@ export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
 }
 
-/** Maps the current theme to a style sheet. `createStyles` must be a module-level function. */
+/** Returns the style sheet that `createStyles`, from `defineStyles`, has for the current theme. */
 export function useStyles<Styles>(createStyles: (theme: AppTheme) => Styles): Styles {
-  const theme = useAppTheme();
-  return useMemo(() => createStyles(theme), [createStyles, theme]);
+  return createStyles(useAppTheme());
 }
 
-/** Declares the argument of `useStyles`, with the type of `theme` and the result inferred. */
+/** Declares the argument of `useStyles`. Each theme's style sheet is created once. */
 export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: AppTheme) => Styles,
 ): (theme: AppTheme) => Styles {
-  return (theme) => StyleSheet.create(createStyles(theme));
+  const stylesByColors = new Map<AppColors, Styles>();
+  return (theme) =>
+    getOrCreate(stylesByColors, theme.colors, () => StyleSheet.create(createStyles(theme)));
 }

@@ -13,6 +13,13 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
+/** The values of `maxFontSizeMultiplier`, for the system's text size setting. */
+export const fontScaleLimits = {
+  content: 2,
+  /** Headings, and bars that do not scroll and share the screen with the keyboard. */
+  chrome: 1.4,
+} as const;
+
 const { regular, semibold, bold, extrabold } = fontFamilies;
 
 export const typography = {

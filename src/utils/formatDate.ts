@@ -1,15 +1,19 @@
 import { differenceInCalendarDays, differenceInMinutes, isSameYear, parseISO } from 'date-fns';
+import { getOrCreate } from '../domain/maps';
 import { i18n } from '../locales';
 
 const DAYS_PER_WEEK = 7;
 
 function createFormatter(options: Intl.DateTimeFormatOptions): (time: number) => string {
-  let formatter: Intl.DateTimeFormat | undefined;
-  return (time) => {
-    // Constructing a formatter is slow on Hermes, so each is constructed once, on first use.
-    formatter ??= new Intl.DateTimeFormat(undefined, options);
-    return formatter.format(time);
-  };
+  // Constructing a formatter is slow on Hermes. One keeps the time zone that it was constructed in,
+  // so a device that travels while the app runs needs another.
+  const formattersByOffset = new Map<number, Intl.DateTimeFormat>();
+  return (time) =>
+    getOrCreate(
+      formattersByOffset,
+      new Date(time).getTimezoneOffset(),
+      () => new Intl.DateTimeFormat(undefined, options),
+    ).format(time);
 }
 
 /** "9:38 AM" or "09:38", as the device's locale writes it. */

@@ -113,7 +113,7 @@ test('the owner invites an address, withdraws the invitation and changes a role'
   const page = await openApp(alex, { threadId });
   await page.getByRole('button', { name: 'Share' }).tap();
 
-  await page.getByRole('textbox', { name: 'Name or email address' }).fill(email);
+  await page.getByRole('textbox', { name: 'Name or email' }).fill(email);
   await page.getByRole('button', { name: `Add ${email}` }).tap();
   await expect(page.getByText(`Invitation sent to ${email}`)).toBeVisible();
   expect(await listMails(email)).toHaveLength(1);

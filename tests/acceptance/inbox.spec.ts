@@ -155,5 +155,5 @@ test('a removal closes the thread on the screen of the removed member', async ({
 
   await alex.call('removeMember', { threadId, userId: maya.userId });
 
-  await expect(page.getByText('You don’t have access to this')).toBeVisible();
+  await expect(page.getByText('You no longer have access')).toBeVisible();
 });

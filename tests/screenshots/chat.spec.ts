@@ -75,7 +75,7 @@ test('Share, Members and New group chat', async ({ openApp }) => {
   await page.getByText('Invited · 1').waitFor();
   await captureScreen(page, 'share');
 
-  await page.getByRole('textbox', { name: 'Name or email address' }).fill('to');
+  await page.getByRole('textbox', { name: 'Name or email' }).fill('to');
   await page.getByRole('button', { name: 'Add Tom Okafor' }).waitFor();
   await captureScreen(page, 'share-search');
   await page.getByRole('button', { name: /^Change role of Maya/ }).tap();
@@ -92,7 +92,7 @@ test('Share, Members and New group chat', async ({ openApp }) => {
   await captureScreen(page, 'new-chat');
 
   const memberPage = await openApp(team.tom, { threadId: threadIds.launchPlan });
-  await memberPage.getByRole('button', { name: 'Share' }).tap();
+  await memberPage.getByRole('button', { name: 'Members' }).tap();
   await captureScreen(memberPage, 'members-read-only');
 });
 

@@ -4,11 +4,18 @@ import { View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getFirstName } from '../../domain/names';
 import type { Membership, Message } from '../../domain/entities';
 import { createExcerpt } from '../../domain/text';
-import { defineStyles, radii, shadows, spacing, useStyles } from '../../styles/theme';
-import { Badge, Pressable, Text, ThreadTypeTile } from '../common';
+import {
+  defineStyles,
+  fontScaleLimits,
+  radii,
+  shadows,
+  spacing,
+  useStyles,
+} from '../../styles/theme';
+import { describeMember } from '../../utils/describeMember';
+import { Badge, Pressable, SheetHandle, Text, ThreadTypeTile } from '../common';
 import { MemberAvatar } from '../members/MemberAvatar';
 
 const AVATAR_SIZE = 34;
@@ -33,10 +40,9 @@ export function ChatPreviewBar({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const flingGesture = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onOpen);
-  const authorName = getFirstName(author?.displayName ?? '') || t('formerMember');
   const preview = lastMessage
     ? t('previewMessage', {
-        name: isOwnMessage ? t('common:you') : authorName,
+        name: isOwnMessage ? t('common:you') : describeMember(author),
         text: createExcerpt(lastMessage.text),
       })
     : t('previewEmpty');
@@ -46,11 +52,14 @@ export function ChatPreviewBar({
       <View collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <Pressable
           aria-label={t('openChat')}
+          accessibilityValue={
+            unreadCount > 0 ? { text: t('common:unreadCount', { count: unreadCount }) } : undefined
+          }
           accessibilityHint={preview}
           onPress={onOpen}
           style={styles.button}
         >
-          <View style={styles.handle} />
+          <SheetHandle />
           <View style={styles.row}>
             {lastMessage ? (
               <MemberAvatar member={author} size={AVATAR_SIZE} />
@@ -58,10 +67,19 @@ export function ChatPreviewBar({
               <ThreadTypeTile type="chat" size={AVATAR_SIZE} />
             )}
             <View style={styles.titles}>
-              <Text variant="secondary" weight="bold">
+              <Text
+                variant="secondary"
+                weight="bold"
+                maxFontSizeMultiplier={fontScaleLimits.chrome}
+              >
                 {t('title')}
               </Text>
-              <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+              <Text
+                variant="secondary"
+                color="onSurfaceVariant"
+                numberOfLines={1}
+                maxFontSizeMultiplier={fontScaleLimits.chrome}
+              >
                 {preview}
               </Text>
             </View>
@@ -90,13 +108,6 @@ const createStyles = defineStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
-  },
-  handle: {
-    width: 36,
-    height: 4,
-    alignSelf: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.outlineVariant,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },

@@ -11,8 +11,7 @@ import {
 import type { Membership } from '../../domain/entities';
 import { matchesPerson, toPerson } from '../../domain/members/people';
 import { spacing } from '../../styles/theme';
-import { Composer, Icon, IconButton, Text } from '../common';
-import { LengthCounter } from './LengthCounter';
+import { CloseButton, Composer, Icon, Text } from '../common';
 import { MentionSuggestions } from './MentionSuggestions';
 
 interface MentionComposerProps {
@@ -82,23 +81,16 @@ export function MentionComposer({
         <>
           {isEditing && (
             <View style={styles.editingRow}>
-              <Icon name="pencil-outline" size={18} color="primary" />
+              <Icon isInline name="pencil-outline" size={18} color="primary" />
               <Text variant="secondary" weight="semibold" color="primary" style={styles.label}>
                 {editingLabel}
               </Text>
-              <IconButton
-                icon="close"
-                iconSize={20}
-                color="onSurfaceVariant"
-                label={t('cancelEdit')}
-                onPress={() => onCancelEditing?.()}
-              />
+              <CloseButton label={t('cancelEdit')} onPress={() => onCancelEditing?.()} />
             </View>
           )}
           {suggestions.length > 0 && (
             <MentionSuggestions members={suggestions} onSelect={selectMember} />
           )}
-          <LengthCounter text={value} limit={maximumLength} />
         </>
       }
     />

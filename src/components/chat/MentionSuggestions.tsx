@@ -42,7 +42,12 @@ export function MentionSuggestions({ members, onSelect }: MentionSuggestionsProp
 
 const styles = StyleSheet.create({
   // Half a row shows that the list scrolls.
-  list: { flexGrow: 0, maxHeight: sizes.touchTarget * 3.5 },
+  list: {
+    flexGrow: 0,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: sizes.touchTarget * 3.5,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

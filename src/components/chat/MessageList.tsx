@@ -17,8 +17,10 @@ import { useTargetHighlight } from '../../hooks/useTargetHighlight';
 import { defineStyles, shadows, spacing, useStyles } from '../../styles/theme';
 import { Badge, IconButton } from '../common';
 import { HistoryStatus } from './HistoryStatus';
-import { MessageItem, type MessageContext } from './MessageItem';
+import type { MessageContext } from './MessageBody';
+import { MessageItem } from './MessageItem';
 
+const ROWS_ABOVE_TARGET = 2;
 const JUMP_BUTTON_DISTANCE = 240;
 // The list follows new messages only while it is within a tenth of a screen of the end.
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.1 };
@@ -58,10 +60,11 @@ export function MessageList({
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const targetIndex = rows.findIndex((row) => row.message.id === targetMessageId);
   const [initialIndex] = useState(() =>
-    targetIndex === -1 ? rows.findIndex((row) => row.isFirstUnread) : targetIndex,
+    targetIndex === -1
+      ? rows.findIndex((row) => row.isFirstUnread)
+      : Math.max(0, targetIndex - ROWS_ABOVE_TARGET),
   );
   const { highlightedId, onLoad } = useTargetHighlight(listRef, targetMessageId, targetIndex);
-
   const stayAtEnd = useStayAtEnd(listRef);
 
   const scrollToLatest = useCallback(() => listRef.current?.scrollToEnd({ animated: true }), []);
@@ -83,7 +86,7 @@ export function MessageList({
   }
 
   return (
-    <View style={styles.container} onLayout={stayAtEnd}>
+    <View style={styles.container} onLayout={stayAtEnd.onLayout}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -99,12 +102,13 @@ export function MessageList({
         onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
         onLoad={onLoad}
+        onContentSizeChange={stayAtEnd.onContentSizeChange}
         onScroll={reportPosition}
         onCommitLayoutEffect={reportPosition}
       />
       {isFarFromEnd && (
         <View testID="jump-to-latest" style={styles.jump}>
-          <Badge count={unreadCount} />
+          <Badge count={unreadCount} style={styles.jumpBadge} />
           <IconButton
             icon="chevron-down"
             label={t('jumpToLatest')}
@@ -127,6 +131,8 @@ const createStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  // The ring sets the badge off from the user's own bubbles, which have its colour.
+  jumpBadge: { boxShadow: `0 0 0 2px ${colors.surface}` },
   jumpButton: {
     borderWidth: 1,
     borderColor: colors.outlineVariant,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Thread } from '../../domain/entities';
-import { spacing } from '../../styles/theme';
+import { radii, spacing } from '../../styles/theme';
 import { Card, Text, ThreadTypeTile } from '../common';
 
 interface ThreadLinkCardProps {
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: 10,
     paddingRight: spacing.gutter,
-    borderRadius: 18,
+    borderRadius: radii.bubble,
   },
   titles: { flexShrink: 1 },
 });

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
 import { BottomSheet } from './BottomSheet';
-import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
 
 export interface SheetAction extends Omit<RowProps, 'title' | 'trailing'> {
   label: string;
-  isSelected?: boolean;
   onPress: () => void;
 }
 
@@ -26,13 +24,13 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
       <View style={styles.rows}>
         {actions
           .filter((action) => action !== false)
-          .map(({ label, isSelected, onPress, ...rowProps }, actionIndex) => (
+          .map(({ label, onPress, ...rowProps }, actionIndex) => (
             <Row
               key={actionIndex}
               tone="neutral"
               {...rowProps}
               title={label}
-              trailing={isSelected ? <Icon name="check" color="primary" /> : null}
+              trailing={null}
               onPress={() => {
                 sheetProps.onClose();
                 onPress();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { avatarColors, radii } from '../../styles/theme';
+import { avatarColors, radii, sizes } from '../../styles/theme';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -28,7 +28,12 @@ function getAvatarColor(colorKey: string): string | undefined {
   return avatarColors[hash % avatarColors.length];
 }
 
-export function Avatar({ name, colorKey, imageUrl, size = 40 }: AvatarProps): ReactElement {
+export function Avatar({
+  name,
+  colorKey,
+  imageUrl,
+  size = sizes.avatar,
+}: AvatarProps): ReactElement {
   const dimensions = { width: size, height: size };
   if (imageUrl) {
     return <Image aria-hidden source={{ uri: imageUrl }} style={[styles.avatar, dimensions]} />;

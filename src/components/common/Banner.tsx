@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, tones, useAppTheme, type Tone } from '../../styles/theme';
+import { useAlertAnnouncement } from '../../hooks/useAlertAnnouncement';
+import {
+  fontScaleLimits,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  useAppTheme,
+  type Tone,
+} from '../../styles/theme';
+import { CloseButton } from './CloseButton';
 import { Icon, type IconName } from './Icon';
-import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 interface BannerProps {
   message: string;
@@ -28,32 +37,31 @@ export function Banner({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { foreground, background } = tones[tone];
+  const textProps: TextProps = {
+    variant: 'secondary',
+    weight: 'semibold',
+    color: foreground,
+    maxFontSizeMultiplier: fontScaleLimits.chrome,
+  };
+  useAlertAnnouncement(message);
   return (
     <View
       role="alert"
       aria-live="polite"
       style={[styles.banner, isInset && styles.inset, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} size={18} color={foreground} />
-      <Text variant="secondary" weight="semibold" color={foreground} style={styles.message}>
+      <Icon isInline name={icon} size={18} color={foreground} />
+      <Text {...textProps} style={styles.message}>
         {message}
       </Text>
       {action && (
         <Pressable onPress={action.onPress} style={styles.action}>
-          <Text variant="secondary" weight="semibold" color={foreground} style={styles.actionLabel}>
+          <Text {...textProps} style={styles.actionLabel}>
             {action.label}
           </Text>
         </Pressable>
       )}
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          iconSize={18}
-          color={foreground}
-          label={t('dismiss')}
-          onPress={onDismiss}
-        />
-      )}
+      {onDismiss && <CloseButton color={foreground} label={t('dismiss')} onPress={onDismiss} />}
     </View>
   );
 }

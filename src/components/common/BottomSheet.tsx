@@ -14,13 +14,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import {
   defineStyles,
+  fontScaleLimits,
   radii,
   spacing,
   TRANSITION_DURATION_MS,
   useStyles,
 } from '../../styles/theme';
-import { IconButton } from './IconButton';
+import { CloseButton } from './CloseButton';
 import { Overlay } from './Overlay';
+import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 100;
@@ -94,27 +96,26 @@ export function BottomSheet({
         ]}
       >
         <GestureDetector gesture={dragGesture}>
-          <View collapsable={false}>
-            <View style={[styles.handle, isCentered && styles.hiddenHandle]} />
+          <View collapsable={false} style={styles.dragArea}>
+            {!isCentered && <SheetHandle />}
             <View style={styles.header}>
               <View style={styles.titles}>
                 <Text role="heading" variant="title" numberOfLines={2}>
                   {title}
                 </Text>
                 {subtitle !== undefined && (
-                  <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+                  <Text
+                    variant="secondary"
+                    color="onSurfaceVariant"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={fontScaleLimits.chrome}
+                  >
                     {subtitle}
                   </Text>
                 )}
               </View>
               {actions}
-              <IconButton
-                icon="close"
-                iconSize={20}
-                color="onSurfaceVariant"
-                label={t('close')}
-                onPress={dismiss}
-              />
+              <CloseButton label={t('close')} onPress={dismiss} />
             </View>
           </View>
         </GestureDetector>
@@ -148,15 +149,7 @@ const createStyles = defineStyles(({ colors }) => ({
   },
   fullSheet: { flex: 1, maxHeight: 720 },
   centeredSheet: { borderRadius: radii.sheet },
-  handle: {
-    width: 36,
-    height: 4,
-    alignSelf: 'center',
-    marginTop: spacing.sm,
-    borderRadius: radii.round,
-    backgroundColor: colors.outlineVariant,
-  },
-  hiddenHandle: { height: 0 },
+  dragArea: { paddingTop: spacing.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

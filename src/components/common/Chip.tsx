@@ -31,7 +31,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: colors[isSelected ? 'primary' : background] }]}>
-        {icon && <Icon name={icon} size={16} color={foreground} />}
+        {icon && <Icon isInline name={icon} size={16} color={foreground} />}
         <Text variant="secondary" weight="semibold" color={foreground} numberOfLines={1}>
           {label}
         </Text>
@@ -41,7 +41,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center', borderRadius: radii.card },
+  target: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,12 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { sizes, spacing } from '../../styles/theme';
 import { BottomBar } from './BottomBar';
-import { FieldError } from './FieldError';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
+import { LengthStatus } from './LengthStatus';
 import type { TextInputProps } from './TextInput';
 
 const MAX_INPUT_HEIGHT = 132;
@@ -42,11 +41,10 @@ export function Composer({
   leading,
   ...inputProps
 }: ComposerProps): ReactElement {
-  const { t } = useTranslation();
   const { value, placeholder, multiline } = inputProps;
   const [contentHeight, setContentHeight] = useState<number>();
-  const excessLength = value.trim().length - lengthLimit;
-  const canSubmit = value.trim() !== '' && excessLength <= 0;
+  const { length } = value.trim();
+  const canSubmit = length > 0 && length <= lengthLimit;
 
   function submit(): void {
     if (canSubmit) onSubmit();
@@ -68,7 +66,7 @@ export function Composer({
   return (
     <BottomBar>
       {accessory}
-      {excessLength > 0 && <FieldError message={t('charactersOver', { count: excessLength })} />}
+      <LengthStatus length={length} limit={lengthLimit} />
       <View style={styles.row}>
         {leading}
         <InputFrame
@@ -76,7 +74,7 @@ export function Composer({
           submitBehavior={multiline ? 'newline' : 'submit'}
           onSubmitEditing={multiline ? undefined : submit}
           onKeyPress={handleKeyPress}
-          hasError={excessLength > 0}
+          hasError={length > lengthLimit}
           frameStyle={styles.frame}
           style={styles.input}
           {...(multiline && Platform.OS === 'web' ? browserSizing : {})}

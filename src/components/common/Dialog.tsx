@@ -54,6 +54,7 @@ interface DialogActionsProps {
   onCancel: () => void;
 }
 
+/** Cancel and the confirmation, side by side, or stacked when their labels need the width. */
 export function DialogActions({
   confirmation,
   cancelLabel,

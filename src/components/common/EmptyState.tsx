@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, type Tone } from '../../styles/theme';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
@@ -27,11 +28,12 @@ export function EmptyState({
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
       {illustration}
       {icon && <IconTile icon={icon} tone={tone} size={64} />}
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.largeText]}>
         <Text role="heading" variant="title" isCentered>
           {title}
         </Text>
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   text: { maxWidth: 280, gap: 6 },
+  largeText: { maxWidth: 400 },
   actions: { minWidth: 220, gap: spacing.xs },
 });

@@ -2,13 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/theme';
+import {
+  defineStyles,
+  fontScaleLimits,
+  radii,
+  sizes,
+  spacing,
+  useStyles,
+} from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
-
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 interface HeaderProps {
   title: string;
@@ -18,8 +23,8 @@ interface HeaderProps {
   actions?: ReactNode;
   /** Replaces the default, which returns to the previous screen. */
   onBack?: () => void;
-  /** Makes the title a button with this accessible name. */
-  titleAction?: { label: string; onPress: () => void };
+  /** Makes the title a button. `hint` tells a screen reader what it does. */
+  titleAction?: { hint: string; onPress: () => void };
 }
 
 /** The header of a pushed screen, with a round back button. */
@@ -36,22 +41,17 @@ export function Header({
   const navigation = useNavigation();
   const titles = (
     <>
-      <Text
-        role="heading"
-        variant="header"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-      >
+      <Text role="heading" variant="header" numberOfLines={1}>
         {title}
       </Text>
       {subtitle !== undefined && (
         <View style={styles.subtitleRow}>
-          {subtitleIcon && <Icon name={subtitleIcon} size={14} color="onSurfaceVariant" />}
+          {subtitleIcon && <Icon isInline name={subtitleIcon} size={14} color="onSurfaceVariant" />}
           <Text
             variant="caption"
             color="onSurfaceVariant"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={fontScaleLimits.chrome}
             style={styles.subtitle}
           >
             {subtitle}
@@ -71,8 +71,9 @@ export function Header({
       />
       {titleAction ? (
         <Pressable
-          aria-label={titleAction.label}
-          accessibilityHint={subtitle}
+          aria-label={title}
+          accessibilityValue={{ text: subtitle }}
+          accessibilityHint={titleAction.hint}
           onPress={titleAction.onPress}
           style={styles.titles}
         >
@@ -91,6 +92,7 @@ const createStyles = defineStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 60,
+    paddingVertical: 6,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     borderBottomWidth: 1,

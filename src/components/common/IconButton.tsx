@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, useAppTheme, type ColorName } from '../../styles/theme';
 import { Badge } from './Badge';
 import { Gradient } from './Gradient';
@@ -30,10 +31,15 @@ export function IconButton({
   isDisabled,
   style,
 }: IconButtonProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
     <Pressable
       aria-label={label}
+      // A button is one element to a screen reader, which skips the badge's own label.
+      accessibilityValue={
+        badgeCount > 0 ? { text: t('unreadCount', { count: badgeCount }) } : undefined
+      }
       disabled={isDisabled}
       onPress={onPress}
       style={[
@@ -44,11 +50,7 @@ export function IconButton({
     >
       {variant === 'primary' && <Gradient borderRadius={radii.round} />}
       <Icon name={icon} size={iconSize} color={color} />
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <Badge count={badgeCount} />
-        </View>
-      )}
+      <Badge count={badgeCount} style={styles.badge} />
     </Pressable>
   );
 }

@@ -76,6 +76,9 @@ export function Overlay({
                     styles.content,
                     styles[alignment],
                     { paddingTop: insets.top + spacing.md },
+                    alignment === 'center' && {
+                      paddingBottom: Math.max(insets.bottom, spacing.lg),
+                    },
                   ]}
                 >
                   <Pressable
@@ -100,5 +103,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flex: 1, alignItems: 'center', overflow: 'hidden' },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', padding: spacing.lg },
+  center: { justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

@@ -23,7 +23,7 @@ export function Pill({
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: colors[background] }, style]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && <Icon isInline name={icon} size={14} color={foreground} />}
       <Text
         variant="caption"
         weight="semibold"
@@ -33,13 +33,14 @@ export function Pill({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={14} color={foreground} />}
+      {trailingIcon && <Icon isInline name={trailingIcon} size={14} color={foreground} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

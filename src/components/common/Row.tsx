@@ -19,6 +19,8 @@ export interface RowProps {
   trailing?: ReactNode;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Shows a check mark in place of `trailing`. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -31,31 +33,38 @@ export function Row({
   trailing,
   isDestructive,
   isDisabled,
+  isSelected,
   onPress,
 }: RowProps): ReactElement {
-  const hasChevron = onPress !== undefined && trailing === undefined && !isDestructive;
+  const hasChevron =
+    onPress !== undefined && trailing === undefined && !isDestructive && !isSelected;
   const content = (
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} size={ROW_TILE_SIZE} />}
       <View style={styles.text}>
-        <Text weight="medium" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={2}>
+        <Text weight="medium" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={3}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={3}>
+          <Text variant="secondary" color="onSurfaceVariant">
             {subtitle}
           </Text>
         )}
       </View>
-      {trailing}
+      {isSelected ? <Icon name="check" color="primary" /> : trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color="onSurfaceVariant" />}
     </>
   );
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable disabled={isDisabled} onPress={onPress} style={styles.row}>
+    <Pressable
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Pressable>
   );

@@ -10,7 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sizes, spacing } from '../../styles/theme';
+import { centeredColumn, spacing } from '../../styles/theme';
 
 // Leaves the error or hint under a field visible too.
 const FOCUSED_INPUT_MARGIN = 40;
@@ -60,9 +60,7 @@ export function ScreenScrollView({ contentStyle, children }: ScreenScrollViewPro
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
+    ...centeredColumn,
     padding: spacing.gutter,
   },
 });

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/theme';
+import {
+  defineStyles,
+  fontScaleLimits,
+  radii,
+  sizes,
+  spacing,
+  useStyles,
+} from '../../styles/theme';
 import { playHaptic } from '../../utils/haptics';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -45,7 +52,7 @@ export function SegmentedControl<Value extends string>({
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={fontScaleLimits.chrome}
               >
                 {option.label}
               </Text>

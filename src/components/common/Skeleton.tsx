@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -17,10 +17,11 @@ interface SkeletonProps {
   /** `rows` resembles a list of cards, and `text` a page of paragraphs. */
   variant?: 'rows' | 'text';
   count?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The loading state, for when nothing is cached. */
-export function Skeleton({ variant = 'rows', count = 5 }: SkeletonProps): ReactElement {
+export function Skeleton({ variant = 'rows', count = 5, style }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const opacity = useSharedValue(1);
@@ -35,7 +36,7 @@ export function Skeleton({ variant = 'rows', count = 5 }: SkeletonProps): ReactE
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.list, pulseStyle]}
+      style={[styles.list, style, pulseStyle]}
     >
       {Array.from({ length: count }, (_, index) => {
         const width = LINE_WIDTHS[index % LINE_WIDTHS.length];

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/theme';
+import {
+  defineStyles,
+  fontScaleLimits,
+  radii,
+  sizes,
+  spacing,
+  useStyles,
+} from '../../styles/theme';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
 
@@ -43,7 +50,12 @@ export function Snackbar({ content, onDismiss }: SnackbarProps): ReactElement {
       style={[styles.layer, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
     >
       <View role="status" style={styles.snackbar}>
-        <Text color="inverseOnSurface" numberOfLines={3} style={styles.message}>
+        <Text
+          color="inverseOnSurface"
+          numberOfLines={4}
+          maxFontSizeMultiplier={fontScaleLimits.chrome}
+          style={styles.message}
+        >
           {content.message}
         </Text>
         {action && (
@@ -54,7 +66,11 @@ export function Snackbar({ content, onDismiss }: SnackbarProps): ReactElement {
             }}
             style={styles.action}
           >
-            <Text variant="rowTitle" color="inversePrimary">
+            <Text
+              variant="rowTitle"
+              color="inversePrimary"
+              maxFontSizeMultiplier={fontScaleLimits.chrome}
+            >
               {action.label}
             </Text>
           </Pressable>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { defineStyles, spacing, useStyles } from '../../styles/theme';
+import { defineStyles, fontScaleLimits, spacing, useStyles } from '../../styles/theme';
 import { Text } from './Text';
 
 interface TabHeaderProps {
@@ -26,11 +26,16 @@ export function TabHeader({
     <View style={styles.header}>
       <View style={[styles.titleRow, isTitleHidden && styles.hidden]}>
         <View style={styles.titles}>
-          <Text role="heading" variant="screenTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="screenTitle" numberOfLines={1}>
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+            <Text
+              variant="secondary"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              maxFontSizeMultiplier={fontScaleLimits.chrome}
+            >
               {subtitle}
             </Text>
           )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import {
   fontFamilies,
+  fontScaleLimits,
   typography,
   useAppTheme,
   type ColorName,
@@ -9,7 +10,9 @@ import {
   type TextVariant,
 } from '../../styles/theme';
 
-export const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = fontScaleLimits.content;
+
+const HEADING_VARIANTS: readonly TextVariant[] = ['screenTitle', 'title', 'header'];
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,7 +32,9 @@ export function Text({
   const { colors } = useAppTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        fontScaleLimits[HEADING_VARIANTS.includes(variant) ? 'chrome' : 'content']
+      }
       {...textProps}
       style={[
         typography[variant],

@@ -4,8 +4,7 @@ import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { fontFamilies, useAppTheme } from '../../styles/theme';
-import { MAX_FONT_SCALE } from './Text';
+import { fontFamilies, fontScaleLimits, useAppTheme } from '../../styles/theme';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -19,7 +18,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={fontScaleLimits.content}
       {...inputProps}
       style={[styles.input, { color: colors.onSurface }, style]}
     />

@@ -1,13 +1,17 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
+
+// A browser would dismiss on any scroll, also when typing shortens the list.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** The list of threads or of search results. */
 export function InboxList<Item>(listProps: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       // A thread that moves to the top must appear there, not above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

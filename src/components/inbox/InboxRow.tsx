@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { defineStyles, spacing, useStyles } from '../../styles/theme';
 import type { InboxItem } from '../../sync/types';
 import { describeInboxItem } from '../../utils/describeInboxItem';
@@ -24,6 +25,7 @@ export const InboxRow = memo(function InboxRow({
 }: InboxRowProps): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { thread, membership, unreadCount, pendingCount } = item;
   const summary = describeInboxItem(item);
   const time = formatActivityTime(item.lastActivityAt, now);
@@ -36,6 +38,34 @@ export const InboxRow = memo(function InboxRow({
     summary,
     time,
   ];
+  const textProps = isLargeText ? { numberOfLines: 2 } : { numberOfLines: 1, style: styles.fill };
+
+  const title = (
+    <Text variant="rowTitle" weight={unreadCount > 0 ? 'bold' : 'semibold'} {...textProps}>
+      {thread.title}
+    </Text>
+  );
+  const summaryText = (
+    <Text variant="secondary" color="onSurfaceVariant" {...textProps}>
+      {summary}
+    </Text>
+  );
+  const timeStatus = (
+    <>
+      {membership.isMuted && (
+        <Icon isInline name="bell-off-outline" size={14} color="onSurfaceVariant" />
+      )}
+      <Text variant="caption" color="onSurfaceVariant">
+        {time}
+      </Text>
+    </>
+  );
+  const markers = (
+    <>
+      {pendingCount > 0 && <Pill tone="warning" icon="cloud-upload-outline" label={t('pending')} />}
+      <Badge count={unreadCount} />
+    </>
+  );
 
   return (
     <Card
@@ -48,33 +78,28 @@ export const InboxRow = memo(function InboxRow({
       style={[styles.card, isSelected && styles.selectedCard]}
     >
       <ThreadTypeTile type={thread.type} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text
-            variant="rowTitle"
-            weight={unreadCount > 0 ? 'bold' : 'semibold'}
-            numberOfLines={1}
-            style={styles.text}
-          >
-            {thread.title}
-          </Text>
-          {membership.isMuted && (
-            <Icon name="bell-off-outline" size={14} color="onSurfaceVariant" />
-          )}
-          <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
-            {time}
-          </Text>
+      {isLargeText ? (
+        <View style={styles.lines}>
+          {title}
+          {summaryText}
+          <View style={[styles.line, styles.statusLine]}>
+            {timeStatus}
+            <View style={styles.fill} />
+            {markers}
+          </View>
         </View>
-        <View style={styles.line}>
-          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.text}>
-            {summary}
-          </Text>
-          {pendingCount > 0 && (
-            <Pill tone="warning" icon="cloud-upload-outline" label={t('pending')} />
-          )}
-          <Badge count={unreadCount} />
+      ) : (
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            {title}
+            {timeStatus}
+          </View>
+          <View style={styles.line}>
+            {summaryText}
+            {markers}
+          </View>
         </View>
-      </View>
+      )}
     </Card>
   );
 });
@@ -84,5 +109,6 @@ const createStyles = defineStyles(({ colors }) => ({
   selectedCard: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
   lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22 },
-  text: { flex: 1 },
+  statusLine: { flexWrap: 'wrap', marginTop: 2 },
+  fill: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { THREAD_TYPES, type ThreadType } from '../../domain/entities';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../styles/theme';
 import { BottomSheet, Card, Row, Text, ThreadTypeTile } from '../common';
 
@@ -13,6 +14,7 @@ interface NewSheetProps {
 
 export function NewSheet({ onCreate, onImport, onClose }: NewSheetProps): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
+  const isLargeText = useIsLargeText();
   return (
     <BottomSheet title={t('new.title')} onClose={onClose}>
       <View style={styles.grid}>
@@ -24,15 +26,15 @@ export function NewSheet({ onCreate, onImport, onClose }: NewSheetProps): ReactE
               onClose();
               onCreate(type);
             }}
-            style={styles.option}
+            style={isLargeText ? styles.optionRow : styles.optionTile}
           >
             <ThreadTypeTile type={type} />
-            <Text variant="rowTitle" style={styles.name}>
-              {t(`common:threadType.${type}`)}
-            </Text>
-            <Text variant="secondary" color="onSurfaceVariant">
-              {t(`new.description.${type}`)}
-            </Text>
+            <View style={styles.text}>
+              <Text variant="rowTitle">{t(`common:threadType.${type}`)}</Text>
+              <Text variant="secondary" color="onSurfaceVariant">
+                {t(`new.description.${type}`)}
+              </Text>
+            </View>
           </Card>
         ))}
       </View>
@@ -53,7 +55,8 @@ export function NewSheet({ onCreate, onImport, onClose }: NewSheetProps): ReactE
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  option: { flexGrow: 1, flexBasis: '40%', padding: 14 },
-  name: { marginTop: 10 },
+  optionTile: { flexGrow: 1, flexBasis: '40%', gap: 10, padding: 14 },
+  optionRow: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flexShrink: 1 },
   importRow: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
 });

@@ -26,7 +26,7 @@ export function MemberRow({ member, isUser, isBusy, onManage }: MemberRowProps):
       avatar={<MemberAvatar member={member} />}
       title={isUser ? t('common:you') : name}
       subtitle={member.email}
-      trailing={
+      status={
         onManage ? (
           <Pressable
             aria-label={t('changeRole', { name, role })}

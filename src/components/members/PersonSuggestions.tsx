@@ -4,8 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Person } from '../../domain/members/people';
 import { spacing, useAppTheme } from '../../styles/theme';
-import { Avatar, Pill, Pressable, RowGroup, Text } from '../common';
-import { AddressAvatar } from './AddressAvatar';
+import { Avatar, IconAvatar, Pill, Pressable, RowGroup, Text } from '../common';
 import { PERSON_AVATAR_SIZE, PersonRow } from './PersonRow';
 
 interface PersonSuggestionsProps {
@@ -46,12 +45,12 @@ export function PersonSuggestions({
                 name ? (
                   <Avatar name={name} colorKey={userId ?? email} imageUrl={avatarUrl} />
                 ) : (
-                  <AddressAvatar />
+                  <IconAvatar icon="email-outline" />
                 )
               }
               title={name || email}
               subtitle={name ? email : t('newAddress')}
-              trailing={
+              status={
                 busyEmail === email ? (
                   <ActivityIndicator color={colors.primary} />
                 ) : (

@@ -6,9 +6,10 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { PushNotification } from '../../domain/api';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, shadows, sizes, spacing, TRANSITION_DURATION_MS } from '../../styles/theme';
 import { describeNotification } from '../../utils/describeNotification';
-import { Avatar, Card, IconButton, Pressable, Text } from '../common';
+import { Avatar, Card, CloseButton, Pressable, Text } from '../common';
 
 interface NotificationBannerProps {
   notification: PushNotification;
@@ -23,6 +24,7 @@ export function NotificationBanner({
 }: NotificationBannerProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { title, body } = describeNotification(notification);
   const label = `${title}. ${body}`;
   const flingGesture = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onDismiss);
@@ -44,18 +46,16 @@ export function NotificationBanner({
                 <Text variant="rowTitle" numberOfLines={1}>
                   {title}
                 </Text>
-                <Text variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+                <Text
+                  variant="secondary"
+                  color="onSurfaceVariant"
+                  numberOfLines={isLargeText ? 4 : 2}
+                >
                   {body}
                 </Text>
               </View>
             </Pressable>
-            <IconButton
-              icon="close"
-              iconSize={18}
-              color="onSurfaceVariant"
-              label={t('dismiss')}
-              onPress={onDismiss}
-            />
+            <CloseButton label={t('dismiss')} onPress={onDismiss} />
           </Card>
         </Animated.View>
       </GestureDetector>

@@ -45,7 +45,6 @@ export function CodeInput({
                 variant="screenTitle"
                 weight="bold"
                 color={isDisabled ? 'onSurfaceVariant' : 'onSurface'}
-                maxFontSizeMultiplier={1.3}
               >
                 {value[index]}
               </Text>

@@ -80,9 +80,11 @@ const styles = StyleSheet.create({
   paste: { alignSelf: 'center' },
   errorRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { sizes, spacing } from '../../styles/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { fontScaleLimits, sizes, spacing } from '../../styles/theme';
 import { Screen, ScreenScrollView, Text } from '../common';
 import { AppMark } from '../common/AppMark';
 
@@ -14,14 +15,15 @@ interface SignInLayoutProps {
 }
 
 export function SignInLayout({ title, message, email, children }: SignInLayoutProps): ReactElement {
-  // The mark gives up its space to the keyboard, so that the button stays visible on small phones.
+  // The mark gives its space to the keyboard and to large text, so that the button stays visible.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isLargeText = useIsLargeText();
   return (
     <Screen background="surface">
       <ScreenScrollView contentStyle={styles.content}>
         <View style={styles.upperSpace} />
         <View style={styles.introduction}>
-          {!isKeyboardVisible && <AppMark />}
+          {!isKeyboardVisible && !isLargeText && <AppMark />}
           <View style={styles.text}>
             <Text role="heading" variant="screenTitle" isCentered style={styles.title}>
               {title}
@@ -30,7 +32,7 @@ export function SignInLayout({ title, message, email, children }: SignInLayoutPr
               {message}
             </Text>
             {email !== undefined && (
-              <Text variant="rowTitle" isCentered>
+              <Text variant="rowTitle" isCentered maxFontSizeMultiplier={fontScaleLimits.chrome}>
                 {email}
               </Text>
             )}

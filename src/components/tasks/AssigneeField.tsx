@@ -6,7 +6,7 @@ import { getShortNames } from '../../domain/chat/mentions';
 import type { Membership } from '../../domain/entities';
 import { matchesPerson, sortMembers, toPerson } from '../../domain/members/people';
 import { defineStyles, radii, spacing, useStyles } from '../../styles/theme';
-import { Icon, Pressable, SearchField, Text } from '../common';
+import { IconAvatar, Pressable, SearchField, Text } from '../common';
 import { MemberAvatar } from '../members/MemberAvatar';
 
 const AVATAR_SIZE = 44;
@@ -87,9 +87,7 @@ export function AssigneeField({
           isSelected={!members.some((member) => member.userId === value)}
           onPress={() => onChange(null)}
         >
-          <View style={styles.nobody}>
-            <Icon name="account-off-outline" color="onSurfaceVariant" />
-          </View>
+          <IconAvatar icon="account-off-outline" size={AVATAR_SIZE} />
         </AssigneeOption>
         {matches.map((member) => (
           <AssigneeOption
@@ -113,7 +111,8 @@ const createStyles = defineStyles(({ colors }) => ({
   options: { marginHorizontal: -spacing.gutter },
   optionsContent: { paddingHorizontal: spacing.sm },
   option: {
-    width: 68,
+    minWidth: 68,
+    maxWidth: 140,
     alignItems: 'center',
     gap: 2,
     padding: spacing.xs,
@@ -121,12 +120,4 @@ const createStyles = defineStyles(({ colors }) => ({
   },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.surface, borderRadius: radii.round },
   selectedRing: { borderColor: colors.primary },
-  nobody: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.surfaceVariant,
-  },
 }));

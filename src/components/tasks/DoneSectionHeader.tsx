@@ -39,19 +39,23 @@ export function DoneSectionHeader({
           {t('doneSection', { doneCount: section.count })}
         </Text>
         <Icon
+          isInline
           name={section.isExpanded ? 'chevron-down' : 'chevron-right'}
           size={16}
           color="onSurfaceVariant"
         />
       </Pressable>
-      {canEdit &&
-        bulkActions.map(({ label, onPress }) => (
-          <Pressable key={label} onPress={onPress} style={styles.button}>
-            <Text variant="secondary" weight="semibold" color="primary">
-              {label}
-            </Text>
-          </Pressable>
-        ))}
+      {canEdit && (
+        <View style={styles.bulkActions}>
+          {bulkActions.map(({ label, onPress }) => (
+            <Pressable key={label} onPress={onPress} style={styles.button}>
+              <Text variant="secondary" weight="semibold" color="primary">
+                {label}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -71,5 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.small,
   },
+  bulkActions: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   toggle: { flexGrow: 1 },
 });

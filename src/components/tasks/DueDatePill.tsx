@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getDueGroup, type DueGroup } from '../../domain/tasks/dueDates';
 import { useNow } from '../../hooks/useNow';
@@ -17,7 +17,7 @@ export function DueDatePill({ dueDate }: { dueDate: string }): ReactElement {
   const date = formatCalendarDate(dueDate, now);
   const isOverdue = group === 'overdue';
   return (
-    <View aria-label={t(isOverdue ? 'overdue' : 'due', { date })}>
+    <View aria-label={t(isOverdue ? 'overdue' : 'due', { date })} style={styles.frame}>
       <Pill
         label={date}
         tone={TONES[group]}
@@ -26,3 +26,5 @@ export function DueDatePill({ dueDate }: { dueDate: string }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { flexShrink: 1 } });

@@ -78,5 +78,11 @@ const createStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.small,
   },
   doneText: { textDecorationLine: 'line-through' },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 3,
+  },
 }));

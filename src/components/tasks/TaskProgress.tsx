@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import {
+  centeredColumn,
   defineStyles,
+  fontScaleLimits,
   radii,
-  sizes,
   spacing,
   TRANSITION_DURATION_MS,
   useStyles,
@@ -46,6 +47,7 @@ export function TaskProgress({ doneCount, totalCount }: TaskProgressProps): Reac
         variant="secondary"
         weight="semibold"
         color={doneCount === totalCount ? 'primary' : 'onSurfaceVariant'}
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
         style={styles.label}
       >
         {label}
@@ -56,9 +58,7 @@ export function TaskProgress({ doneCount, totalCount }: TaskProgressProps): Reac
 
 const createStyles = defineStyles(({ colors }) => ({
   row: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
+    ...centeredColumn,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 
-import { getFirstName } from '../../domain/names';
 import type { Membership, Task } from '../../domain/entities';
 import { isActiveMember } from '../../domain/permissions';
 import { TASK_MOVES } from '../../domain/tasks/taskEdits';
@@ -10,6 +9,7 @@ import type { DragHandlers } from '../../hooks/tasks/useDragReorder';
 import type { TaskActions } from '../../hooks/tasks/useTaskActions';
 import { useNow } from '../../hooks/useNow';
 import { defineStyles, shadows, spacing, useStyles } from '../../styles/theme';
+import { describeMember } from '../../utils/describeMember';
 import { formatRelativeTime } from '../../utils/formatDate';
 import { Text } from '../common';
 import { MemberAvatar } from '../members/MemberAvatar';
@@ -35,13 +35,12 @@ interface TaskRowProps {
 }
 
 function CompletionLabel({ task, context }: Pick<TaskRowProps, 'task' | 'context'>): ReactElement {
-  const { t } = useTranslation(['common', 'chat']);
+  const { t } = useTranslation();
   const now = useNow();
   const member = context.members.find(({ userId }) => userId === task.doneBy);
-  const otherName = getFirstName(member?.displayName ?? '') || t('chat:formerMember');
-  const name = task.doneBy === context.userId ? t('you') : otherName;
+  const name = task.doneBy === context.userId ? t('you') : describeMember(member);
   return (
-    <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+    <Text variant="secondary" color="onSurfaceVariant">
       {`${name} · ${formatRelativeTime(task.doneAt ?? now, now)}`}
     </Text>
   );

@@ -8,8 +8,9 @@ import { useDragReorder } from '../../hooks/tasks/useDragReorder';
 import { useScrollAnchor } from '../../hooks/tasks/useScrollAnchor';
 import type { TaskListItem } from '../../hooks/tasks/useTaskSections';
 import { useTargetHighlight } from '../../hooks/useTargetHighlight';
-import { sizes, spacing } from '../../styles/theme';
+import { spacing } from '../../styles/theme';
 import { DoneSectionHeader, type DoneSectionHandlers } from './DoneSectionHeader';
+import { TaskListCell } from './TaskListCell';
 import { TaskRow, type TaskRowContext } from './TaskRow';
 
 const SHIFT_TRANSITION = { transitionProperty: 'transform', transitionDuration: 150 } as const;
@@ -99,22 +100,23 @@ export function TaskRows({
     ({ item, index }: ListRenderItemInfo<TaskListItem>) => (
       <Animated.View
         style={[
-          styles.cell,
           { transform: [{ translateY: drag ? getRowShift(index, drag) : 0 }] },
           drag && !isMotionReduced && SHIFT_TRANSITION,
           drag?.fromIndex === index && styles.hidden,
         ]}
       >
-        {'type' in item ? (
-          <DoneSectionHeader section={item} canEdit={context.canEdit} handlers={doneHandlers} />
-        ) : (
-          <TaskRow
-            task={item}
-            context={context}
-            dragHandlers={dragHandlers}
-            emphasis={item.id === highlightedId ? 'highlighted' : undefined}
-          />
-        )}
+        <TaskListCell>
+          {'type' in item ? (
+            <DoneSectionHeader section={item} canEdit={context.canEdit} handlers={doneHandlers} />
+          ) : (
+            <TaskRow
+              task={item}
+              context={context}
+              dragHandlers={dragHandlers}
+              emphasis={item.id === highlightedId ? 'highlighted' : undefined}
+            />
+          )}
+        </TaskListCell>
       </Animated.View>
     ),
     [context, doneHandlers, drag, dragHandlers, highlightedId, isMotionReduced],
@@ -138,14 +140,14 @@ export function TaskRows({
       />
       {liftedItem && !('type' in liftedItem) && (
         <Animated.View aria-hidden style={[styles.liftedLayer, liftedStyle]}>
-          <View style={styles.cell}>
+          <TaskListCell>
             <TaskRow
               task={liftedItem}
               context={context}
               dragHandlers={dragHandlers}
               emphasis="lifted"
             />
-          </View>
+          </TaskListCell>
         </Animated.View>
       )}
     </View>
@@ -154,13 +156,6 @@ export function TaskRows({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  cell: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
-  },
   hidden: { opacity: 0 },
   liftedLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

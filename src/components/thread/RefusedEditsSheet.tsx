@@ -33,14 +33,14 @@ export function RefusedEditsSheet({
         variant="secondary"
         label={t('refused.discard')}
         onPress={onDiscard}
-        style={styles.fill}
+        style={styles.button}
       />
       {allText !== '' && (
         <Button
           icon="content-copy"
           label={t('refused.copyAll')}
           onPress={() => onCopy(allText)}
-          style={styles.fill}
+          style={styles.button}
         />
       )}
     </BottomBar>
@@ -86,8 +86,8 @@ export function RefusedEditsSheet({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  footer: { flexDirection: 'row', paddingHorizontal: spacing.gutter },
+  button: { flexGrow: 1, minWidth: '45%' },
+  footer: { flexDirection: 'row', flexWrap: 'wrap-reverse', paddingHorizontal: spacing.gutter },
   edit: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   editText: { flex: 1, gap: spacing.xs },
 });

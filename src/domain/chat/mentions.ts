@@ -50,7 +50,9 @@ export function findMentions(text: string, members: readonly NamedMember[]): Men
     const matches = candidates.filter(({ name }) => isNameAt(text, start + 1, name));
     const nameLength = matches[0]?.name.length;
     if (nameLength === undefined) continue;
-    const userIds = matches.filter(({ name }) => name.length === nameLength).map((m) => m.userId);
+    const userIds = matches
+      .filter(({ name }) => name.length === nameLength)
+      .map(({ userId }) => userId);
     mentions.push({ start, end: start + 1 + nameLength, userIds });
   }
   return mentions;

@@ -34,7 +34,9 @@ export function splitIntoSegments(
 
   const segments: TextSegment[] = [];
   let index = 0;
-  for (const { start, end, segment } of [...links, ...mentions].sort((a, b) => a.start - b.start)) {
+  for (const { start, end, segment } of [...links, ...mentions].sort(
+    (left, right) => left.start - right.start,
+  )) {
     if (start < index) continue;
     segments.push({ type: 'text', text: text.slice(index, start) }, segment);
     index = end;

@@ -16,7 +16,9 @@ export function toPerson({ email, displayName, userId, avatarUrl }: Membership):
 export function sortMembers(members: readonly Membership[], userId: string): Membership[] {
   const getRank = (member: Membership): number =>
     member.userId === userId ? -1 : ROLE_RANKS[member.role];
-  return [...members].sort((a, b) => getRank(a) - getRank(b) || a.joinedAt - b.joinedAt);
+  return [...members].sort(
+    (left, right) => getRank(left) - getRank(right) || left.joinedAt - right.joinedAt,
+  );
 }
 
 /** Keeps the first person with each address. */

@@ -8,6 +8,7 @@ import { LIMITS } from '../../domain/limits';
 import type { Person } from '../../domain/members/people';
 import { addMember } from '../../services/members';
 import { describeAddResult } from '../../utils/describeAddResult';
+import { useOnlineAction } from '../useOnlineAction';
 
 interface NewChat {
   name: string;
@@ -33,6 +34,7 @@ export function useNewChat(): NewChat {
   const { firebase } = useDependencies();
   const { syncClient } = useSession();
   const showSnackbar = useSnackbar();
+  const { runAction } = useOnlineAction();
   const [name, setName] = useState('');
   const [people, setPeople] = useState<readonly Person[]>([]);
   const [threadId, setThreadId] = useState<string | null>(null);
@@ -54,13 +56,19 @@ export function useNewChat(): NewChat {
   async function addPeople(chatId: string, newMembers: readonly Person[]): Promise<string | null> {
     const invitees: Person[] = [];
     for (const person of newMembers) {
-      await syncClient.waitUntilSynced(chatId);
-      const response = await addMember(firebase, chatId, person.email, 'editor');
-      if (response.status === 'threadFull' || response.status === 'rateLimited') {
-        return describeAddResult(response, person);
-      }
-      if (response.status === 'invited') invitees.push(person);
-      deselectPerson(person.email);
+      let refusal: string | null = null;
+      const addPerson = async (): Promise<void> => {
+        const response = await addMember(firebase, chatId, person.email, 'editor');
+        if (response.status === 'threadFull' || response.status === 'rateLimited') {
+          refusal = describeAddResult(response, person);
+          return;
+        }
+        if (response.status === 'invited') invitees.push(person);
+        deselectPerson(person.email);
+      };
+      const failure = await runAction(addPerson, { threadId: chatId });
+      if (failure !== null) return t('newChat.addFailed');
+      if (refusal !== null) return refusal;
     }
     const [invitee] = invitees;
     if (invitee) {
@@ -83,7 +91,7 @@ export function useNewChat(): NewChat {
     setThreadId(chatId);
     setError(null);
     setIsCreating(true);
-    const failure = await addPeople(chatId, newMembers).catch(() => t('newChat.addFailed'));
+    const failure = await addPeople(chatId, newMembers);
     setError(failure);
     setIsCreating(false);
     return failure === null ? chatId : null;

@@ -11,25 +11,40 @@ export function getDistanceFromEnd<Item>(list: FlashListRef<Item>, viewportHeigh
   return contentEnd - list.getAbsoluteLastScrollOffset() - viewportHeight;
 }
 
+interface StayAtEndHandlers {
+  /** For the view around the list. */
+  onLayout: (event: LayoutChangeEvent) => void;
+  /** For the list. */
+  onContentSizeChange: () => void;
+}
+
 /**
- * Returns an `onLayout` handler that keeps a list at its end while the keyboard or a growing
- * composer takes space from it. A list that is scrolled elsewhere does not move.
+ * Keeps a list at its end while the keyboard, a growing composer or a rotation takes space from it.
+ * A list that is scrolled elsewhere does not move.
  */
 export function useStayAtEnd<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-): (event: LayoutChangeEvent) => void {
+): StayAtEndHandlers {
   const heightRef = useRef(0);
   const lastScrollTimeRef = useRef(0);
+  const isResizing = (): boolean => Date.now() - lastScrollTimeRef.current < RESIZE_INTERVAL_MS;
 
-  return ({ nativeEvent: { layout } }) => {
-    const list = listRef.current;
-    const previousHeight = heightRef.current;
-    heightRef.current = layout.height;
-    if (!list || layout.height >= previousHeight) return;
-
-    const isResizing = Date.now() - lastScrollTimeRef.current < RESIZE_INTERVAL_MS;
-    if (!isResizing && getDistanceFromEnd(list, previousHeight) > END_TOLERANCE) return;
+  function scrollToEnd(): void {
     lastScrollTimeRef.current = Date.now();
-    list.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  return {
+    onLayout({ nativeEvent: { layout } }) {
+      const list = listRef.current;
+      const previousHeight = heightRef.current;
+      heightRef.current = layout.height;
+      if (!list || layout.height >= previousHeight) return;
+      if (isResizing() || getDistanceFromEnd(list, previousHeight) <= END_TOLERANCE) scrollToEnd();
+    },
+    // A change of width wraps the rows again, which the list measures after the resize.
+    onContentSizeChange() {
+      if (isResizing()) scrollToEnd();
+    },
   };
 }

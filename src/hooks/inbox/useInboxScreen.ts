@@ -9,6 +9,7 @@ import type { InboxItem } from '../../sync/types';
 import { getFirstName } from '../../domain/names';
 import { useInbox } from '../sync';
 import { useOpenThread, type OpenThread } from '../useOpenThread';
+import { useUnreadThreadCount } from './useUnreadThreadCount';
 
 interface InboxScreenState {
   isLoaded: boolean;
@@ -18,11 +19,12 @@ interface InboxScreenState {
   openItem: OpenThread;
 }
 
-export function useInboxScreen(selectedThreadId: string | null): InboxScreenState {
+export function useInboxScreen(): InboxScreenState {
   const { t } = useTranslation(['inbox', 'common']);
   const { user, syncClient } = useSession();
   const { isLoaded, items: allItems } = useInbox();
   const { filter } = useInboxCriteria();
+  const unreadCount = useUnreadThreadCount();
   const navigation = useNavigation();
   const openThread = useOpenThread();
 
@@ -33,13 +35,11 @@ export function useInboxScreen(selectedThreadId: string | null): InboxScreenStat
 
   function getSubtitle(): string {
     if (allItems.length === 0) return t('welcome', { name: getFirstName(user.displayName) });
-    const count = allItems.filter((item) => item.unreadCount > 0).length;
-    return count > 0 ? t('common:unreadCount', { count }) : t('caughtUp');
+    return unreadCount > 0 ? t('common:unreadCount', { count: unreadCount }) : t('caughtUp');
   }
 
   const openItem = useCallback<OpenThread>(
     (threadId, target) => {
-      if (threadId === selectedThreadId && !target) return;
       Keyboard.dismiss();
       const type = syncClient.inbox.getState().itemsById.get(threadId)?.thread.type;
       if (type !== 'document' || target?.collection !== 'cells')
@@ -47,7 +47,7 @@ export function useInboxScreen(selectedThreadId: string | null): InboxScreenStat
       const { sheetId } = parseCellId(target.id);
       navigation.dispatch(StackActions.push('EmbeddedSheet', { threadId, sheetId, target }));
     },
-    [navigation, openThread, selectedThreadId, syncClient],
+    [navigation, openThread, syncClient],
   );
 
   return { isLoaded, items, subtitle: getSubtitle(), openItem };

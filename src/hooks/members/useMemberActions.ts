@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../context/DependenciesContext';
-import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import type { GrantableRole } from '../../domain/api';
 import type { Membership } from '../../domain/entities';
@@ -24,7 +23,6 @@ export interface MemberActions {
 export function useMemberActions(threadId: string): MemberActions {
   const { t } = useTranslation('members');
   const { firebase } = useDependencies();
-  const { syncClient } = useSession();
   const showSnackbar = useSnackbar();
   const { runAction } = useOnlineAction();
   const [busyEmail, setBusyEmail] = useState<string | null>(null);
@@ -32,8 +30,7 @@ export function useMemberActions(threadId: string): MemberActions {
   /** Resolves with the message for a failure, or with null. */
   async function runRequest(email: string, request: () => Promise<void>): Promise<string | null> {
     setBusyEmail(email);
-    // A thread that was just created may not have reached the server yet.
-    const failure = await runAction(() => syncClient.waitUntilSynced(threadId).then(request));
+    const failure = await runAction(request, { threadId });
     setBusyEmail(null);
     return failure;
   }

@@ -2,35 +2,40 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
-import { useSnackbar } from '../../context/SnackbarContext';
 import { displayNameSchema } from '../../domain/api';
-import { updateProfile } from '../../services/authentication';
+import { commitProfile } from '../../services/authentication';
+import { useOnlineAction } from '../useOnlineAction';
 
 interface DisplayNameForm {
   name: string;
   error: string | null;
+  isSaving: boolean;
   changeName: (name: string) => void;
   saveName: () => void;
 }
 
+/** The form stays until the server has the name, since other members read it from there. */
 export function useDisplayNameForm(): DisplayNameForm {
-  const { t } = useTranslation(['signIn', 'common']);
+  const { t } = useTranslation('signIn');
   const { firebase } = useDependencies();
   const { user } = useSession();
-  const showSnackbar = useSnackbar();
+  const { isRunning, error, runAction } = useOnlineAction();
   const [name, changeName] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const { data: displayName } = displayNameSchema.safeParse(name);
 
   function saveName(): void {
     setWasSubmitted(true);
-    if (displayName === undefined) return;
-    // The session shows the name at once. A refusal reverts it, which brings this form back.
-    updateProfile(firebase, user.id, { displayName }).catch(() =>
-      showSnackbar({ message: t('common:somethingWentWrong') }),
-    );
+    if (displayName === undefined || isRunning) return;
+    void runAction(() => commitProfile(firebase, user.id, { displayName }));
   }
 
-  const error = wasSubmitted && displayName === undefined ? t('name.required') : null;
-  return { name, error, changeName, saveName };
+  const isMissing = wasSubmitted && displayName === undefined;
+  return {
+    name,
+    error: isMissing ? t('name.required') : error,
+    isSaving: isRunning,
+    changeName,
+    saveName,
+  };
 }

@@ -9,6 +9,7 @@ import { requestCode, verifyCode } from '../../services/authentication';
 import { extractSignInCode } from '../../utils/extractSignInCode';
 import { formatCountdown } from '../../utils/formatDate';
 import { playHaptic } from '../../utils/haptics';
+import { raceTimeout, RESPONSE_TIMEOUT_MS } from '../../utils/timeout';
 import { useCountdown } from '../useCountdown';
 
 type Failure =
@@ -48,13 +49,17 @@ export function useSignIn(): SignInForm {
   const [lockDurationMs, startLock] = useCountdown();
   // A code works once, so its token is kept for a retry if the connection drops after verifying.
   const verification = useRef<{ code: string; customToken: string } | null>(null);
+  // The address that a code is awaited for. A response is outdated once this has changed.
+  const requestedAddress = useRef<string | null>(null);
   const isLocked = lockDurationMs > 0;
 
+  /** After a timeout the form is usable again, and a late response still counts. */
   async function runRequest(request: 'send' | 'verify', run: () => Promise<void>): Promise<void> {
     if (activeRequest !== null || isLocked) return;
     setActiveRequest(request);
     setFailure(null);
-    await run().catch(() => setFailure({ kind: 'unreachable' }));
+    const outcome = await raceTimeout(run(), RESPONSE_TIMEOUT_MS).catch(() => 'failed');
+    if (outcome !== undefined) setFailure({ kind: 'unreachable' });
     setActiveRequest(null);
   }
 
@@ -62,7 +67,11 @@ export function useSignIn(): SignInForm {
     const { data: address } = emailSchema.safeParse(email);
     if (address === undefined) return setFailure({ kind: 'invalidEmail' });
     await runRequest('send', async () => {
+      requestedAddress.current = address;
       const response = await requestCode(firebase, address);
+      if (requestedAddress.current !== address) return;
+      requestedAddress.current = null;
+      setFailure(null);
       if (response.status === 'locked') return startLock(response.retryAfterMs);
       if (response.status === 'sent' && step === 'code')
         showSnackbar({ message: t('code.resent') });
@@ -84,7 +93,11 @@ export function useSignIn(): SignInForm {
         return signIn(response.customToken);
       }
       playHaptic('error');
-      if (response.status === 'expired') setFailure({ kind: 'expired' });
+      if (response.status === 'expired') {
+        setFailure({ kind: 'expired' });
+        // A code whose response was lost is used up, however recently it was sent.
+        startResendDelay(0);
+      }
       if (response.status === 'incorrect')
         setFailure({ kind: 'incorrect', remainingAttempts: response.remainingAttempts });
       if (response.status === 'locked') {
@@ -121,6 +134,7 @@ export function useSignIn(): SignInForm {
     setEmail(nextEmail);
     setFailure(null);
     verification.current = null;
+    requestedAddress.current = null;
     // A lock applies to one address.
     startLock(0);
   }

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../context/SessionContext';
-import { useSnackbar } from '../../context/SnackbarContext';
 import type { Task } from '../../domain/entities';
 import { hasPermission } from '../../domain/permissions';
 import { groupByDueDate, type DueGroup } from '../../domain/tasks/dueDates';
@@ -12,6 +11,7 @@ import { playHaptic } from '../../utils/haptics';
 import { useInbox, useIsOnline } from '../sync';
 import { useNow } from '../useNow';
 import { useAssignedTasks } from './useAssignedTasks';
+import { useOfferUndo } from './useOfferUndo';
 
 export type MyTasksItem =
   | { type: 'group'; key: string; group: DueGroup; count: number }
@@ -29,7 +29,7 @@ interface MyTasks {
 export function useMyTasks(): MyTasks {
   const { t } = useTranslation('tasks');
   const { syncClient } = useSession();
-  const showSnackbar = useSnackbar();
+  const offerUndo = useOfferUndo();
   const { isLoaded, itemsById } = useInbox();
   const { isLoading, isIncomplete, tasks } = useAssignedTasks();
   const isComplete = isLoaded && !isLoading && !isIncomplete;
@@ -63,14 +63,9 @@ export function useMyTasks(): MyTasks {
     playHaptic('impact');
     if (syncClient.submit(threadId, [createSaveTask(id, { done: true })]).status === 'refused')
       return;
-    showSnackbar({
-      message: t('finished', { text: createExcerpt(text) }),
-      // Undo can come after the user has left this tab, when the list is no longer loaded.
-      onUndo: () =>
-        syncClient.readThread(threadId, () =>
-          syncClient.submit(threadId, [createSaveTask(id, { done: false })]),
-        ),
-    });
+    offerUndo(t('finished', { text: createExcerpt(text) }), threadId, [
+      createSaveTask(id, { done: false }),
+    ]);
   }
 
   return {

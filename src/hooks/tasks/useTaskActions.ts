@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { useSnackbar } from '../../context/SnackbarContext';
 import type { Task } from '../../domain/entities';
 import type { TaskFields } from '../../domain/fields';
 import type { Operation } from '../../domain/operations/operation';
@@ -17,6 +16,7 @@ import {
 import type { NewTask } from '../../domain/tasks/taskLines';
 import { playHaptic } from '../../utils/haptics';
 import { useSubmit, useThreadView } from '../sync';
+import { useOfferUndo } from './useOfferUndo';
 
 export interface TaskActions {
   /** Returns the ids of the new tasks, or none when they are refused. */
@@ -43,19 +43,19 @@ export function useTaskActions(threadId: string): TaskActions {
   const { t } = useTranslation('tasks');
   const view = useThreadView(threadId);
   const submit = useSubmit(threadId);
-  const showSnackbar = useSnackbar();
+  const offerUndo = useOfferUndo();
 
   return useMemo(() => {
     const listTasks = (): Task[] => sortLiveTasks(view.listEntities('tasks'));
     const listDoneIds = (): string[] => listTasks().flatMap((task) => (task.done ? [task.id] : []));
 
-    function offerUndo(message: string, inverseOperations: readonly Operation[]): void {
-      showSnackbar({ message, onUndo: () => submit(inverseOperations) });
-    }
-
     function deleteTasks(ids: readonly string[]): void {
       if (submit(listTombstoneOperations('deleteEntity', ids)).status === 'refused') return;
-      offerUndo(t('deleted', { count: ids.length }), listTombstoneOperations('restoreEntity', ids));
+      offerUndo(
+        t('deleted', { count: ids.length }),
+        threadId,
+        listTombstoneOperations('restoreEntity', ids),
+      );
     }
 
     function moveTask(taskId: string, targetId: string): void {
@@ -71,6 +71,7 @@ export function useTaskActions(threadId: string): TaskActions {
         if (ids.length > 1) {
           offerUndo(
             t('added', { count: ids.length }),
+            threadId,
             listTombstoneOperations('deleteEntity', ids),
           );
         }
@@ -97,10 +98,11 @@ export function useTaskActions(threadId: string): TaskActions {
           return;
         offerUndo(
           t('unchecked', { count: ids.length }),
+          threadId,
           ids.map((id) => createSaveTask(id, { done: true })),
         );
       },
       clearDone: () => deleteTasks(listDoneIds()),
     };
-  }, [showSnackbar, submit, t, view]);
+  }, [offerUndo, submit, t, threadId, view]);
 }

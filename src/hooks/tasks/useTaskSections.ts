@@ -42,7 +42,7 @@ export function useTaskSections(threadId: string): TaskSections {
     const openTasks = liveTasks.filter((task) => !isInDoneSection(task));
     const doneTasks = liveTasks
       .filter(isInDoneSection)
-      .sort((a, b) => (b.doneAt ?? 0) - (a.doneAt ?? 0));
+      .sort((left, right) => (right.doneAt ?? 0) - (left.doneAt ?? 0));
     const header: DoneSection = { type: 'doneSection', count: doneTasks.length, isExpanded };
     const doneItems = isExpanded ? [header, ...doneTasks] : [header];
     return {

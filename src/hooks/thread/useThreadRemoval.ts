@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../context/DependenciesContext';
-import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import type { Thread } from '../../domain/entities';
 import { deleteThread, leaveThread, restoreThread } from '../../services/members';
@@ -12,6 +11,8 @@ interface ThreadRemoval {
   isRemoving: boolean;
   error: string | null;
   removeThread: () => Promise<void>;
+  /** Has no effect once the request has been sent. */
+  cancelRemoval: () => void;
 }
 
 /** Leaves or deletes `thread`, after its pending edits have reached the server. */
@@ -22,27 +23,26 @@ export function useThreadRemoval(
 ): ThreadRemoval {
   const { t } = useTranslation('thread');
   const { firebase } = useDependencies();
-  const { syncClient } = useSession();
   const showSnackbar = useSnackbar();
-  const { isRunning, error, runAction } = useOnlineAction();
+  const { isRunning, error, runAction, cancelAction } = useOnlineAction();
 
   async function undoDeletion(): Promise<void> {
     const response = await restoreThread(firebase, thread.id).catch(() => null);
     if (response?.status !== 'done') showSnackbar({ message: t('delete.restoreFailed') });
   }
 
-  async function removeThread(): Promise<void> {
-    const failure = await runAction(async () => {
-      await syncClient.waitUntilSynced(thread.id);
-      await (action === 'leave' ? leaveThread : deleteThread)(firebase, thread.id);
-    });
-    if (failure !== null) return;
+  async function requestRemoval(): Promise<void> {
+    await (action === 'leave' ? leaveThread : deleteThread)(firebase, thread.id);
     showSnackbar({
       message: t(`${action}.done`, { title: thread.title }),
       onUndo: action === 'delete' ? undoDeletion : undefined,
     });
-    onRemoved();
   }
 
-  return { isRemoving: isRunning, error, removeThread };
+  async function removeThread(): Promise<void> {
+    const failure = await runAction(requestRemoval, { threadId: thread.id });
+    if (failure === null) onRemoved();
+  }
+
+  return { isRemoving: isRunning, error, removeThread, cancelRemoval: cancelAction };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/common';
 import type { InboxItem } from '../../sync/types';
 import { getFirstName } from '../../domain/names';
+import { useInvitationCount } from '../members/useInvitationCount';
 import { useMembers } from '../sync';
 
 const MAX_LISTED_NAMES = 3;
@@ -16,7 +17,11 @@ export function useThreadStatus({ thread, membership, pendingCount }: InboxItem)
     .filter((member) => member.userId !== membership.userId)
     .map((member) => getFirstName(member.displayName))
     .filter(Boolean);
-  const audience = t('status.members', { count: thread.memberIds.length });
+  const invitationCount = useInvitationCount(thread);
+  const audience =
+    invitationCount > 0
+      ? t('status.invited', { count: invitationCount })
+      : t('status.members', { count: thread.memberIds.length });
 
   if (thread.type === 'chat') {
     const canListNames =

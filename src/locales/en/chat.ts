@@ -8,7 +8,6 @@ export default {
   saveEdit: 'Save changes',
   cancelEdit: 'Cancel editing',
   editing: 'Editing message',
-  counter: '{{length, number}} / {{limit, number}}',
   mentionSuggestions: 'People to mention',
   mention: 'Mention {{name}}',
   newDivider: 'New',
@@ -41,7 +40,6 @@ export default {
     invited_one: '{{name}} isn’t on Sheaf yet, so we emailed an invitation',
     invited_other: '{{count}} people aren’t on Sheaf yet, so we emailed invitations',
     addFailed: 'The chat is ready, but some people couldn’t be added yet.',
-    ambiguous: 'Several people match. Choose one below.',
     openAnyway: 'Open the chat without them',
   },
 } as const;

@@ -5,7 +5,6 @@ export default {
   profile: 'Your profile',
   pending: 'Pending',
   muted: 'Muted',
-  offline: 'Offline. Changes sync when you’re back.',
   taskProgress: '{{doneCount}} of {{totalCount}} done',
   allTasksDone: 'All {{totalCount}} done',
   threadOptions: 'Options',

@@ -52,7 +52,6 @@ export default {
     nothingOpen: 'Nothing to do',
     emptyTitle: 'You’re all caught up',
     emptyMessage: 'Tasks assigned to you in any list show up here, by due date.',
-    offline: 'Offline. Changes sync when you’re back.',
     group: {
       overdue: 'Overdue',
       today: 'Today',

@@ -6,6 +6,7 @@ export default {
     pending_other: '{{count}} changes pending',
     members_one: 'Only you',
     members_other: '{{count}} members',
+    invited: '{{count}} invited',
     namesAndYou: '{{names}} and you',
   },
   actions: {
@@ -41,7 +42,6 @@ export default {
     restoreFailed: 'Couldn’t restore it. It’s still in Trash, in Settings.',
   },
   banners: {
-    offline: 'Offline. Changes sync when you’re back.',
     offlineChat: 'Offline. Messages send when you’re back.',
     conflict: 'Changed by someone else',
     review: 'Review',
@@ -77,6 +77,10 @@ export default {
     title: 'You don’t have access to this',
     message: 'It may have been deleted. If not, ask its owner to share it with {{email}}.',
     action: 'Go to Inbox',
+  },
+  lostAccess: {
+    title: 'You no longer have access',
+    message: 'It was deleted, or you’re no longer a member. Its owner can add you again.',
   },
   inTrash: {
     title: 'This is in your Trash',

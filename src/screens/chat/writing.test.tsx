@@ -87,7 +87,7 @@ describe('writing', () => {
     fireEvent.changeText(getInput(), 'Unsent words');
 
     await act(() => chat.fixture.removeMember(chat.threadId, MAYA.id));
-    await screen.findByText('You don’t have access to this');
+    await screen.findByText('You no longer have access');
     fireEvent.press(await screen.findByText('View'));
 
     expect(screen.getByText('Unsent words')).toBeOnTheScreen();

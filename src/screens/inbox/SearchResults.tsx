@@ -6,6 +6,7 @@ import { SearchResultCard } from '../../components/inbox/SearchResultCard';
 import { useInboxCriteria } from '../../context/InboxContext';
 import { createExcerpt } from '../../domain/text';
 import { useSearch } from '../../hooks/inbox/useSearch';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { OpenThread } from '../../hooks/useOpenThread';
 import type { InboxItem } from '../../sync/types';
 
@@ -16,8 +17,9 @@ interface SearchResultsProps {
 
 export function SearchResults({ items, onOpen }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('inbox');
-  const { query, filter, setFilter } = useInboxCriteria();
+  const { query, filter, setQuery, setFilter } = useInboxCriteria();
   const { results, status } = useSearch(query, items);
+  useAndroidBack(() => setQuery(''));
 
   if (results.length > 0) {
     return (

@@ -6,9 +6,9 @@ import { Card, FieldError, SearchField, SegmentedControl, Text } from '../../com
 import { PersonSuggestions } from '../../components/members/PersonSuggestions';
 import { grantableRoleSchema, type GrantableRole } from '../../domain/api';
 import type { ThreadType } from '../../domain/entities';
-import { suggestPeople, type Person } from '../../domain/members/people';
-import { useKnownPeople } from '../../hooks/members/useKnownPeople';
+import type { Person } from '../../domain/members/people';
 import type { MemberActions } from '../../hooks/members/useMemberActions';
+import { usePersonSearch } from '../../hooks/members/usePersonSearch';
 
 interface AddMemberFormProps {
   threadType: ThreadType;
@@ -23,34 +23,22 @@ export function AddMemberForm({
   actions,
 }: AddMemberFormProps): ReactElement {
   const { t } = useTranslation('members');
-  const knownPeople = useKnownPeople();
-  const [query, setQuery] = useState('');
+  const search = usePersonSearch(excludedEmails);
+  const { error, hasQuery } = search;
   const [role, setRole] = useState<GrantableRole>('editor');
   const [hasStarted, setHasStarted] = useState(false);
-  const [error, setError] = useState<string | null>(null);
-  const hasQuery = query.trim() !== '';
-  const suggestions = suggestPeople(knownPeople, query, excludedEmails);
-
-  function changeQuery(text: string): void {
-    setQuery(text);
-    setError(null);
-  }
 
   async function addPerson(person: Person): Promise<void> {
     if (actions.busyEmail !== null) return;
-    setError(null);
+    search.setError(null);
     const failure = await actions.addPerson(person, role);
-    setError(failure);
-    // The user may have started on the next name while the request ran.
-    if (failure === null) setQuery((current) => (current === query ? '' : current));
+    search.setError(failure);
+    if (failure === null) search.clearQuery();
   }
 
-  // Return adds only an unambiguous match, because adding someone shows them the whole thread.
   function submitQuery(): void {
-    const [person] = suggestions;
-    if (!hasQuery) return;
-    if (!person) setError(t('invalidEmail'));
-    else if (suggestions.length === 1) void addPerson(person);
+    const person = hasQuery && search.resolveQuery();
+    if (person) void addPerson(person);
   }
 
   return (
@@ -61,8 +49,8 @@ export function AddMemberForm({
           inputMode="email"
           returnKeyType="done"
           submitBehavior="submit"
-          value={query}
-          onChangeText={changeQuery}
+          value={search.query}
+          onChangeText={search.changeQuery}
           onFocus={() => setHasStarted(true)}
           onSubmitEditing={submitQuery}
         />
@@ -85,7 +73,7 @@ export function AddMemberForm({
       </Card>
       {(hasStarted || hasQuery) && (
         <PersonSuggestions
-          people={suggestions}
+          people={search.suggestions}
           hasQuery={hasQuery && error === null}
           busyEmail={actions.busyEmail}
           onAdd={addPerson}

@@ -31,7 +31,7 @@ const {
 } = jest.mocked(members);
 const FIREBASE = expect.anything();
 
-const getSearchField = () => screen.getByPlaceholderText('Name or email address');
+const getSearchField = () => screen.getByPlaceholderText('Name or email');
 
 async function pickPerson(query: string, name: string) {
   fireEvent.changeText(getSearchField(), query);
@@ -182,7 +182,7 @@ describe('Share', () => {
 
   it('shows other members the list without any way to manage it', async () => {
     await openMembers(MAYA);
-    expect(screen.queryByPlaceholderText('Name or email address')).toBeNull();
+    expect(screen.queryByPlaceholderText('Name or email')).toBeNull();
     expect(screen.queryByRole('button', { name: /^Change role/ })).toBeNull();
     expect(listenToInvitations).not.toHaveBeenCalled();
   });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LengthCounter } from '../../components/chat/LengthCounter';
 import { Composer } from '../../components/common';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { LIMITS } from '../../domain/limits';
@@ -44,7 +43,6 @@ export function TaskComposer({ threadId, onAdd }: TaskComposerProps): ReactEleme
       submitLabel={t('add')}
       submitIcon="plus"
       lengthLimit={LIMITS.taskLength}
-      accessory={<LengthCounter text={text} limit={LIMITS.taskLength} />}
       onChangeText={(newText) => (hasLineBreak(newText) ? addLines(newText) : setText(newText))}
       onSubmitEditing={() => addLines(text)}
       onSubmit={() => addLines(text)}

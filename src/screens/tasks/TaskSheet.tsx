@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LengthCounter } from '../../components/chat/LengthCounter';
 import {
   BottomSheet,
-  FieldError,
   IconButton,
   InputFrame,
+  LengthStatus,
   SectionLabel,
   type IconName,
 } from '../../components/common';
@@ -36,9 +35,9 @@ interface TaskSheetProps {
 }
 
 function TaskTextField({ task }: { task: Task }): ReactElement {
-  const { t } = useTranslation(['tasks', 'common']);
+  const { t } = useTranslation('tasks');
   const { text, setText, saveText } = useTaskText(task);
-  const excessLength = text.trim().length - LIMITS.taskLength;
+  const { length } = text.trim();
   return (
     <View style={styles.textField}>
       <InputFrame
@@ -47,15 +46,12 @@ function TaskTextField({ task }: { task: Task }): ReactElement {
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
         value={text}
-        hasError={excessLength > 0}
+        hasError={length > LIMITS.taskLength}
         onChangeText={setText}
         onBlur={saveText}
         style={styles.input}
       />
-      {excessLength > 0 && (
-        <FieldError message={t('common:charactersOver', { count: excessLength })} />
-      )}
-      <LengthCounter text={text} limit={LIMITS.taskLength} />
+      <LengthStatus length={length} limit={LIMITS.taskLength} />
     </View>
   );
 }
@@ -100,15 +96,17 @@ export function TaskSheet({ task, actions, onClose }: TaskSheetProps): ReactElem
         {!task.done && (
           <View style={styles.positionRow}>
             <SectionLabel label={t('sheet.position')} style={styles.positionLabel} />
-            {TASK_MOVES.map((move) => (
-              <IconButton
-                key={move}
-                variant="filled"
-                icon={MOVE_ICONS[move]}
-                label={t(move)}
-                onPress={() => actions.stepTask(task.id, move)}
-              />
-            ))}
+            <View style={styles.moves}>
+              {TASK_MOVES.map((move) => (
+                <IconButton
+                  key={move}
+                  variant="filled"
+                  icon={MOVE_ICONS[move]}
+                  label={t(move)}
+                  onPress={() => actions.stepTask(task.id, move)}
+                />
+              ))}
+            </View>
           </View>
         )}
       </View>
@@ -122,9 +120,11 @@ const styles = StyleSheet.create({
   compactLabel: { paddingBottom: spacing.xs },
   positionRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     marginTop: spacing.md,
   },
-  positionLabel: { flex: 1, paddingTop: 0, paddingBottom: 0 },
+  moves: { flexDirection: 'row', gap: spacing.sm },
+  positionLabel: { flexGrow: 1, paddingTop: 0, paddingBottom: 0 },
 });

@@ -2,7 +2,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { MessageContext } from '../../components/chat/MessageItem';
+import type { MessageContext } from '../../components/chat/MessageBody';
 import { MessageList, type MessageListHandle } from '../../components/chat/MessageList';
 import { EmptyState, Skeleton } from '../../components/common';
 import type { Message } from '../../domain/entities';

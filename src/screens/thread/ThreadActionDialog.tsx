@@ -55,10 +55,14 @@ function RemovalDialog({
 }: RemovalDialogProps): ReactElement {
   const { t } = useTranslation('thread');
   const successor = findSuccessor(useMembers(thread.id));
-  const { isRemoving, error, removeThread } = useThreadRemoval(thread, action, () => {
-    onClose();
-    onRemoved?.();
-  });
+  const { isRemoving, error, removeThread, cancelRemoval } = useThreadRemoval(
+    thread,
+    action,
+    () => {
+      onClose();
+      onRemoved?.();
+    },
+  );
 
   function getMessage(): string {
     if (action === 'delete') return t('delete.message', { days: TRASH_RETENTION_DAYS });
@@ -76,7 +80,10 @@ function RemovalDialog({
       isLoading={isRemoving}
       error={error}
       onConfirm={removeThread}
-      onClose={onClose}
+      onClose={() => {
+        cancelRemoval();
+        onClose();
+      }}
     />
   );
 }

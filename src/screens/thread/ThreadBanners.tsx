@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/common';
+import { Banner, OfflineBanner } from '../../components/common';
 import { useIsOnline } from '../../hooks/sync';
 import { useConflictNotice } from '../../hooks/thread/useConflictNotice';
 import { useColumnCount } from '../../hooks/useColumnCount';
@@ -25,10 +25,7 @@ export function ThreadBanners({ item: { thread, membership } }: { item: InboxIte
   return (
     <>
       {!isOnline && !isInboxVisible && (
-        <Banner
-          icon="cloud-off-outline"
-          message={t(thread.type === 'chat' ? 'banners.offlineChat' : 'banners.offline')}
-        />
+        <OfflineBanner message={thread.type === 'chat' ? t('banners.offlineChat') : undefined} />
       )}
       {hasConflict && (
         <Banner

@@ -5,15 +5,16 @@ import { useWindowDimensions } from 'react-native';
 import { Header, IconButton, type SheetAction } from '../../components/common';
 import { hasPermission } from '../../domain/permissions';
 import { useThreadStatus } from '../../hooks/thread/useThreadStatus';
+import { fontScaleLimits } from '../../styles/theme';
 import type { InboxItem } from '../../sync/types';
 import { ThreadActionDialog } from './ThreadActionDialog';
-import { useThreadChat } from './ThreadChatContext';
+import { getMembersLink, HISTORY_LINK } from './threadScreenLinks';
 import { ThreadMenu } from './ThreadMenu';
 
-// Below this width, buttons that the menu repeats give their space to the title.
-const NARROW_WIDTH = 360;
+// The menu repeats these buttons, so below these widths they give their space to the title.
+const MIN_WIDTHS = { share: 260, history: 360 } as const;
 
-type HeaderAction = 'share' | 'members' | 'history' | 'chat' | ReactElement | false;
+type HeaderAction = 'share' | 'history' | 'chat' | ReactElement | false;
 
 export interface ThreadHeaderOptions {
   /** Buttons before the menu button: the name of a common one, or an element with a key. */
@@ -26,18 +27,27 @@ export interface ThreadHeaderOptions {
   subtitle?: string;
 }
 
+interface ThreadHeaderProps extends ThreadHeaderOptions {
+  item: InboxItem;
+  /** True when the chat is a column beside the thread, so that it needs no button. */
+  isChatDocked: boolean;
+  onOpenChat: () => void;
+}
+
 export function ThreadHeader({
   item,
   actions = ['share', 'chat'],
   menuActions,
   title,
   subtitle,
-}: ThreadHeaderOptions & { item: InboxItem }): ReactElement {
+  isChatDocked,
+  onOpenChat,
+}: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation('thread');
   const navigation = useNavigation();
   const status = useThreadStatus(item);
-  const { isChatDocked, openChat } = useThreadChat();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / Math.min(fontScale, fontScaleLimits.chrome);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
   const threadId = item.thread.id;
@@ -45,43 +55,30 @@ export function ThreadHeader({
   const canRename = !isEmbedded && hasPermission(item.membership, 'edit');
 
   function renderAction(action: HeaderAction): ReactNode {
-    switch (action) {
-      case 'share':
-      case 'members':
-        return (
+    if (typeof action !== 'string') return action;
+    if (action === 'chat') {
+      return (
+        !isChatDocked && (
           <IconButton
             key={action}
-            icon={action === 'share' ? 'account-plus-outline' : 'account-multiple-outline'}
-            label={t(`actions.${action}`)}
-            onPress={() => navigation.navigate('Members', { threadId })}
+            icon="forum-outline"
+            label={t('actions.chat')}
+            badgeCount={item.unreadMessageCount}
+            onPress={onOpenChat}
           />
-        );
-      case 'history':
-        return (
-          !isNarrow && (
-            <IconButton
-              key={action}
-              icon="history"
-              label={t('actions.history')}
-              onPress={() => navigation.navigate('History', { threadId })}
-            />
-          )
-        );
-      case 'chat':
-        return (
-          !isChatDocked && (
-            <IconButton
-              key={action}
-              icon="forum-outline"
-              label={t('actions.chat')}
-              badgeCount={item.unreadMessageCount}
-              onPress={openChat}
-            />
-          )
-        );
-      default:
-        return action;
+        )
+      );
     }
+    if (scaledWidth < MIN_WIDTHS[action]) return null;
+    const { icon, name, route } = action === 'history' ? HISTORY_LINK : getMembersLink(item);
+    return (
+      <IconButton
+        key={action}
+        icon={icon}
+        label={t(`actions.${name}`)}
+        onPress={() => navigation.navigate(route, { threadId })}
+      />
+    );
   }
 
   return (
@@ -91,7 +88,7 @@ export function ThreadHeader({
         subtitle={subtitle ?? status.text}
         subtitleIcon={subtitle === undefined ? status.icon : undefined}
         titleAction={
-          canRename ? { label: t('actions.rename'), onPress: () => setIsRenaming(true) } : undefined
+          canRename ? { hint: t('actions.rename'), onPress: () => setIsRenaming(true) } : undefined
         }
         actions={
           <>

@@ -114,12 +114,12 @@ describe('ThreadLayout', () => {
     expect(screen.queryByRole('button', { name: /Rename|Delete/ })).toBeNull();
   });
 
-  it('replaces the content when the user is removed', async () => {
+  it('explains at once that the user was removed', async () => {
     const { fixture, threadId } = await openSharedList(MAYA);
 
     await act(() => fixture.removeMember(threadId, MAYA.id));
 
-    expect(await screen.findByText('You don’t have access to this')).toBeOnTheScreen();
+    expect(screen.getByText('You no longer have access')).toBeOnTheScreen();
     expect(screen.queryByText('Content')).toBeNull();
   });
 

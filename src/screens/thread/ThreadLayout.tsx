@@ -1,9 +1,9 @@
 import { useRoute } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen, Skeleton, Text } from '../../components/common';
-import { useLoadState, useThread } from '../../hooks/sync';
+import { useLoadState } from '../../hooks/sync';
 import { useMarkViewed } from '../../hooks/thread/useMarkViewed';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import type { ThreadTarget } from '../../navigation/routes';
@@ -12,9 +12,9 @@ import type { InboxItem } from '../../sync/types';
 import { ChatPanel } from './ChatPanel';
 import { ChatSheet } from './ChatSheet';
 import { ThreadBanners } from './ThreadBanners';
-import { ThreadChatContext } from './ThreadChatContext';
+import { ThreadGuard } from './ThreadGuard';
 import { ThreadHeader, type ThreadHeaderOptions } from './ThreadHeader';
-import { ThreadOfflineState, ThreadUnavailable } from './ThreadUnavailable';
+import { ThreadOfflineState } from './ThreadUnavailable';
 
 const CHAT_COLUMN_WIDTH = 320;
 
@@ -29,11 +29,10 @@ interface ThreadLayoutProps extends ThreadHeaderOptions {
 
 /** The screen around every thread type: header, menu, banners, load states and chat. */
 export function ThreadLayout(props: ThreadLayoutProps): ReactElement {
-  const item = useThread(props.threadId);
-  return item ? (
-    <OpenThreadLayout {...props} item={item} />
-  ) : (
-    <ThreadUnavailable threadId={props.threadId} />
+  return (
+    <ThreadGuard threadId={props.threadId}>
+      {(item) => <OpenThreadLayout {...props} item={item} />}
+    </ThreadGuard>
   );
 }
 
@@ -57,47 +56,52 @@ function OpenThreadLayout({
   const hasSideChat = item.thread.type !== 'chat';
   const isChatDocked = useColumnCount() === 3 && hasSideChat;
   const [isChatOpen, setIsChatOpen] = useState(targetMessageId !== undefined);
-  const threadChat = useMemo(
-    () => ({ isChatDocked, openChat: () => setIsChatOpen(true) }),
-    [isChatDocked],
-  );
+  const openChat = (): void => setIsChatOpen(true);
   useMarkViewed(item.membership);
 
   return (
-    <ThreadChatContext value={threadChat}>
-      <Screen background={background} header={<ThreadHeader item={item} {...headerOptions} />}>
-        <View style={styles.columns}>
+    <Screen
+      background={background}
+      header={
+        <ThreadHeader
+          item={item}
+          isChatDocked={isChatDocked}
+          onOpenChat={openChat}
+          {...headerOptions}
+        />
+      }
+    >
+      <View style={styles.columns}>
+        <View style={styles.content}>
+          <ThreadBanners item={item} />
           <View style={styles.content}>
-            <ThreadBanners item={item} />
-            <View style={styles.content}>
-              {loadState === 'ready' && children}
-              {loadState === 'loading' && (
-                <Skeleton variant={background === 'surface' ? 'text' : 'rows'} />
-              )}
-              {loadState === 'unavailable' && <ThreadOfflineState />}
-            </View>
-            {hasSideChat && !isChatDocked && (
-              <ChatSheet
-                threadId={threadId}
-                targetMessageId={targetMessageId}
-                isOpen={isChatOpen}
-                isPreviewVisible={isChatPreviewVisible}
-                onOpen={threadChat.openChat}
-                onClose={() => setIsChatOpen(false)}
-              />
+            {loadState === 'ready' && children}
+            {loadState === 'loading' && (
+              <Skeleton variant={background === 'surface' ? 'text' : 'rows'} />
             )}
+            {loadState === 'unavailable' && <ThreadOfflineState />}
           </View>
-          {isChatDocked && (
-            <View role="complementary" aria-label={t('actions.chat')} style={styles.chatColumn}>
-              <Text role="heading" variant="rowTitle" style={styles.chatTitle}>
-                {t('actions.chat')}
-              </Text>
-              <ChatPanel threadId={threadId} targetMessageId={targetMessageId} />
-            </View>
+          {hasSideChat && !isChatDocked && (
+            <ChatSheet
+              threadId={threadId}
+              targetMessageId={targetMessageId}
+              isOpen={isChatOpen}
+              isPreviewVisible={isChatPreviewVisible}
+              onOpen={openChat}
+              onClose={() => setIsChatOpen(false)}
+            />
           )}
         </View>
-      </Screen>
-    </ThreadChatContext>
+        {isChatDocked && (
+          <View role="complementary" aria-label={t('actions.chat')} style={styles.chatColumn}>
+            <Text role="heading" variant="rowTitle" style={styles.chatTitle}>
+              {t('actions.chat')}
+            </Text>
+            <ChatPanel threadId={threadId} targetMessageId={targetMessageId} />
+          </View>
+        )}
+      </View>
+    </Screen>
   );
 }
 

@@ -8,6 +8,7 @@ import { useThread } from '../../hooks/sync';
 import { useThreadActions } from '../../hooks/thread/useThreadActions';
 import { ExportSheet } from './ExportSheet';
 import { ThreadActionDialog, type ThreadAction } from './ThreadActionDialog';
+import { getMembersLink, HISTORY_LINK } from './threadScreenLinks';
 
 interface ThreadMenuProps {
   /** The thread whose menu is open, or null while it is closed. */
@@ -82,7 +83,7 @@ function ThreadActionSheet({
 
   const { thread, membership } = item;
   const { isMuted } = membership;
-  const isChat = thread.type === 'chat';
+  const links = [getMembersLink(item), ...(thread.type === 'chat' ? [] : [HISTORY_LINK])];
   const canExport = EXPORT_FORMATS_BY_THREAD_TYPE[thread.type].length > 0;
 
   return (
@@ -98,16 +99,11 @@ function ThreadActionSheet({
             label: t('actions.rename'),
             onPress: () => onSelect('rename'),
           },
-        {
-          icon: isChat ? 'account-multiple-outline' : 'account-plus-outline',
-          label: t(isChat ? 'actions.members' : 'actions.share'),
-          onPress: () => navigation.navigate('Members', { threadId }),
-        },
-        !isChat && {
-          icon: 'history',
-          label: t('actions.history'),
-          onPress: () => navigation.navigate('History', { threadId }),
-        },
+        ...links.map(({ name, icon, route }) => ({
+          icon,
+          label: t(`actions.${name}`),
+          onPress: () => navigation.navigate(route, { threadId }),
+        })),
         canExport && {
           icon: 'export-variant',
           label: t('actions.export'),

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Header, Screen, Skeleton } from '../../components/common';
+import { EmptyState, Header, OfflineState, Screen, Skeleton } from '../../components/common';
 import { useSession } from '../../context/SessionContext';
 import { useInbox, useIsOnline } from '../../hooks/sync';
 import { UnsavedWorkBanners } from './UnsavedWorkBanners';
@@ -11,18 +11,17 @@ const ARRIVAL_TIMEOUT_MS = 1500;
 
 export function ThreadOfflineState(): ReactElement {
   const { t } = useTranslation('thread');
-  return (
-    <EmptyState
-      icon="cloud-off-outline"
-      tone="warning"
-      title={t('unavailable.title')}
-      message={t('unavailable.message')}
-    />
-  );
+  return <OfflineState title={t('unavailable.title')} message={t('unavailable.message')} />;
+}
+
+interface ThreadUnavailableProps {
+  threadId: string;
+  /** Set when the user lost access while the thread was open. */
+  lastTitle?: string;
 }
 
 /** The screen for a thread that is not in the user's Inbox. */
-export function ThreadUnavailable({ threadId }: { threadId: string }): ReactElement {
+export function ThreadUnavailable({ threadId, lastTitle }: ThreadUnavailableProps): ReactElement {
   const { t } = useTranslation(['thread', 'common']);
   const navigation = useNavigation();
   const { user } = useSession();
@@ -49,14 +48,15 @@ export function ThreadUnavailable({ threadId }: { threadId: string }): ReactElem
         />
       );
     }
-    if (!isOnline) return <ThreadOfflineState />;
-    if (isLoading) return <Skeleton variant="text" />;
+    const cause = lastTitle === undefined ? 'noAccess' : 'lostAccess';
+    if (cause === 'noAccess' && !isOnline) return <ThreadOfflineState />;
+    if (cause === 'noAccess' && isLoading) return <Skeleton variant="text" />;
     return (
       <EmptyState
         icon="lock-outline"
         tone="neutral"
-        title={t('noAccess.title')}
-        message={t('noAccess.message', { email: user.email })}
+        title={t(`${cause}.title`)}
+        message={t(`${cause}.message`, { email: user.email })}
         action={{
           label: t('noAccess.action'),
           onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' })),
@@ -65,7 +65,8 @@ export function ThreadUnavailable({ threadId }: { threadId: string }): ReactElem
     );
   }
 
-  const title = deletedThread?.title ?? t(isLoading ? 'common:loading' : 'noAccess.header');
+  const title =
+    deletedThread?.title ?? lastTitle ?? t(isLoading ? 'common:loading' : 'noAccess.header');
   return (
     <Screen header={<Header title={title} />}>
       <UnsavedWorkBanners threadId={threadId} />

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { DeviceToken } from '../../domain/api';
 import { getAccountKeyPrefix } from '../../sync/storage/accountStorage';
+import { raceTimeout } from '../../utils/timeout';
 import type { LocalStorage } from '../dependencies';
 import type { Firebase } from '../firebase';
 
@@ -46,8 +47,5 @@ export async function deleteDeviceToken(
     if (token !== null) await deleteDoc(doc(firestore, 'deviceTokens', token));
   }
 
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, DELETE_TIMEOUT_MS)));
-  await Promise.race([deleteToken().catch(() => undefined), timeout]);
-  clearTimeout(timer);
+  await raceTimeout(deleteToken(), DELETE_TIMEOUT_MS).catch(() => undefined);
 }

@@ -85,7 +85,13 @@ export function createFirestorePushGateway(
       const userId = auth.currentUser?.uid;
       if (userId === undefined) return null;
       if (registration?.userId !== userId) registration = { userId, token: startListening(userId) };
-      return registration.token;
+      try {
+        return await registration.token;
+      } catch (error) {
+        // The next call tries again, for example after storage was freed.
+        registration = null;
+        throw error;
+      }
     },
     onReceive: receiveEmitter.subscribe,
     onOpen: notifier.onOpen,
