@@ -2,6 +2,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
+import './import/hideNodeBuffer';
+
 // The native modules that Node lacks. Everything above them is the code that ships.
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
