@@ -41,7 +41,7 @@ it('sends the later read positions as one operation after the interval', async (
   const { device, saveMembership, getStoredMembership } = await openChat();
 
   for (const lastReadAt of [2, 3, 4]) await saveMembership({ lastReadAt });
-  await jest.advanceTimersByTimeAsync(READ_POSITION_INTERVAL_MS);
+  await jest.advanceTimersByTimeAsync(2 * READ_POSITION_INTERVAL_MS);
 
   expect(getStoredMembership()?.lastReadAt).toBe(4);
   expect(device.network.sentBatches.flatMap(({ operations }) => operations)).toHaveLength(2);
@@ -64,4 +64,13 @@ it('does not hold muting back', async () => {
   await saveMembership({ isMuted: true });
 
   expect(getStoredMembership()?.isMuted).toBe(true);
+});
+
+it('leaves updatedAt, by which the other members query, unchanged', async () => {
+  const { getStoredMembership } = await openChat();
+
+  expect(getStoredMembership()).toMatchObject({
+    version: 2,
+    updatedAt: getStoredMembership()?.joinedAt,
+  });
 });

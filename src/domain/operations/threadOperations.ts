@@ -52,5 +52,11 @@ export function applySaveMembership(
     conflictsSeenAt: Math.max(membership.conflictsSeenAt, fields.conflictsSeenAt ?? 0),
   });
   if (isEmpty(changedFields)) return UNCHANGED;
-  return writeEntity('memberships', updateEntity(membership, changedFields, context));
+  // Other members query by `updatedAt`, and need none of these fields. The user's own devices
+  // receive the membership through the Inbox.
+  const { updatedAt } = membership;
+  return writeEntity('memberships', {
+    ...updateEntity(membership, changedFields, context),
+    updatedAt,
+  });
 }

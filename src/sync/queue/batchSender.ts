@@ -5,8 +5,8 @@ import { createRetryTimer } from '../retryTimer';
 import type { Batch, OperationQueue } from './operationQueue';
 import { isReadPosition } from './pendingOperation';
 
-// Every member who has a thread open receives the others' read positions. Sending one for each
-// change seen would make an edit cost the square of their number in reads.
+// Otherwise each edit would cost a request from every member who has the thread open. Up to as
+// much again is added at random, so that those members' requests do not arrive together.
 export const READ_POSITION_INTERVAL_MS = 5_000;
 
 export type BatchSender = {
@@ -34,10 +34,11 @@ export function createBatchSender(options: SenderOptions): BatchSender {
 
   function throttleReadPositions(threadId: string): void {
     throttleTimers.get(threadId)?.();
+    const delayMs = READ_POSITION_INTERVAL_MS + runtime.getRandomInteger(READ_POSITION_INTERVAL_MS);
     const cancelTimer = runtime.startTimer(() => {
       throttleTimers.delete(threadId);
       sendThread(threadId);
-    }, READ_POSITION_INTERVAL_MS);
+    }, delayMs);
     throttleTimers.set(threadId, cancelTimer);
   }
 
