@@ -14,6 +14,9 @@ import { createMemoryStorage } from './memoryStorage';
 /** The part of an account that can be serialized and passed to another process or a page. */
 export type Credentials = Omit<Account, 'call'>;
 
+export const getCredentials = ({ call: _call, ...credentials }: Account): Credentials =>
+  credentials;
+
 export function connectToEmulators(): Firebase {
   const settings = getFirebaseSettings(LOOPBACK_HOST);
   const firebase = createFirebase(settings, inMemoryPersistence, createId());
