@@ -20,9 +20,11 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   '’': "'",
 };
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 
 /** Removes differences of case and accent. */
 export function normalizeText(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.toLowerCase();
   return text
     .toLowerCase()
     .normalize('NFD')

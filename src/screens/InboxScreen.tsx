@@ -20,8 +20,9 @@ import { useInboxCriteria } from '../context/InboxContext';
 import { useSession } from '../context/SessionContext';
 import { useInboxScreen } from '../hooks/inbox/useInboxScreen';
 import { useNewThread } from '../hooks/inbox/useNewThread';
-import { useIsOnline } from '../hooks/sync';
+import { useSearch } from '../hooks/inbox/useSearch';
 import { useColumnCount } from '../hooks/useColumnCount';
+import { useIsOfflineSustained } from '../hooks/useIsOfflineSustained';
 import { useNow } from '../hooks/useNow';
 import { radii } from '../styles/theme';
 import { NewThreadSheet } from './inbox/NewThreadSheet';
@@ -40,18 +41,20 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const { user } = useSession();
-  const isOnline = useIsOnline();
+  const isOffline = useIsOfflineSustained();
   const { query, filter, setQuery, setFilter } = useInboxCriteria();
   const { isLoaded, items, subtitle, openItem } = useInboxScreen();
   const { createThread, openImport } = useNewThread();
   const [menuThreadId, setMenuThreadId] = useState<string | null>(null);
   const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const search = useSearch(query, items, isSearchFocused);
   const now = useNow();
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const isSidebar = useColumnCount() > 1;
 
   function renderContent(): ReactElement {
-    if (query.trim() !== '') return <SearchResults items={items} onOpen={openItem} />;
+    if (query.trim() !== '') return <SearchResults search={search} onOpen={openItem} />;
     if (items.length > 0) {
       return (
         <InboxList
@@ -80,7 +83,7 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
         />
       );
     }
-    if (isOnline) return <Skeleton />;
+    if (!isOffline) return <Skeleton />;
     return <OfflineState title={t('unavailable.title')} message={t('unavailable.message')} />;
   }
 
@@ -107,12 +110,14 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
             placeholder={t('search.placeholder')}
             value={query}
             onChangeText={setQuery}
+            onFocus={() => setIsSearchFocused(true)}
+            onBlur={() => setIsSearchFocused(false)}
           />
           <TypeFilter value={filter} isWrapped={isSidebar && !isShort} onChange={setFilter} />
         </TabHeader>
       }
     >
-      {!isOnline && (isLoaded || items.length > 0) && <OfflineBanner />}
+      {isOffline && (isLoaded || items.length > 0) && <OfflineBanner />}
       <UnsavedWorkBanners />
       {renderContent()}
       <ThreadMenu threadId={menuThreadId} onClose={() => setMenuThreadId(null)} />

@@ -17,8 +17,8 @@ import {
 import { TaskCard } from '../components/tasks/TaskCard';
 import { TaskListCell } from '../components/tasks/TaskListCell';
 import type { DueGroup } from '../domain/tasks/dueDates';
-import { useIsOnline } from '../hooks/sync';
 import { useMyTasks, type MyTasksItem } from '../hooks/tasks/useMyTasks';
+import { useIsOfflineSustained } from '../hooks/useIsOfflineSustained';
 import { useOpenThread } from '../hooks/useOpenThread';
 import { spacing, type ColorName } from '../styles/theme';
 
@@ -26,7 +26,7 @@ const GROUP_COLORS: Partial<Record<DueGroup, ColorName>> = { overdue: 'error', t
 
 export function MyTasksScreen(): ReactElement {
   const { t } = useTranslation('tasks');
-  const isOnline = useIsOnline();
+  const isOffline = useIsOfflineSustained();
   const openThread = useOpenThread();
   const { isLoading, isComplete, items, summary, finishTask } = useMyTasks();
 
@@ -91,7 +91,7 @@ export function MyTasksScreen(): ReactElement {
 
   return (
     <Screen header={<TabHeader title={t('mine.title')} subtitle={summary} />}>
-      {!isOnline && (isComplete || items.length > 0) && <OfflineBanner />}
+      {isOffline && (isComplete || items.length > 0) && <OfflineBanner />}
       {renderContent()}
     </Screen>
   );

@@ -10,8 +10,6 @@ import {
   type TextVariant,
 } from '../../styles/theme';
 
-export const MAX_FONT_SCALE = fontScaleLimits.content;
-
 const HEADING_VARIANTS: readonly TextVariant[] = ['screenTitle', 'title', 'header'];
 
 export interface TextProps extends NativeTextProps {

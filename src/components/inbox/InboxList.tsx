@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { spacing } from '../../styles/theme';
 
@@ -7,7 +7,9 @@ import { spacing } from '../../styles/theme';
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 /** The list of threads or of search results. */
-export function InboxList<Item>(listProps: FlashListProps<Item>): ReactElement {
+export function InboxList<Item>(
+  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"

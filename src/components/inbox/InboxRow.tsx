@@ -69,6 +69,7 @@ export const InboxRow = memo(function InboxRow({
 
   return (
     <Card
+      testID="inbox-row"
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-selected={isSelected}
       accessibilityActions={[{ name: 'longpress', label: t('threadOptions') }]}

@@ -1,9 +1,10 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ThreadTarget } from '../../navigation/routes';
-import type { TextSegment } from '../../domain/search';
+import { createPassage } from '../../domain/search';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SearchResult } from '../../services/search/searchThreads';
 import { defineStyles, sizes, spacing, useStyles } from '../../styles/theme';
 import { Card, Icon, Pressable, Text, ThreadTypeTile, type IconName } from '../common';
@@ -24,27 +25,32 @@ interface SearchResultCardProps {
   onOpen: (threadId: string, target?: ThreadTarget) => void;
 }
 
-export function SearchResultCard({ result, onOpen }: SearchResultCardProps): ReactElement {
+export const SearchResultCard = memo(function SearchResultCard({
+  result,
+  onOpen,
+}: SearchResultCardProps): ReactElement {
   const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);
-  const { thread, matches, matchCount } = result;
+  const { thread, terms, isTitleMatch, matches, matchCount } = result;
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [thread.id]);
   const visibleMatches = isExpanded ? matches : matches.slice(0, COLLAPSED_MATCH_COUNT);
+  const extraLineCount = useIsLargeText() ? 1 : 0;
   const hiddenCount = matches.length - visibleMatches.length;
 
   return (
-    <Card style={styles.card}>
+    <Card testID="search-result" style={styles.card}>
       <Pressable onPress={() => onOpen(thread.id)} style={styles.row}>
         <ThreadTypeTile type={thread.type} size={TILE_SIZE} />
         <HighlightedText
-          segments={result.title}
+          text={thread.title}
+          terms={isTitleMatch ? terms : []}
           variant="rowTitle"
-          numberOfLines={1}
+          numberOfLines={1 + extraLineCount}
           style={styles.text}
         />
         <Icon name="chevron-right" size={20} color="onSurfaceVariant" />
       </Pressable>
-      {visibleMatches.map(({ target, label, passage }) => (
+      {visibleMatches.map(({ target, label, text }) => (
         <Pressable
           key={target.id}
           onPress={() => onOpen(thread.id, target)}
@@ -59,7 +65,7 @@ export function SearchResultCard({ result, onOpen }: SearchResultCardProps): Rea
                 {label}
               </Text>
             )}
-            <HighlightedText segments={passage} numberOfLines={2} />
+            <HighlightedText text={text} terms={terms} numberOfLines={2 + extraLineCount} />
           </View>
         </Pressable>
       ))}
@@ -82,16 +88,22 @@ export function SearchResultCard({ result, onOpen }: SearchResultCardProps): Rea
       )}
     </Card>
   );
+});
+
+interface HighlightedTextProps extends TextProps {
+  text: string;
+  terms: readonly string[];
 }
 
 function HighlightedText({
-  segments,
+  text: fullText,
+  terms,
   ...textProps
-}: TextProps & { segments: TextSegment[] }): ReactElement {
+}: HighlightedTextProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <Text {...textProps}>
-      {segments.map(({ text, isMatch }, index) =>
+      {createPassage(fullText, terms).map(({ text, isMatch }, index) =>
         isMatch ? (
           <Text key={index} weight="semibold" style={styles.highlight}>
             {text}

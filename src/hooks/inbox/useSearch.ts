@@ -1,63 +1,65 @@
 import { useIsFocused } from '@react-navigation/native';
 import { getLocales } from 'expo-localization';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSession } from '../../context/SessionContext';
 import { registerLocale } from '../../domain/spreadsheet/numberFormats';
-import {
-  searchThreads,
-  type SearchIndex,
-  type SearchResult,
-} from '../../services/search/searchThreads';
+import { createSearchIndex } from '../../services/search/searchIndex';
+import { searchThreads, type SearchResult } from '../../services/search/searchThreads';
 import type { InboxItem } from '../../sync/types';
 
-const DEBOUNCE_DELAY_MS = 120;
-
-interface SearchState {
+export interface SearchState {
   /** The results of an earlier query stay until the new ones arrive. */
   results: SearchResult[];
+  /** The query that `results` belong to. */
+  resultQuery: string;
   status: 'searching' | 'done' | 'failed';
 }
 
-/** Searches `items`. The text that it has read stays in memory until the caller unmounts. */
-export function useSearch(query: string, items: readonly InboxItem[]): SearchState {
+const IDLE_STATE: SearchState = { results: [], resultQuery: '', status: 'done' };
+
+/**
+ * Searches `items`. The threads are read from the moment that the search field has focus, while the
+ * user is still typing, and stay in memory until the field is both empty and blurred.
+ */
+export function useSearch(
+  query: string,
+  items: readonly InboxItem[],
+  isFieldFocused: boolean,
+): SearchState {
   const { syncClient } = useSession();
-  const [locale] = useState(() => registerLocale(getLocales()[0]));
-  const isFocused = useIsFocused();
-  const [index] = useState<SearchIndex>(() => new WeakMap());
-  const [state, setState] = useState<SearchState & { query: string }>({
-    results: [],
-    status: 'searching',
-    query,
-  });
+  const isScreenFocused = useIsFocused();
+  const isActive = isFieldFocused || query !== '';
+  const index = useMemo(
+    () => (isActive ? createSearchIndex(syncClient, registerLocale(getLocales()[0])) : null),
+    [isActive, syncClient],
+  );
+  const [state, setState] = useState(IDLE_STATE);
+  if (query === '' && state.resultQuery !== '') setState(IDLE_STATE);
 
   useEffect(() => {
-    // Otherwise each edit to an opened result would read its thread again.
-    if (!isFocused) return;
+    // Behind an opened result, each edit would read its thread again.
+    if (!index || !isScreenFocused) return;
     const controller = new AbortController();
     const { signal } = controller;
 
     function publishResults(results: SearchResult[], status: SearchState['status']): void {
-      if (signal.aborted) return;
+      if (signal.aborted || query === '') return;
       // Partial results of a repeated search would shorten the list under the user's finger.
       setState((current) => {
-        const isRepeated = current.query === query && current.status === 'done';
-        return isRepeated && status === 'searching' ? current : { results, status, query };
+        const isRepeated = current.resultQuery === query && current.status === 'done';
+        return isRepeated && status === 'searching'
+          ? current
+          : { results, status, resultQuery: query };
       });
     }
 
-    const timer = setTimeout(() => {
-      const onProgress = (results: SearchResult[]): void => publishResults(results, 'searching');
-      searchThreads(query, items, { syncClient, index, locale, signal, onProgress }).then(
-        (results) => publishResults(results, 'done'),
-        () => publishResults([], 'failed'),
-      );
-    }, DEBOUNCE_DELAY_MS);
+    const onProgress = (results: SearchResult[]): void => publishResults(results, 'searching');
+    searchThreads(query, items, { index, signal, onProgress }).then(
+      (results) => publishResults(results, 'done'),
+      () => publishResults([], 'failed'),
+    );
+    return () => controller.abort();
+  }, [query, items, index, isScreenFocused]);
 
-    return () => {
-      clearTimeout(timer);
-      controller.abort();
-    };
-  }, [query, items, syncClient, index, locale, isFocused]);
-
-  return { results: state.results, status: state.query === query ? state.status : 'searching' };
+  return state.resultQuery === query ? state : { ...state, status: 'searching' };
 }

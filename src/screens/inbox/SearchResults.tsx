@@ -1,31 +1,39 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EmptyState, Skeleton } from '../../components/common';
 import { InboxList } from '../../components/inbox/InboxList';
 import { SearchResultCard } from '../../components/inbox/SearchResultCard';
 import { useInboxCriteria } from '../../context/InboxContext';
 import { createExcerpt } from '../../domain/text';
-import { useSearch } from '../../hooks/inbox/useSearch';
+import type { SearchState } from '../../hooks/inbox/useSearch';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { OpenThread } from '../../hooks/useOpenThread';
-import type { InboxItem } from '../../sync/types';
+import type { SearchResult } from '../../services/search/searchThreads';
 
 interface SearchResultsProps {
-  items: readonly InboxItem[];
+  search: SearchState;
   onOpen: OpenThread;
 }
 
-export function SearchResults({ items, onOpen }: SearchResultsProps): ReactElement {
+export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { query, filter, setQuery, setFilter } = useInboxCriteria();
-  const { results, status } = useSearch(query, items);
+  const { results, resultQuery, status } = search;
+  const listRef = useRef<FlashListRef<SearchResult>>(null);
   useAndroidBack(() => setQuery(''));
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resultQuery]);
 
   if (results.length > 0) {
     return (
       <InboxList
+        ref={listRef}
         data={results}
         keyExtractor={({ thread }) => thread.id}
+        ListFooterComponent={
+          status === 'searching' ? <Skeleton count={1} style={styles.footer} /> : null
+        }
         renderItem={({ item }) => <SearchResultCard result={item} onOpen={onOpen} />}
       />
     );
@@ -55,3 +63,5 @@ export function SearchResults({ items, onOpen }: SearchResultsProps): ReactEleme
     />
   );
 }
+
+const styles = StyleSheet.create({ footer: { padding: 0 } });

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, OfflineBanner } from '../../components/common';
-import { useIsOnline } from '../../hooks/sync';
 import { useConflictNotice } from '../../hooks/thread/useConflictNotice';
 import { useColumnCount } from '../../hooks/useColumnCount';
+import { useIsOfflineSustained } from '../../hooks/useIsOfflineSustained';
 import type { InboxItem } from '../../sync/types';
 import { UnsavedWorkBanners } from './UnsavedWorkBanners';
 
 export function ThreadBanners({ item: { thread, membership } }: { item: InboxItem }): ReactElement {
   const { t } = useTranslation('thread');
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const isOffline = useIsOfflineSustained();
   const { hasConflict, dismissConflicts } = useConflictNotice(membership);
   const [acknowledgedRole, setAcknowledgedRole] = useState(membership.role);
   // The Inbox has its own offline banner.
@@ -24,7 +24,7 @@ export function ThreadBanners({ item: { thread, membership } }: { item: InboxIte
 
   return (
     <>
-      {!isOnline && !isInboxVisible && (
+      {isOffline && !isInboxVisible && (
         <OfflineBanner message={thread.type === 'chat' ? t('banners.offlineChat') : undefined} />
       )}
       {hasConflict && (

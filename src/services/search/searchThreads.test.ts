@@ -1,7 +1,8 @@
 import { createSyncFixture, type TestDevice } from '../../../tests/support/syncFixture';
 import { serializeRuns } from '../../domain/inlineContent';
 import type { Operation } from '../../domain/operations/operation';
-import { MAX_MATCHES_PER_THREAD, searchThreads, type SearchIndex } from './searchThreads';
+import { createSearchIndex } from './searchIndex';
+import { MAX_MATCHES_PER_THREAD, searchThreads } from './searchThreads';
 
 const SHEET: Operation = { type: 'saveSheet', id: 'sheet1', fields: { name: 'Costs', order: 1 } };
 
@@ -9,14 +10,12 @@ function createTask(id: string, text: string): Operation {
   return { type: 'saveTask', id, fields: { text, order: 1 } };
 }
 
-function runSearch({ client }: TestDevice, query: string, index: SearchIndex = new WeakMap()) {
-  const options = {
-    syncClient: client,
-    index,
-    locale: 'en-US',
-    signal: new AbortController().signal,
-    onProgress: () => {},
-  };
+function runSearch(
+  { client }: TestDevice,
+  query: string,
+  index = createSearchIndex(client, 'en-US'),
+) {
+  const options = { index, signal: new AbortController().signal, onProgress: () => {} };
   return searchThreads(query, client.inbox.getState().items, options);
 }
 
@@ -32,6 +31,20 @@ describe('searchThreads', () => {
     const results = await runSearch(await fixture.startDevice(), 'budget');
 
     expect(results.map(({ thread }) => thread.title)).toEqual(['Budget', 'Errands']);
+  });
+
+  it('reads the threads for a blank query, and not again for the next one', async () => {
+    const fixture = createSyncFixture();
+    await fixture.createThread('tasklist', { operations: [createTask('task1', 'Lemons')] });
+    const device = await fixture.startDevice();
+    const readThread = jest.spyOn(device.client, 'readThread');
+    const index = createSearchIndex(device.client, 'en-US');
+
+    expect(await runSearch(device, '', index)).toEqual([]);
+    expect(readThread).toHaveBeenCalledTimes(1);
+
+    expect(await runSearch(device, 'lemons', index)).toHaveLength(1);
+    expect(readThread).toHaveBeenCalledTimes(1);
   });
 
   it('matches document text across formats', async () => {
@@ -75,7 +88,7 @@ describe('searchThreads', () => {
     });
     const device = await fixture.startDevice();
     device.client.retainThread(threadId, { isLive: false });
-    const index: SearchIndex = new WeakMap();
+    const index = createSearchIndex(device.client, 'en-US');
     expect(await runSearch(device, 'lemons', index)).toHaveLength(1);
 
     device.client.submit(threadId, [{ type: 'deleteEntity', collection: 'tasks', id: 'task1' }]);

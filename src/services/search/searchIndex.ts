@@ -1,0 +1,45 @@
+import { normalizeText } from '../../domain/search';
+import type { InboxItem, SyncClient } from '../../sync/types';
+import { listSearchSections, type SearchEntry } from './searchEntries';
+import { startTimeSlice } from './timeSlice';
+
+export interface IndexedEntry extends SearchEntry {
+  normalizedText: string;
+}
+
+/** The normalized text of the threads in the local store, read on demand and kept in memory. */
+export interface SearchIndex {
+  /** Reads each item once. The sync client replaces an item when its thread changes. */
+  loadEntries(item: InboxItem): Promise<IndexedEntry[]>;
+}
+
+/** `locale` formats the numbers and dates in cells. */
+export function createSearchIndex(
+  syncClient: Pick<SyncClient, 'readThread'>,
+  locale: string,
+): SearchIndex {
+  const entriesByItem = new WeakMap<InboxItem, Promise<IndexedEntry[]>>();
+
+  async function indexThread(threadId: string): Promise<IndexedEntry[]> {
+    const sections = await syncClient.readThread(threadId, (view) =>
+      listSearchSections(view, locale),
+    );
+    const entries: IndexedEntry[] = [];
+    const slice = startTimeSlice();
+    for (const section of sections) {
+      for (const { target, text, label } of section) {
+        entries.push({ target, text, label, normalizedText: normalizeText(text) });
+        if (slice.isExpired()) await slice.waitForNext();
+      }
+    }
+    return entries;
+  }
+
+  return {
+    loadEntries(item) {
+      const entries = entriesByItem.get(item) ?? indexThread(item.thread.id);
+      entriesByItem.set(item, entries);
+      return entries;
+    },
+  };
+}
