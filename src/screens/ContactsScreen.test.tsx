@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createSyncFixture, MAYA, renderScreen } from '../../tests/support';
+import { ALEX, createSyncFixture, MAYA, renderScreen } from '../../tests/support';
 import type { Invitation } from '../domain/api';
 import type { AddressBook } from '../domain/contacts/addressBook';
 import { createContact } from '../domain/contacts/contact';
@@ -63,6 +63,24 @@ describe('Contacts', () => {
 
     expect(await screen.findByText('Émile')).toBeOnTheScreen();
     expect(screen.queryByText('Maya Chen')).toBeNull();
+  });
+
+  it('starts a new contact from a search that found nobody', async () => {
+    await renderContacts();
+    fireEvent.changeText(await screen.findByLabelText('Search contacts'), 'zoe@example.com');
+
+    fireEvent.press(await screen.findByText('Add a contact'));
+
+    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('zoe@example.com');
+  });
+
+  it('offers no chat with the own address', async () => {
+    await renderContacts([createContact('alex', { name: 'Me', email: ALEX.email }, 'vcf')]);
+
+    fireEvent.press(await screen.findByText('Me'));
+
+    expect(await screen.findByText('Edit')).toBeOnTheScreen();
+    expect(screen.queryByText('Start a chat')).toBeNull();
   });
 
   it('shows the cached list offline', async () => {

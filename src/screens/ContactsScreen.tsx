@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  ActionSheet,
-  Banner,
   EmptyState,
   IconButton,
+  OfflineBanner,
+  OfflineState,
   Row,
   RowGroup,
   Screen,
@@ -16,14 +16,11 @@ import {
 import { ContactList } from '../components/contacts/ContactList';
 import { ContactsIllustration } from '../components/contacts/ContactsIllustration';
 import type { Contact } from '../domain/api';
-import { getContactLabel } from '../domain/contacts/contact';
-import { createExcerpt } from '../domain/text';
-import { useContactDeletion } from '../hooks/contacts/useContactDeletion';
-import { useContacts } from '../hooks/contacts/useContacts';
-import { useStartChat } from '../hooks/contacts/useStartChat';
-import { useIsOnline } from '../hooks/sync';
-import { useCopyText } from '../hooks/useCopyText';
 import { listContactRows, searchContacts } from '../domain/contacts/contactList';
+import { createExcerpt } from '../domain/text';
+import { useContacts } from '../hooks/contacts/useContacts';
+import { useIsOnline } from '../hooks/sync';
+import { ContactActions } from './contacts/ContactActions';
 import { ContactDialog } from './contacts/ContactDialog';
 
 export function ContactsScreen(): ReactElement {
@@ -31,12 +28,9 @@ export function ContactsScreen(): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { contacts, isLoaded, hasFailed } = useContacts();
-  const startChat = useStartChat();
-  const deleteContact = useContactDeletion();
-  const copyText = useCopyText();
   const [query, setQuery] = useState('');
   const [selectedContact, setSelectedContact] = useState<Contact | null>(null);
-  const [form, setForm] = useState<{ contact: Contact | null } | null>(null);
+  const [form, setForm] = useState<{ contact: Contact | null; query?: string } | null>(null);
   const searchedQuery = useDeferredValue(query.trim());
   const rows = useMemo(
     () => listContactRows(searchContacts(contacts, searchedQuery)),
@@ -54,9 +48,7 @@ export function ContactsScreen(): ReactElement {
     if (!isLoaded && isOnline && !hasFailed) return <Skeleton />;
     if (!isLoaded) {
       return (
-        <EmptyState
-          icon="cloud-off-outline"
-          tone="warning"
+        <OfflineState
           title={t('unavailable.title')}
           message={t(isOnline ? 'unavailable.failed' : 'unavailable.offline')}
         />
@@ -80,7 +72,10 @@ export function ContactsScreen(): ReactElement {
           tone="neutral"
           title={t('noMatches.title', { query: createExcerpt(searchedQuery) })}
           message={t('noMatches.message')}
-          secondaryAction={addAction}
+          secondaryAction={{
+            ...addAction,
+            onPress: () => setForm({ contact: null, query: searchedQuery }),
+          }}
         />
       );
     }
@@ -113,40 +108,16 @@ export function ContactsScreen(): ReactElement {
         </TabHeader>
       }
     >
-      {!isOnline && isLoaded && <Banner icon="cloud-off-outline" message={t('offline')} />}
+      {!isOnline && isLoaded && <OfflineBanner message={t('offline')} />}
       {renderContent()}
       {selectedContact && (
-        <ActionSheet
-          title={getContactLabel(selectedContact)}
-          subtitle={selectedContact.name ? selectedContact.email : undefined}
+        <ContactActions
+          contact={selectedContact}
+          onEdit={() => setForm({ contact: selectedContact })}
           onClose={() => setSelectedContact(null)}
-          actions={[
-            {
-              icon: 'forum-outline',
-              tone: 'chat',
-              label: t('actions.startChat'),
-              onPress: () => startChat(selectedContact),
-            },
-            {
-              icon: 'content-copy',
-              label: t('actions.copyEmail'),
-              onPress: () => copyText(selectedContact.email),
-            },
-            {
-              icon: 'pencil-outline',
-              label: t('common:edit'),
-              onPress: () => setForm({ contact: selectedContact }),
-            },
-            {
-              icon: 'trash-can-outline',
-              label: t('common:delete'),
-              isDestructive: true,
-              onPress: () => deleteContact(selectedContact),
-            },
-          ]}
         />
       )}
-      {form && <ContactDialog contact={form.contact} onClose={() => setForm(null)} />}
+      {form && <ContactDialog {...form} onClose={() => setForm(null)} />}
     </Screen>
   );
 }

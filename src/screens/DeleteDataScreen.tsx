@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Banner,
-  BottomBar,
   Button,
   Header,
   IconTile,
   Row,
   RowGroup,
+  OfflineBanner,
   Screen,
   ScreenScrollView,
   Text,
@@ -17,7 +16,7 @@ import {
 import { useSession } from '../context/SessionContext';
 import { useAccountDeletion } from '../hooks/settings/useAccountDeletion';
 import { useIsOnline } from '../hooks/sync';
-import { sizes, spacing } from '../styles/theme';
+import { spacing } from '../styles/theme';
 import { OwnedThreadGroup } from './settings/OwnedThreadGroup';
 
 const EFFECTS = [
@@ -34,7 +33,7 @@ export function DeleteDataScreen(): ReactElement {
 
   return (
     <Screen header={<Header title={t('deleteData.title')} subtitle={user.email} />}>
-      {!isOnline && <Banner icon="cloud-off-outline" message={t('common:needsConnection')} />}
+      {!isOnline && <OfflineBanner message={t('common:needsConnection')} />}
       <ScreenScrollView>
         <View style={styles.warning}>
           <IconTile icon="alert-outline" tone="error" />
@@ -62,26 +61,26 @@ export function DeleteDataScreen(): ReactElement {
         <Text variant="secondary" color="onSurfaceVariant" style={styles.hint}>
           {t('deleteData.exportHint')}
         </Text>
+        <View style={styles.confirmation}>
+          <TextField
+            label={t('deleteData.confirmationLabel', { word: deletion.confirmationWord })}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+            value={deletion.typedText}
+            error={deletion.error}
+            onChangeText={deletion.changeTypedText}
+          />
+          <Button
+            variant="destructive"
+            label={t('deleteData.action')}
+            isDisabled={!deletion.isConfirmed || !isOnline}
+            isLoading={deletion.isDeleting}
+            onPress={deletion.deleteData}
+          />
+        </View>
       </ScreenScrollView>
-      <BottomBar style={styles.bottomBar}>
-        <TextField
-          label={t('deleteData.confirmationLabel', { word: deletion.confirmationWord })}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-          value={deletion.typedText}
-          error={deletion.error}
-          onChangeText={deletion.changeTypedText}
-        />
-        <Button
-          variant="destructive"
-          label={t('deleteData.action')}
-          isDisabled={!deletion.isConfirmed || !isOnline}
-          isLoading={deletion.isDeleting}
-          onPress={deletion.deleteData}
-        />
-      </BottomBar>
     </Screen>
   );
 }
@@ -90,10 +89,5 @@ const styles = StyleSheet.create({
   warning: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
   warningText: { flex: 1, gap: 2 },
   hint: { paddingTop: spacing.md },
-  bottomBar: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.gutter,
-  },
+  confirmation: { gap: spacing.md, paddingTop: spacing.lg },
 });

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
-  Banner,
   Button,
   DiscardDialog,
   FieldError,
   Header,
+  OfflineBanner,
   Screen,
   ScreenScrollView,
   TextField,
@@ -46,7 +46,7 @@ export function EditProfileScreen(): ReactElement {
       background="surface"
       header={<Header title={t('profile.title')} subtitle={t('profile.subtitle')} />}
     >
-      {!isOnline && <Banner icon="cloud-off-outline" message={t('common:needsConnection')} />}
+      {!isOnline && <OfflineBanner message={t('common:needsConnection')} />}
       <ScreenScrollView contentStyle={styles.content}>
         <View style={styles.photo}>
           <Avatar

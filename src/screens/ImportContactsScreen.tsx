@@ -3,7 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-import { Banner, EmptyState, Header, Screen, ScreenScrollView, Text } from '../components/common';
+import {
+  EmptyState,
+  Header,
+  OfflineBanner,
+  Screen,
+  ScreenScrollView,
+  Text,
+} from '../components/common';
 import { ContactsIllustration } from '../components/contacts/ContactsIllustration';
 import { ProviderDirections } from '../components/contacts/ProviderDirections';
 import { EncodingOptions } from '../components/import/EncodingOptions';
@@ -69,7 +76,7 @@ export function ImportContactsScreen(): ReactElement {
             <>
               <ScreenScrollView>
                 <EncodingOptions
-                  file={file}
+                  fileName={file.name}
                   options={refusal.options}
                   isDisabled={!isOnline}
                   onSelect={(encoding) => importFile(file, encoding)}
@@ -111,7 +118,7 @@ export function ImportContactsScreen(): ReactElement {
 
   return (
     <Screen header={<Header title={t('actions.import')} subtitle={t('import.subtitle')} />}>
-      {!isOnline && <Banner icon="cloud-off-outline" message={t('common:needsConnection')} />}
+      {!isOnline && <OfflineBanner message={t('common:needsConnection')} />}
       {renderStep()}
     </Screen>
   );

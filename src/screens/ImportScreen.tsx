@@ -2,7 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmDialog, Header, Screen, ScreenScrollView } from '../components/common';
+import {
+  ConfirmDialog,
+  Header,
+  OfflineBanner,
+  Screen,
+  ScreenScrollView,
+} from '../components/common';
 import type { ButtonProps } from '../components/common/Button';
 import { EncodingOptions } from '../components/import/EncodingOptions';
 import { ImportActions } from '../components/import/ImportActions';
@@ -40,7 +46,7 @@ function ImportContent(props: SectionProps): ReactElement {
     case 'refused':
       return state.failure.cause === 'unknownEncoding' ? (
         <EncodingOptions
-          file={file}
+          fileName={file.name}
           options={state.failure.options}
           isDisabled={!isOnline}
           onSelect={selectEncoding}
@@ -133,7 +139,7 @@ export function ImportScreen(): ReactElement {
 
   return (
     <Screen header={<Header title={t('title')} />}>
-      {!isOnline && <Banner icon="cloud-off-outline" message={t('common:needsConnection')} />}
+      {!isOnline && <OfflineBanner message={t('common:needsConnection')} />}
       <ScreenScrollView key={controller.state.status}>
         <ImportContent {...sectionProps} />
       </ScreenScrollView>

@@ -2,11 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, EmptyState, Header, Screen, Skeleton, Text } from '../components/common';
+import {
+  EmptyState,
+  Header,
+  OfflineBanner,
+  OfflineState,
+  Screen,
+  Skeleton,
+  Text,
+} from '../components/common';
 import { TRASH_RETENTION_DAYS } from '../domain/api';
 import { useTrash } from '../hooks/settings/useTrash';
 import { useIsOnline } from '../hooks/sync';
-import { sizes, spacing } from '../styles/theme';
+import { centeredColumn, spacing } from '../styles/theme';
 import { TrashRow } from './settings/TrashRow';
 
 const RETENTION = { days: TRASH_RETENTION_DAYS };
@@ -21,9 +29,7 @@ export function TrashScreen(): ReactElement {
     if (!isLoaded && isOnline) return <Skeleton count={3} />;
     if (!isLoaded) {
       return (
-        <EmptyState
-          icon="cloud-off-outline"
-          tone="warning"
+        <OfflineState
           title={t('trash.unavailable.title')}
           message={t('trash.unavailable.message')}
         />
@@ -40,7 +46,7 @@ export function TrashScreen(): ReactElement {
     }
     return (
       <>
-        {!isOnline && <Banner icon="cloud-off-outline" message={t('trash.offline')} />}
+        {!isOnline && <OfflineBanner message={t('trash.offline')} />}
         <FlatList
           data={items}
           keyExtractor={({ thread }) => thread.id}
@@ -64,11 +70,6 @@ export function TrashScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
-    padding: spacing.gutter,
-  },
+  content: { ...centeredColumn, padding: spacing.gutter },
   hint: { paddingTop: spacing.sm },
 });

@@ -4,17 +4,9 @@ import { type ImportWarning, isAdaptation } from '../domain/import/importWarning
 import { IMPORT_LIMITS } from '../domain/import/limits';
 import { i18n } from '../locales';
 import type { AddressBookRefusal } from '../services/contacts/importAddressBook';
-
-const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
+import { formatFileSize } from './formatFileSize';
 
 const t = i18n.getFixedT(null, 'import');
-
-export function formatFileSize(byteCount: number): string {
-  return byteCount < MEGABYTE
-    ? t('size.kilobytes', { value: Math.ceil(byteCount / KILOBYTE) })
-    : t('size.megabytes', { value: Math.ceil((byteCount / MEGABYTE) * 10) / 10 });
-}
 
 /** The line under "Could not read this file". */
 export function describeFailure(failure: ImportFailure): string {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { FIRESTORE_URL } from '../../dev/settings';
+import { FIRESTORE_URL, PROJECT_ID } from '../../dev/settings';
 import {
+  type Account,
   createAccount,
   createThread,
   expect,
@@ -15,6 +16,13 @@ import { countUserDocuments } from './support/pushes';
 /** The keys and values of every IndexedDB store and of localStorage, as JSON. */
 async function readDeviceStorage(page: Page) {
   return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}
+
+/** In the form of Firestore's REST API. */
+async function readNotificationFields({ userId, idToken }: Account) {
+  const url = `${FIRESTORE_URL}/v1/projects/${PROJECT_ID}/databases/(default)/documents/users/${userId}`;
+  const response = await fetch(url, { headers: { Authorization: `Bearer ${idToken}` } });
+  return (await response.json()).fields.notificationSettings.mapValue.fields;
 }
 
 test('check 12: deleting the data signs the user out, and the old data is gone', async ({
@@ -124,4 +132,22 @@ test('Settings saves a profile, restores from Trash, and signs out without leavi
     await expect(page.getByRole('textbox', { name: 'Email address' })).toBeVisible();
     expect(await readDeviceStorage(page)).not.toContain(alex.userId);
   });
+});
+
+test('a notification switch flipped during a stall reaches the server after a restart', async ({
+  openApp,
+}) => {
+  const alex = await createAccount('Alex Rivera');
+  const page = await openApp(alex, { path: '/settings' });
+  await page.route(/\/Write\/channel/, () => {});
+  await page.getByRole('switch', { name: 'Mentions' }).tap();
+  await expect.poll(() => readDeviceStorage(page)).toContain('notificationChanges');
+  await page.goto('about:blank');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await page.goto('/');
+
+  await expect
+    .poll(() => readNotificationFields(alex))
+    .toMatchObject({ mention: { booleanValue: false } });
 });

@@ -1,5 +1,5 @@
 import { chooseFile } from '../acceptance/support/files';
-import { captureScreen, createAccount, expect, goOffline, test } from './support';
+import { captureScreen, createAccount, DESKTOP, expect, goOffline, TABLET, test } from './support';
 
 const ADDRESS_BOOK = `Name,E-mail Address
 Amara Nwosu,amara@northwind.example
@@ -14,6 +14,31 @@ Tom,TOM@example.com
 王芳,wang.fang@example.com
 The plumber,`;
 
+const GIVEN_NAMES =
+  'Amara Ben Chloe Dev Elif Femi Grace Hugo Ines Jonas Kira Liam Maya Noor Omar Priya Quinn Rosa Sam Tom Uma Vik Wen Xavier Yara Zoë';
+
+test('a long contact list', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const entries = GIVEN_NAMES.split(' ').flatMap((givenName, index) =>
+    ['Chen', 'Okafor', 'Santos'].map((familyName) => ({
+      name: `${givenName} ${familyName}`,
+      email: `${familyName}${index}@example.com`,
+    })),
+  );
+  await alex.call('importContacts', { source: 'vcf', entries });
+
+  const page = await openApp(alex, { path: '/contacts' });
+  const sectionIndex = page.getByTestId('section-index');
+  await sectionIndex.tap();
+  await expect(page.getByText('Noor Chen')).toBeInViewport();
+  await captureScreen(page, 'contacts-long');
+
+  for (const { viewport } of [TABLET, DESKTOP]) {
+    await page.setViewportSize(viewport);
+    await captureScreen(page, 'contacts-long');
+  }
+});
+
 test('contacts', async ({ openApp }) => {
   const page = await openApp(await createAccount('Alex Rivera'), { path: '/contacts' });
   const getButton = (name: string | RegExp) => page.getByRole('button', { name });
@@ -24,6 +49,10 @@ test('contacts', async ({ openApp }) => {
   await captureScreen(page, 'contacts-import');
   await chooseFile(getButton('Choose a file'), 'notes.csv', 'Shopping list');
   await captureScreen(page, 'contacts-import-refused');
+
+  const legacyFile = Buffer.from('Name,Email\nZoë Müller,zoe@example.com', 'latin1');
+  await chooseFile(getButton('Choose another file'), 'Outlook contacts.CSV', legacyFile);
+  await captureScreen(page, 'contacts-import-encoding');
 
   const heldRoute = new Promise<{ abort(): Promise<void> }>((resolve) =>
     page.route('**/importContacts', resolve, { times: 1 }),
@@ -49,6 +78,11 @@ test('contacts', async ({ openApp }) => {
   await getButton('Cancel').tap();
 
   await goOffline(page);
+  await captureScreen(page, 'contacts-offline');
+  await getButton('Import address book').tap();
+  await getButton('Android').tap();
+  await captureScreen(page, 'contacts-import-offline');
+  await getButton('Back').tap();
   await page.getByRole('textbox', { name: 'Search contacts' }).fill('Zoe');
   await captureScreen(page, 'contacts-offline-no-matches');
 });

@@ -2,7 +2,15 @@ import ExcelJS from 'exceljs';
 
 import { chooseImportFile, IMPORT_REQUESTS } from '../support/import/chooseFile';
 import { createEnex, createNote } from '../support/import/enexFiles';
-import { captureScreen, createAccount, goOffline, goOnline, test } from './support';
+import {
+  captureScreen,
+  createAccount,
+  DESKTOP,
+  goOffline,
+  goOnline,
+  TABLET,
+  test,
+} from './support';
 
 const NOTE_TITLES = [
   'Sourdough starter',
@@ -42,6 +50,10 @@ test('import', async ({ openApp }) => {
   await chooseImportFile(page, 'Orders 2026.csv', 'a,1\n'.repeat(5_001));
   await captureWithText('Could not read this file', 'import-refused');
 
+  const legacyFile = Buffer.from('Name;City\nZoë Müller;Köln\nJosé Muñoz;Málaga', 'latin1');
+  await chooseImportFile(page, 'Members.csv', legacyFile);
+  await captureWithText('Which one looks right?', 'import-encoding');
+
   const heldRoute = new Promise<() => Promise<void>>((resolve) => {
     void page.route(IMPORT_REQUESTS, (route) => resolve(() => route.abort()));
   });
@@ -68,4 +80,13 @@ test('import', async ({ openApp }) => {
   await captureWithText('Your spreadsheet is ready', 'import-summary-workbook');
   await page.getByRole('button', { name: 'Open spreadsheet' }).tap();
   await captureWithText('$828.00', 'import-opened-workbook');
+});
+
+test('import on large screens', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Alex Rivera'), TABLET);
+  await page.getByRole('button', { name: 'Import a file' }).tap();
+  for (const { viewport } of [TABLET, DESKTOP]) {
+    await page.setViewportSize(viewport);
+    await captureScreen(page, 'import');
+  }
 });

@@ -70,6 +70,15 @@ describe('Word', () => {
     expect(imported.blocks.map(describeBlock)).toEqual(content.blocks.map(describeBlock));
   });
 
+  it('returns the title as the title, and not as a block', async () => {
+    const content = createThreadContent('document', { title: 'Q1/Q2 <plan> & more' });
+
+    expect(await exportAndImport(content, 'docx')).toMatchObject({
+      title: 'Q1/Q2 <plan> & more',
+      blocks: [],
+    });
+  });
+
   it('returns an embedded spreadsheet with its name and displayed values', async () => {
     const total = { input: '=B1*2', format: { numberFormat: '$#,##0' } };
     const content = createThreadContent('document', {

@@ -9,9 +9,15 @@ import {
 import type { ImportedThread } from '../../../src/domain/import/importJob';
 import type { ImportWarning } from '../../../src/domain/import/importWarning';
 import { createId } from '../../../src/domain/ids';
+import { serializeRuns } from '../../../src/domain/inlineContent';
 import { LIMITS } from '../../../src/domain/limits';
 import { createExcerpt } from '../../../src/domain/text';
-import { type Converter, createConversionContext, type ThreadContent } from './conversion';
+import {
+  type BlockDraft,
+  type Converter,
+  createConversionContext,
+  type ThreadContent,
+} from './conversion';
 import { ImportRefusal } from './refusal';
 
 export type ConvertedThread = ImportedThread & ThreadContent;
@@ -28,6 +34,14 @@ const CONVERTER_LOADERS: Record<ImportFormat, () => Promise<Converter>> = {
   xlsx: async () => (await import('./converters/xlsx')).convertXlsx,
 };
 
+/** Notes apps start a file with its own name as a heading, and a document shows its title anyway. */
+function dropRepeatedTitle(blocks: BlockDraft[], title: string): BlockDraft[] {
+  const [firstBlock] = blocks;
+  const isTitle =
+    firstBlock?.level === 1 && firstBlock.content === serializeRuns([{ text: title }]);
+  return isTitle ? blocks.slice(1) : blocks;
+}
+
 /** Converts a file in memory, without any I/O. Throws `ImportRefusal` for a file that it cannot. */
 export async function convertFile(
   fileName: string,
@@ -42,12 +56,16 @@ export async function convertFile(
   const context = createConversionContext(encoding);
   const drafts = await convert(bytes, context);
   const fileTitle = splitFileName(fileName).baseName.trim() || fileName;
-  const threads = drafts.map(({ title, blocks, sheets }) => ({
-    id: createId(),
-    type: getImportedThreadType(format),
-    title: createExcerpt(title?.trim() || fileTitle, LIMITS.titleLength),
-    blocks,
-    sheets,
-  }));
+  const threads = drafts.map((draft) => {
+    const title = createExcerpt(draft.title?.trim() || fileTitle, LIMITS.titleLength);
+    const blocks = dropRepeatedTitle(draft.blocks, title);
+    return {
+      id: createId(),
+      type: getImportedThreadType(format),
+      title,
+      blocks,
+      sheets: draft.sheets,
+    };
+  });
   return { threads, warnings: context.listWarnings() };
 }

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Contact } from '../../domain/api';
 import { getContactLabel } from '../../domain/contacts/contact';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { defineStyles, radii, spacing, useStyles } from '../../styles/theme';
 import { Avatar, Pressable, Text } from '../common';
 
@@ -22,6 +23,7 @@ export const ContactRow = memo(function ContactRow({
   onSelect,
 }: ContactRowProps): ReactElement {
   const styles = useStyles(createStyles);
+  const lineCount = useIsLargeText() ? 2 : 1;
   const label = getContactLabel(contact);
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
@@ -33,11 +35,11 @@ export const ContactRow = memo(function ContactRow({
       >
         <Avatar name={label} colorKey={contact.email} size={AVATAR_SIZE} />
         <View style={styles.text}>
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={lineCount}>
             {label}
           </Text>
           {contact.name !== '' && (
-            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={lineCount}>
               {contact.email}
             </Text>
           )}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/theme';
-import { Icon, Row, RowGroup, Text } from '../common';
+import { Icon, Pressable, Row, RowGroup, Text } from '../common';
 import { ROW_TILE_SIZE } from '../common/Row';
 
 const PROVIDERS = [
@@ -25,13 +25,18 @@ export function ProviderDirections(): ReactElement {
         const chevron = isExpanded ? 'chevron-up' : 'chevron-down';
         return (
           <View key={id}>
-            <Row
-              icon={icon}
-              tone={tone}
-              title={t(`import.providers.${id}.name`)}
-              trailing={<Icon name={chevron} size={20} color="onSurfaceVariant" />}
+            <Pressable
+              aria-expanded={isExpanded}
               onPress={() => setExpandedId(isExpanded ? null : id)}
-            />
+              style={styles.toggle}
+            >
+              <Row
+                icon={icon}
+                tone={tone}
+                title={t(`import.providers.${id}.name`)}
+                trailing={<Icon name={chevron} size={20} color="onSurfaceVariant" />}
+              />
+            </Pressable>
             {isExpanded && (
               <Steps steps={t(`import.providers.${id}.steps`, { returnObjects: true })} />
             )}
@@ -60,6 +65,7 @@ function Steps({ steps }: { steps: readonly string[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  toggle: { outlineOffset: -2 },
   steps: { gap: 6, padding: spacing.md, paddingTop: spacing.xs },
   step: { flexDirection: 'row', gap: spacing.md },
   number: { width: ROW_TILE_SIZE },

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { EncodingOption, TextEncoding } from '../../domain/import/encodings';
 import { Row, RowGroup } from '../common';
-import type { FileDetails } from './FileSummary';
-import { ImportOutcome } from './ImportOutcome';
+import { ImportHeading } from './ImportHeading';
 
 type EncodingOptionsProps = {
-  file: FileDetails;
+  fileName: string;
   options: readonly EncodingOption[];
   isDisabled: boolean;
   onSelect: (encoding: TextEncoding) => void;
@@ -15,7 +14,7 @@ type EncodingOptionsProps = {
 
 /** Asks which decoding of a file's words is the right one. */
 export function EncodingOptions({
-  file,
+  fileName,
   options,
   isDisabled,
   onSelect,
@@ -23,17 +22,13 @@ export function EncodingOptions({
   const { t } = useTranslation('import');
   return (
     <>
-      <ImportOutcome
-        icon="translate"
-        tone="document"
-        title={t('encoding.title')}
-        message={t('encoding.message')}
-        file={file}
-      />
-      <RowGroup label={t('encoding.optionsLabel')} leadingWidth={0}>
+      <ImportHeading title={t('encoding.title')} message={t('encoding.message', { fileName })} />
+      <RowGroup label={t('encoding.optionsLabel')}>
         {options.map(({ encoding, sample }) => (
           <Row
             key={encoding}
+            icon="translate"
+            tone="document"
             title={sample}
             subtitle={t(`encoding.names.${encoding}`)}
             isDisabled={isDisabled}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getImportedThreadType, getImportFormat } from '../../domain/import/importFormat';
 import { spacing } from '../../styles/theme';
-import { formatFileSize } from '../../utils/describeImport';
+import { formatFileSize } from '../../utils/formatFileSize';
 import { IconTile, Text, ThreadTypeTile } from '../common';
 
 export type FileDetails = { name: string; size: number };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '../../styles/theme';
+import { centeredColumn, spacing } from '../../styles/theme';
 import { BottomBar, Button } from '../common';
 import type { ButtonProps } from '../common/Button';
 
@@ -17,5 +17,5 @@ export function ImportActions({ action, secondaryAction }: ImportActionsProps): 
 }
 
 const styles = StyleSheet.create({
-  bar: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center', gap: 0 },
+  bar: { ...centeredColumn, gap: 0, paddingHorizontal: spacing.gutter },
 });

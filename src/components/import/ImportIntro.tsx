@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { IMPORT_LIMITS } from '../../domain/import/limits';
-import { spacing } from '../../styles/theme';
-import { formatFileSize } from '../../utils/describeImport';
-import { Row, RowGroup, Text } from '../common';
+import { formatFileSize } from '../../utils/formatFileSize';
+import { Row, RowGroup } from '../common';
+import { ImportHeading } from './ImportHeading';
 
 const SOURCE_GROUPS = [
   {
@@ -32,14 +31,10 @@ export function ImportIntro(): ReactElement {
   const { t } = useTranslation('import');
   return (
     <>
-      <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          {t('intro.title')}
-        </Text>
-        <Text color="onSurfaceVariant">
-          {t('intro.message', { size: formatFileSize(IMPORT_LIMITS.fileByteCount) })}
-        </Text>
-      </View>
+      <ImportHeading
+        title={t('intro.title')}
+        message={t('intro.message', { size: formatFileSize(IMPORT_LIMITS.fileByteCount) })}
+      />
       {SOURCE_GROUPS.map(({ name: groupName, tone, sources }) => (
         <RowGroup key={groupName} label={t(`intro.${groupName}`)}>
           {sources.map(({ name, icon }) => (
@@ -56,7 +51,3 @@ export function ImportIntro(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: 6, paddingVertical: spacing.sm },
-});

@@ -1,6 +1,6 @@
 import type { Contact } from '../api';
-import { getContactLabel } from './contact';
 import { matchesTerms, normalizeText, parseTerms } from '../search';
+import { getContactLabel } from './contact';
 
 const OTHER_SECTION = '#';
 

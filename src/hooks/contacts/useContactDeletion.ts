@@ -19,11 +19,13 @@ export function useContactDeletion(): (contact: Contact) => Promise<void> {
   }
 
   return async (contact) => {
-    const failure = await runAction(() => deleteContact(firebase, contact.id));
-    if (failure) return showSnackbar({ message: failure });
-    showSnackbar({
-      message: t('deleted', { name: getContactLabel(contact) }),
-      onUndo: () => restoreContact(contact),
+    const failure = await runAction(async () => {
+      await deleteContact(firebase, contact.id);
+      showSnackbar({
+        message: t('deleted', { name: getContactLabel(contact) }),
+        onUndo: () => restoreContact(contact),
+      });
     });
+    if (failure) showSnackbar({ message: failure });
   };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
-import type { Contact } from '../../domain/api';
+import { type Contact, MAX_CONTACT_NAME_LENGTH } from '../../domain/api';
 import { contactFieldsSchema, createContact, getContactLabel } from '../../domain/contacts/contact';
 import type { ContactFields } from '../../domain/contacts/planContactImport';
 import { saveContact } from '../../services/contacts/contactWrites';
@@ -19,14 +19,24 @@ interface ContactForm {
   submitForm: () => Promise<void>;
 }
 
-/** Edits `contact`, or creates one when it is null. */
-export function useContactForm(contact: Contact | null, onSaved: () => void): ContactForm {
+function getInitialFields(contact: Contact | null, query: string): ContactFields {
+  if (contact) return { name: contact.name, email: contact.email };
+  if (query.includes('@')) return { name: '', email: query };
+  return { name: query.slice(0, MAX_CONTACT_NAME_LENGTH), email: '' };
+}
+
+/** Edits `contact`, or creates one from a search `query` when it is null. */
+export function useContactForm(
+  contact: Contact | null,
+  query: string,
+  onSaved: () => void,
+): ContactForm {
   const { t } = useTranslation('contacts');
   const { firebase } = useDependencies();
   const { user } = useSession();
   const { contacts } = useContacts();
   const { isRunning, error, runAction } = useOnlineAction();
-  const initialFields = { name: contact?.name ?? '', email: contact?.email ?? '' };
+  const initialFields = getInitialFields(contact, query);
   const [fields, setFields] = useState(initialFields);
   const [emailError, setEmailError] = useState<string | null>(null);
 
@@ -45,8 +55,10 @@ export function useContactForm(contact: Contact | null, onSaved: () => void): Co
     if (duplicate) return setEmailError(t('form.duplicate', { name: getContactLabel(duplicate) }));
 
     const savedContact = createContact(user.id, validFields, contact?.source ?? 'manual');
-    const failure = await runAction(() => saveContact(firebase, savedContact, contact?.id));
-    if (!failure) onSaved();
+    await runAction(async () => {
+      await saveContact(firebase, savedContact, contact?.id);
+      onSaved();
+    });
   }
 
   return {

@@ -67,7 +67,8 @@ export function useStartChat(): (contact: Contact) => Promise<void> {
     const title = t('chat.title', { name: getContactLabel(contact), userName: user.displayName });
     const threadId = syncClient.createThread('chat', createExcerpt(title, LIMITS.titleLength));
     openThread(threadId);
-    await addContact(threadId, contact);
+    // It reports its own result, and an invitation can outlast the action's timeout.
+    void addContact(threadId, contact);
   }
 
   return async (contact) => {

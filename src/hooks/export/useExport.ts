@@ -52,8 +52,9 @@ export function useExport(thread: Thread): Export {
     setState({ step: 'creating', format });
     const result = await requestExport(firebase, { threadId: thread.id, format, locale }, signal);
     if (signal.aborted) return;
-    if (result.status === 'failed')
+    if (result.status === 'failed') {
       return setState({ step: 'failed', format, reason: result.reason });
+    }
 
     const name = createExportFileName(thread.title, format);
     await deliverFile(format, { name, bytes: result.bytes, ...EXPORT_FILE_TYPES[format] });

@@ -5,6 +5,8 @@ import { useSession, useSessionActions } from '../../context/SessionContext';
 import { deleteAccount } from '../../services/settings/deleteAccount';
 import { useOnlineAction } from '../useOnlineAction';
 
+const DELETION_TIMEOUT_MS = 30_000;
+
 interface AccountDeletion {
   confirmationWord: string;
   typedText: string;
@@ -26,8 +28,9 @@ export function useAccountDeletion(): AccountDeletion {
   const isConfirmed = typedText.trim().toUpperCase() === confirmationWord;
 
   async function deleteData(): Promise<void> {
-    const failure = await runAction(() => deleteAccount(firebase, user.id));
-    if (!failure) await signOut();
+    await runAction(() => deleteAccount(firebase, user.id).then(() => signOut()), {
+      timeoutMs: DELETION_TIMEOUT_MS,
+    });
   }
 
   return {

@@ -47,10 +47,10 @@ export function useProfileForm(): ProfileForm {
   async function saveProfile(): Promise<void> {
     setWasSubmitted(true);
     if (displayName === undefined) return;
-    const failure = await runAction(() =>
-      commitProfile(firebase, user.id, { displayName, avatarUrl }),
-    );
-    setIsSaved(!failure);
+    await runAction(async () => {
+      await commitProfile(firebase, user.id, { displayName, avatarUrl });
+      setIsSaved(true);
+    });
   }
 
   return {

@@ -20,8 +20,6 @@ export default {
     download: 'Download again',
   },
   deliveryFailed: 'Couldn’t hand the file over. Check that this device has free storage.',
-  kilobytes: '{{size, number}} KB',
-  megabytes: '{{size, number(maximumFractionDigits: 1)}} MB',
   failure: {
     failed: 'Couldn’t create the file. Your work is safe.',
     noAccess: 'You no longer have access to this.',

@@ -43,7 +43,7 @@ export default {
   encoding: {
     title: 'Which one looks right?',
     message:
-      'This file was saved in an older text format, so its letters can be read several ways.',
+      '“{{fileName}}” was saved in an older text format, so its letters can be read several ways.',
     optionsLabel: 'Words from the file',
     names: {
       'windows-1252': 'Western European',

@@ -9,10 +9,12 @@ import { useContactForm } from '../../hooks/contacts/useContactForm';
 interface ContactDialogProps {
   /** The contact to edit, or null to add one. */
   contact: Contact | null;
+  /** The search that found nobody, which fills in a new contact's name or address. */
+  query?: string;
   onClose: () => void;
 }
 
-export function ContactDialog({ contact, onClose }: ContactDialogProps): ReactElement {
+export function ContactDialog({ contact, query, onClose }: ContactDialogProps): ReactElement {
   const { t } = useTranslation(['contacts', 'common']);
   const [isEdited, setIsEdited] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -22,7 +24,12 @@ export function ContactDialog({ contact, onClose }: ContactDialogProps): ReactEl
         title={t(contact ? 'form.editTitle' : 'form.addTitle')}
         onClose={isEdited ? () => setIsConfirmingDiscard(true) : onClose}
       >
-        <ContactForm contact={contact} onEditedChange={setIsEdited} onClose={onClose} />
+        <ContactForm
+          contact={contact}
+          query={query}
+          onEditedChange={setIsEdited}
+          onClose={onClose}
+        />
       </Dialog>
       {isConfirmingDiscard && (
         <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingDiscard(false)} />
@@ -35,10 +42,15 @@ interface ContactFormProps extends ContactDialogProps {
   onEditedChange: (isEdited: boolean) => void;
 }
 
-function ContactForm({ contact, onEditedChange, onClose }: ContactFormProps): ReactElement {
+function ContactForm({
+  contact,
+  query = '',
+  onEditedChange,
+  onClose,
+}: ContactFormProps): ReactElement {
   const { t } = useTranslation(['contacts', 'common']);
   const { fields, isEdited, emailError, saveError, isSaving, changeFields, submitForm } =
-    useContactForm(contact, onClose);
+    useContactForm(contact, query, onClose);
   const emailInput = useRef<TextInput>(null);
 
   useEffect(() => onEditedChange(isEdited), [isEdited, onEditedChange]);

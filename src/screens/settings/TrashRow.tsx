@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Card, Pressable, Text, ThreadTypeTile } from '../../components/common';
 import { useThreadRestoration } from '../../hooks/settings/useThreadRestoration';
 import type { TrashItem } from '../../hooks/settings/useTrash';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { defineStyles, radii, sizes, spacing, useAppTheme, useStyles } from '../../styles/theme';
 
 const URGENT_DAY_COUNT = 3;
@@ -13,13 +14,14 @@ export function TrashRow({ thread, remainingDayCount }: TrashItem): ReactElement
   const { colors } = useAppTheme();
   const styles = useStyles(createStyles);
   const { isRestoring, restoreFromTrash } = useThreadRestoration(thread);
+  const isLargeText = useIsLargeText();
   const isUrgent = remainingDayCount <= URGENT_DAY_COUNT;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLargeText && styles.stackedCard]}>
       <ThreadTypeTile type={thread.type} />
       <View style={styles.text}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={3}>
           {thread.title}
         </Text>
         <Text
@@ -34,12 +36,12 @@ export function TrashRow({ thread, remainingDayCount }: TrashItem): ReactElement
         aria-label={t('trash.restoreLabel', { title: thread.title })}
         aria-busy={isRestoring}
         onPress={isRestoring ? undefined : restoreFromTrash}
-        style={styles.button}
+        style={[styles.button, isLargeText && styles.stackedButton]}
       >
         {isRestoring ? (
           <ActivityIndicator color={colors.primary} />
         ) : (
-          <Text variant="secondary" weight="semibold" color="primary" maxFontSizeMultiplier={1.4}>
+          <Text variant="secondary" weight="semibold" color="primary">
             {t('trash.restore')}
           </Text>
         )}
@@ -50,7 +52,9 @@ export function TrashRow({ thread, remainingDayCount }: TrashItem): ReactElement
 
 const createStyles = defineStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.sm },
+  stackedCard: { flexWrap: 'wrap' },
   text: { flex: 1 },
+  stackedButton: { width: '100%' },
   button: {
     minWidth: 80,
     minHeight: sizes.touchTarget,

@@ -10,8 +10,7 @@ import { EXPORT_FORMATS_BY_THREAD_TYPE, MAX_PRINTED_CELL_COUNT } from '../../dom
 import { useExport } from '../../hooks/export/useExport';
 import { useIsOnline, useThread } from '../../hooks/sync';
 import { spacing, useAppTheme } from '../../styles/theme';
-
-const KILOBYTE = 1000;
+import { formatFileSize } from '../../utils/formatFileSize';
 
 interface ExportSheetProps {
   threadId: string;
@@ -36,16 +35,14 @@ function ExportSteps({ thread, onClose }: { thread: Thread; onClose: () => void 
   const isOnline = useIsOnline();
   const { state, startExport, cancelExport, deliverFile } = useExport(thread);
 
-  function formatSize(byteCount: number): string {
-    const kilobytes = Math.ceil(byteCount / KILOBYTE);
-    return kilobytes < KILOBYTE
-      ? t('kilobytes', { size: kilobytes })
-      : t('megabytes', { size: kilobytes / KILOBYTE });
-  }
+  const offlineBanner = !isOnline && (
+    <Banner isInset icon="cloud-off-outline" message={t('common:needsConnection')} />
+  );
 
   if (state.step === 'syncing' || state.step === 'creating') {
     return (
       <>
+        {offlineBanner}
         <FormatCard
           format={state.format}
           title={createExportFileName(thread.title, state.format)}
@@ -67,7 +64,7 @@ function ExportSteps({ thread, onClose }: { thread: Thread; onClose: () => void 
         <FormatCard
           format={format}
           title={file.name}
-          subtitle={t(`ready.${deliveryMethod}`, { size: formatSize(file.bytes.length) })}
+          subtitle={t(`ready.${deliveryMethod}`, { size: formatFileSize(file.bytes.length) })}
           trailing={<Icon name="check-circle" size={24} color="primary" />}
         />
         <View style={styles.actions}>
@@ -85,9 +82,7 @@ function ExportSteps({ thread, onClose }: { thread: Thread; onClose: () => void 
 
   return (
     <>
-      {!isOnline && (
-        <Banner isInset icon="cloud-off-outline" message={t('common:needsConnection')} />
-      )}
+      {offlineBanner}
       {isOnline && state.step === 'failed' && (
         <Banner
           isInset

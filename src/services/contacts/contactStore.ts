@@ -1,9 +1,9 @@
 import type { Contact } from '../../domain/api';
+import { sortContacts } from '../../domain/contacts/contactList';
 import { createEmitter } from '../../sync/emitter';
 import type { KeyValueStorage } from '../../sync/ports';
 import type { Observable, Unsubscribe } from '../../sync/types';
 import { readCachedContacts, writeCachedContacts } from './contactCache';
-import { sortContacts } from '../../domain/contacts/contactList';
 import type { ContactsObserver } from './contactReads';
 
 const RETRY_DELAY_MS = 5000;

@@ -1,4 +1,5 @@
 import type { IParagraphStyleOptions, IStylesOptions } from 'docx';
+import { TITLE_STYLE } from '../../common/word';
 import { PRINT_COLORS } from '../colors';
 import { TEXT_STYLES, type TextStyle } from '../print/pageStyle';
 
@@ -7,6 +8,7 @@ const TEXT_FONT = 'Arial';
 const CODE_FONT = 'Courier New';
 
 export const STYLE_IDS = {
+  title: TITLE_STYLE.id,
   caption: 'Caption',
   tableText: 'TableText',
   footer: 'Footer',
@@ -67,6 +69,10 @@ export const DOCUMENT_STYLES: IStylesOptions = {
   ],
   paragraphStyles: [
     { id: 'Normal', name: 'Normal', quickFormat: true },
+    {
+      ...TITLE_STYLE,
+      ...createStyle(TEXT_STYLES.title, { isHeading: true }),
+    },
     {
       id: STYLE_IDS.caption,
       name: 'Caption',

@@ -33,6 +33,7 @@ const DETAIL_RUN_OPTIONS = {
 
 function getBlockOptions(block: TextBlock, numbering: Numbering): IParagraphOptions {
   if (block.kind === 'paragraph') return {};
+  if (block.kind === 'title') return { style: STYLE_IDS.title };
   if (block.kind === 'heading') return { heading: `Heading${block.level}` };
   return {
     style: block.kind === 'checklistItem' && block.isChecked ? STYLE_IDS.checkedItem : undefined,

@@ -87,16 +87,20 @@ function drawListItem(flow: PageFlow, item: ListItem): void {
   }
 }
 
+function drawHeading(flow: PageFlow, runs: TextRun[], style: TextStyle): void {
+  const boldRuns = runs.map((run): TextRun => ({ ...run, bold: true }));
+  drawParagraph(flow, boldRuns, { style, followingHeight: 4 * TEXT_STYLES.paragraph.lineHeight });
+}
+
 export function drawTextBlock(flow: PageFlow, block: TextBlock): void {
-  if (block.kind === 'paragraph') {
-    drawParagraph(flow, block.runs, { style: TEXT_STYLES.paragraph });
-  } else if (block.kind === 'heading') {
-    const runs = block.runs.map((run): TextRun => ({ ...run, bold: true }));
-    drawParagraph(flow, runs, {
-      style: TEXT_STYLES[`heading${block.level}`],
-      followingHeight: 4 * TEXT_STYLES.paragraph.lineHeight,
-    });
-  } else {
-    drawListItem(flow, block);
+  switch (block.kind) {
+    case 'title':
+      return drawHeading(flow, block.runs, TEXT_STYLES.title);
+    case 'heading':
+      return drawHeading(flow, block.runs, TEXT_STYLES[`heading${block.level}`]);
+    case 'paragraph':
+      return drawParagraph(flow, block.runs, { style: TEXT_STYLES.paragraph });
+    default:
+      return drawListItem(flow, block);
   }
 }

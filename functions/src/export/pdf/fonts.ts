@@ -37,14 +37,25 @@ const FALLBACK_FONT_PATHS = [
 const typefacesByPath = new Map<string, Typeface>();
 const fallbacksByCharacter = new Map<string, Typeface | undefined>();
 
+/**
+ * Inter's contextual alternates only nudge punctuation, and take most of the time of shaping. They
+ * are turned off here, since PDFKit does not cache the words that it shapes with `features`.
+ */
+function disableContextualAlternates(font: Font): Font {
+  const layout: Font['layout'] = (text) => font.layout(text, { calt: false });
+  return Object.assign(Object.create(font) as Font, { layout });
+}
+
 function loadTypeface(fontPath: string): Typeface {
   let typeface = typefacesByPath.get(fontPath);
   if (!typeface) {
     const font = createFont(readFileSync(fontPath)) as Font;
+    const hasOwnStyles = Object.values(TEXT_FONT_PATHS).includes(fontPath);
+    // The default instance of the variable fonts is the thinnest.
+    const instance = font.variationAxes.wght ? font.getVariation({ wght: REGULAR_WEIGHT }) : font;
     typeface = {
-      // The default instance of the variable fonts is the thinnest.
-      font: font.variationAxes.wght ? font.getVariation({ wght: REGULAR_WEIGHT }) : font,
-      hasOwnStyles: Object.values(TEXT_FONT_PATHS).includes(fontPath),
+      font: hasOwnStyles ? disableContextualAlternates(instance) : instance,
+      hasOwnStyles,
     };
     typefacesByPath.set(fontPath, typeface);
   }

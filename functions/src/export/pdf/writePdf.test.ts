@@ -39,6 +39,15 @@ describe('text', () => {
     expect(page).toContain(text);
   });
 
+  it.each([
+    ['starts with the title', 'Goals', /^Plan\s+Goals/],
+    ['does not repeat a title that is also the first heading', 'Plan', /^Plan\s+Text/],
+  ])('%s', async (_, heading, expected) => {
+    const bytes = await exportDocument([{ kind: 'heading', text: heading }, { text: 'Text' }]);
+
+    expect(readPdfPages(bytes)[0]?.trim()).toMatch(expected);
+  });
+
   it('lays a right-to-left paragraph out from the right margin', async () => {
     const words = readPdfWords(await exportDocument([{ text: 'שלום one two עולם 2027' }]));
 

@@ -2,13 +2,21 @@ import type { ThreadContent } from '../threadContent';
 import { listDocumentBlocks } from './listDocumentBlocks';
 import { listTaskBlocks } from './listTaskBlocks';
 import { getContentWidth, getPageSize } from './pageStyle';
-import type { PrintDocument } from './printDocument';
+import type { PrintBlock, PrintDocument } from './printDocument';
 
+function isHeadingWithText(block: PrintBlock | undefined, text: string): boolean {
+  return block?.kind === 'heading' && block.runs.map((run) => run.text).join('') === text;
+}
+
+/** The title comes first, as on the screen, unless the first heading repeats it. */
 export function createPrintDocument(content: ThreadContent, locale: string): PrintDocument {
   const pageSize = getPageSize(locale);
   const blocks =
     content.thread.type === 'tasklist'
       ? listTaskBlocks(content, locale)
       : listDocumentBlocks(content, locale, getContentWidth(pageSize));
-  return { title: content.thread.title, pageSize, blocks };
+  const { title } = content.thread;
+  if (!isHeadingWithText(blocks[0], title))
+    blocks.unshift({ kind: 'title', runs: [{ text: title }] });
+  return { title, pageSize, blocks };
 }

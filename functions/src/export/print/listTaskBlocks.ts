@@ -24,7 +24,6 @@ export function listTaskBlocks(content: ThreadContent, locale: string): PrintBlo
   const doneItems = tasks.filter((task) => task.done).map(toChecklistItem);
   const doneHeading: PrintBlock = { kind: 'heading', level: 3, runs: [{ text: 'Done' }] };
   return [
-    { kind: 'heading', level: 1, runs: [{ text: content.thread.title }] },
     { kind: 'paragraph', runs: [{ text: `${doneItems.length} of ${tasks.length} done` }] },
     ...tasks.filter((task) => !task.done).map(toChecklistItem),
     ...(doneItems.length > 0 ? [doneHeading, ...doneItems] : []),

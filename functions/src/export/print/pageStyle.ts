@@ -10,8 +10,9 @@ export interface TextStyle {
 }
 
 export const TEXT_STYLES = {
-  heading1: { fontSize: 22, lineHeight: 29, spaceBefore: 18, spaceAfter: 8 },
-  heading2: { fontSize: 16, lineHeight: 22, spaceBefore: 14, spaceAfter: 5 },
+  title: { fontSize: 24, lineHeight: 31, spaceBefore: 0, spaceAfter: 10 },
+  heading1: { fontSize: 19, lineHeight: 26, spaceBefore: 18, spaceAfter: 6 },
+  heading2: { fontSize: 15.5, lineHeight: 22, spaceBefore: 14, spaceAfter: 5 },
   heading3: { fontSize: 13, lineHeight: 19, spaceBefore: 11, spaceAfter: 4 },
   paragraph: { fontSize: 11, lineHeight: 17, spaceBefore: 6, spaceAfter: 6 },
   listItem: { fontSize: 11, lineHeight: 17, spaceBefore: 3, spaceAfter: 3 },

@@ -22,6 +22,7 @@ export interface Table {
 }
 
 export type TextBlock = { runs: TextRun[] } & (
+  | { kind: 'title' }
   | { kind: 'paragraph' }
   | { kind: 'heading'; level: 1 | 2 | 3 }
   | { kind: 'bulletItem'; depth: number }

@@ -1,4 +1,6 @@
 import type { CellValue as ExcelCellValue, Style } from 'exceljs';
+import type { CellFormat } from '../../../../src/domain/fields';
+import { getOrCreate } from '../../../../src/domain/maps';
 import {
   formatRangeLabel,
   createRange,
@@ -34,6 +36,13 @@ export function createCellConverter(
   const sheetNames = layout.sheets.map((sheet) => sheet.name);
   // ExcelJS recognizes a repeated style by identity, and otherwise serializes it for each cell.
   const stylesByKey = new Map<string, Partial<Style>>();
+  // The imported cells of a chunk share their format objects.
+  const stylesByFormat = new Map<CellFormat, Partial<Style>>();
+
+  function findStyle(format: CellFormat, isMultiline: boolean): Partial<Style> {
+    const key = JSON.stringify([format, isMultiline]);
+    return getOrCreate(stylesByKey, key, () => toExcelStyle(format, isMultiline));
+  }
 
   function renameSheets(formula: string): string {
     return replaceReferences(formula, (reference) => {
@@ -67,10 +76,9 @@ export function createCellConverter(
 
   return (position) => {
     const { raw, format, note } = model.getContent(position.sheetId, position);
-    const isMultiline = raw.includes('\n');
-    const styleKey = JSON.stringify([format, isMultiline]);
-    const style = stylesByKey.get(styleKey) ?? toExcelStyle(format, isMultiline);
-    stylesByKey.set(styleKey, style);
+    const style = raw.includes('\n')
+      ? findStyle(format, true)
+      : getOrCreate(stylesByFormat, format, () => findStyle(format, false));
     return { value: convertValue(position), style, note };
   };
 }

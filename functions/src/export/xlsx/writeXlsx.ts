@@ -1,11 +1,9 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
-import { getOrCreate } from '../../../../src/domain/maps';
 import {
   createWorkbookModel,
   DEFAULT_COLUMN_WIDTH,
-  formatCellLabel,
   getColumnWidth,
   type GridSize,
   listIndexes,
@@ -53,12 +51,13 @@ function getExportedSize(
   }));
 }
 
-function groupTextsByLabel(comments: readonly CellComment[]): Map<string, string[]> {
-  const textsByLabel = new Map<string, string[]>();
-  for (const comment of comments) {
-    getOrCreate(textsByLabel, formatCellLabel(comment), () => []).push(comment.text);
+/** By row index, and then by column index. */
+function groupTexts(comments: readonly CellComment[]): string[][][] {
+  const texts: string[][][] = [];
+  for (const { rowIndex, columnIndex, text } of comments) {
+    ((texts[rowIndex] ??= [])[columnIndex] ??= []).push(text);
   }
-  return textsByLabel;
+  return texts;
 }
 
 function writeRows(
@@ -68,7 +67,7 @@ function writeRows(
   comments: readonly CellComment[],
   convertCell: (position: SheetPosition) => ExcelCell,
 ): void {
-  const commentTextsByLabel = groupTextsByLabel(comments);
+  const commentTexts = groupTexts(comments);
   const columnIndexes = listIndexes(0, size.columnCount - 1);
   worksheet.columns = columnIndexes.map((columnIndex) => ({
     width: getColumnWidth(sheet, columnIndex) / POINTS_PER_DIGIT,
@@ -79,8 +78,8 @@ function writeRows(
     for (const columnIndex of columnIndexes) {
       const position = { sheetId: sheet.id, rowIndex, columnIndex };
       const { value, style, note } = convertCell(position);
-      const commentTexts = commentTextsByLabel.get(formatCellLabel(position)) ?? [];
-      const noteText = [note, ...commentTexts].filter(Boolean).join('\n\n');
+      const texts = commentTexts[rowIndex]?.[columnIndex];
+      const noteText = texts ? [note, ...texts].filter(Boolean).join('\n\n') : note;
       if (value === undefined && !noteText && Object.keys(style).length === 0) continue;
       const cell = row.getCell(columnIndex + 1);
       cell.value = value;

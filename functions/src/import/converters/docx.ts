@@ -1,3 +1,4 @@
+import { getElementsByTagName, textContent } from 'domutils';
 import mammoth from 'mammoth';
 
 import type { ConversionContext, Converter } from '../conversion';
@@ -71,5 +72,6 @@ export const convertDocx: Converter = async (bytes, context) => {
   );
   const document = parseMarkup(html);
   adjustDom(document);
-  return [convertDom(document, context, { isWhitespaceSignificant: true })];
+  const title = textContent(getElementsByTagName('title', document));
+  return [{ title, ...convertDom(document, context, { isWhitespaceSignificant: true }) }];
 };

@@ -53,3 +53,9 @@ it('keeps a placeholder in angle brackets, and reads HTML tags', async () => {
 
   expect(block?.text).toBe('Log in as <name> with Enter');
 });
+
+it('does not repeat the title as the first heading', async () => {
+  expect(await convertOutline('Lisbon.md', '# Lisbon\n\nIn May')).toEqual([
+    { kind: 'paragraph', text: 'In May' },
+  ]);
+});

@@ -15,6 +15,7 @@ it('refuses paragraph 10,001', () => {
 it.each([
   ['is blank', `<w:p/>${createParagraph('&#160; ')}`],
   ['is in a table', `<w:tbl><w:tr><w:tc>${PARAGRAPH}</w:tc></w:tr></w:tbl>`],
+  ['is the title', createParagraph('A', '<w:pStyle w:val="ThreadTitle"/>')],
   ['has only moved text', '<w:p><w:moveFrom><w:r><w:t>A</w:t></w:r></w:moveFrom></w:p>'],
   ['has a deleted paragraph mark', createParagraph('A', '<w:rPr><w:del/></w:rPr>')],
 ])('does not count a paragraph that %s', (_, xml) => {

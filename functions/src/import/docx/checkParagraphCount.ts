@@ -1,6 +1,7 @@
 import { Parser } from 'htmlparser2';
 
 import { LIMITS } from '../../../../src/domain/limits';
+import { TITLE_STYLE } from '../../common/word';
 import { assertWithinLimit } from '../refusal';
 
 /** The elements whose text mammoth always keeps in the body. A table is not among them. */
@@ -10,20 +11,21 @@ const REMOVAL_TAG = /^w:(?:del|moveFrom)$/;
 
 /**
  * Refuses an oversized document from its XML, before mammoth takes seconds to parse it. The count
- * is a lower bound of the blocks: it excludes paragraphs that are empty, in a table or a text box,
- * or joined to the next one by a tracked change.
+ * is a lower bound of the blocks: it excludes the title, and paragraphs that are empty, in a table
+ * or a text box, or joined to the next one by a tracked change.
  */
 export function checkParagraphCount(documentXml: string): void {
   const openTags: string[] = [];
   let paragraphCount = 0;
   let hasText = false;
-  let isMarkRemoved = false;
+  let isExcluded = false;
   const isInBodyText = (): boolean => openTags.every((name) => BODY_TEXT_TAG.test(name));
 
   new Parser(
     {
-      onopentagname(name) {
-        if (REMOVAL_TAG.test(name) && openTags.includes('w:pPr')) isMarkRemoved = true;
+      onopentag(name, attributes) {
+        if (REMOVAL_TAG.test(name) && openTags.includes('w:pPr')) isExcluded = true;
+        if (name === 'w:pStyle' && attributes['w:val'] === TITLE_STYLE.id) isExcluded = true;
         openTags.push(name);
       },
       ontext(text) {
@@ -31,10 +33,10 @@ export function checkParagraphCount(documentXml: string): void {
       },
       onclosetag() {
         if (openTags.pop() !== 'w:p' || !isInBodyText()) return;
-        if (hasText && !isMarkRemoved) paragraphCount += 1;
+        if (hasText && !isExcluded) paragraphCount += 1;
         assertWithinLimit('tooManyBlocks', paragraphCount, LIMITS.blockCount);
         hasText = false;
-        isMarkRemoved = false;
+        isExcluded = false;
       },
     },
     { xmlMode: true },

@@ -1,8 +1,11 @@
+import { TITLE_STYLE } from '../../common/word';
+
 const WORD_LEVELS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 const NESTED_LIST_STYLE_LEVELS = [2, 3, 4, 5];
 
 /** Precedes mammoth's own map. The first match wins, so a numbered heading stays a heading. */
 export const STYLE_MAP = [
+  `p[style-name='${TITLE_STYLE.name}'] => title:fresh`,
   "p[style-name='Title'] => h1:fresh",
   ...WORD_LEVELS.flatMap((level) => [
     `p.Heading${level} => h${Math.min(level, 6)}:fresh`,
