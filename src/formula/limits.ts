@@ -22,8 +22,17 @@ export function chargeWork(unitCount: number): void {
   if (workMeter.unitCount > MAX_WORK_PER_FORMULA) throw WORK_LIMIT_SIGNAL;
 }
 
-export function chargeArray(rowCount: number, columnCount: number): void {
+/** Refuses at once a loop that is certain to charge at least `unitCount`, if that is too much. */
+export function requireWork(unitCount: number): void {
+  if (workMeter.unitCount + unitCount > MAX_WORK_PER_FORMULA) throw WORK_LIMIT_SIGNAL;
+}
+
+export function checkArraySize(rowCount: number, columnCount: number): void {
   if (rowCount * columnCount > MAX_ARRAY_SIZE) throw ERRORS.number;
+}
+
+export function chargeArray(rowCount: number, columnCount: number): void {
+  checkArraySize(rowCount, columnCount);
   chargeWork(rowCount * columnCount);
 }
 
@@ -33,14 +42,13 @@ export function chargeText(length: number): void {
   chargeWork(length >> 3);
 }
 
+export function chargeSort(elementCount: number, keyCount: number): void {
+  chargeWork(elementCount * Math.log2(elementCount + 1) * keyCount * 3);
+}
+
 /** A search may compare most of `pattern` at every position of `text`. */
 export function chargeSearch(pattern: string, text: string): void {
   chargeWork(Math.floor((pattern.length * text.length) / 64));
-}
-
-export function foldCase(text: string): string {
-  if (text.length > 64) chargeWork(text.length >> 3);
-  return text.toLowerCase();
 }
 
 /** Returns a caught error value and rethrows anything else. Throwing is slow, so it is charged. */

@@ -56,6 +56,8 @@ export type Workbook = {
 export type FormulaProblem =
   | { kind: 'tooLong' }
   | { kind: 'syntax' }
+  /** The function asks about the file, the computer or the formatting, as CELL("filename") does. */
+  | { kind: 'unstoredInformation'; name: string }
   | { kind: 'argumentCount' | 'unknownFunction' | 'unknownName' | 'unknownSheet'; name: string };
 
 export type FunctionCategory =

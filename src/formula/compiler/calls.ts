@@ -1,22 +1,15 @@
 import type { AstExpression } from '@borgar/fx';
-import type { EagerFunction, FunctionDefinition, Parameter } from '../functions/definition';
+import type { FunctionDefinition, Parameter, RuntimeFunction } from '../functions/definition';
 import { findFunction } from '../functions/table';
-import { chargeText, chargeWork, recoverError } from '../limits';
-import { broadcast, getBroadcastValue } from '../values/broadcast';
-import { dereference, normalizeNumber, toScalar } from '../values/coercion';
-import { Matrix } from '../values/matrix';
-import { Reference } from '../values/reference';
-import { ReferenceMatrix } from '../values/referenceMatrix';
-import type { Value } from '../values/types';
-import type { Evaluator, FormulaCell } from '../workbook/model';
+import type { Evaluator } from '../workbook/model';
 import { reportProblem, type CompileContext, type Compiled, type Usage } from './context';
+import { createEagerEvaluator } from './eagerEvaluator';
 import { compileIsOmitted } from './variables';
 
 const MAX_ARGUMENT_COUNT = 255;
-const WORK_PER_CALL = 10;
 
 /** Returns the parameter of each argument, or undefined if `argumentCount` is invalid. */
-function matchParameters(
+export function matchParameters(
   { parameters }: FunctionDefinition,
   argumentCount: number,
 ): Parameter[] | undefined {
@@ -31,88 +24,54 @@ function matchParameters(
   return matched;
 }
 
-function isBroadcastArray(parameter: Parameter, value: Value | undefined): value is Matrix {
-  if (parameter.broadcastsReferences) return value instanceof ReferenceMatrix;
-  return parameter.isScalar && value instanceof Matrix;
+const OMITTED_OPERAND: Evaluator = () => null;
+
+/** An undefined operand is an empty argument. */
+export function createCallEvaluator(
+  definition: RuntimeFunction,
+  parameters: Parameter[],
+  operands: (Evaluator | undefined)[],
+): Evaluator {
+  return definition.kind === 'eager'
+    ? createEagerEvaluator(definition, parameters, operands)
+    : definition.createEvaluator(operands.map((operand) => operand ?? OMITTED_OPERAND));
 }
 
-/** Evaluates the arguments, broadcasts over arrays given to scalar parameters, and coerces. */
-function createEagerEvaluator(
-  definition: EagerFunction,
+export function recordFunctionUse({ program }: CompileContext, definition: RuntimeFunction): void {
+  program.isVolatile ||= definition.kind === 'eager' && definition.isVolatile;
+  program.hasSubtotal ||= definition.name === 'SUBTOTAL' || definition.name === 'AGGREGATE';
+}
+
+function getOperandUsage(
+  definition: RuntimeFunction,
+  parameter: Parameter,
+  isLastArgument: boolean,
+  callUsage: Usage,
+): Usage {
+  // A branch becomes the result, so it stays a reference if the caller may need one.
+  if (definition.kind === 'lazy') return callUsage === 'address' ? 'reference' : callUsage;
+  // Of MAP's repeated arguments, only the last is the lambda.
+  const isArray = parameter.usage === 'function' && parameter.isRepeated && !isLastArgument;
+  return isArray ? 'reference' : parameter.usage;
+}
+
+function canReturnArray(
+  definition: RuntimeFunction,
   parameters: Parameter[],
   operands: (Compiled | undefined)[],
-): Evaluator {
-  const { implementation, needsCell } = definition;
-  const argumentCount = operands.length;
-  const defaults = definition.parameters
-    .slice(argumentCount)
-    .filter(({ isRepeated }) => !isRepeated)
-    .map(({ defaultValue }) => defaultValue);
-
-  const validatedIndexes = parameters.flatMap(({ validate }, index) => (validate ? [index] : []));
-
-  // Coerces `values` in place.
-  function invoke(values: unknown[], cell: FormulaCell): Value {
-    try {
-      for (let index = 0; index < argumentCount; index++) {
-        const value = values[index] as Value | undefined;
-        if (typeof value === 'string') chargeWork(value.length >> 3);
-        values[index] = parameters[index]!.convert(value);
-      }
-      for (let position = 0; position < validatedIndexes.length; position++) {
-        const index = validatedIndexes[position]!;
-        if (values[index] !== undefined) parameters[index]!.validate?.(values[index]);
-      }
-      for (let index = 0; index < defaults.length; index++) values.push(defaults[index]);
-      const result = needsCell ? implementation(cell, ...values) : implementation(...values);
-      if (typeof result === 'number') return normalizeNumber(result);
-      if (typeof result === 'string') chargeText(result.length);
-      return result;
-    } catch (thrown) {
-      return recoverError(thrown);
-    }
-  }
-
-  function invokeForEachElement(values: (Value | undefined)[], cell: FormulaCell): Matrix {
-    const arrays = values.map((value, index) =>
-      isBroadcastArray(parameters[index]!, value) ? value : undefined,
-    );
-    const references: (Reference | undefined)[] = [];
-    const matrix = broadcast(arrays, (rowIndex, columnIndex) => {
-      chargeWork(WORK_PER_CALL + argumentCount);
-      const elements = arrays.map((array, index) => {
-        if (!array) return values[index];
-        return array instanceof ReferenceMatrix && !parameters[index]!.isScalar
-          ? array.getBroadcastReference(rowIndex, columnIndex)
-          : getBroadcastValue(array, rowIndex, columnIndex);
-      });
-      const result = invoke(elements, cell);
-      // OFFSET and INDIRECT are the only functions with `needsCell` that return a reference.
-      if (needsCell) references.push(result instanceof Reference ? result : undefined);
-      return toScalar(result);
-    });
-    return references.some(Boolean) ? new ReferenceMatrix(matrix, references) : matrix;
-  }
-
-  return (cell, variables) => {
-    const values: (Value | undefined)[] = [];
-    let hasArray = false;
-    for (let index = 0; index < argumentCount; index++) {
-      let value = operands[index]?.evaluate(cell, variables);
-      const isObject = typeof value === 'object' || typeof value === 'function';
-      if (isObject && parameters[index]!.isScalar) {
-        value = dereference(value as Value);
-        hasArray ||= value instanceof Matrix;
-      } else if (isObject && parameters[index]!.broadcastsReferences) {
-        hasArray ||= value instanceof ReferenceMatrix;
-      }
-      values[index] = value;
-    }
-    return hasArray ? invokeForEachElement(values, cell) : invoke(values, cell);
-  };
+): boolean {
+  if (definition.kind === 'eager' && operands.length >= definition.minArrayArgumentCount)
+    return true;
+  return parameters.some(
+    ({ isScalar, broadcastsReferences, shapesResult }, index) =>
+      operands[index]?.canBeArray &&
+      (definition.kind === 'lazy' || isScalar || broadcastsReferences || shapesResult),
+  );
 }
 
-const OMITTED_OPERAND: Evaluator = () => null;
+function getFirstLiteral([node]: (AstExpression | null)[]): string | undefined {
+  return node?.type === 'Literal' && typeof node.value === 'string' ? node.value : undefined;
+}
 
 export function compileFunctionCall(
   context: CompileContext,
@@ -127,27 +86,18 @@ export function compileFunctionCall(
   const parameters = matchParameters(definition, argumentNodes.length);
   if (!parameters) return reportProblem(context, { kind: 'argumentCount', name: definition.name });
 
-  if (definition.kind === 'lazy') {
-    // A branch becomes the result, so it stays a reference if the caller may need one.
-    const operandUsage = usage === 'value' ? 'value' : 'reference';
-    const operands = argumentNodes.map((node) => node && context.compile(node, operandUsage));
-    return {
-      evaluate: definition.createEvaluator(operands.map((one) => one?.evaluate ?? OMITTED_OPERAND)),
-      canBeArray: operands.some((operand) => operand?.canBeArray),
-    };
+  const operands = argumentNodes.map((node, index) => {
+    if (!node) return undefined;
+    const isLast = index === argumentNodes.length - 1;
+    return context.compile(node, getOperandUsage(definition, parameters[index]!, isLast, usage));
+  });
+  recordFunctionUse(context, definition);
+  if (definition.needsUnstoredInformation?.(getFirstLiteral(argumentNodes))) {
+    context.program.problem ??= { kind: 'unstoredInformation', name: definition.name };
   }
-  const operands = argumentNodes.map((node, index) =>
-    node ? context.compile(node, parameters[index]!.usage) : undefined,
-  );
-  context.program.isVolatile ||= definition.isVolatile;
-  context.program.hasSubtotal ||= ['SUBTOTAL', 'AGGREGATE'].includes(definition.name);
+  const evaluators = operands.map((operand) => operand?.evaluate);
   return {
-    evaluate: createEagerEvaluator(definition, parameters, operands),
-    canBeArray:
-      definition.canReturnArray ||
-      parameters.some(
-        ({ isScalar, broadcastsReferences }, index) =>
-          operands[index]?.canBeArray && (isScalar || broadcastsReferences),
-      ),
+    evaluate: createCallEvaluator(definition, parameters, evaluators),
+    canBeArray: canReturnArray(definition, parameters, operands),
   };
 }

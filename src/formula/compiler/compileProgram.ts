@@ -1,16 +1,21 @@
 import { MAX_FORMULA_LENGTH } from '../limits';
-import type { CompiledFormula, Sheet } from '../workbook/model';
+import type { CompiledFormula, Operands, Sheet } from '../workbook/model';
 import { reportProblem, type CompileContext, type Compiled } from './context';
 import { compileNode } from './expressions';
 import { parseFormula } from './parsing';
 
 const MAX_SYNTAX_DEPTH = 512;
 
-function compileRoot(context: CompileContext, formula: string, constants: number[]): Compiled {
+function compileRoot(
+  context: CompileContext,
+  formula: string,
+  rowIndex: number,
+  operands: Operands,
+): Compiled {
   if (formula.length > MAX_FORMULA_LENGTH) return reportProblem(context, { kind: 'tooLong' });
   let root;
   try {
-    root = parseFormula(formula, constants);
+    root = parseFormula(formula, rowIndex, operands);
   } catch {
     return reportProblem(context, { kind: 'syntax' });
   }
@@ -26,7 +31,6 @@ export function compileProgram(
 ): CompiledFormula {
   const context: CompileContext = {
     sheet,
-    rowIndex,
     columnIndex,
     variableNames: [],
     depth: 0,
@@ -49,8 +53,8 @@ export function compileProgram(
       return compiled;
     },
   };
-  const constants: number[] = [];
-  const { evaluate, canBeArray } = compileRoot(context, formula, constants);
+  const operands: Operands = { constants: [], rowOffsets: [] };
+  const { evaluate, canBeArray } = compileRoot(context, formula, rowIndex, operands);
   const { precedents, depth, isVolatile, hasSubtotal, problem } = context.program;
   return {
     program: {
@@ -62,6 +66,6 @@ export function compileProgram(
       hasSubtotal,
       problem,
     },
-    constants,
+    ...operands,
   };
 }

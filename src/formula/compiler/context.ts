@@ -10,14 +10,14 @@ export type Compiled = {
 };
 
 /**
- * How the consumer uses a reference. `value` lets a single cell be read without creating a
- * Reference, and `address` means that its cells are not read at all.
+ * How the consumer uses an expression. `value` lets a single cell be read without creating a
+ * Reference, and `address` means that its cells are not read at all. `function` is like
+ * `reference`, and also lets a name stand for a built-in function.
  */
-export type Usage = 'value' | 'reference' | 'address';
+export type Usage = 'value' | 'reference' | 'address' | 'function';
 
 export type CompileContext = {
   sheet: Sheet;
-  rowIndex: number;
   columnIndex: number;
   /** The upper-case LET and LAMBDA names in scope, by slot. */
   variableNames: string[];
@@ -37,6 +37,7 @@ const PROBLEM_ERRORS: Record<FormulaProblem['kind'], ErrorValue> = {
   unknownFunction: ERRORS.name,
   unknownName: ERRORS.name,
   unknownSheet: ERRORS.reference,
+  unstoredInformation: ERRORS.notAvailable,
 };
 
 export function reportProblem(context: CompileContext, problem: FormulaProblem): Compiled {

@@ -12,6 +12,7 @@ import type { Scalar, Value } from '../values/types';
 import type { Evaluator } from '../workbook/model';
 import { compileFunctionCall } from './calls';
 import { reportProblem, type CompileContext, type Compiled, type Usage } from './context';
+import { compileLambdaVector } from './functionValues';
 import { applyOperator, FINAL_OPERATORS, OPERATORS, type Operator } from './operators';
 import { combineReferences, getSpillReference, intersectImplicitly } from './referenceOperators';
 import { compileReference } from './references';
@@ -19,7 +20,7 @@ import {
   compileLambda,
   compileLambdaCall,
   compileLet,
-  compileVariable,
+  compileName,
   findVariableSlot,
 } from './variables';
 
@@ -121,7 +122,14 @@ function compileCall(context: CompileContext, node: CallExpression, usage: Usage
     return compileLambdaCall(context, context.compile(callee, 'reference'), node.arguments);
   }
   if (findVariableSlot(context, callee.name) >= 0) {
-    return compileLambdaCall(context, compileVariable(context, callee.name), node.arguments);
+    return compileLambdaCall(
+      context,
+      compileName(context, callee.name, 'function'),
+      node.arguments,
+    );
+  }
+  if (usage === 'function' && /^[HV]STACK$/i.test(callee.name)) {
+    return compileLambdaVector(context, node.arguments, /^V/i.test(callee.name));
   }
   return compileFunctionCall(context, callee.name, node.arguments, usage);
 }
@@ -138,7 +146,7 @@ export function compileNode(context: CompileContext, node: AstExpression, usage:
       return compileArray(context, node);
     case 'ReferenceIdentifier':
       return node.kind === 'name'
-        ? compileVariable(context, node.value)
+        ? compileName(context, node.value, usage)
         : compileReference(context, node.value, usage);
     case 'UnaryExpression':
       return compileUnary(context, node);

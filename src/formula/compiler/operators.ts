@@ -1,7 +1,7 @@
-import { chargeText, foldCase, recoverError } from '../limits';
-import { broadcast, getBroadcastValue } from '../values/broadcast';
+import { chargeText, recoverError } from '../limits';
+import { broadcastOperand, getBroadcastShape } from '../values/broadcast';
 import { coerceNumber, dereference, normalizeNumber, toText } from '../values/coercion';
-import { compareNumbers, compareScalars } from '../values/comparison';
+import { compareNumbers, compareScalars, foldCase } from '../values/comparison';
 import { ERRORS, ErrorValue } from '../values/errors';
 import { Matrix } from '../values/matrix';
 import type { Scalar, Value } from '../values/types';
@@ -92,14 +92,22 @@ export const FINAL_OPERATORS: typeof OPERATORS = {
   '-': createArithmetic((left, right) => addAndSnapToZero(left, -right)),
 };
 
-export function applyOperator({ applyToScalars }: Operator, left: Value, right: Value): Value {
+export function applyOperator(operator: Operator, left: Value, right: Value): Value {
+  const { applyToNumbers, applyToScalars } = operator;
   const first = dereference(left);
   const second = dereference(right);
   if (!(first instanceof Matrix || second instanceof Matrix)) return applyToScalars(first, second);
-  return broadcast([first, second], (rowIndex, columnIndex) =>
-    applyToScalars(
-      getBroadcastValue(first, rowIndex, columnIndex),
-      getBroadcastValue(second, rowIndex, columnIndex),
-    ),
-  );
+  const shape = getBroadcastShape([first, second]);
+  const firstValues = broadcastOperand(first, shape);
+  const secondValues = broadcastOperand(second, shape);
+  const values = new Array<Scalar>(firstValues.length);
+  for (let index = 0; index < values.length; index++) {
+    const firstValue = firstValues[index] as Scalar;
+    const secondValue = secondValues[index] as Scalar;
+    values[index] =
+      typeof firstValue === 'number' && typeof secondValue === 'number'
+        ? applyToNumbers(firstValue, secondValue)
+        : applyToScalars(firstValue, secondValue);
+  }
+  return new Matrix(shape.rowCount, shape.columnCount, values);
 }

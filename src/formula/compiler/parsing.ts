@@ -1,4 +1,5 @@
 import { parse, tokenize, tokenTypes, type AstExpression, type Token } from '@borgar/fx';
+import type { Operands } from '../workbook/model';
 
 /** The parser and the compiler recurse, so a group that nests this deep is parsed on its own. */
 const MAX_GROUP_HEIGHT = 64;
@@ -59,6 +60,28 @@ function hoistDeepGroups(tokens: Token[]): Token[] {
   return [letToken, createOperator('('), ...declarations, ...body, createOperator(')')];
 }
 
+/** The parser gives all reference operators one precedence, so (a,b c) becomes (a,(b c)). */
+function groupUnionOperands(tokens: Token[]): Token[] {
+  const result: Token[] = [];
+  const groups: { isPlain: boolean; hasUnion: boolean }[] = [];
+  for (const token of tokens) {
+    const group = groups[groups.length - 1];
+    if (isOperator(token, '({')) {
+      const previous = result[result.length - 1];
+      const isCall = previous?.type === tokenTypes.FUNCTION || isOperator(previous, ')');
+      groups.push({ isPlain: token.value === '(' && !isCall, hasUnion: false });
+    } else if (isOperator(token, ')}') && groups.pop()?.hasUnion) result.push(createOperator(')'));
+    if (!group?.isPlain || !isOperator(token, ',')) {
+      result.push(token);
+      continue;
+    }
+    if (group.hasUnion) result.push(createOperator(')'));
+    result.push(token, createOperator('('));
+    group.hasUnion = true;
+  }
+  return result;
+}
+
 /** In LAMBDA(a, [b], …), the tokenizer reads the optional parameter as a table column. */
 function convertOptionalParameter(token: Token): Token {
   const name = token.type === tokenTypes.REF_STRUCT && /^\[([\w.]+)\]$/.exec(token.value)?.[1];
@@ -68,7 +91,7 @@ function convertOptionalParameter(token: Token): Token {
 /** .xlsx files write _xlfn.LET(_xlpm.x, …), which the parser does not recognize as LET. */
 function removeFilePrefix(token: Token): Token {
   const isName = token.type === tokenTypes.FUNCTION || token.type === tokenTypes.REF_NAMED;
-  return isName ? { ...token, value: token.value.replace(/^(_xl(fn|ws|pm)\.)+/i, '') } : token;
+  return isName ? { ...token, value: token.value.replace(/^(_xl(fn|ws|pm|eta)\.)+/i, '') } : token;
 }
 
 /** Replaces each number outside an array constant with its slot in `constants`. */
@@ -90,9 +113,32 @@ function extractConstants(tokens: Token[], constants: number[]): Token[] {
   return result;
 }
 
-/** Appends the formula's numbers to `constants`. Throws if `formula` has a syntax error. */
-export function parseFormula(formula: string, constants: number[]): AstExpression {
-  let tokens = extractConstants(tokenize(formula, { negativeNumbers: true }), constants);
+/** Replaces each row number of a cell reference with the one-based slot of its row offset. */
+function extractRowOffsets(token: Token, rowIndex: number, rowOffsets: number[]): Token {
+  if (token.type !== tokenTypes.REF_RANGE) return token;
+  const prefixLength = token.value.lastIndexOf('!') + 1;
+  const range = token.value
+    .slice(prefixLength)
+    .replace(/(\$?)(\d+)/g, (_, dollarSign: string, digits: string) => {
+      rowOffsets.push(getRowOffset(digits, dollarSign !== '', rowIndex));
+      return dollarSign + rowOffsets.length;
+    });
+  return { type: token.type, value: token.value.slice(0, prefixLength) + range };
+}
+
+export function getRowOffset(digits: string, isAbsolute: boolean, rowIndex: number): number {
+  return Number(digits) - 1 - (isAbsolute ? 0 : rowIndex);
+}
+
+/** Appends the formula's operands to `operands`. Throws if `formula` has a syntax error. */
+export function parseFormula(formula: string, rowIndex: number, operands: Operands): AstExpression {
+  let tokens = extractConstants(
+    tokenize(formula, { negativeNumbers: true }),
+    operands.constants,
+  ).map((token) => extractRowOffsets(token, rowIndex, operands.rowOffsets));
+  // Excel keeps the rounding error of =(a-b), and a leading plus keeps "-" from being the root.
+  if (formula.startsWith('=(')) tokens.splice(1, 0, createOperator('+'));
+  if (formula.includes(',')) tokens = groupUnionOperands(tokens);
   if (formula.includes('[')) tokens = tokens.map(convertOptionalParameter);
   if (formula.includes('_')) tokens = tokens.map(removeFilePrefix);
   if (tokens.length > MAX_GROUP_HEIGHT * 2) {

@@ -1,7 +1,8 @@
 import { fromCol } from '@borgar/fx';
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX, MAX_FORMULA_LENGTH } from '../limits';
-import type { Column, CompiledFormula } from '../workbook/model';
+import type { Column, CompiledFormula, Operands } from '../workbook/model';
 import { compileProgram } from './compileProgram';
+import { getRowOffset } from './parsing';
 
 const WORD_CHARACTERS = String.raw`\w\u0080-\uffff`;
 const STRING = '"[^"]*"';
@@ -20,18 +21,19 @@ const TOKEN_PATTERN = new RegExp(
   'gi',
 );
 
-type Shape = { key: string; constants: number[] };
+type FormulaShape = Operands & { key: string };
 
-/** Gives the same key to formulas that differ only as copies and in numbers: =A1*2 and =A2*3. */
-function getShape(formula: string, rowIndex: number, columnIndex: number): Shape {
+/** Gives one key to formulas that differ only in rows and numbers, such as =A1*2 and =A7*3. */
+function getShape(formula: string, rowIndex: number, columnIndex: number): FormulaShape {
   const constants: number[] = [];
+  const rowOffsets: number[] = [];
   const key = formula.replace(
     TOKEN_PATTERN,
     (
       text,
-      columnLock: string,
+      columnSign: string,
       letters: string,
-      rowLock: string,
+      rowSign: string,
       digits: string,
       numeral: string,
     ) => {
@@ -40,32 +42,50 @@ function getShape(formula: string, rowIndex: number, columnIndex: number): Shape
         return '\0';
       }
       if (!letters) return text;
-      const row = Number(digits) - 1;
       const column = fromCol(letters);
-      if (row > LAST_ROW_INDEX || column > LAST_COLUMN_INDEX) return text;
-      const columnKey = columnLock ? letters : column - columnIndex;
-      return `\0${columnKey},${rowLock}${rowLock ? row : row - rowIndex}\0`;
+      if (Number(digits) - 1 > LAST_ROW_INDEX || column > LAST_COLUMN_INDEX) return text;
+      rowOffsets.push(getRowOffset(digits, rowSign !== '', rowIndex));
+      return `\0${columnSign ? letters : column - columnIndex},${rowSign}\0`;
     },
   );
-  return { key, constants };
+  return { key, constants, rowOffsets };
 }
 
 function areListsEqual(first: readonly number[], second: readonly number[]): boolean {
-  return first.length === second.length && first.every((value, index) => value === second[index]);
+  if (first.length !== second.length) return false;
+  for (let index = 0; index < first.length; index++) {
+    if (first[index] !== second[index]) return false;
+  }
+  return true;
+}
+
+/** Returns `previous` if it equals `list`, and otherwise a copy without push's spare capacity. */
+function shareList(list: number[], previous: number[] | undefined): number[] {
+  return previous && areListsEqual(list, previous) ? previous : list.slice();
 }
 
 export function compileFormula(formula: string, column: Column, rowIndex: number): CompiledFormula {
-  const { sheet, index: columnIndex } = column;
+  const { sheet, index: columnIndex, lastFormula } = column;
   if (formula.length > MAX_FORMULA_LENGTH || formula.includes('\0')) {
     return compileProgram(formula, sheet, rowIndex, columnIndex);
   }
-  const { key, constants } = getShape(formula, rowIndex, columnIndex);
-  const cached = sheet.formulasByShape.get(key);
-  if (cached && areListsEqual(cached.constants, constants)) return cached;
-  // The copy drops the spare capacity that push reserved.
-  if (cached) return { program: cached.program, constants: constants.slice() };
+  const { key, constants, rowOffsets } = getShape(formula, rowIndex, columnIndex);
+  const program = sheet.programsByShape.get(key);
+  if (program) {
+    column.lastFormula = {
+      program,
+      constants: shareList(constants, lastFormula?.constants),
+      rowOffsets: shareList(rowOffsets, lastFormula?.rowOffsets),
+    };
+    return column.lastFormula;
+  }
   const compiled = compileProgram(formula, sheet, rowIndex, columnIndex);
-  // The shape is reusable only if the scan found the same numbers as the parser.
-  if (areListsEqual(compiled.constants, constants)) sheet.formulasByShape.set(key, compiled);
+  // The shape is reusable only if the scan found the same operands as the parser.
+  if (
+    areListsEqual(compiled.constants, constants) &&
+    areListsEqual(compiled.rowOffsets, rowOffsets)
+  ) {
+    sheet.programsByShape.set(key, compiled.program);
+  }
   return compiled;
 }

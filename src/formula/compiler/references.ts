@@ -21,19 +21,26 @@ export function parseReference(text: string): ReferenceA1 | undefined {
   return parsed && 'range' in parsed ? parsed : undefined;
 }
 
-/** Whole rows and columns stay absolute, because the shape key keeps their text. */
+/**
+ * The parser has replaced the rows of a bounded range with their slots. Whole rows and columns stay
+ * absolute, because the shape key keeps their text.
+ */
 function createRelativeArea(context: CompileContext, sheet: Sheet, range: RangeA1): RelativeArea {
   const isBounded = range.top !== null && range.left !== null;
   const isTopRelative = isBounded && !range.$top;
   const isLeftRelative = isBounded && !range.$left;
   const isBottomRelative = isBounded && !range.$bottom;
   const isRightRelative = isBounded && !range.$right;
+  const top = range.top ?? 0;
+  const bottom = range.bottom ?? LAST_ROW_INDEX;
   return {
     sheet,
-    top: (range.top ?? 0) - (isTopRelative ? context.rowIndex : 0),
+    top,
     left: (range.left ?? 0) - (isLeftRelative ? context.columnIndex : 0),
-    bottom: (range.bottom ?? LAST_ROW_INDEX) - (isBottomRelative ? context.rowIndex : 0),
+    bottom,
     right: (range.right ?? LAST_COLUMN_INDEX) - (isRightRelative ? context.columnIndex : 0),
+    topSlot: isBounded ? top : undefined,
+    bottomSlot: isBounded ? bottom : undefined,
     isTopRelative,
     isLeftRelative,
     isBottomRelative,
@@ -55,10 +62,11 @@ function findSheets({ sheet }: CompileContext, prefix: string[]): Sheet[] {
 }
 
 function createCellReader(area: RelativeArea): Evaluator {
-  const { sheet, top, left, isTopRelative, isLeftRelative } = area;
+  const { sheet, topSlot, left, isTopRelative, isLeftRelative } = area;
   return (cell) => {
     const columnIndex = isLeftRelative ? cell.column.index + left : left;
-    const rowIndex = isTopRelative ? cell.rowIndex + top : top;
+    const offset = cell.rowOffsets[topSlot!]!;
+    const rowIndex = isTopRelative ? cell.rowIndex + offset : offset;
     const column = sheet.columns[columnIndex] ?? getColumn(sheet, columnIndex);
     return column.values[rowIndex] ?? readCell(column, rowIndex);
   };

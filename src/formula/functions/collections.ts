@@ -11,6 +11,7 @@ import {
 } from '../values/summary';
 import type { Grid, Scalar, Value } from '../values/types';
 import type { Parameter } from './definition';
+import { sortNumbers, type SortedNumbers } from './numberLists';
 import { createValueParameter, throwIfError } from './parameters';
 
 // Excel's rule for lists of numbers: an argument that is typed in is coerced, while text, booleans
@@ -37,37 +38,39 @@ export function listScalars(values: readonly Value[]): Scalar[] {
   return scalars;
 }
 
-function filterNumbers(scalars: readonly Scalar[]): number[] {
+function collectNumbers(values: readonly Value[], countsOtherTypes: boolean): number[] {
   const numbers: number[] = [];
-  for (let index = 0; index < scalars.length; index++) {
-    const value = scalars[index];
-    if (typeof value === 'number') numbers.push(value);
-    else if (value instanceof ErrorValue) throw value;
+  for (const value of values) {
+    if (isScalar(value)) {
+      numbers.push(toNumber(value));
+      continue;
+    }
+    for (const grid of listGrids(value)) {
+      const elements = grid.toUsedMatrix().values;
+      chargeWork(elements.length);
+      for (let index = 0; index < elements.length; index++) {
+        const element = elements[index];
+        if (typeof element === 'number') numbers.push(element);
+        else if (element instanceof ErrorValue) throw element;
+        else if (countsOtherTypes && element !== null) numbers.push(element === true ? 1 : 0);
+      }
+    }
   }
   return numbers;
 }
 
 export function listNumbers(values: readonly Value[]): number[] {
-  return filterNumbers(
-    listScalars(values.map((value) => (isScalar(value) ? toNumber(value) : value))),
-  );
+  return collectNumbers(values, false);
 }
 
 /** For AVERAGEA and its relatives: in a range, text counts as 0 and a boolean as 0 or 1. */
 export function listValuesAsNumbers(values: readonly Value[]): number[] {
-  return listScalars(values.map((value) => (isScalar(value) ? toNumber(value) : value)))
-    .filter((value) => value !== null)
-    .map((value) => (typeof value === 'string' ? 0 : toNumber(value)));
-}
-
-export function sortNumbers(numbers: readonly number[]): Float64Array {
-  chargeWork(numbers.length);
-  return new Float64Array(numbers).sort();
+  return collectNumbers(values, true);
 }
 
 /** The result may be shared, so it must not be modified. */
-export function listSortedNumbers(value: Value): Float64Array {
-  const compute = (): Float64Array => sortNumbers(listNumbers([value]));
+export function listSortedNumbers(value: Value): SortedNumbers {
+  const compute = (): SortedNumbers => sortNumbers(listNumbers([value]));
   return isGrid(value) ? memoize(value, 'sortedNumbers', compute) : compute();
 }
 
@@ -89,25 +92,24 @@ export function listNumberPairs(first: Grid, second: Grid): [number[], number[]]
   const secondValues = second.toMatrix().values;
   throwUnless(firstValues.length === secondValues.length, ERRORS.notAvailable);
   chargeWork(firstValues.length);
-  const pairs: [number[], number[]] = [[], []];
-  firstValues.forEach((value, index) => {
-    throwIfError(value);
-    const other = throwIfError(secondValues[index] ?? null);
-    if (typeof value !== 'number' || typeof other !== 'number') return;
-    pairs[0].push(value);
-    pairs[1].push(other);
-  });
-  return pairs;
+  const firstNumbers: number[] = [];
+  const secondNumbers: number[] = [];
+  for (let index = 0; index < firstValues.length; index++) {
+    const value = firstValues[index] as Scalar;
+    const other = secondValues[index] as Scalar;
+    if (typeof value === 'number' && typeof other === 'number') {
+      firstNumbers.push(value);
+      secondNumbers.push(other);
+    } else {
+      throwIfError(value);
+      throwIfError(other);
+    }
+  }
+  return [firstNumbers, secondNumbers];
 }
 
 export const numberList = (name: string): Parameter<number[], false> =>
   createValueParameter(name, (value) => listNumbers([value]));
 
-export const sortedNumberList = (name: string): Parameter<Float64Array, false> =>
+export const sortedNumberList = (name: string): Parameter<SortedNumbers, false> =>
   createValueParameter(name, listSortedNumbers);
-
-export function sumNumbers(numbers: readonly number[]): number {
-  let sum = 0;
-  for (let index = 0; index < numbers.length; index++) sum += numbers[index]!;
-  return sum;
-}

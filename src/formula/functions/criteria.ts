@@ -1,6 +1,6 @@
-import { chargeWork, foldCase } from '../limits';
+import { chargeWork } from '../limits';
 import { parseBoolean, parseNumericText } from '../values/coercion';
-import { compareScalars } from '../values/comparison';
+import { compareScalars, foldCase } from '../values/comparison';
 import { ERRORS, findError, throwUnless } from '../values/errors';
 import type { Matrix } from '../values/matrix';
 import type { Grid, Scalar } from '../values/types';
@@ -102,7 +102,8 @@ function findIndexedMatches(
   return best;
 }
 
-function filterIndexes(
+/** Filters `indexes`, or every index of `values` if it is undefined. */
+export function filterIndexes(
   indexes: readonly number[] | undefined,
   values: readonly Scalar[],
   { matches }: Criterion,

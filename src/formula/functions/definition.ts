@@ -9,6 +9,8 @@ export type Parameter<Argument = unknown, IsRepeated extends boolean = boolean> 
   isScalar: boolean;
   /** An array of references from OFFSET or INDIRECT makes the function run once for each. */
   broadcastsReferences: boolean;
+  /** The result has the shape of the argument, so it is an array only if the argument is. */
+  shapesResult: boolean;
   usage: Usage;
   defaultValue?: Argument;
   /** `value` is undefined for an empty argument, as in F(1,,3). Throws an error value to refuse. */
@@ -17,13 +19,22 @@ export type Parameter<Argument = unknown, IsRepeated extends boolean = boolean> 
   validate?(argument: Argument): void;
 };
 
-type Signature = { name: string; description: string; parameters: readonly Parameter[] };
+type Signature = {
+  name: string;
+  description: string;
+  parameters: readonly Parameter[];
+  /** Set on a second name for a function, such as STDEV for STDEV.S. */
+  aliasOf?: string;
+  /** `literal` is the first argument, if that is written as text. */
+  needsUnstoredInformation?(literal: string | undefined): boolean;
+};
 
 export type EagerFunction = Signature & {
   kind: 'eager';
   implementation: (...values: unknown[]) => Value;
   needsCell: boolean;
-  canReturnArray: boolean;
+  /** A call with this many arguments may return an array or a range, whatever they are. */
+  minArrayArgumentCount: number;
   isVolatile: boolean;
 };
 
@@ -36,12 +47,14 @@ type LazyFunction = Signature & {
 /** LET, LAMBDA and ISOMITTED work on names, so the compiler implements them. */
 type SyntaxFunction = Signature & { kind: 'syntax' };
 
-export type FunctionDefinition = EagerFunction | LazyFunction | SyntaxFunction;
+export type RuntimeFunction = EagerFunction | LazyFunction;
+
+export type FunctionDefinition = RuntimeFunction | SyntaxFunction;
 
 type ArgumentOf<Item> = Item extends Parameter<infer Argument> ? Argument : never;
 
 /** The implementation's arguments. Repeated parameters, which come last, become a rest parameter. */
-export type ArgumentsOf<List> = List extends readonly [infer First, ...infer Rest]
+type ArgumentsOf<List> = List extends readonly [infer First, ...infer Rest]
   ? First extends { isRepeated: true }
     ? ArgumentOf<List[number]>[]
     : [ArgumentOf<First>, ...ArgumentsOf<Rest>]
@@ -60,16 +73,14 @@ export function defineFunction<const List extends readonly Parameter[]>(
     parameters,
     implementation: implementation as EagerFunction['implementation'],
     needsCell: false,
-    canReturnArray: false,
+    minArrayArgumentCount: Infinity,
     isVolatile: false,
   };
 }
 
 /** Defines a function whose result may be an array or a range, and so may spill. */
-export const defineArrayFunction: typeof defineFunction = (...signature) => ({
-  ...defineFunction(...signature),
-  canReturnArray: true,
-});
+export const defineArrayFunction: typeof defineFunction = (...signature) =>
+  markArrayResult(defineFunction(...signature));
 
 /** Defines a function that receives the formula's own cell before its arguments. */
 export function defineCellFunction<const List extends readonly Parameter[]>(
@@ -91,8 +102,11 @@ export function defineLazyFunction(
   return { kind: 'lazy', name, description, parameters, createEvaluator };
 }
 
-export function markArrayResult(definition: EagerFunction): EagerFunction {
-  return { ...definition, canReturnArray: true };
+export function markArrayResult(
+  definition: EagerFunction,
+  minArrayArgumentCount = 0,
+): EagerFunction {
+  return { ...definition, minArrayArgumentCount };
 }
 
 export function markVolatile(definition: EagerFunction): EagerFunction {
@@ -101,11 +115,5 @@ export function markVolatile(definition: EagerFunction): EagerFunction {
 
 /** Returns `definition` followed by a copy under each of its other names. */
 export function addAliases(definition: EagerFunction, ...names: string[]): EagerFunction[] {
-  return [definition, ...names.map((name) => ({ ...definition, name }))];
-}
-
-/** Calls one function from another, without broadcasting. Throws error values. */
-export function callFunction(definition: EagerFunction, values: readonly Value[]): Value {
-  const { parameters, implementation } = definition;
-  return implementation(...values.map((value, index) => parameters[index]!.convert(value)));
+  return [definition, ...names.map((name) => ({ ...definition, name, aliasOf: definition.name }))];
 }

@@ -1,51 +1,65 @@
+import formulajs from '@handsontable/formulajs';
 import { Parser } from 'hot-formula-parser';
 import { chargeWork } from '../limits';
 import { ERRORS, findError } from '../values/errors';
 import { defineFunction, type EagerFunction, type Parameter } from './definition';
 
-type LibraryArgument = number | string | readonly number[];
+// hot-formula-parser evaluates a call by parsing it and passing it to Formula.js. Parsing costs many
+// times more than most functions, so the functions that fill columns call Formula.js directly.
+// Either way, the caller coerces and bounds the arguments, and the library may modify a list.
 
-const WORK_PER_CALL = 500;
+type LibraryArgument = number | string | number[] | undefined;
+type LibraryFunction<Result> = (...values: LibraryArgument[]) => Result;
+
+const WORK_PER_PARSE = 500;
+const WORK_PER_DIRECT_CALL = 10;
 const WORK_PER_ELEMENT = 10;
-const VARIABLE_NAMES = ['A', 'B', 'C', 'D', 'E', 'F'];
+const VARIABLE_NAMES = ['A', 'B', 'C', 'D'];
 
 let parser: Parser | undefined;
 
-/** The arguments are passed as variables, so user text never becomes part of an expression. */
-function evaluateCall(name: string, values: readonly (LibraryArgument | undefined)[]): unknown {
-  parser ??= new Parser();
-  const presentValues = values.filter((value) => value !== undefined);
-  chargeWork(WORK_PER_CALL);
-  for (const [index, value] of presentValues.entries()) {
-    if (Array.isArray(value)) chargeWork(value.length * WORK_PER_ELEMENT);
-    // The library modifies and sorts the arrays that it is given.
-    parser.setVariable(VARIABLE_NAMES[index]!, Array.isArray(value) ? [...value] : value);
+function chargeCall(unitCount: number, values: readonly LibraryArgument[]): void {
+  let elementCount = 0;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
+    if (Array.isArray(value)) elementCount += value.length;
   }
-  const variableList = VARIABLE_NAMES.slice(0, presentValues.length).join();
-  const { error, result } = parser.parse(`${name}(${variableList})`);
+  chargeWork(unitCount + elementCount * WORK_PER_ELEMENT);
+}
+
+/** The arguments are passed as variables, so they never become part of an expression. */
+export function evaluateWithParser(name: string, ...values: (number | number[])[]): number {
+  chargeCall(WORK_PER_PARSE, values);
+  parser ??= new Parser();
+  for (const [index, value] of values.entries()) parser.setVariable(VARIABLE_NAMES[index]!, value);
+  const { error, result } = parser.parse(`${name}(${VARIABLE_NAMES.slice(0, values.length)})`);
   if (error) throw findError(error) ?? ERRORS.value;
-  return result;
+  return Number(result);
 }
 
-/** Evaluates a numeric function of hot-formula-parser. The caller coerces and bounds `values`. */
-export function callLibrary(name: string, ...values: (LibraryArgument | undefined)[]): number {
-  return Number(evaluateCall(name, values));
-}
-
-export function callLibraryForText(
+/** Returns a function of Formula.js that throws an error value where the original returns one. */
+export function bindLibraryFunction<Result extends number | string = number>(
   name: string,
-  ...values: (LibraryArgument | undefined)[]
-): string {
-  return String(evaluateCall(name, values));
+): LibraryFunction<Result> {
+  const calculate = name
+    .split('.')
+    .reduce<unknown>(
+      (owner, key) => (owner as typeof formulajs)[key],
+      formulajs,
+    ) as LibraryFunction<Result | Error>;
+  return (...values) => {
+    chargeCall(WORK_PER_DIRECT_CALL, values);
+    const result = calculate(...values);
+    if (result instanceof Error) throw findError(result.message) ?? ERRORS.value;
+    return result;
+  };
 }
 
-/** Defines a numeric function that the library evaluates as soon as `parameters` accept the call. */
+/** Defines a numeric function that Formula.js evaluates as soon as `parameters` accept the call. */
 export function defineLibraryFunction(
   name: string,
   description: string,
-  parameters: readonly Parameter<LibraryArgument | undefined, false>[],
+  parameters: readonly Parameter<LibraryArgument, false>[],
 ): EagerFunction {
-  const implementation = (...values: unknown[]): number =>
-    callLibrary(name, ...(values as LibraryArgument[]));
-  return { ...defineFunction(name, description, [], implementation), parameters };
+  return { ...defineFunction(name, description, [], bindLibraryFunction(name)), parameters };
 }

@@ -1,8 +1,9 @@
 import { toBoolean, toGrid, toNumber, toScalar, toText } from '../values/coercion';
 import { ERRORS, ErrorValue, throwUnless } from '../values/errors';
+import { Lambda } from '../values/lambda';
 import type { Matrix } from '../values/matrix';
 import { Reference } from '../values/reference';
-import type { Grid, Lambda, Scalar, Value } from '../values/types';
+import type { Grid, Scalar, Value } from '../values/types';
 import type { Parameter } from './definition';
 
 // Each function here is named after the type of the parameter that it declares, so that a
@@ -20,6 +21,7 @@ export function createScalarParameter<Argument>(
     isRepeated: false,
     isScalar: true,
     broadcastsReferences: false,
+    shapesResult: false,
     usage: 'value',
     convert: (value = null) => convert(value as Scalar),
   };
@@ -91,12 +93,19 @@ export const reference = (name: string): Single<Reference> =>
     return value as Reference;
   });
 
+/** Declares that the argument may be the name of a function. */
+export function allowFunctionName<Argument>(parameter: Single<Argument>): Single<Argument> {
+  return { ...parameter, usage: 'function' };
+}
+
+export function toLambda(value: Value): Lambda {
+  throwIfError(value);
+  throwUnless(value instanceof Lambda, ERRORS.value);
+  return value;
+}
+
 export const lambda = (name: string): Single<Lambda> =>
-  createValueParameter(name, (value) => {
-    throwIfError(value);
-    throwUnless(typeof value === 'function', ERRORS.value);
-    return value;
-  });
+  allowFunctionName(createValueParameter(name, toLambda));
 
 /** Declares that the function uses the position of a reference and never its cells. */
 export function address<Argument>(parameter: Single<Argument>): Single<Argument> {
@@ -106,6 +115,11 @@ export function address<Argument>(parameter: Single<Argument>): Single<Argument>
 /** Runs the function for each reference of an array, as in SUMIF(INDIRECT({"A:A","B:B"}),">0"). */
 export function eachReference<Argument>(parameter: Single<Argument>): Single<Argument> {
   return { ...parameter, broadcastsReferences: true };
+}
+
+/** Declares that the function returns one value for each cell of the argument. */
+export function eachCell<Argument>(parameter: Single<Argument>): Single<Argument> {
+  return { ...parameter, shapesResult: true };
 }
 
 /** Takes the first element of an array instead of running the function for each. */
@@ -164,3 +178,6 @@ export const bounded = (
   max: number,
   error?: ErrorValue,
 ): Single<number> => constrained(parameter, (value) => value >= min && value <= max, error);
+
+/** The signature of SUM and its relatives: any number of numbers, ranges and arrays. */
+export const NUMBERS = [repeated(anyValue('number'))] as const;

@@ -14,8 +14,12 @@ import { CASH_FLOW_FUNCTIONS } from './financial/cashFlows';
 import { COUPON_FUNCTIONS } from './financial/coupons';
 import { DEPRECIATION_FUNCTIONS } from './financial/depreciation';
 import { DISCOUNT_FUNCTIONS } from './financial/discounts';
+import { EURO_FUNCTIONS } from './financial/euro';
 import { RATE_FUNCTIONS } from './financial/rates';
-import { INFORMATION_FUNCTIONS } from './information/information';
+import { FORECAST_FUNCTIONS } from './forecasting/forecasts';
+import { GROUPING_FUNCTIONS } from './grouping/grouping';
+import { VALUE_TYPE_FUNCTIONS } from './information/valueTypes';
+import { WORKBOOK_INFORMATION_FUNCTIONS } from './information/workbookInformation';
 import { BOOLEAN_FUNCTIONS } from './logical/booleans';
 import { CONDITIONAL_FUNCTIONS } from './logical/conditionals';
 import { LAMBDA_FUNCTIONS } from './logical/lambdas';
@@ -46,11 +50,14 @@ import { NORMAL_DISTRIBUTION_FUNCTIONS } from './statistics/normalDistribution';
 import { RANK_FUNCTIONS } from './statistics/ranks';
 import { REGRESSION_FUNCTIONS } from './statistics/regression';
 import { SAMPLING_DISTRIBUTION_FUNCTIONS } from './statistics/samplingDistributions';
+import { BAHT_FUNCTIONS } from './text/baht';
 import { CHARACTER_FUNCTIONS } from './text/characters';
 import { CONVERSION_FUNCTIONS } from './text/conversion';
 import { EDITING_FUNCTIONS } from './text/editing';
+import { JAPANESE_FUNCTIONS } from './text/japanese';
 import { REGEX_FUNCTIONS } from './text/regex';
 import { SPLITTING_FUNCTIONS } from './text/splitting';
+import { XML_FUNCTIONS } from './xml/filterXml';
 
 const FAMILIES_BY_CATEGORY: Record<FunctionCategory, FunctionDefinition[][]> = {
   database: [DATABASE_FUNCTIONS],
@@ -63,11 +70,18 @@ const FAMILIES_BY_CATEGORY: Record<FunctionCategory, FunctionDefinition[][]> = {
     COUPON_FUNCTIONS,
     DEPRECIATION_FUNCTIONS,
     DISCOUNT_FUNCTIONS,
+    EURO_FUNCTIONS,
     RATE_FUNCTIONS,
   ],
-  information: [INFORMATION_FUNCTIONS],
+  information: [VALUE_TYPE_FUNCTIONS, WORKBOOK_INFORMATION_FUNCTIONS],
   logical: [BOOLEAN_FUNCTIONS, CONDITIONAL_FUNCTIONS, LAMBDA_FUNCTIONS],
-  lookup: [FILTERING_FUNCTIONS, LOOKUP_FUNCTIONS, REFERENCE_FUNCTIONS, RESHAPING_FUNCTIONS],
+  lookup: [
+    FILTERING_FUNCTIONS,
+    GROUPING_FUNCTIONS,
+    LOOKUP_FUNCTIONS,
+    REFERENCE_FUNCTIONS,
+    RESHAPING_FUNCTIONS,
+  ],
   math: [
     ARITHMETIC_FUNCTIONS,
     COMBINATORICS_FUNCTIONS,
@@ -87,6 +101,7 @@ const FAMILIES_BY_CATEGORY: Record<FunctionCategory, FunctionDefinition[][]> = {
     CORRELATION_FUNCTIONS,
     DISCRETE_DISTRIBUTION_FUNCTIONS,
     DISPERSION_FUNCTIONS,
+    FORECAST_FUNCTIONS,
     HYPOTHESIS_TEST_FUNCTIONS,
     NORMAL_DISTRIBUTION_FUNCTIONS,
     RANK_FUNCTIONS,
@@ -94,11 +109,14 @@ const FAMILIES_BY_CATEGORY: Record<FunctionCategory, FunctionDefinition[][]> = {
     SAMPLING_DISTRIBUTION_FUNCTIONS,
   ],
   text: [
+    BAHT_FUNCTIONS,
     CHARACTER_FUNCTIONS,
     CONVERSION_FUNCTIONS,
     EDITING_FUNCTIONS,
+    JAPANESE_FUNCTIONS,
     REGEX_FUNCTIONS,
     SPLITTING_FUNCTIONS,
+    XML_FUNCTIONS,
   ],
 };
 

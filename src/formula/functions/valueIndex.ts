@@ -3,9 +3,12 @@ import { Reference } from '../values/reference';
 import type { Grid, Scalar } from '../values/types';
 
 /** The ascending row-major indexes of the values that have each key. */
-export type ValueIndex = Map<Scalar, number[]>;
+type ValueIndex = Map<Scalar, number[]>;
 
-function buildIndex(values: readonly Scalar[], getKey: (value: Scalar) => Scalar): ValueIndex {
+export function buildValueIndex(
+  values: readonly Scalar[],
+  getKey: (value: Scalar) => Scalar,
+): ValueIndex {
   chargeWork(values.length);
   const valueIndex: ValueIndex = new Map();
   for (let index = 0; index < values.length; index++) {
@@ -24,5 +27,5 @@ export function findValueIndex(
   getKey: (value: Scalar) => Scalar,
 ): ValueIndex | undefined {
   if (!(grid instanceof Reference) || !grid.isFrequentlyRead()) return undefined;
-  return grid.memoize(cacheKey, () => buildIndex(grid.toUsedMatrix().values, getKey));
+  return grid.memoize(cacheKey, () => buildValueIndex(grid.toUsedMatrix().values, getKey));
 }

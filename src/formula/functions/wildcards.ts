@@ -1,4 +1,5 @@
-import { chargeWork, foldCase } from '../limits';
+import { chargeWork } from '../limits';
+import { foldCase } from '../values/comparison';
 
 /** A run of the pattern between two "*". An undefined element is a "?". */
 type Segment = (string | undefined)[];

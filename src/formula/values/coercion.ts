@@ -1,6 +1,7 @@
 import { parseDate, parseNumber, parseTime } from 'numfmt';
 import { chargeWork } from '../limits';
 import { ERRORS, ErrorValue } from './errors';
+import { Lambda } from './lambda';
 import { Matrix } from './matrix';
 import { isGrid } from './reference';
 import type { Grid, Scalar, Value } from './types';
@@ -31,10 +32,18 @@ export function parseNumericText(text: string): number | undefined {
   return Number.isFinite(value) ? value : undefined;
 }
 
+/** `numeral` has a decimal point. */
+function removeTrailingZeros(numeral: string): string {
+  let length = numeral.length;
+  while (numeral[length - 1] === '0') length--;
+  return numeral.slice(0, numeral[length - 1] === '.' ? length - 1 : length);
+}
+
 export function formatNumber(value: number): string {
   const magnitude = Math.abs(value);
   if (magnitude < 1e15 && Number.isInteger(value)) return String(value);
   chargeWork(WORK_PER_NUMERAL);
+  if (magnitude >= 1e-4 && magnitude < 1e13) return removeTrailingZeros(value.toPrecision(15));
   const [mantissa = '', exponentText = ''] = value.toExponential(14).split('e');
   const exponent = Number(exponentText);
   const significand = String(Number(mantissa));
@@ -83,15 +92,13 @@ export function toBoolean(value: Scalar): boolean {
 }
 
 export function isScalar(value: Value): value is Scalar {
-  if (typeof value !== 'object') return typeof value !== 'function';
-  return value === null || value instanceof ErrorValue;
+  return typeof value !== 'object' || value === null || value instanceof ErrorValue;
 }
 
 /** Reads a reference, and unwraps a single value. */
 export function dereference(value: Value): Scalar | Matrix {
   if (isScalar(value)) return value;
-  if (typeof value === 'function') return ERRORS.calculation;
-  if (!isGrid(value)) return ERRORS.value;
+  if (!isGrid(value)) return value instanceof Lambda ? ERRORS.calculation : ERRORS.value;
   return value.rowCount === 1 && value.columnCount === 1 ? value.getValue(0, 0) : value.toMatrix();
 }
 

@@ -1,10 +1,15 @@
-import { chargeWork, foldCase } from '../limits';
+import { chargeWork } from '../limits';
 import { roundToPrecision } from './coercion';
 import type { Scalar } from './types';
 
 const NON_ALPHANUMERIC_PATTERN = /[^a-z0-9 ]/;
 const WORK_PER_COLLATION = 10;
 let collator: Intl.Collator | undefined;
+
+export function foldCase(text: string): string {
+  if (text.length > 64) chargeWork(text.length >> 3);
+  return text.toLowerCase();
+}
 
 export function compareNumbers(left: number, right: number): number {
   const difference = left - right;
@@ -43,6 +48,21 @@ export function compareScalars(left: Scalar, right: Scalar): number {
   if (typeof first === 'string' && typeof second === 'string') return compareText(first, second);
   if (typeof first === 'boolean' && typeof second === 'boolean') return +first - +second;
   return getTypeRank(first) - getTypeRank(second);
+}
+
+/** Blanks sort after everything else. */
+export function compareForSorting(left: Scalar, right: Scalar): number {
+  if (left === null || right === null) return +(left === null) - +(right === null);
+  return compareScalars(left, right);
+}
+
+/** `direction` is 1 or -1. Blanks stay last in both directions. */
+export function compareInDirection(left: Scalar, right: Scalar, direction: number): number {
+  if (typeof left === 'number' && typeof right === 'number') {
+    return compareNumbers(left, right) * direction;
+  }
+  const order = compareForSorting(left, right);
+  return left === null || right === null ? order : order * direction;
 }
 
 /** Returns a Map key that is the same for values that match exactly. */

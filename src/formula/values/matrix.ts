@@ -1,4 +1,5 @@
-import { chargeArray } from '../limits';
+import { chargeArray, chargeWork } from '../limits';
+import { ERRORS, throwUnless } from './errors';
 import type { Scalar } from './types';
 
 /** An immutable array value in row-major order. */
@@ -54,17 +55,63 @@ export function createColumnVector(values: readonly Scalar[]): Matrix {
 }
 
 export function createMatrixFromRows(rows: readonly (readonly Scalar[])[]): Matrix {
-  return new Matrix(rows.length, rows[0]?.length ?? 0, rows.flat());
+  const values: Scalar[] = [];
+  for (const row of rows) {
+    for (let index = 0; index < row.length; index++) values.push(row[index] as Scalar);
+  }
+  return new Matrix(rows.length, rows[0]?.length ?? 0, values);
 }
 
 export function listRows({ rowCount, columnCount, values }: Matrix): Scalar[][] {
-  return Array.from({ length: rowCount }, (_, rowIndex) =>
-    values.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  const rows = new Array<Scalar[]>(rowCount);
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    rows[rowIndex] = values.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
+  }
+  return rows;
+}
+
+export function listColumnValues(
+  { rowCount, columnCount, values }: Matrix,
+  columnIndex: number,
+): readonly Scalar[] {
+  if (columnCount === 1) return values;
+  chargeWork(rowCount);
+  const columnValues = new Array<Scalar>(rowCount);
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    columnValues[rowIndex] = values[rowIndex * columnCount + columnIndex] as Scalar;
+  }
+  return columnValues;
+}
+
+export function listIndexes(count: number): number[] {
+  const indexes = new Array<number>(count);
+  for (let index = 0; index < count; index++) indexes[index] = index;
+  return indexes;
+}
+
+export function transposeMatrix({ rowCount, columnCount, values }: Matrix): Matrix {
+  if (rowCount === 1 || columnCount === 1) return new Matrix(columnCount, rowCount, values);
+  return createMatrix(
+    columnCount,
+    rowCount,
+    (rowIndex, columnIndex) => values[columnIndex * columnCount + rowIndex] as Scalar,
   );
 }
 
-export function transposeMatrix(matrix: Matrix): Matrix {
-  return createMatrix(matrix.columnCount, matrix.rowCount, (rowIndex, columnIndex) =>
-    matrix.getValue(columnIndex, rowIndex),
+export function selectRows({ columnCount, values }: Matrix, rowIndexes: readonly number[]): Matrix {
+  throwUnless(rowIndexes.length > 0, ERRORS.calculation);
+  return createMatrix(
+    rowIndexes.length,
+    columnCount,
+    (index, columnIndex) => values[rowIndexes[index]! * columnCount + columnIndex] as Scalar,
   );
+}
+
+/** Runs `transform`, which works on rows, on the columns instead if `isByColumn`. */
+export function transformAlongAxis(
+  array: Matrix,
+  isByColumn: boolean,
+  transform: (rows: Matrix) => Matrix,
+): Matrix {
+  return isByColumn ? transposeMatrix(transform(transposeMatrix(array))) : transform(array);
 }

@@ -114,7 +114,7 @@ export class Reference implements Area {
 
   private readMatrix(rowCount: number, columnCount: number): Matrix {
     chargeArray(rowCount, columnCount);
-    if (columnCount > 1) this.calculateCells(rowCount, columnCount);
+    if (columnCount > 1 && rowCount > 1) this.calculateCells(rowCount, columnCount);
     const values = new Array<Scalar>(rowCount * columnCount);
     const { top } = this;
     for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {

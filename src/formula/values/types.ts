@@ -1,4 +1,5 @@
 import type { ErrorValue } from './errors';
+import type { Lambda, LambdaVector } from './lambda';
 import type { Matrix } from './matrix';
 import type { Reference, ReferenceUnion } from './reference';
 
@@ -6,7 +7,4 @@ export type Scalar = number | string | boolean | null | ErrorValue;
 
 export type Grid = Matrix | Reference;
 
-/** An omitted argument is undefined. */
-export type Lambda = ((values: (Value | undefined)[]) => Value) & { parameterCount: number };
-
-export type Value = Scalar | Grid | ReferenceUnion | Lambda;
+export type Value = Scalar | Grid | ReferenceUnion | Lambda | LambdaVector;

@@ -100,9 +100,7 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
     getValue(position);
     const column = getColumnAt(position);
     const anchor = column.formulas[position.rowIndex];
-    const spill = anchor
-      ? state.spillsByAnchor.get(anchor)
-      : column.spillsByRow?.get(position.rowIndex);
+    const spill = anchor ? state.spillsByAnchor.get(anchor) : column.spills?.[position.rowIndex];
     return spill?.state === 'written' ? { ...spill.area } : undefined;
   }
 

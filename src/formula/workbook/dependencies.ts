@@ -16,10 +16,13 @@ const MAX_EXACT_ARRAY_LENGTH = 8;
 const NO_RANGES: readonly Reference[] = [];
 
 export function resolveArea(area: RelativeArea, cell: FormulaCell): Reference {
-  const { rowIndex } = cell;
+  const { rowIndex, rowOffsets } = cell;
   const columnIndex = cell.column.index;
-  const top = area.isTopRelative ? area.top + rowIndex : area.top;
-  const bottom = area.isBottomRelative ? area.bottom + rowIndex : area.bottom;
+  const { topSlot, bottomSlot } = area;
+  const topOffset = topSlot === undefined ? area.top : rowOffsets[topSlot]!;
+  const bottomOffset = bottomSlot === undefined ? area.bottom : rowOffsets[bottomSlot]!;
+  const top = area.isTopRelative ? topOffset + rowIndex : topOffset;
+  const bottom = area.isBottomRelative ? bottomOffset + rowIndex : bottomOffset;
   const left = area.isLeftRelative ? area.left + columnIndex : area.left;
   const right = area.isRightRelative ? area.right + columnIndex : area.right;
   return new Reference(
@@ -69,6 +72,13 @@ export function trackRange(cell: FormulaCell, reference: Reference): Reference {
   return node.reference;
 }
 
+/** Returns whether `reference`, which `area` resolves to, has a fixed top and a relative bottom. */
+function isExpanding(area: RelativeArea, reference: Reference, cell: FormulaCell): boolean {
+  if (reference.columnCount > 1 || area.isTopRelative === area.isBottomRelative) return false;
+  const absoluteSlot = area.isTopRelative ? area.bottomSlot : area.topSlot;
+  return cell.rowOffsets[absoluteSlot!] === reference.top;
+}
+
 /** Adds the edges from every reference that is written in the formula of `cell`. */
 export function linkPrecedents(cell: FormulaCell): void {
   const { precedents, isVolatile } = cell.program;
@@ -77,8 +87,7 @@ export function linkPrecedents(cell: FormulaCell): void {
     const area = precedents[index]!;
     const reference = resolveArea(area, cell);
     if (reference.rowCount * reference.columnCount > MAX_SMALL_RANGE_SIZE) {
-      reference.isExpanding =
-        !area.isTopRelative && area.isBottomRelative && reference.columnCount === 1;
+      reference.isExpanding = isExpanding(area, reference, cell);
       ranges ??= new Array(precedents.length);
       ranges[index] = trackRange(cell, reference);
       continue;

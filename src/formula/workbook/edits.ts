@@ -49,7 +49,7 @@ export function applyEdit(
 ): void {
   const { sheet, index: columnIndex } = column;
   const { workbook } = sheet;
-  const coveringSpill = column.spillsByRow?.get(rowIndex);
+  const coveringSpill = column.spills?.[rowIndex];
   if (coveringSpill) {
     markDirty(invalidation, coveringSpill.anchor);
     propagateChanges(invalidation);

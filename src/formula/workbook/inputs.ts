@@ -37,3 +37,25 @@ export function convertCellValue(value: CellValue): Scalar {
   if (value === null || typeof value !== 'object') return value;
   return findError(value.error) ?? ERRORS.value;
 }
+
+/** Returns the last row in `top`..`bottom` that has an input, or -1. */
+export function findLastInputRow(column: Column, top: number, bottom: number): number {
+  const run = column.blankRun;
+  let rowIndex = Math.min(bottom, column.sheet.usedRowCount - 1);
+  let runBottom = bottom;
+  let scannedCount = 0;
+  while (rowIndex >= top) {
+    if (run && rowIndex >= run.top && rowIndex <= run.bottom) {
+      runBottom = Math.max(runBottom, run.bottom);
+      rowIndex = run.top - 1;
+    } else if (getInput(column, rowIndex) === null) {
+      rowIndex--;
+      scannedCount++;
+    } else break;
+  }
+  if (scannedCount > 1) {
+    column.blankRun = { top: rowIndex + 1, bottom: runBottom };
+    column.sheet.workbook.workSinceClockCheck += scannedCount;
+  }
+  return rowIndex >= top ? rowIndex : -1;
+}

@@ -1,4 +1,5 @@
 import type { Area } from '../types';
+import { findPartitionPoint } from '../values/bisection';
 import { enqueueCell } from './cellQueue';
 import { listNodeLists } from './dependencies';
 import { getColumn, type Column, type FormulaCell, type RangeNode, type Spill } from './model';
@@ -22,35 +23,47 @@ export function markDirty(invalidation: Invalidation, cell: FormulaCell): void {
   invalidation.queue.push(cell);
 }
 
-export function markChanged(invalidation: Invalidation, column: Column, rowIndex: number): void {
-  const dependents = column.dependents[rowIndex];
-  if (Array.isArray(dependents)) {
-    let keptCount = 0;
-    for (let index = 0; index < dependents.length; index++) {
-      const dependent = dependents[index]!;
-      if (dependent.state === 'removed') continue;
-      dependents[keptCount++] = dependent;
-      markDirty(invalidation, dependent);
-    }
-    if (keptCount < dependents.length) dependents.length = keptCount;
-  } else if (dependents) markDirty(invalidation, dependents);
+function markDependentsDirty(invalidation: Invalidation, dependents: FormulaCell[]): void {
+  let keptCount = 0;
+  for (let index = 0; index < dependents.length; index++) {
+    const dependent = dependents[index]!;
+    if (dependent.state === 'removed') continue;
+    dependents[keptCount++] = dependent;
+    markDirty(invalidation, dependent);
+  }
+  if (keptCount < dependents.length) dependents.length = keptCount;
+}
+
+/** Records that the rows `top` to `bottom` of `column` have changed. */
+export function markChanged(
+  invalidation: Invalidation,
+  column: Column,
+  top: number,
+  bottom = top,
+): void {
+  const lastReadRowIndex = Math.min(bottom, column.dependents.length - 1);
+  for (let rowIndex = top; rowIndex <= lastReadRowIndex; rowIndex++) {
+    const dependents = column.dependents[rowIndex];
+    if (!dependents) continue;
+    if (Array.isArray(dependents)) markDependentsDirty(invalidation, dependents);
+    else markDirty(invalidation, dependents);
+  }
 
   if (column.rangeNodes.length || column.sheet.wideRangeNodes.length || column.prefixSummaries) {
-    const rowIndexes = invalidation.changedRows.get(column);
-    if (rowIndexes) rowIndexes.push(rowIndex);
-    else invalidation.changedRows.set(column, [rowIndex]);
+    let rowIndexes = invalidation.changedRows.get(column);
+    if (!rowIndexes) invalidation.changedRows.set(column, (rowIndexes = []));
+    for (let rowIndex = top; rowIndex <= bottom; rowIndex++) rowIndexes.push(rowIndex);
   }
 }
 
-/** Visits every cell of the spill's area except its anchor. */
-export function visitSpillCells(
+/** Visits the rows `top` to `bottom` of each column of the spill's area, without its anchor. */
+export function visitSpillColumns(
   { anchor, area }: Spill,
-  visit: (column: Column, rowIndex: number) => void,
+  visit: (column: Column, top: number, bottom: number) => void,
 ): void {
   for (let columnIndex = area.left; columnIndex <= area.right; columnIndex++) {
-    const column = getColumn(anchor.column.sheet, columnIndex);
     const top = columnIndex === area.left ? area.top + 1 : area.top;
-    for (let rowIndex = top; rowIndex <= area.bottom; rowIndex++) visit(column, rowIndex);
+    if (top <= area.bottom) visit(getColumn(anchor.column.sheet, columnIndex), top, area.bottom);
   }
 }
 
@@ -61,10 +74,10 @@ export function removeSpill(invalidation: Invalidation, anchor: FormulaCell): vo
   sheet.workbook.spillsByAnchor.delete(anchor);
   sheet.blockedSpills.delete(spill);
   if (spill.state !== 'written') return;
-  visitSpillCells(spill, (column, rowIndex) => {
-    column.spillsByRow?.delete(rowIndex);
-    column.values[rowIndex] = null;
-    markChanged(invalidation, column, rowIndex);
+  visitSpillColumns(spill, (column, top, bottom) => {
+    column.spills?.fill(undefined, top, bottom + 1);
+    column.values.fill(null, top, bottom + 1);
+    markChanged(invalidation, column, top, bottom);
   });
   for (const blocked of sheet.blockedSpills) {
     if (blocked.blocker === spill) markDirty(invalidation, blocked.anchor);
@@ -90,16 +103,11 @@ function removeRangeNode(node: RangeNode): void {
 }
 
 function containsAnyRow({ top, bottom }: Area, sortedRowIndexes: Int32Array): boolean {
-  let low = 0;
-  let high = sortedRowIndexes.length - 1;
-  if (sortedRowIndexes[low]! >= top) return sortedRowIndexes[low]! <= bottom;
-  if (sortedRowIndexes[high]! <= bottom) return sortedRowIndexes[high]! >= top;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (sortedRowIndexes[middle]! < top) low = middle + 1;
-    else high = middle;
-  }
-  return sortedRowIndexes[low]! <= bottom;
+  const lastIndex = sortedRowIndexes.length - 1;
+  if (sortedRowIndexes[0]! >= top) return sortedRowIndexes[0]! <= bottom;
+  if (sortedRowIndexes[lastIndex]! <= bottom) return sortedRowIndexes[lastIndex]! >= top;
+  const firstIndex = findPartitionPoint(0, lastIndex, (index) => sortedRowIndexes[index]! < top);
+  return sortedRowIndexes[firstIndex]! <= bottom;
 }
 
 function markRangesChanged(invalidation: Invalidation, column: Column, rowIndexes: number[]): void {

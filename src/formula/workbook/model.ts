@@ -12,13 +12,16 @@ export type Evaluator = (cell: FormulaCell, variables: Variables) => Value;
 /** An area whose relative edges are offsets from the formula's cell. */
 export type RelativeArea = Area & {
   sheet: Sheet;
+  /** If set, the top and bottom are in the cell's `rowOffsets`, at this slot and `bottomSlot`. */
+  topSlot: number | undefined;
+  bottomSlot: number | undefined;
   isTopRelative: boolean;
   isLeftRelative: boolean;
   isBottomRelative: boolean;
   isRightRelative: boolean;
 };
 
-/** A compiled formula, shared by the cells of a sheet that have the same relative shape. */
+/** A compiled formula, shared by the cells of a sheet that differ only in their operands. */
 export type Program = {
   evaluate: Evaluator;
   precedents: RelativeArea[];
@@ -31,10 +34,16 @@ export type Program = {
   problem: FormulaProblem | undefined;
 };
 
-/** `constants` holds the numbers that are written in the formula, which its program reads by slot. */
-export type CompiledFormula = { program: Program; constants: readonly number[] };
+/** What is written in a formula but left out of its program, which reads it by slot. */
+export type Operands = {
+  constants: number[];
+  /** The row of each cell reference: an offset from the formula's row, or from 0 if absolute. */
+  rowOffsets: number[];
+};
 
-export type FormulaState = 'dirty' | 'calculating' | 'clean' | 'circular' | 'removed';
+export type CompiledFormula = Operands & { program: Program };
+
+type FormulaState = 'dirty' | 'calculating' | 'clean' | 'circular' | 'removed';
 
 export type FormulaCell = CompiledFormula & {
   column: Column;
@@ -45,7 +54,7 @@ export type FormulaCell = CompiledFormula & {
 };
 
 /** Most cells have at most one dependent, which is stored without an array. */
-export type Dependents = FormulaCell | FormulaCell[] | undefined;
+type Dependents = FormulaCell | FormulaCell[] | undefined;
 
 /** A range, shared by every formula that reads it. */
 export type RangeNode = { key: string; reference: Reference; dependents: Set<FormulaCell> };
@@ -72,7 +81,9 @@ export type Column = {
   /** The inputs that override the sheet's source. */
   edits: Map<number, CellInput> | undefined;
   /** The spill that wrote each cell, other than its anchor. */
-  spillsByRow: Map<number, Spill> | undefined;
+  spills: (Spill | undefined)[] | undefined;
+  /** The formula that was compiled last, whose operands the next one usually shares. */
+  lastFormula: CompiledFormula | undefined;
   /** By top row, the summaries of the first 1, 2, 3… cells from that row. */
   prefixSummaries: Map<number, Summary[]> | undefined;
   /** The most recently scanned run of rows without input. */
@@ -87,7 +98,7 @@ export type Sheet = {
   /** The extent of the inputs and spills. It never shrinks. */
   usedRowCount: number;
   usedColumnCount: number;
-  formulasByShape: Map<string, CompiledFormula>;
+  programsByShape: Map<string, Program>;
   rangeNodesByKey: Map<string, RangeNode>;
   /** The ranges that span too many columns to be listed in each. */
   wideRangeNodes: RangeNode[];
@@ -128,7 +139,8 @@ function createColumn(sheet: Sheet, index: number): Column {
     dependents: new Array(rowCount),
     rangeNodes: [],
     edits: undefined,
-    spillsByRow: undefined,
+    spills: undefined,
+    lastFormula: undefined,
     prefixSummaries: undefined,
     blankRun: undefined,
   };

@@ -36,12 +36,13 @@ function loadCell(column: Column, rowIndex: number): FormulaCell | undefined {
   if (formula !== undefined) {
     const compiled = workbook.compileFormula(formula, column, rowIndex);
     const program = applyFallback(compiled.program, input);
-    const { constants } = compiled;
+    const { constants, rowOffsets } = compiled;
     const cell: FormulaCell = {
       column,
       rowIndex,
       program,
       constants,
+      rowOffsets,
       state: 'dirty',
       ranges: undefined,
     };

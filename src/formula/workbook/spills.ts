@@ -3,13 +3,13 @@ import { ERRORS } from '../values/errors';
 import type { Matrix } from '../values/matrix';
 import type { Scalar } from '../values/types';
 import { enqueueCell } from './cellQueue';
-import { getInput } from './inputs';
+import { findLastInputRow } from './inputs';
 import {
   createInvalidation,
   markChanged,
   markDirty,
   propagateChanges,
-  visitSpillCells,
+  visitSpillColumns,
   type Invalidation,
 } from './invalidation';
 import { readCell, type FormulaCell, type Spill, type WorkbookState } from './model';
@@ -23,7 +23,7 @@ export function isSpillUnstable(anchor: FormulaCell): boolean {
   return (anchor.column.sheet.workbook.spillWork.get(anchor) ?? 0) >= MAX_WORK_PER_ANCHOR;
 }
 
-/** Gives the unstable anchors another chance, since an edit may have broken their cycle. */
+/** Marks the unstable anchors as dirty, since an edit may have broken their cycle. */
 export function resetSpillWork(invalidation: Invalidation, workbook: WorkbookState): void {
   if (workbook.spillWork.size === 0) return;
   for (const anchor of workbook.spillWork.keys()) {
@@ -39,8 +39,8 @@ function isSpillAreaAvailable(spill: Spill): boolean {
   if (bottom >= 2 * arrayRowCount || bottom > LAST_ROW_INDEX) return false;
   if (right >= 2 * arrayColumnCount || right > LAST_COLUMN_INDEX) return false;
   let isBlank = true;
-  visitSpillCells(spill, (column, rowIndex) => {
-    isBlank &&= getInput(column, rowIndex) === null;
+  visitSpillColumns(spill, (column, top) => {
+    isBlank &&= findLastInputRow(column, top, bottom) < 0;
   });
   return isBlank;
 }
@@ -72,15 +72,32 @@ export function queueSpill(anchor: FormulaCell, matrix: Matrix): Scalar {
   return matrix.getValue(0, 0);
 }
 
+/** Another anchor is above or to the left, so its array enters through the top or the left edge. */
 function findOverlappingSpills(spill: Spill): Spill[] {
   const overlapping = new Set<Spill>();
-  visitSpillCells(spill, (column, rowIndex) => {
-    // Reading the blank cell queues any other formula that could spill into it.
-    readCell(column, rowIndex);
-    const other = column.spillsByRow?.get(rowIndex);
-    if (other) overlapping.add(other);
+  visitSpillColumns(spill, (column, top, bottom) => {
+    const edgeBottom = column.index === spill.area.left ? bottom : top;
+    for (let rowIndex = top; rowIndex <= edgeBottom; rowIndex++) {
+      // Reading the blank cell queues any other formula that could spill into it.
+      readCell(column, rowIndex);
+      const other = column.spills?.[rowIndex];
+      if (other) overlapping.add(other);
+    }
   });
   return [...overlapping];
+}
+
+function storeSpillValues(spill: Spill, { columnCount, values }: Matrix): void {
+  const { area } = spill;
+  visitSpillColumns(spill, (column, top, bottom) => {
+    const spills = (column.spills ??= []);
+    const columnValues = column.values;
+    let index = (top - area.top) * columnCount + column.index - area.left;
+    for (let rowIndex = top; rowIndex <= bottom; rowIndex++, index += columnCount) {
+      spills[rowIndex] = spill;
+      columnValues[rowIndex] = values[index] ?? 0;
+    }
+  });
 }
 
 /** Writes `matrix`, the pending array of `spill`. Of two overlapping arrays, the leftmost wins. */
@@ -88,8 +105,8 @@ export function writeSpill(spill: Spill, matrix: Matrix): void {
   const { anchor, area } = spill;
   const { sheet } = anchor.column;
   const { spillWork } = sheet.workbook;
-  const effort = Math.max(matrix.values.length, MIN_WORK_PER_WRITE);
-  spillWork.set(anchor, (spillWork.get(anchor) ?? 0) + effort);
+  const unitCount = Math.max(matrix.values.length, MIN_WORK_PER_WRITE);
+  spillWork.set(anchor, (spillWork.get(anchor) ?? 0) + unitCount);
 
   const invalidation = createInvalidation();
   // An edit between two time slices may have filled a cell since the array was queued.
@@ -103,7 +120,7 @@ export function writeSpill(spill: Spill, matrix: Matrix): void {
   }
 
   overlapping.forEach((other) => markDirty(invalidation, other.anchor));
-  visitSpillCells(spill, (column, rowIndex) => markChanged(invalidation, column, rowIndex));
+  visitSpillColumns(spill, (column, top, bottom) => markChanged(invalidation, column, top, bottom));
   propagateChanges(invalidation);
   if (anchor.state === 'dirty') {
     // The array depends on its own cells.
@@ -115,8 +132,5 @@ export function writeSpill(spill: Spill, matrix: Matrix): void {
   spill.matrix = undefined;
   sheet.usedRowCount = Math.max(sheet.usedRowCount, area.bottom + 1);
   sheet.usedColumnCount = Math.max(sheet.usedColumnCount, area.right + 1);
-  visitSpillCells(spill, (column, rowIndex) => {
-    (column.spillsByRow ??= new Map()).set(rowIndex, spill);
-    column.values[rowIndex] = matrix.getValue(rowIndex - area.top, column.index - area.left) ?? 0;
-  });
+  storeSpillValues(spill, matrix);
 }

@@ -24,7 +24,7 @@ function createSheet(workbook: WorkbookState, source: SheetSource, index: number
     columns: [],
     usedRowCount: source.rowCount,
     usedColumnCount: source.columnCount,
-    formulasByShape: new Map(),
+    programsByShape: new Map(),
     rangeNodesByKey: new Map(),
     wideRangeNodes: [],
     blockedSpills: new Set(),

@@ -1,17 +1,38 @@
-import { chargeWork, foldCase } from '../../limits';
+import { chargeWork, requireWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
+import { foldCase } from '../../values/comparison';
 import { ERRORS, throwUnless } from '../../values/errors';
-import { listRows } from '../../values/matrix';
+import { listColumnValues, listIndexes, listRows } from '../../values/matrix';
+import { memoize } from '../../values/reference';
 import type { Grid, Scalar, Value } from '../../values/types';
-import { parseCriterion, type Criterion } from '../criteria';
+import { applyAggregate } from '../aggregates';
+import { filterIndexes, parseCriterion, type Criterion } from '../criteria';
 import { defineFunction, type EagerFunction } from '../definition';
-import { applyAggregate } from '../math/subtotals';
 import { grid } from '../parameters';
 import { describeValue } from '../text/conversion';
 
-function findHeader(headers: Scalar[], name: Scalar): number {
-  const toKey = (value: Scalar): string => foldCase(describeValue(value, 0));
-  return headers.findIndex((header) => toKey(header) === toKey(name));
+type Table = { headerKeys: string[]; columns: (readonly Scalar[])[]; recordCount: number };
+
+function getHeaderKey(header: Scalar): string {
+  return foldCase(describeValue(header, false));
+}
+
+function readTable(database: Grid): Table {
+  return memoize(database, 'table', () => {
+    const array = database.toMatrix();
+    const columns = listIndexes(array.columnCount).map((index) => listColumnValues(array, index));
+    return {
+      headerKeys: columns.map((values) => getHeaderKey(values[0] ?? null)),
+      columns: columns.map((values) => values.slice(1)),
+      recordCount: array.rowCount - 1,
+    };
+  });
+}
+
+/** Returns the values of the records under a header, or undefined if there is no such header. */
+function findColumn({ headerKeys, columns }: Table, header: Scalar): readonly Scalar[] | undefined {
+  chargeWork(headerKeys.length);
+  return columns[headerKeys.indexOf(getHeaderKey(header))];
 }
 
 /** In a criteria range, text without an operator matches whatever begins with it. */
@@ -23,25 +44,31 @@ function parseDatabaseCriterion(input: Scalar): Criterion {
   return isPrefix ? parseCriterion(`${input}*`) : criterion;
 }
 
-/** A record matches if it meets every condition in any one row of `criteria`. */
-function filterRecords(headers: Scalar[], records: Scalar[][], criteria: Grid): Scalar[][] {
-  const [criteriaHeaders = [], ...criteriaRows] = listRows(criteria.toMatrix());
-  throwUnless(criteriaRows.length > 0, ERRORS.value);
-  chargeWork((records.length + headers.length) * criteriaRows.length * criteriaHeaders.length);
-  const alternatives = criteriaRows.map((row) =>
-    row.flatMap((input, index) => {
-      if (input === null || input === '') return [];
-      const fieldIndex = findHeader(headers, criteriaHeaders[index] ?? null);
-      return [{ fieldIndex, criterion: parseDatabaseCriterion(input) }];
-    }),
-  );
-  return records.filter((record) =>
-    alternatives.some((conditions) =>
-      conditions.every(({ fieldIndex, criterion }) =>
-        criterion.matches(record[fieldIndex] ?? null),
-      ),
-    ),
-  );
+function matchCriteriaRow(table: Table, headers: Scalar[], inputs: Scalar[]): number[] {
+  let indexes: number[] | undefined;
+  inputs.forEach((input, index) => {
+    if (input === null || input === '') return;
+    const values =
+      findColumn(table, headers[index] ?? null) ?? new Array<Scalar>(table.recordCount).fill(null);
+    indexes = filterIndexes(indexes, values, parseDatabaseCriterion(input));
+  });
+  return indexes ?? listIndexes(table.recordCount);
+}
+
+/** Returns the indexes of the records that meet every condition in any one row of `criteria`. */
+function findRecords(table: Table, criteria: Grid): readonly number[] {
+  const [headers = [], ...rows] = listRows(criteria.toMatrix());
+  throwUnless(rows.length > 0, ERRORS.value);
+  requireWork(table.recordCount * rows.length);
+  if (rows.length === 1) return matchCriteriaRow(table, headers, rows[0]!);
+  const isMatched = new Uint8Array(table.recordCount);
+  for (const inputs of rows) {
+    const indexes = matchCriteriaRow(table, headers, inputs);
+    // Only a row without conditions is not charged for, and that matches every record.
+    if (indexes.length === table.recordCount) return indexes;
+    for (let index = 0; index < indexes.length; index++) isMatched[indexes[index]!] = 1;
+  }
+  return listIndexes(table.recordCount).filter((index) => isMatched[index]);
 }
 
 function defineDatabaseFunction(
@@ -59,13 +86,14 @@ function defineDatabaseFunction(
         ERRORS.value,
       );
       const field = fieldCell.getValue(0, 0);
-      const [headers = [], ...records] = listRows(database.toMatrix());
-      const matches = filterRecords(headers, records, criteria);
-      if (field === null && name.startsWith('DCOUNT')) return matches.length;
-      const fieldIndex =
-        typeof field === 'string' ? findHeader(headers, field) : Math.trunc(toNumber(field)) - 1;
-      throwUnless(fieldIndex >= 0 && fieldIndex < headers.length, ERRORS.value);
-      return summarize(matches.map((record) => record[fieldIndex] ?? null));
+      const table = readTable(database);
+      const indexes = findRecords(table, criteria);
+      if (field === null && name.startsWith('DCOUNT')) return indexes.length;
+      const values =
+        typeof field === 'string'
+          ? findColumn(table, field)
+          : table.columns[Math.trunc(toNumber(field)) - 1];
+      return values ? summarize(indexes.map((index) => values[index] ?? null)) : ERRORS.value;
     },
   );
 }

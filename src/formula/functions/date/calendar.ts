@@ -16,6 +16,7 @@ import {
 import {
   addMonths,
   checkSerial,
+  countDaysInMonth,
   date,
   getWeekdayIndex,
   MS_PER_DAY,
@@ -29,6 +30,9 @@ const SECONDS_PER_DAY = 86_400;
 const MAX_TIME_PART = 32_767;
 const MAX_DATE_TEXT_LENGTH = 255;
 const ISO_WEEK_TYPE = 21;
+const ISO_DATE_PATTERN = /^(\d{4})-(\d\d?)-(\d\d?)$/;
+const US_DATE_PATTERN = /^(\d\d?)\/(\d\d?)\/(\d{4})$/;
+const TIME_PATTERN = /^\d\d?:\d\d(:\d\d)?$/;
 
 function getLocalNow(): number {
   const now = new Date();
@@ -47,10 +51,27 @@ function createTime(hours: number, minutes: number, seconds: number): number {
   return (total % SECONDS_PER_DAY) / SECONDS_PER_DAY;
 }
 
+/** Reads 2024-03-31 and 3/31/2024, which fill columns, faster than numfmt does. */
+function parseNumericDate(input: string): number | undefined {
+  const iso = ISO_DATE_PATTERN.exec(input);
+  const parts = iso ?? US_DATE_PATTERN.exec(input);
+  if (!parts) return undefined;
+  const year = Number(parts[iso ? 1 : 3]);
+  const month = Number(parts[iso ? 2 : 1]);
+  const day = Number(parts[iso ? 3 : 2]);
+  const isValid = year > 1900 && month >= 1 && month <= 12 && day >= 1;
+  return isValid && day <= countDaysInMonth(year, month) ? toSerial(year, month, day) : undefined;
+}
+
 function parseDateText(value: Scalar): number {
   throwUnless(typeof value === 'string' && value.length <= MAX_DATE_TEXT_LENGTH, ERRORS.value);
   chargeWork(WORK_PER_FORMATTED_NUMBER);
-  const parsed = parseDate(value.trim()) ?? parseTime(value.trim());
+  const trimmed = value.trim();
+  const serial = parseNumericDate(trimmed);
+  if (serial !== undefined) return serial;
+  const parsed = TIME_PATTERN.test(trimmed)
+    ? parseTime(trimmed)
+    : (parseDate(trimmed) ?? parseTime(trimmed));
   if (!parsed) throw ERRORS.value;
   return parsed.value;
 }

@@ -5,6 +5,7 @@ import {
   date,
   isLastDayOfMonth,
   isLeapYear,
+  roundedDate,
   strictDate,
   toCalendarDate,
   toSerial,
@@ -117,7 +118,7 @@ export const DAY_COUNT_FUNCTIONS = [
   defineFunction(
     'DAYS360',
     'The number of days between two dates, in months of 30 days.',
-    [date('start_date'), date('end_date'), optional(boolean('european'), false)],
+    [roundedDate('start_date'), roundedDate('end_date'), optional(boolean('european'), false)],
     countDays360,
   ),
   defineFunction(

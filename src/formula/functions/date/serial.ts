@@ -36,7 +36,7 @@ export function toCalendarDate(serial: number): CalendarDate {
   return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
 }
 
-function countDaysInMonth(year: number, month: number): number {
+export function countDaysInMonth(year: number, month: number): number {
   return (Date.UTC(year, month, 1) - Date.UTC(year, month - 1, 1)) / MS_PER_DAY;
 }
 
@@ -62,7 +62,7 @@ export function getWeekdayIndex(serial: number): number {
   return (((serial + 5) % 7) + 7) % 7;
 }
 
-function isSerial(serial: number): boolean {
+export function isSerial(serial: number): boolean {
   return serial >= 0 && serial < MAX_SERIAL + 1;
 }
 
@@ -70,6 +70,13 @@ function isSerial(serial: number): boolean {
 export const date = (name: string): Parameter<number, false> =>
   constrained(
     createScalarParameter(name, (value) => Math.floor(toNumber(value))),
+    isSerial,
+  );
+
+/** Like `date`, but rounds to a second first, so the last instant of a day is the next day. */
+export const roundedDate = (name: string): Parameter<number, false> =>
+  constrained(
+    createScalarParameter(name, (value) => Math.floor(toNumber(value) + 500 / MS_PER_DAY)),
     isSerial,
   );
 

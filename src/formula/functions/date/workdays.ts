@@ -1,4 +1,5 @@
 import { chargeWork } from '../../limits';
+import { findPartitionPoint } from '../../values/bisection';
 import { toNumber } from '../../values/coercion';
 import { ERRORS, throwUnless } from '../../values/errors';
 import type { Scalar, Value } from '../../values/types';
@@ -60,15 +61,12 @@ function addWorkdays(start: number, offset: number, weekend: Weekend, holidays: 
   const count = Math.abs(Math.floor(offset));
   if (count === 0) return start;
   const direction = Math.sign(offset);
-  let low = 1;
-  let high = Math.min((count + holidays.length) * 7, MAX_SERIAL + 1);
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    const found = countWorkdays(start + direction, start + direction * middle, weekend, holidays);
-    if (Math.abs(found) < count) low = middle + 1;
-    else high = middle;
-  }
-  return checkSerial(start + direction * low);
+  const maxSpan = Math.min((count + holidays.length) * 7, MAX_SERIAL + 1);
+  const span = findPartitionPoint(1, maxSpan, (dayCount) => {
+    const end = start + direction * dayCount;
+    return Math.abs(countWorkdays(start + direction, end, weekend, holidays)) < count;
+  });
+  return checkSerial(start + direction * span);
 }
 
 const START = strictDate('start_date');

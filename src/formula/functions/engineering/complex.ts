@@ -68,8 +68,11 @@ function combineOperands(
   operands: ParsedComplex[],
   combine: (left: Complex, right: Complex) => Complex,
 ): string {
-  const [suffix, ...otherSuffixes] = new Set(operands.flatMap((operand) => operand.suffix ?? []));
-  throwUnless(otherSuffixes.length === 0, ERRORS.value);
+  let suffix: string | undefined;
+  for (const operand of operands) {
+    suffix ??= operand.suffix;
+    throwUnless(operand.suffix === undefined || operand.suffix === suffix, ERRORS.value);
+  }
   return operands.length > 0 ? formatComplex(operands.reduce(combine), suffix) : '0';
 }
 

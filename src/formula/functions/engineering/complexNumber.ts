@@ -18,8 +18,9 @@ export function parseComplex(input: Scalar): ParsedComplex {
   if (typeof value === 'number') return { real: value, imaginary: 0 };
   const match = value.length <= MAX_TEXT_LENGTH ? COMPLEX_PATTERN.exec(value) : null;
   if (!match) throw ERRORS.number;
-  const [, real = '0', sign = '', magnitude = '1', suffix] = match;
-  return { real: Number(real), imaginary: suffix ? Number(sign + magnitude) : 0, suffix };
+  const suffix = match[4];
+  const imaginary = suffix ? Number(match[2] + (match[3] ?? '1')) : 0;
+  return { real: Number(match[1] ?? 0), imaginary, suffix };
 }
 
 export function formatComplex({ real, imaginary }: Complex, suffix = 'i'): string {

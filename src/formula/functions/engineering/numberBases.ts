@@ -1,7 +1,7 @@
 import { toText } from '../../values/coercion';
 import { ERRORS, throwUnless } from '../../values/errors';
 import { defineFunction, type EagerFunction, type Parameter } from '../definition';
-import { callLibrary, callLibraryForText } from '../library';
+import { bindLibraryFunction } from '../library';
 import {
   bounded,
   constrained,
@@ -12,12 +12,29 @@ import {
   strictInteger,
 } from '../parameters';
 
-type Base = { code: string; label: string; pattern: RegExp };
+type Base = {
+  code: string;
+  label: string;
+  pattern: RegExp;
+  parse(digits: string): number;
+  format(value: number, minDigitCount: number | undefined): string;
+};
 
-const BASES: Base[] = [
-  { code: 'BIN', label: 'binary', pattern: /^[01]{0,10}$/ },
-  { code: 'OCT', label: 'octal', pattern: /^[0-7]{0,10}$/ },
-  { code: 'HEX', label: 'hexadecimal', pattern: /^[\da-f]{0,10}$/i },
+function createBase(code: string, label: string, pattern: RegExp): Base {
+  const format = bindLibraryFunction<string>(`DEC2${code}`);
+  return {
+    code,
+    label,
+    pattern,
+    parse: bindLibraryFunction(`${code}2DEC`),
+    format: (value, minDigitCount) => format(value, minDigitCount).toUpperCase(),
+  };
+}
+
+const BASES = [
+  createBase('BIN', 'binary', /^[01]{0,10}$/),
+  createBase('OCT', 'octal', /^[0-7]{0,10}$/),
+  createBase('HEX', 'hexadecimal', /^[\da-f]{0,10}$/i),
 ];
 const PLACES = optional(bounded(strictInteger('places'), 1, 10));
 const MAX_BIT_VALUE = 2 ** 48 - 1;
@@ -32,36 +49,27 @@ function declareDigits({ pattern }: Base): Parameter<string, false> {
   });
 }
 
-function formatInBase(
-  value: number,
-  { code }: Base,
-  minimumDigitCount: number | undefined,
-): string {
-  return callLibraryForText(`DEC2${code}`, value, minimumDigitCount).toUpperCase();
-}
-
 function defineConversions(base: Base): EagerFunction[] {
   const { code, label } = base;
-  const parseDigits = (digits: string): number => callLibrary(`${code}2DEC`, digits);
   return [
     defineFunction(
       `${code}2DEC`,
       `Converts a number from ${label} to decimal.`,
       [declareDigits(base)],
-      parseDigits,
+      base.parse,
     ),
     defineFunction(
       `DEC2${code}`,
       `Converts a number from decimal to ${label}.`,
       [strictInteger('number'), PLACES],
-      (value, minimumDigitCount) => formatInBase(value, base, minimumDigitCount),
+      base.format,
     ),
     ...BASES.filter((target) => target !== base).map((target) =>
       defineFunction(
         `${code}2${target.code}`,
         `Converts a number from ${label} to ${target.label}.`,
         [declareDigits(base), PLACES],
-        (digits, minimumDigitCount) => formatInBase(parseDigits(digits), target, minimumDigitCount),
+        (digits, minDigitCount) => target.format(base.parse(digits), minDigitCount),
       ),
     ),
   ];

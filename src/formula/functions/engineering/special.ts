@@ -1,7 +1,7 @@
 import { erf, erfc } from 'jstat';
 import { chargeWork } from '../../limits';
 import { addAliases, defineFunction, type EagerFunction } from '../definition';
-import { callLibrary } from '../library';
+import { bindLibraryFunction } from '../library';
 import {
   bounded,
   nonNegative,
@@ -19,6 +19,7 @@ function getErf(x: number): number {
 const X = strictNumber('x');
 
 function defineBessel(name: string, description: string, parameter: typeof X): EagerFunction {
+  const calculate = bindLibraryFunction(name);
   return defineFunction(
     name,
     description,
@@ -27,7 +28,7 @@ function defineBessel(name: string, description: string, parameter: typeof X): E
       // The recurrence takes a step for each order.
       chargeWork(order * 4);
       // The library's BESSELI is wrong below x = -3.75. In and Jn have the parity of their order.
-      return callLibrary(name, Math.abs(x), order) * (x < 0 && order % 2 === 1 ? -1 : 1);
+      return calculate(Math.abs(x), order) * (x < 0 && order % 2 === 1 ? -1 : 1);
     },
   );
 }

@@ -9,7 +9,7 @@ import {
   positive,
   strictNumber,
 } from '../parameters';
-import { solveRate } from '../solver';
+import { solveRate } from './solver';
 
 // `type` is 1 when payments are due at the start of each period, and 0 at the end.
 
@@ -108,10 +108,15 @@ function findRate(
   guess: number,
 ): number {
   throwUnless(guess > -1, ERRORS.value);
-  return solveRate(
-    (rate) => future - getFutureValue(rate, periodCount, payment, present, type),
-    guess,
-  );
+  // The future value has one exponential term here, so it keeps its sign when that overflows.
+  return solveRate((rate) => {
+    if (rate === 0) return future + present + payment * periodCount;
+    const perpetuity = (payment * (1 + rate * type)) / rate;
+    const logGrowth = periodCount * Math.log1p(rate);
+    return logGrowth < -1
+      ? future - perpetuity + (present + perpetuity) * Math.exp(logGrowth)
+      : future + present + (present + perpetuity) * Math.expm1(logGrowth);
+  }, guess);
 }
 
 function defineCumulative(

@@ -1,8 +1,8 @@
 import { chargeWork } from '../../limits';
 import { throwUnless } from '../../values/errors';
 import { countDays } from '../date/dayCounts';
-import { solveRate } from '../solver';
 import { findCouponPeriod, getCouponDate, getPeriodLength } from './coupons';
+import { solveRate } from './solver';
 
 export const WORK_PER_PERIOD = 20;
 

@@ -15,18 +15,31 @@ import {
   throwIfError,
   toStrictNumber,
 } from '../parameters';
-import { solveRate } from '../solver';
+import { solveRate } from './solver';
 
 type DatedFlows = { amounts: number[]; years: number[] };
 
-/** Discounts each amount over `times[index]` periods, by default its index. */
-function discountAmounts(rate: number, amounts: number[], times?: number[]): number {
+/** Discounts each amount over as many periods as its index. */
+function discountAmounts(rate: number, amounts: number[]): number {
   chargeWork(amounts.length * 2);
-  return amounts.reduce(
-    (sum, amount, index) =>
-      amount === 0 ? sum : sum + amount / (1 + rate) ** (times ? times[index]! : index),
-    0,
-  );
+  let growth = 1;
+  let sum = 0;
+  for (let index = 0; index < amounts.length; index++) {
+    if (amounts[index] !== 0) sum += amounts[index]! / growth;
+    growth *= 1 + rate;
+  }
+  return sum;
+}
+
+function discountDatedFlows(rate: number, { amounts, years }: DatedFlows): number {
+  chargeWork(amounts.length * 2);
+  const logGrowth = Math.log1p(rate);
+  let sum = 0;
+  for (let index = 0; index < amounts.length; index++) {
+    const amount = amounts[index]!;
+    if (amount !== 0) sum += amount * Math.exp(-logGrowth * years[index]!);
+  }
+  return sum;
 }
 
 function hasBothSigns(amounts: number[]): boolean {
@@ -48,13 +61,8 @@ function getModifiedReturn(amounts: number[], financeRate: number, reinvestRate:
     amounts.map((amount) => Math.min(amount, 0)),
   );
   throwUnless(costs !== 0 && Number.isFinite(costs), ERRORS.divideByZero);
-  const lastIndex = amounts.length - 1;
-  const gains = discountAmounts(
-    reinvestRate,
-    amounts.map((amount) => Math.max(amount, 0)),
-    amounts.map((_, index) => index - lastIndex),
-  );
-  return (gains / costs) ** (1 / lastIndex) - 1;
+  const gains = amounts.reduce((sum, amount) => sum * (1 + reinvestRate) + Math.max(amount, 0), 0);
+  return (gains / costs) ** (1 / (amounts.length - 1)) - 1;
 }
 
 export const CASH_FLOW_FUNCTIONS = [
@@ -89,8 +97,7 @@ export const CASH_FLOW_FUNCTIONS = [
     [positive(strictNumber('rate')), matrix('values'), matrix('dates')],
     (rate, values, dates) => {
       throwUnless(values.values.every((value) => typeof throwIfError(value) === 'number'));
-      const { amounts, years } = toDatedFlows(values, dates);
-      return discountAmounts(rate, amounts, years);
+      return discountDatedFlows(rate, toDatedFlows(values, dates));
     },
   ),
   defineFunction(
@@ -98,9 +105,9 @@ export const CASH_FLOW_FUNCTIONS = [
     'The internal rate of return of cash flows on given dates.',
     [matrix('values'), matrix('dates'), optional(strictNumber('guess'), 0.1)],
     (values, dates, guess) => {
-      const { amounts, years } = toDatedFlows(values, dates);
-      throwUnless(guess > -1 && hasBothSigns(amounts));
-      return solveRate((rate) => discountAmounts(rate, amounts, years), guess);
+      const flows = toDatedFlows(values, dates);
+      throwUnless(guess > -1 && hasBothSigns(flows.amounts));
+      return solveRate((rate) => discountDatedFlows(rate, flows), guess);
     },
   ),
 ];

@@ -10,7 +10,7 @@ export const SCHEDULE = [
   BASIS_PARAMETER,
 ] as const;
 
-export type CouponPeriod = {
+type CouponPeriod = {
   start: number;
   end: number;
   /** The number of coupons from `end` to the anchor date, inclusive. */

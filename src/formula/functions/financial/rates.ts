@@ -1,7 +1,7 @@
 import { ERRORS, throwUnless } from '../../values/errors';
 import { listScalars } from '../collections';
 import { defineFunction } from '../definition';
-import { callLibrary, defineLibraryFunction } from '../library';
+import { bindLibraryFunction, defineLibraryFunction } from '../library';
 import {
   anyValue,
   bounded,
@@ -19,6 +19,8 @@ function convertDollarFraction(price: number, denominator: number): number {
   const divisor = Math.trunc(denominator);
   return whole + ((price - whole) * 10 ** Math.ceil(Math.log10(divisor))) / divisor;
 }
+
+const compoundRates = bindLibraryFunction('FVSCHEDULE');
 
 const PERIODS_PER_YEAR = bounded(strictNumber('periods_per_year'), 1, 1e15);
 const DENOMINATOR = nonNegative(strictNumber('fraction'));
@@ -57,8 +59,7 @@ export const RATE_FUNCTIONS = [
     'FVSCHEDULE',
     'What an amount grows to under a series of rates.',
     [strictNumber('principal'), anyValue('rates')],
-    (principal, rates) =>
-      callLibrary('FVSCHEDULE', principal, listScalars([rates]).map(toStrictNumber)),
+    (principal, rates) => compoundRates(principal, listScalars([rates]).map(toStrictNumber)),
   ),
   defineFunction(
     'DOLLARDE',

@@ -1,5 +1,5 @@
 import { recoverError } from '../../limits';
-import { broadcast, getBroadcastValue } from '../../values/broadcast';
+import { broadcastOperand, getBroadcastShape, mapShape } from '../../values/broadcast';
 import { dereference, toBoolean, toNumber } from '../../values/coercion';
 import { compareScalars } from '../../values/comparison';
 import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
@@ -15,10 +15,13 @@ type SelectOperand = (readOperand: (index: number) => Scalar) => number;
 /** Thrown when a condition turns out to be an array. */
 const ARRAY_SIGNAL = { signal: 'array' };
 
-function selectForEachElement(select: SelectOperand, values: (Scalar | Matrix)[]): Matrix {
-  return broadcast(values, (rowIndex, columnIndex) => {
-    const readOperand = (index: number): Scalar =>
-      getBroadcastValue(values[index] ?? null, rowIndex, columnIndex);
+function selectForEachElement(select: SelectOperand, operands: (Scalar | Matrix)[]): Matrix {
+  const shape = getBroadcastShape(operands);
+  const valueLists = operands.map((operand) => broadcastOperand(operand, shape));
+  let elementIndex = 0;
+  const readOperand = (index: number): Scalar => valueLists[index]![elementIndex] as Scalar;
+  return mapShape(shape, (index) => {
+    elementIndex = index;
     return readOperand(select(readOperand));
   });
 }
@@ -62,8 +65,9 @@ function createIf([test, whenTrue, whenFalse = () => false]: Evaluator[]): Evalu
   const select: SelectOperand = (readOperand) => (toBoolean(readOperand(0)) ? 1 : 2);
   return (cell, variables) => {
     const condition = test!(cell, variables);
-    if (condition === true) return whenTrue!(cell, variables);
-    if (condition === false) return whenFalse(cell, variables);
+    if (typeof condition === 'boolean' || typeof condition === 'number') {
+      return condition ? whenTrue!(cell, variables) : whenFalse(cell, variables);
+    }
     return evaluateSelection(select, operands, cell, variables, [dereference(condition)]);
   };
 }

@@ -1,11 +1,22 @@
-import { getBroadcastValue } from '../../values/broadcast';
+import { checkArraySize, requireWork } from '../../limits';
+import { broadcastOperand, type Shape } from '../../values/broadcast';
 import { dereference, toGrid } from '../../values/coercion';
 import { ERRORS, throwUnless } from '../../values/errors';
+import type { Lambda } from '../../values/lambda';
 import { createMatrix, Matrix } from '../../values/matrix';
 import { Reference } from '../../values/reference';
-import type { Grid, Lambda, Scalar, Value } from '../../values/types';
+import type { Grid, Scalar, Value } from '../../values/types';
 import { defineArrayFunction, type FunctionDefinition } from '../definition';
-import { anyValue, grid, integer, lambda, positive, repeated } from '../parameters';
+import {
+  allowFunctionName,
+  anyValue,
+  grid,
+  integer,
+  lambda,
+  positive,
+  repeated,
+  toLambda,
+} from '../parameters';
 
 /** An array cannot hold another array. */
 function toElement(value: Value): Scalar {
@@ -14,68 +25,88 @@ function toElement(value: Value): Scalar {
   return element;
 }
 
-function checkArity(callback: Lambda, argumentCount: number): void {
-  throwUnless(callback.parameterCount === argumentCount, ERRORS.value);
-}
-
-type Operand = { source: Grid; array: Matrix };
-
-function createOperand(source: Grid): Operand {
-  return { source, array: source.toMatrix() };
+function checkCalls(callback: Lambda, argumentCount: number, callCount: number): void {
+  throwUnless(callback.acceptsArgumentCount(argumentCount), ERRORS.value);
+  requireWork(callback.workPerCall * callCount);
 }
 
 /** The cell of a range stays a reference, so that a LAMBDA can pass it to OFFSET or ROW. */
-function getElement({ source, array }: Operand, rowIndex: number, columnIndex: number): Value {
-  const isInside = rowIndex < array.rowCount && columnIndex < array.columnCount;
-  return source instanceof Reference && isInside
-    ? source.slice(rowIndex, columnIndex, 1, 1)
-    : getBroadcastValue(array, rowIndex, columnIndex);
+function createElementReader(source: Grid, array: Matrix, shape: Shape): (index: number) => Value {
+  const values = broadcastOperand(array, shape);
+  if (!(source instanceof Reference)) return (index) => values[index] as Scalar;
+  return (index) => {
+    const rowIndex = Math.floor(index / shape.columnCount);
+    const columnIndex = index % shape.columnCount;
+    const isInside = rowIndex < array.rowCount && columnIndex < array.columnCount;
+    return isInside ? source.slice(rowIndex, columnIndex, 1, 1) : (values[index] as Scalar);
+  };
 }
 
 function mapElements(...values: Value[]): Matrix {
-  const callback = LAMBDA.convert(values.pop());
-  checkArity(callback, values.length);
-  const operands = values.map(toGrid).map(createOperand);
-  const rowCount = Math.max(...operands.map(({ array }) => array.rowCount));
-  const columnCount = Math.max(...operands.map(({ array }) => array.columnCount));
-  return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
-    toElement(callback(operands.map((operand) => getElement(operand, rowIndex, columnIndex)))),
+  const callback = toLambda(values.pop() ?? null);
+  const sources = values.map(toGrid);
+  const arrays = sources.map((source) => source.toMatrix());
+  const rowCount = Math.max(...arrays.map((array) => array.rowCount));
+  const columnCount = Math.max(...arrays.map((array) => array.columnCount));
+  checkArraySize(rowCount, columnCount);
+  checkCalls(callback, sources.length, rowCount * columnCount);
+  requireWork(rowCount * columnCount * sources.length);
+  const readers = sources.map((source, index) =>
+    createElementReader(source, arrays[index]!, { rowCount, columnCount }),
   );
+  return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) => {
+    const elementIndex = rowIndex * columnCount + columnIndex;
+    const elements = new Array<Value>(readers.length);
+    for (let index = 0; index < readers.length; index++) {
+      elements[index] = readers[index]!(elementIndex);
+    }
+    return toElement(callback.call(elements));
+  });
 }
 
 function reduceElements(initial: Value, source: Grid, callback: Lambda): Value {
-  checkArity(callback, 2);
-  const operand = createOperand(source);
-  const { columnCount, values } = operand.array;
-  return values.reduce<Value>(
-    (total, _, index) =>
-      callback([total, getElement(operand, Math.floor(index / columnCount), index % columnCount)]),
-    initial,
-  );
+  const array = source.toMatrix();
+  checkCalls(callback, 2, array.values.length);
+  const readElement = createElementReader(source, array, array);
+  let total = initial;
+  for (let index = 0; index < array.values.length; index++) {
+    total = callback.call([total, readElement(index)]);
+  }
+  return total;
 }
 
 function scanElements(initial: Value, source: Grid, callback: Lambda): Matrix {
-  checkArity(callback, 2);
-  const operand = createOperand(source);
-  const { rowCount, columnCount } = operand.array;
+  const array = source.toMatrix();
+  checkCalls(callback, 2, array.values.length);
+  const readElement = createElementReader(source, array, array);
   let total = initial;
-  return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) => {
-    total = callback([total, getElement(operand, rowIndex, columnIndex)]);
+  return createMatrix(array.rowCount, array.columnCount, (rowIndex, columnIndex) => {
+    total = callback.call([total, readElement(rowIndex * array.columnCount + columnIndex)]);
     return toElement(total);
   });
 }
 
 function mapRows(array: Grid, callback: Lambda): Matrix {
   const { rowCount, columnCount } = array.toMatrix();
+  requireWork(callback.workPerCall * rowCount);
   return createMatrix(rowCount, 1, (index) =>
-    toElement(callback([array.slice(index, 0, 1, columnCount)])),
+    toElement(callback.call([array.slice(index, 0, 1, columnCount)])),
   );
 }
 
 function mapColumns(array: Grid, callback: Lambda): Matrix {
   const { rowCount, columnCount } = array.toMatrix();
+  requireWork(callback.workPerCall * columnCount);
   return createMatrix(1, columnCount, (_, index) =>
-    toElement(callback([array.slice(0, index, rowCount, 1)])),
+    toElement(callback.call([array.slice(0, index, rowCount, 1)])),
+  );
+}
+
+function makeArray(rowCount: number, columnCount: number, callback: Lambda): Matrix {
+  checkArraySize(rowCount, columnCount);
+  checkCalls(callback, 2, rowCount * columnCount);
+  return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
+    toElement(callback.call([rowIndex + 1, columnIndex + 1])),
   );
 }
 
@@ -104,7 +135,7 @@ export const LAMBDA_FUNCTIONS: FunctionDefinition[] = [
   defineArrayFunction(
     'MAP',
     'Applies a LAMBDA to each value.',
-    [anyValue('array'), repeated(anyValue('array_or_lambda'))],
+    [anyValue('array'), repeated(allowFunctionName(anyValue('array_or_lambda')))],
     mapElements,
   ),
   defineArrayFunction(
@@ -130,11 +161,6 @@ export const LAMBDA_FUNCTIONS: FunctionDefinition[] = [
     'MAKEARRAY',
     'Fills cells by applying a LAMBDA to each row and column number.',
     [positive(integer('rows'), ERRORS.value), positive(integer('columns'), ERRORS.value), LAMBDA],
-    (rowCount, columnCount, callback) => {
-      checkArity(callback, 2);
-      return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
-        toElement(callback([rowIndex + 1, columnIndex + 1])),
-      );
-    },
+    makeArray,
   ),
 ];

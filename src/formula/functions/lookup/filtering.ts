@@ -1,36 +1,21 @@
-import { chargeWork } from '../../limits';
+import { chargeSort, chargeWork } from '../../limits';
 import { toBoolean, toNumber } from '../../values/coercion';
-import { getEqualityKey } from '../../values/comparison';
+import { compareInDirection, getEqualityKey } from '../../values/comparison';
 import { ERRORS, throwUnless } from '../../values/errors';
 import {
-  createMatrix,
-  createMatrixFromRows,
+  listColumnValues,
+  listIndexes,
   listRows,
-  transposeMatrix,
+  selectRows,
+  transformAlongAxis,
   type Matrix,
 } from '../../values/matrix';
 import type { Scalar, Value } from '../../values/types';
 import { defineArrayFunction } from '../definition';
 import { anyValue, boolean, firstElement, matrix, optional, repeated } from '../parameters';
-import { compareForSorting } from './search';
+import { buildValueIndex } from '../valueIndex';
 
 type SortKey = { values: readonly Scalar[]; direction: number };
-
-/** Runs `transform`, which works on rows, on the columns instead if `isByColumn`. */
-export function transformAlongAxis(
-  array: Matrix,
-  isByColumn: boolean,
-  transform: (rows: Matrix) => Matrix,
-): Matrix {
-  return isByColumn ? transposeMatrix(transform(transposeMatrix(array))) : transform(array);
-}
-
-export function selectRows(array: Matrix, rowIndexes: readonly number[]): Matrix {
-  throwUnless(rowIndexes.length > 0, ERRORS.calculation);
-  return createMatrix(rowIndexes.length, array.columnCount, (index, columnIndex) =>
-    array.getValue(rowIndexes[index]!, columnIndex),
-  );
-}
 
 /** Returns whether `vector` has a value for each column of `array`, rather than for each row. */
 function isAlongColumns(array: Matrix, vector: Matrix): boolean {
@@ -43,9 +28,10 @@ function filterArray(array: Matrix, include: Matrix, ifEmpty: Value): Value {
   const isByColumn = isAlongColumns(array, include);
   chargeWork(include.values.length);
   const indexes: number[] = [];
-  include.values.forEach((value, index) => {
-    if (toBoolean(value)) indexes.push(index);
-  });
+  for (let index = 0; index < include.values.length; index++) {
+    const value = include.values[index] as Scalar;
+    if (value !== false && toBoolean(value)) indexes.push(index);
+  }
   if (indexes.length === 0) return ifEmpty;
   return transformAlongAxis(array, isByColumn, (rows) => selectRows(rows, indexes));
 }
@@ -55,21 +41,20 @@ function sortRows(array: Matrix, keys: SortKey[]): Matrix {
     keys.every(({ direction }) => Math.abs(direction) === 1),
     ERRORS.value,
   );
-  chargeWork(array.rowCount * Math.log2(array.rowCount + 1) * keys.length * 3);
+  chargeSort(array.rowCount, keys.length);
   const compareRows = (first: number, second: number): number => {
-    for (const { values, direction } of keys) {
-      const left = values[first] as Scalar;
-      const right = values[second] as Scalar;
-      const order = compareForSorting(left, right);
-      // Blanks stay last in both directions.
-      if (order !== 0) return left === null || right === null ? order : order * direction;
+    for (let index = 0; index < keys.length; index++) {
+      const { values, direction } = keys[index]!;
+      const order = compareInDirection(
+        values[first] as Scalar,
+        values[second] as Scalar,
+        direction,
+      );
+      if (order !== 0) return order;
     }
     return first - second;
   };
-  return selectRows(
-    array,
-    Array.from({ length: array.rowCount }, (_, index) => index).sort(compareRows),
-  );
+  return selectRows(array, listIndexes(array.rowCount).sort(compareRows));
 }
 
 function sortArray(
@@ -83,7 +68,7 @@ function sortArray(
       const columnIndex = Math.trunc(toNumber(position)) - 1;
       throwUnless(columnIndex >= 0 && columnIndex < rows.columnCount, ERRORS.value);
       const direction = toNumber(directions?.values[index] ?? directions?.values[0] ?? 1);
-      return { values: rows.slice(0, columnIndex, rows.rowCount, 1).values, direction };
+      return { values: listColumnValues(rows, columnIndex), direction };
     });
     return sortRows(rows, keys);
   });
@@ -101,18 +86,16 @@ function sortByArrays(array: Matrix, ...operands: (Matrix | undefined)[]): Matri
 }
 
 function listUniqueRows(array: Matrix, isExactlyOnce: boolean): Matrix {
-  chargeWork(array.values.length * 5);
-  const groups = new Map<Scalar, Scalar[][]>();
-  for (const row of listRows(array)) {
-    const key =
-      row.length === 1 ? getEqualityKey(row[0] as Scalar) : JSON.stringify(row.map(getEqualityKey));
-    const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
-  }
-  const kept = [...groups.values()].filter((group) => !isExactlyOnce || group.length === 1);
-  throwUnless(kept.length > 0, ERRORS.calculation);
-  return createMatrixFromRows(kept.map((group) => group[0]!));
+  chargeWork(array.values.length * 3);
+  const keys =
+    array.columnCount === 1
+      ? array.values
+      : listRows(array).map((row) => JSON.stringify(row.map(getEqualityKey)));
+  const rowIndexes: number[] = [];
+  buildValueIndex(keys, getEqualityKey).forEach((group) => {
+    if (!isExactlyOnce || group.length === 1) rowIndexes.push(group[0]!);
+  });
+  return selectRows(array, rowIndexes);
 }
 
 const IS_BY_COLUMN = optional(firstElement(boolean('by_column')), false);

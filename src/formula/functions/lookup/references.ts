@@ -20,6 +20,7 @@ import {
   anyValue,
   boolean,
   bounded,
+  eachCell,
   grid,
   integer,
   nonError,
@@ -32,6 +33,7 @@ import {
 
 const MAX_REFERENCE_TEXT_LENGTH = 255;
 const WORK_PER_DYNAMIC_REFERENCE = 200;
+const OFFSET_HEIGHT_POSITION = 4;
 
 function getIndexedPart(
   value: Value,
@@ -101,15 +103,15 @@ function resolveReferenceText(cell: FormulaCell, input: string, isA1: boolean): 
 function formatAddress(
   rowNumber: number,
   columnNumber: number,
-  lockMode: number,
+  absoluteMode: number,
   isA1: boolean,
   sheetName: string | undefined,
 ): string {
-  const isRowLocked = lockMode <= 2;
-  const isColumnLocked = lockMode % 2 === 1;
+  const isRowAbsolute = absoluteMode <= 2;
+  const isColumnAbsolute = absoluteMode % 2 === 1;
   const cellText = isA1
-    ? `${isColumnLocked ? '$' : ''}${toCol(columnNumber - 1)}${isRowLocked ? '$' : ''}${rowNumber}`
-    : `R${isRowLocked ? rowNumber : `[${rowNumber}]`}C${isColumnLocked ? columnNumber : `[${columnNumber}]`}`;
+    ? `${isColumnAbsolute ? '$' : ''}${toCol(columnNumber - 1)}${isRowAbsolute ? '$' : ''}${rowNumber}`
+    : `R${isRowAbsolute ? rowNumber : `[${rowNumber}]`}C${isColumnAbsolute ? columnNumber : `[${columnNumber}]`}`;
   if (sheetName === undefined) return cellText;
   const quotedName = stringifyA1Ref({ context: [sheetName], name: '' });
   return `${quotedName || '!'}${cellText}`;
@@ -134,12 +136,12 @@ export const REFERENCE_FUNCTIONS = [
     ],
     getIndexedPart,
   ),
-  ...[
+  markArrayResult(
     defineCellFunction(
       'OFFSET',
       'The range that lies some rows and columns away from a cell.',
       [
-        address(reference('cell')),
+        eachCell(address(reference('cell'))),
         integer('rows'),
         integer('columns'),
         optional(integer('height')),
@@ -147,31 +149,34 @@ export const REFERENCE_FUNCTIONS = [
       ],
       offsetReference,
     ),
+    OFFSET_HEIGHT_POSITION,
+  ),
+  markArrayResult(
     defineCellFunction(
       'INDIRECT',
       'The cell or range that a text names.',
       [text('reference_text'), IS_A1],
       resolveReferenceText,
     ),
-    defineCellFunction(
-      'ROW',
-      'The row number of a cell.',
-      [optional(address(reference('cell')))],
-      (cell, range) =>
-        range
-          ? createMatrix(range.getArrayRowCount(), 1, (index) => range.top + index + 1)
-          : cell.rowIndex + 1,
-    ),
-    defineCellFunction(
-      'COLUMN',
-      'The column number of a cell.',
-      [optional(address(reference('cell')))],
-      (cell, range) =>
-        range
-          ? createMatrix(1, range.getArrayColumnCount(), (_, index) => range.left + index + 1)
-          : cell.column.index + 1,
-    ),
-  ].map(markArrayResult),
+  ),
+  defineCellFunction(
+    'ROW',
+    'The row number of a cell.',
+    [optional(eachCell(address(reference('cell'))))],
+    (cell, range) =>
+      range
+        ? createMatrix(range.getArrayRowCount(), 1, (index) => range.top + index + 1)
+        : cell.rowIndex + 1,
+  ),
+  defineCellFunction(
+    'COLUMN',
+    'The column number of a cell.',
+    [optional(eachCell(address(reference('cell'))))],
+    (cell, range) =>
+      range
+        ? createMatrix(1, range.getArrayColumnCount(), (_, index) => range.left + index + 1)
+        : cell.column.index + 1,
+  ),
   defineFunction(
     'ROWS',
     'The number of rows in a range.',

@@ -4,10 +4,10 @@ import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import {
   createColumnVector,
   createMatrix,
-  createMatrixFromRows,
-  listRows,
+  Matrix,
+  selectRows,
+  transformAlongAxis,
   transposeMatrix,
-  type Matrix,
 } from '../../values/matrix';
 import type { Grid, Scalar } from '../../values/types';
 import { defineArrayFunction } from '../definition';
@@ -24,7 +24,6 @@ import {
   repeated,
   scalar,
 } from '../parameters';
-import { selectRows, transformAlongAxis } from './filtering';
 
 type Span = { start: number; length: number };
 
@@ -52,17 +51,31 @@ function padMatrix(array: Matrix, rowCount: number, columnCount: number, padding
   );
 }
 
-function stackVertically(...arrays: Matrix[]): Matrix {
-  const columnCount = Math.max(...arrays.map((array) => array.columnCount));
-  chargeArray(
-    arrays.reduce((count, array) => count + array.rowCount, 0),
-    columnCount,
-  );
-  return createMatrixFromRows(
-    arrays.flatMap((array) =>
-      listRows(padMatrix(array, array.rowCount, columnCount, ERRORS.notAvailable)),
-    ),
-  );
+/** A shorter or narrower array is padded with #N/A. */
+function stackArrays(arrays: Matrix[], isVertical: boolean): Matrix {
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const array of arrays) {
+    rowCount = isVertical ? rowCount + array.rowCount : Math.max(rowCount, array.rowCount);
+    columnCount = isVertical
+      ? Math.max(columnCount, array.columnCount)
+      : columnCount + array.columnCount;
+  }
+  chargeArray(rowCount, columnCount);
+  const values = new Array<Scalar>(rowCount * columnCount).fill(ERRORS.notAvailable);
+  let start = 0;
+  for (const array of arrays) {
+    let sourceIndex = 0;
+    for (let rowIndex = 0; rowIndex < array.rowCount; rowIndex++) {
+      for (let columnIndex = 0; columnIndex < array.columnCount; columnIndex++) {
+        values[start + rowIndex * columnCount + columnIndex] = array.values[
+          sourceIndex++
+        ] as Scalar;
+      }
+    }
+    start += isVertical ? array.rowCount * columnCount : array.columnCount;
+  }
+  return new Matrix(rowCount, columnCount, values);
 }
 
 function chooseRows(array: Matrix, positions: Matrix[]): Matrix {
@@ -146,14 +159,11 @@ export const RESHAPING_FUNCTIONS = [
     (array, rowCount, columnCount, padding) =>
       padMatrix(array, rowCount ?? array.rowCount, columnCount ?? array.columnCount, padding),
   ),
-  defineArrayFunction(
-    'VSTACK',
-    'Puts ranges under one another.',
-    [STACKED_ARRAYS],
-    stackVertically,
+  defineArrayFunction('VSTACK', 'Puts ranges under one another.', [STACKED_ARRAYS], (...arrays) =>
+    stackArrays(arrays, true),
   ),
   defineArrayFunction('HSTACK', 'Puts ranges side by side.', [STACKED_ARRAYS], (...arrays) =>
-    transposeMatrix(stackVertically(...arrays.map(transposeMatrix))),
+    stackArrays(arrays, false),
   ),
   defineArrayFunction(
     'CHOOSEROWS',

@@ -1,5 +1,6 @@
 import { chargeWork } from '../../limits';
-import { compareScalars, getEqualityKey } from '../../values/comparison';
+import { findPartitionPoint } from '../../values/bisection';
+import { compareForSorting, compareScalars, getEqualityKey } from '../../values/comparison';
 import { memoize } from '../../values/reference';
 import type { Grid, Scalar } from '../../values/types';
 import { findValueIndex } from '../valueIndex';
@@ -98,12 +99,6 @@ export function findNearest(
   return bestIndex;
 }
 
-/** Blanks sort after everything else. */
-export function compareForSorting(left: Scalar, right: Scalar): number {
-  if (left === null || right === null) return +(left === null) - +(right === null);
-  return compareScalars(left, right);
-}
-
 /** The binary search of XLOOKUP. `side` is as in `findNearest`, or 0 for an exact match only. */
 export function findByBisection(
   vector: Grid,
@@ -117,13 +112,7 @@ export function findByBisection(
     direction > 0 ? position : values.length - 1 - position;
   const compareAt = (position: number): number =>
     compareForSorting(values[toIndex(position)] as Scalar, target);
-  let low = 0;
-  let high = values.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (compareAt(middle) < 0) low = middle + 1;
-    else high = middle;
-  }
+  const low = findPartitionPoint(0, values.length, (position) => compareAt(position) < 0);
   if (low < values.length && compareAt(low) === 0) return toIndex(low);
   const position = side < 0 ? low - 1 : low;
   return side !== 0 && position >= 0 && position < values.length ? toIndex(position) : -1;

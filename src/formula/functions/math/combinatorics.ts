@@ -4,15 +4,7 @@ import type { Value } from '../../values/types';
 import { listScalars } from '../collections';
 import { defineFunction } from '../definition';
 import { defineLibraryFunction } from '../library';
-import {
-  anyValue,
-  bounded,
-  nonNegative,
-  number,
-  repeated,
-  strictNumber,
-  toStrictNumber,
-} from '../parameters';
+import { bounded, nonNegative, number, NUMBERS, strictNumber, toStrictNumber } from '../parameters';
 
 const MAX_EXACT_INTEGER = 2 ** 53;
 
@@ -66,7 +58,6 @@ function countMultinomial(...values: Value[]): number {
 }
 
 const CHOICE = [nonNegative(number('number')), nonNegative(number('chosen'))] as const;
-const NUMBERS = [repeated(anyValue('number'))] as const;
 const { trunc } = Math;
 
 export const COMBINATORICS_FUNCTIONS = [

@@ -3,8 +3,9 @@ import { toNumber } from '../../values/coercion';
 import { ERRORS, throwUnless } from '../../values/errors';
 import type { Scalar } from '../../values/types';
 import { defineFunction } from '../definition';
-import { callLibraryForText } from '../library';
+import { bindLibraryFunction } from '../library';
 import { bounded, createScalarParameter, integer, optional, text } from '../parameters';
+import { trimSpaces } from '../text/editing';
 
 const ROMAN_SYMBOLS = 'MDCLXVI';
 const ROMAN_VALUES = [1000, 500, 100, 50, 10, 5, 1];
@@ -36,7 +37,7 @@ function formatRoman(value: number, form: number): string {
 }
 
 function parseRoman(input: string): number {
-  const numeral = input.trim().toUpperCase();
+  const numeral = trimSpaces(input).toUpperCase();
   throwUnless(numeral.length <= MAX_NUMERAL_LENGTH && /^-?[MDCLXVI]*$/.test(numeral), ERRORS.value);
   chargeWork(numeral.length * 2);
   let total = 0;
@@ -63,6 +64,8 @@ function parseDigits(digits: string, radix: number): number {
     .reduce((total, digit) => total * radix + parseInt(digit, radix), 0);
 }
 
+const formatInRadix = bindLibraryFunction<string>('BASE');
+
 const RADIX = bounded(integer('radix'), 2, 36);
 
 export const NUMERAL_FUNCTIONS = [
@@ -84,7 +87,7 @@ export const NUMERAL_FUNCTIONS = [
       RADIX,
       optional(bounded(integer('min_length'), 0, MAX_NUMERAL_LENGTH), 0),
     ],
-    (...values) => callLibraryForText('BASE', ...values).toUpperCase(),
+    (...values) => formatInRadix(...values).toUpperCase(),
   ),
   defineFunction(
     'DECIMAL',

@@ -18,6 +18,7 @@ function roundMagnitude(value: number, digitCount: number, round: RoundInteger):
   const scaled = digitCount < 0 ? magnitude / scale : magnitude * scale;
   if (scaled >= 1e15) return value;
   const rounded = roundDecimal(scaled, round);
+  throwUnless(digitCount >= -308 || rounded === 0);
   const result = digitCount < 0 ? rounded * scale : rounded / scale;
   return value < 0 ? -result : result;
 }

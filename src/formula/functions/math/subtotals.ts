@@ -1,18 +1,15 @@
 import { chargeWork } from '../../limits';
-import { broadcast } from '../../values/broadcast';
+import { getBroadcastShape, mapShape } from '../../values/broadcast';
 import { dereference, toGrid, toScalar } from '../../values/coercion';
 import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
-import { createColumnVector, Matrix } from '../../values/matrix';
+import { Matrix } from '../../values/matrix';
 import { Reference, ReferenceUnion } from '../../values/reference';
-import type { Grid, Scalar, Value } from '../../values/types';
+import type { Scalar, Value } from '../../values/types';
 import { getColumn } from '../../workbook/model';
+import { applyAggregate } from '../aggregates';
 import { listGrids } from '../collections';
-import { callFunction, defineArrayFunction, defineFunction } from '../definition';
+import { defineArrayFunction, defineFunction } from '../definition';
 import { anyValue, bounded, eachReference, integer, repeated } from '../parameters';
-import { AVERAGE_FUNCTIONS } from '../statistics/averages';
-import { DISPERSION_FUNCTIONS } from '../statistics/dispersion';
-import { RANK_FUNCTIONS } from '../statistics/ranks';
-import { SUM_FUNCTIONS } from './sums';
 
 /** In the order of AGGREGATE's function numbers. SUBTOTAL has the first eleven. */
 const AGGREGATE_NAMES = [
@@ -36,36 +33,40 @@ const AGGREGATE_NAMES = [
   'PERCENTILE.EXC',
   'QUARTILE.EXC',
 ];
-const AGGREGATES = [
-  ...SUM_FUNCTIONS,
-  ...AVERAGE_FUNCTIONS,
-  ...DISPERSION_FUNCTIONS,
-  ...RANK_FUNCTIONS,
-];
 const FIRST_RANKED_FUNCTION_NUMBER = 14;
 
-/** Applies a function such as SUM or VAR.S to `values` as if they were a range. */
-export function applyAggregate(name: string, values: readonly Scalar[], ...rest: Scalar[]): Value {
-  const definition = AGGREGATES.find((candidate) => candidate.name === name)!;
-  return callFunction(definition, [createColumnVector(values), ...rest]);
+/** Returns the values of `range`, with a blank for each cell that holds a subtotal. */
+function omitSubtotals(range: Reference, { rowCount, columnCount, values }: Matrix): Scalar[] {
+  const kept = values.slice();
+  for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+    const { formulas } = getColumn(range.sheet, range.left + columnIndex);
+    for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+      const isSubtotal = formulas[range.top + rowIndex]?.program.hasSubtotal;
+      if (isSubtotal) kept[rowIndex * columnCount + columnIndex] = null;
+    }
+  }
+  return kept;
 }
 
-function listValues(grid: Grid, skipsSubtotals: boolean): readonly Scalar[] {
-  const { values, columnCount } = grid.toUsedMatrix();
-  chargeWork(values.length);
-  if (!skipsSubtotals || !(grid instanceof Reference)) return values;
-  return values.filter((_, index) => {
-    const column = getColumn(grid.sheet, grid.left + (index % columnCount));
-    return !column.formulas[grid.top + Math.floor(index / columnCount)]?.program.hasSubtotal;
-  });
+function listValues(ranges: readonly Value[], skipsSubtotals: boolean): readonly Scalar[] {
+  let values: readonly Scalar[] = [];
+  for (const range of ranges) {
+    for (const grid of listGrids(range)) {
+      const array = grid.toUsedMatrix();
+      chargeWork(array.values.length + (values.length >> 4));
+      const isFiltered = skipsSubtotals && grid instanceof Reference;
+      const added = isFiltered ? omitSubtotals(grid, array) : array.values;
+      values = values.length === 0 ? added : values.concat(added);
+    }
+  }
+  return values;
 }
 
 function calculateSubtotal(functionNumber: number, ...ranges: Value[]): Value {
   // Sheaf has no hidden rows, so 101–111 are the same as 1–11.
   const index = (functionNumber > 100 ? functionNumber - 100 : functionNumber) - 1;
   throwUnless(index >= 0 && index < 11, ERRORS.value);
-  const values = ranges.flatMap(listGrids).flatMap((grid) => listValues(grid, true));
-  return applyAggregate(AGGREGATE_NAMES[index]!, values);
+  return applyAggregate(AGGREGATE_NAMES[index]!, listValues(ranges, true));
 }
 
 function calculateAggregate(functionNumber: number, options: number, ...operands: Value[]): Value {
@@ -74,15 +75,16 @@ function calculateAggregate(functionNumber: number, options: number, ...operands
     value instanceof Reference || value instanceof ReferenceUnion;
   throwUnless(isRanked ? operands.length === 2 : operands.every(isReference), ERRORS.value);
   const skipsErrors = options % 4 >= 2;
-  const values = (isRanked ? [toGrid(operands[0] ?? null)] : operands.flatMap(listGrids))
-    .flatMap((grid) => listValues(grid, options < 4))
-    .filter((value) => !(skipsErrors && value instanceof ErrorValue));
+  const values = listValues(
+    isRanked ? [toGrid(operands[0] ?? null)] : operands,
+    options < 4,
+  ).filter((value) => !(skipsErrors && value instanceof ErrorValue));
   const name = AGGREGATE_NAMES[functionNumber - 1]!;
   if (!isRanked) return applyAggregate(name, values);
   const ranks = dereference(operands[1] ?? null);
   if (!(ranks instanceof Matrix)) return applyAggregate(name, values, ranks);
-  return broadcast([ranks], (rowIndex, columnIndex) =>
-    toScalar(applyAggregate(name, values, ranks.getValue(rowIndex, columnIndex))),
+  return mapShape(getBroadcastShape([ranks]), (index) =>
+    toScalar(applyAggregate(name, values, ranks.values[index])),
   );
 }
 

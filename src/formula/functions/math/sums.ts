@@ -3,10 +3,11 @@ import { toGrid } from '../../values/coercion';
 import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import type { Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
-import { listNumberPairs, listNumbers, summarizeArguments, sumNumbers } from '../collections';
+import { listNumberPairs, listNumbers, summarizeArguments } from '../collections';
 import { defineFunction, type EagerFunction } from '../definition';
-import { callLibrary } from '../library';
-import { anyValue, grid, matrix, repeated, strictNumber } from '../parameters';
+import { bindLibraryFunction, evaluateWithParser } from '../library';
+import { sumSquaredDistances } from '../numberLists';
+import { anyValue, grid, matrix, NUMBERS, repeated, strictNumber } from '../parameters';
 
 function multiplyNumbers(numbers: readonly number[]): number {
   return numbers.length > 0 ? numbers.reduce((product, value) => product * value) : 0;
@@ -35,23 +36,22 @@ function sumProducts(...matrices: Matrix[]): Scalar {
 function definePairSum(name: string, description: string): EagerFunction {
   return defineFunction(name, description, [grid('array_x'), grid('array_y')], (first, second) => {
     const pairs = listNumberPairs(first, second);
-    return pairs[0].length > 0 ? callLibrary(name, ...pairs) : ERRORS.divideByZero;
+    return pairs[0].length > 0 ? evaluateWithParser(name, ...pairs) : ERRORS.divideByZero;
   });
 }
 
+const sumSeries = bindLibraryFunction('SERIESSUM');
+
 export const SUM_FUNCTIONS = [
-  defineFunction('SUM', 'Adds numbers.', [repeated(anyValue('number'))], (...values) => {
+  defineFunction('SUM', 'Adds numbers.', NUMBERS, (...values) => {
     const summary = summarizeArguments(values);
     return summary.error ?? summary.sum;
   }),
-  defineFunction('PRODUCT', 'Multiplies numbers.', [repeated(anyValue('number'))], (...values) =>
+  defineFunction('PRODUCT', 'Multiplies numbers.', NUMBERS, (...values) =>
     multiplyNumbers(listNumbers(values)),
   ),
-  defineFunction(
-    'SUMSQ',
-    'Adds the squares of numbers.',
-    [repeated(anyValue('number'))],
-    (...values) => sumNumbers(listNumbers(values).map((value) => value * value)),
+  defineFunction('SUMSQ', 'Adds the squares of numbers.', NUMBERS, (...values) =>
+    sumSquaredDistances(listNumbers(values), 0),
   ),
   defineFunction(
     'SUMPRODUCT',
@@ -67,16 +67,18 @@ export const SUM_FUNCTIONS = [
     'Adds the terms of a power series.',
     [strictNumber('x'), strictNumber('n'), strictNumber('m'), anyValue('coefficients')],
     (x, firstPower, step, coefficients) =>
-      callLibrary('SERIESSUM', x, firstPower, step, listNumbers([toGrid(coefficients)])),
+      sumSeries(x, firstPower, step, listNumbers([toGrid(coefficients)])),
   ),
   defineFunction(
     'PERCENTOF',
     'The share that some values make up of a total.',
     [anyValue('subset'), anyValue('all')],
     (subset, all) => {
-      const part = sumNumbers(listNumbers([subset]));
-      const total = sumNumbers(listNumbers([all]));
-      return total === 0 ? ERRORS.divideByZero : part / total;
+      const part = summarizeArguments([subset]);
+      const total = summarizeArguments([all]);
+      return (
+        part.error ?? total.error ?? (total.sum === 0 ? ERRORS.divideByZero : part.sum / total.sum)
+      );
     },
   ),
 ];

@@ -1,3 +1,4 @@
+import { chargeWork } from '../../limits';
 import { ERRORS, throwUnless } from '../../values/errors';
 import { createColumnVector } from '../../values/matrix';
 import { summarizeValues, type Summary } from '../../values/summary';
@@ -5,13 +6,13 @@ import type { Scalar, Value } from '../../values/types';
 import {
   listNumbers,
   listValuesAsNumbers,
-  numberList,
+  sortedNumberList,
   summarizeArguments,
-  sumNumbers,
 } from '../collections';
 import { addAliases, defineArrayFunction, defineFunction, type EagerFunction } from '../definition';
-import { callLibrary } from '../library';
-import { anyValue, constrained, number, repeated } from '../parameters';
+import { evaluateWithParser } from '../library';
+import { calculateMean } from '../numberLists';
+import { anyValue, constrained, number, NUMBERS, repeated } from '../parameters';
 
 export function getAverage({ sum, numberCount }: Summary): Scalar {
   return numberCount > 0 ? sum / numberCount : ERRORS.divideByZero;
@@ -25,13 +26,13 @@ export function getMin({ min, numberCount }: Summary): number {
   return numberCount > 0 ? min : 0;
 }
 
-export function calculateMean(numbers: readonly number[]): number {
-  throwUnless(numbers.length > 0, ERRORS.divideByZero);
-  return sumNumbers(numbers) / numbers.length;
-}
-
 /** Returns the most frequent numbers in the order of their first appearance. */
 function listModes(values: Value[]): number[] {
+  // Unlike the other functions of lists, these do not coerce an argument that is typed in.
+  throwUnless(
+    values.every((value) => typeof value !== 'string'),
+    ERRORS.value,
+  );
   const counts = new Map<number, number>();
   let maxCount = 0;
   for (const value of listNumbers(values)) {
@@ -49,7 +50,6 @@ function listPositiveNumbers(values: Value[]): number[] {
   return numbers;
 }
 
-const NUMBERS = [repeated(anyValue('number'))] as const;
 const VALUES = [repeated(anyValue('value'))] as const;
 
 function defineSummary(
@@ -108,17 +108,20 @@ export const AVERAGE_FUNCTIONS = [
     Math.exp(calculateMean(listPositiveNumbers(values).map(Math.log))),
   ),
   defineFunction('HARMEAN', 'The harmonic mean of positive numbers.', NUMBERS, (...values) =>
-    callLibrary('HARMEAN', listPositiveNumbers(values)),
+    evaluateWithParser('HARMEAN', listPositiveNumbers(values)),
   ),
   defineFunction(
     'TRIMMEAN',
     'The average without the highest and lowest values.',
-    [numberList('array'), constrained(number('percent'), (percent) => percent >= 0 && percent < 1)],
-    (numbers, percent) => {
-      throwUnless(numbers.length > 0);
-      const trimmedCount = Math.floor((numbers.length * percent) / 2);
-      numbers.sort((first, second) => first - second);
-      return calculateMean(numbers.slice(trimmedCount, numbers.length - trimmedCount));
+    [
+      sortedNumberList('array'),
+      constrained(number('percent'), (percent) => percent >= 0 && percent < 1),
+    ],
+    (sorted, percent) => {
+      throwUnless(sorted.length > 0);
+      chargeWork(sorted.length);
+      const trimmedCount = Math.floor((sorted.length * percent) / 2);
+      return calculateMean(sorted.slice(trimmedCount, sorted.length - trimmedCount));
     },
   ),
 ];

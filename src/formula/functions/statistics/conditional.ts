@@ -30,6 +30,16 @@ function countMatches(...values: (Grid | Scalar)[]): number {
   return indexes.length + (matchesBlank ? unusedCount : 0);
 }
 
+function countBlanks(range: Grid): number {
+  const { values } = range.toUsedMatrix();
+  chargeWork(values.length);
+  let count = range.rowCount * range.columnCount;
+  for (let index = 0; index < values.length; index++) {
+    if (values[index] !== null && values[index] !== '') count--;
+  }
+  return count;
+}
+
 /** SUMIF reads as many cells from the top left of its target as the criteria range has. */
 function resizeTarget(cell: FormulaCell, target: Grid, { rowCount, columnCount }: Grid): Grid {
   if (target.rowCount === rowCount && target.columnCount === columnCount) return target;
@@ -108,7 +118,7 @@ export const CONDITIONAL_STATISTICS_FUNCTIONS = [
     'COUNTBLANK',
     'Counts the empty cells in a range.',
     [eachReference(grid('range'))],
-    (range) => countMatches(range, ''),
+    countBlanks,
   ),
   defineSingleCondition(
     'AVERAGEIF',

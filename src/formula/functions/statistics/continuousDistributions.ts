@@ -11,6 +11,7 @@ import {
   PROBABILITY,
   shape,
 } from './distribution';
+import { findBetaQuantile } from './quantiles';
 
 function evaluateBeta(
   x: number,
@@ -80,7 +81,7 @@ export const CONTINUOUS_DISTRIBUTION_FUNCTIONS = [
       [OPEN_PROBABILITY, ...SHAPES, ...BOUNDS],
       (probability, alpha, betaShape, lower, upper) => {
         throwUnless(lower < upper);
-        return lower + (upper - lower) * beta.inv(probability, alpha, betaShape);
+        return lower + (upper - lower) * findBetaQuantile(probability, alpha, betaShape);
       },
     ),
     'BETAINV',

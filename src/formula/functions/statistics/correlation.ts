@@ -1,15 +1,20 @@
 import { ERRORS, throwUnless } from '../../values/errors';
+import type { Matrix } from '../../values/matrix';
+import { memoizePair } from '../../values/pairCache';
 import type { Grid } from '../../values/types';
-import { listNumberPairs, sumNumbers } from '../collections';
+import { listNumberPairs } from '../collections';
 import { addAliases, defineFunction, type EagerFunction } from '../definition';
-import { callLibrary } from '../library';
-import { grid, number, optional } from '../parameters';
+import { bindLibraryFunction, evaluateWithParser } from '../library';
+import { sumNumbers } from '../numberLists';
+import { grid, matrix, number, optional } from '../parameters';
+
+type CalculateStatistic = (first: number[], second: number[]) => number;
 
 /** The library gives NaN or an infinity where the data has no variance. */
-function callPairStatistic(name: string, first: Grid, second: Grid, ...leading: number[]): number {
-  const pairs = listNumberPairs(first, second);
-  throwUnless(pairs[0].length > 0, ERRORS.divideByZero);
-  const result = callLibrary(name, ...leading, ...pairs);
+function calculatePairStatistic(calculate: CalculateStatistic, first: Grid, second: Grid): number {
+  const [firstNumbers, secondNumbers] = listNumberPairs(first, second);
+  throwUnless(firstNumbers.length > 0, ERRORS.divideByZero);
+  const result = calculate(firstNumbers, secondNumbers);
   throwUnless(Number.isFinite(result), ERRORS.divideByZero);
   return result;
 }
@@ -21,14 +26,28 @@ function definePairStatistic(
   name: string,
   description: string,
   parameters: typeof ARRAYS,
+  calculate: CalculateStatistic = bindLibraryFunction(name),
 ): EagerFunction {
   return defineFunction(name, description, parameters, (first, second) =>
-    callPairStatistic(name, first, second),
+    calculatePairStatistic(calculate, first, second),
   );
+}
+
+const calculateSlope = bindLibraryFunction('SLOPE');
+const calculateIntercept = bindLibraryFunction('INTERCEPT');
+
+/** A column of forecasts shares one fit. */
+function forecastLinear(x: number, knownYs: Matrix, knownXs: Matrix): number {
+  const { slope, intercept } = memoizePair(knownYs, knownXs, 'line', () => ({
+    slope: calculatePairStatistic(calculateSlope, knownYs, knownXs),
+    intercept: calculatePairStatistic(calculateIntercept, knownYs, knownXs),
+  }));
+  return intercept + slope * x;
 }
 
 function sumProbabilities(range: Grid, weights: Grid, lower: number, upper = lower): number {
   const [values, probabilities] = listNumberPairs(range, weights);
+  throwUnless(values.length > 0, ERRORS.divideByZero);
   throwUnless(Math.abs(sumNumbers(probabilities) - 1) < 1e-7);
   return sumNumbers(
     probabilities.filter((_, index) => values[index]! >= lower && values[index]! <= upper),
@@ -56,13 +75,14 @@ export const CORRELATION_FUNCTIONS = [
     'STEYX',
     'The standard error of the values that a line predicts.',
     KNOWN_VALUES,
+    (knownYs, knownXs) => evaluateWithParser('STEYX', knownYs, knownXs),
   ),
   ...addAliases(
     defineFunction(
       'FORECAST.LINEAR',
       'Predicts a value along a straight line.',
-      [number('x'), ...KNOWN_VALUES],
-      (x, knownYs, knownXs) => callPairStatistic('FORECAST', knownYs, knownXs, x),
+      [number('x'), matrix('known_ys'), matrix('known_xs')],
+      forecastLinear,
     ),
     'FORECAST',
   ),

@@ -1,5 +1,6 @@
 import { beta, binomial, combinationln, poisson } from 'jstat';
 import { chargeWork } from '../../limits';
+import { findPartitionPoint } from '../../values/bisection';
 import { throwUnless } from '../../values/errors';
 import { addAliases } from '../definition';
 import { bounded, constrained, number, optional, positive } from '../parameters';
@@ -13,6 +14,7 @@ import {
 } from './distribution';
 
 const WORK_PER_TERM = 50;
+const MIN_RECURRENCE_TERM = 1e-300;
 
 // jstat's own discrete distribution functions round to 10 decimal places or loop without a bound.
 function getBinomialCdf(successCount: number, trialCount: number, probability: number): number {
@@ -28,15 +30,10 @@ function sumTerms(first: number, last: number, getTerm: (index: number) => numbe
 }
 
 function invertBinomial(trialCount: number, probability: number, alpha: number): number {
-  let low = 0;
-  let high = trialCount;
-  while (low < high) {
+  return findPartitionPoint(0, trialCount, (successCount) => {
     chargeWork(WORK_PER_TERM);
-    const middle = Math.floor((low + high) / 2);
-    if (getBinomialCdf(middle, trialCount, probability) < alpha * (1 - 1e-14)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+    return getBinomialCdf(successCount, trialCount, probability) < alpha * (1 - 1e-14);
+  });
 }
 
 function evaluateHypergeometric(
@@ -51,13 +48,23 @@ function evaluateHypergeometric(
   const first = Math.max(isCumulative ? 0 : successCount, sampleSize - failureCount);
   const last = Math.min(successCount, sampleSize, populationSuccessCount);
   if (first > last) return 0;
-  return sumTerms(first, last, (index) =>
+  const logSampleCount = combinationln(populationSize, sampleSize);
+  const getTerm = (index: number): number =>
     Math.exp(
       combinationln(populationSuccessCount, index) +
         combinationln(failureCount, sampleSize - index) -
-        combinationln(populationSize, sampleSize),
-    ),
-  );
+        logSampleCount,
+    );
+  let term = 0;
+  return sumTerms(first, last, (index) => {
+    // A term is a simple multiple of the previous one, unless that one has underflowed.
+    term =
+      term < MIN_RECURRENCE_TERM
+        ? getTerm(index)
+        : (term * (populationSuccessCount - index + 1) * (sampleSize - index + 1)) /
+          (index * (failureCount - sampleSize + index));
+    return term;
+  });
 }
 
 function evaluateNegativeBinomial(

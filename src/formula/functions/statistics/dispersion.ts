@@ -1,105 +1,103 @@
-import { ERRORS, throwUnless } from '../../values/errors';
+import { ERRORS, type ErrorValue } from '../../values/errors';
 import { isGrid, memoize } from '../../values/reference';
 import type { Value } from '../../values/types';
-import { listNumbers, listValuesAsNumbers, sumNumbers } from '../collections';
+import { listNumbers, listValuesAsNumbers } from '../collections';
 import { addAliases, defineFunction, type EagerFunction } from '../definition';
-import { callLibrary, defineLibraryFunction } from '../library';
-import { anyValue, constrained, number, positive, repeated } from '../parameters';
-import { calculateMean } from './averages';
+import { defineLibraryFunction, evaluateWithParser } from '../library';
+import { calculatePopulationVariance, calculateSampleVariance } from '../numberLists';
+import { constrained, number, NUMBERS, positive } from '../parameters';
 
-const NUMBERS = [repeated(anyValue('number'))] as const;
+type CalculateVariance = (numbers: readonly number[]) => number;
 
-function sumSquaredDeviations(numbers: readonly number[]): number {
-  const mean = calculateMean(numbers);
-  return sumNumbers(numbers.map((value) => (value - mean) ** 2));
-}
-
-export function calculateSampleVariance(numbers: readonly number[]): number {
-  throwUnless(numbers.length > 1, ERRORS.divideByZero);
-  return sumSquaredDeviations(numbers) / (numbers.length - 1);
-}
-
-/** `minCount` numbers are needed, or the result is `error`. The library does not check this. */
-function defineListStatistic(
+/** With fewer than `minCount` numbers, the result is `error`. The library does not check this. */
+function defineSampleStatistic(
   name: string,
   description: string,
   minCount: number,
-  { libraryName = name, list = listNumbers, error = ERRORS.divideByZero } = {},
+  error: ErrorValue,
 ): EagerFunction {
   return defineFunction(name, description, NUMBERS, (...values) => {
-    const numbers = list(values);
+    const numbers = listNumbers(values);
     if (numbers.length < minCount) return error;
-    const result = callLibrary(libraryName, numbers);
+    const result = evaluateWithParser(name, numbers);
     return Number.isNaN(result) ? error : result;
   });
 }
 
-function calculatePopulationVariance(numbers: readonly number[]): number {
-  return sumSquaredDeviations(numbers) / numbers.length;
-}
-
-/** Defines a variance and its standard deviation. These fill columns, as in z-scores. */
+/** Returns a variance and its standard deviation. These fill columns, as in z-scores. */
 function defineSpread(
-  [varianceName, varianceAlias]: [string, string],
-  [deviationName, deviationAlias]: [string, string],
+  [varianceName, deviationName]: [string, string],
   subject: string,
-  calculate: (numbers: number[]) => number,
-): EagerFunction[] {
+  calculate: CalculateVariance,
+  list = listNumbers,
+): [EagerFunction, EagerFunction] {
   const getVariance = (...values: Value[]): number => {
-    const compute = (): number => calculate(listNumbers(values));
+    const compute = (): number => calculate(list(values));
     return values.length === 1 && isGrid(values[0])
       ? memoize(values[0], varianceName, compute)
       : compute();
   };
   return [
-    ...addAliases(
-      defineFunction(varianceName, `The variance of ${subject}.`, NUMBERS, getVariance),
-      varianceAlias,
-    ),
-    ...addAliases(
-      defineFunction(deviationName, `The standard deviation of ${subject}.`, NUMBERS, (...values) =>
-        Math.sqrt(getVariance(...values)),
-      ),
-      deviationAlias,
+    defineFunction(varianceName, `The variance of ${subject}.`, NUMBERS, getVariance),
+    defineFunction(deviationName, `The standard deviation of ${subject}.`, NUMBERS, (...values) =>
+      Math.sqrt(getVariance(...values)),
     ),
   ];
 }
 
-const list = listValuesAsNumbers;
+const [SAMPLE_VARIANCE, SAMPLE_DEVIATION] = defineSpread(
+  ['VAR.S', 'STDEV.S'],
+  'a sample',
+  calculateSampleVariance,
+);
+const [POPULATION_VARIANCE, POPULATION_DEVIATION] = defineSpread(
+  ['VAR.P', 'STDEV.P'],
+  'a whole population',
+  calculatePopulationVariance,
+);
 
 export const DISPERSION_FUNCTIONS = [
-  ...defineSpread(['VAR.S', 'VAR'], ['STDEV.S', 'STDEV'], 'a sample', calculateSampleVariance),
+  ...addAliases(SAMPLE_VARIANCE, 'VAR'),
+  ...addAliases(SAMPLE_DEVIATION, 'STDEV'),
+  ...addAliases(POPULATION_VARIANCE, 'VARP'),
+  ...addAliases(POPULATION_DEVIATION, 'STDEVP'),
   ...defineSpread(
-    ['VAR.P', 'VARP'],
-    ['STDEV.P', 'STDEVP'],
-    'a whole population',
-    calculatePopulationVariance,
+    ['VARA', 'STDEVA'],
+    'a sample, counting text as 0',
+    calculateSampleVariance,
+    listValuesAsNumbers,
   ),
-  defineListStatistic('STDEVA', 'The standard deviation of a sample, counting text as 0.', 2, {
-    libraryName: 'STDEV.S',
-    list,
-  }),
-  defineListStatistic('STDEVPA', 'The standard deviation of a population, counting text as 0.', 1, {
-    libraryName: 'STDEV.P',
-    list,
-  }),
-  defineListStatistic('VARA', 'The variance of a sample, counting text as 0.', 2, {
-    libraryName: 'VAR.S',
-    list,
-  }),
-  defineListStatistic('VARPA', 'The variance of a population, counting text as 0.', 1, {
-    libraryName: 'VAR.P',
-    list,
-  }),
-  defineListStatistic('AVEDEV', 'The average distance of numbers from their mean.', 1, {
-    error: ERRORS.number,
-  }),
-  defineListStatistic('DEVSQ', 'Adds the squared distances of numbers from their mean.', 1, {
-    error: ERRORS.number,
-  }),
-  defineListStatistic('SKEW', 'How lopsided a sample is around its mean.', 3),
-  defineListStatistic('SKEW.P', 'How lopsided a population is around its mean.', 3),
-  defineListStatistic('KURT', 'How heavy the tails of a sample are.', 4),
+  ...defineSpread(
+    ['VARPA', 'STDEVPA'],
+    'a population, counting text as 0',
+    calculatePopulationVariance,
+    listValuesAsNumbers,
+  ),
+  defineSampleStatistic(
+    'AVEDEV',
+    'The average distance of numbers from their mean.',
+    1,
+    ERRORS.number,
+  ),
+  defineSampleStatistic(
+    'DEVSQ',
+    'Adds the squared distances of numbers from their mean.',
+    1,
+    ERRORS.number,
+  ),
+  defineSampleStatistic(
+    'SKEW',
+    'How lopsided a sample is around its mean.',
+    3,
+    ERRORS.divideByZero,
+  ),
+  defineSampleStatistic(
+    'SKEW.P',
+    'How lopsided a population is around its mean.',
+    3,
+    ERRORS.divideByZero,
+  ),
+  defineSampleStatistic('KURT', 'How heavy the tails of a sample are.', 4, ERRORS.divideByZero),
   defineFunction(
     'STANDARDIZE',
     'How many standard deviations a value is from the mean.',

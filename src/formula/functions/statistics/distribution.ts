@@ -10,11 +10,12 @@ import {
   integer,
   number,
 } from '../parameters';
+import { findGammaQuantile } from './quantiles';
 
 // Bounds the number of terms in jstat's series and continued fractions.
 const MAX_SHAPE = 1e10;
 const MAX_COUNT = 2 ** 31 - 2;
-const WORK_PER_CALL = 500;
+export const WORK_PER_DISTRIBUTION = 500;
 const WORK_PER_GAMMA_TERM = 6;
 const INVERSE_EVALUATION_COUNT = 8;
 
@@ -46,7 +47,7 @@ export const defineDistribution: typeof defineFunction = (
   calculate,
 ) =>
   defineFunction(name, description, parameters, (...values) => {
-    chargeWork(WORK_PER_CALL);
+    chargeWork(WORK_PER_DISTRIBUTION);
     return calculate(...values);
   });
 
@@ -73,5 +74,5 @@ export function getGammaTail(x: number, alpha: number, scale: number): number {
 
 export function invertGamma(probability: number, alpha: number, scale: number): number {
   chargeGamma(alpha, INVERSE_EVALUATION_COUNT);
-  return gamma.inv(probability, alpha, scale);
+  return findGammaQuantile(probability, alpha) * scale;
 }

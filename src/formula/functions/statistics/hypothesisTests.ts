@@ -1,11 +1,10 @@
 import { centralF, chisquare, normal, studentt } from 'jstat';
 import { ERRORS, throwUnless } from '../../values/errors';
 import type { Grid } from '../../values/types';
-import { listNumberPairs, listNumbers, numberList, sumNumbers } from '../collections';
+import { listNumberPairs, listNumbers, numberList } from '../collections';
 import { addAliases } from '../definition';
+import { calculateMean, calculateSampleVariance, sumNumbers } from '../numberLists';
 import { bounded, grid, integer, number, optional, positive } from '../parameters';
-import { calculateMean } from './averages';
-import { calculateSampleVariance } from './dispersion';
 import { defineDistribution } from './distribution';
 
 type Estimate = { difference: number; variance: number; degrees: number };

@@ -1,6 +1,5 @@
 import { chargeWork } from '../../limits';
-import { sumNumbers } from '../collections';
-import { calculateMean } from './averages';
+import { calculateMean, sumNumbers } from '../numberLists';
 
 export type Fit = {
   /** One for each predictor. A predictor that depends on earlier ones gets 0. */

@@ -4,7 +4,7 @@ import { addAliases } from '../definition';
 import { defineLibraryFunction } from '../library';
 import { constrained, integer, number, positive } from '../parameters';
 import { CUMULATIVE, defineDistribution, OPEN_PROBABILITY } from './distribution';
-import { invertStudentT } from './samplingDistributions';
+import { findStudentQuantile } from './quantiles';
 
 const MOMENTS = [number('mean'), positive(number('standard_deviation'))] as const;
 const CONFIDENCE_PARAMETERS = [
@@ -95,7 +95,7 @@ export const NORMAL_DISTRIBUTION_FUNCTIONS = [
     CONFIDENCE_PARAMETERS,
     (alpha, deviation, size) => {
       throwUnless(size > 1, ERRORS.divideByZero);
-      return (-invertStudentT(alpha / 2, size - 1) * deviation) / Math.sqrt(size);
+      return (-findStudentQuantile(alpha / 2, size - 1) * deviation) / Math.sqrt(size);
     },
   ),
 ];

@@ -1,59 +1,44 @@
 import { chargeWork } from '../../limits';
+import { findPartitionPoint } from '../../values/bisection';
 import { roundToPrecision } from '../../values/coercion';
 import { ERRORS, throwUnless } from '../../values/errors';
 import { createColumnVector, type Matrix } from '../../values/matrix';
 import { memoize } from '../../values/reference';
-import type { Grid } from '../../values/types';
-import {
-  listNumbers,
-  listSortedNumbers,
-  numberList,
-  sortedNumberList,
-  sortNumbers,
-} from '../collections';
+import { listNumbers, listSortedNumbers, numberList, sortedNumberList } from '../collections';
 import { addAliases, defineArrayFunction, defineFunction, type EagerFunction } from '../definition';
-import {
-  anyValue,
-  boolean,
-  grid,
-  integer,
-  number,
-  optional,
-  positive,
-  repeated,
-} from '../parameters';
+import { sortNumbers, type SortedNumbers } from '../numberLists';
+import { boolean, grid, integer, number, NUMBERS, optional, positive } from '../parameters';
 
 /** Returns how many leading elements of `sorted` satisfy `isBefore`. */
-function countLeading(sorted: Float64Array, isBefore: (value: number) => boolean): number {
-  let low = 0;
-  let high = sorted.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isBefore(sorted[middle]!)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+function countLeading(sorted: SortedNumbers, isBefore: (value: number) => boolean): number {
+  return findPartitionPoint(0, sorted.length, (index) => isBefore(sorted[index]!));
+}
+
+/** A product such as 0.1 × 30 may miss an integer by its rounding error. */
+function snapToInteger(value: number): number {
+  const nearest = Math.round(value);
+  return Math.abs(value - nearest) <= Math.abs(value) * 5e-15 ? nearest : value;
 }
 
 /** `position` is a zero-based index that may fall between two elements. */
-function interpolate(sorted: Float64Array, position: number): number {
-  const exactPosition = roundToPrecision(position);
+function interpolateAt(sorted: SortedNumbers, position: number): number {
+  const exactPosition = snapToInteger(position);
   throwUnless(exactPosition >= 0 && exactPosition <= sorted.length - 1);
   const index = Math.floor(exactPosition);
   const lower = sorted[index]!;
   return lower + (exactPosition - index) * ((sorted[index + 1] ?? lower) - lower);
 }
 
-function getInclusivePercentile(sorted: Float64Array, fraction: number): number {
+function getInclusivePercentile(sorted: SortedNumbers, fraction: number): number {
   throwUnless(fraction >= 0 && fraction <= 1);
-  return interpolate(sorted, fraction * (sorted.length - 1));
+  return interpolateAt(sorted, fraction * (sorted.length - 1));
 }
 
-function getExclusivePercentile(sorted: Float64Array, fraction: number): number {
-  return interpolate(sorted, fraction * (sorted.length + 1) - 1);
+function getExclusivePercentile(sorted: SortedNumbers, fraction: number): number {
+  return interpolateAt(sorted, fraction * (sorted.length + 1) - 1);
 }
 
-function getOrderedValue(sorted: Float64Array, rank: number, isDescending: boolean): number {
+function getOrderedValue(sorted: SortedNumbers, rank: number, isDescending: boolean): number {
   throwUnless(rank >= 1 && rank <= sorted.length);
   return sorted[isDescending ? sorted.length - Math.ceil(rank) : Math.floor(rank) - 1]!;
 }
@@ -63,7 +48,7 @@ function defineRank(name: string, description: string, tieWeight: number): Eager
     name,
     description,
     [number('number'), grid('range'), optional(boolean('ascending'), false)],
-    (target, range: Grid, isAscending) => {
+    (target, range, isAscending) => {
       // Unlike the other functions of lists, RANK skips errors.
       const sorted = memoize(range, 'rankedNumbers', () =>
         sortNumbers(range.toUsedMatrix().values.filter((value) => typeof value === 'number')),
@@ -120,7 +105,7 @@ const ARRAY_AND_K = [sortedNumberList('array'), number('k')] as const;
 const ARRAY_AND_QUARTILE = [sortedNumberList('array'), number('quartile')] as const;
 
 export const RANK_FUNCTIONS = [
-  defineFunction('MEDIAN', 'The middle number.', [repeated(anyValue('number'))], (...values) => {
+  defineFunction('MEDIAN', 'The middle number.', NUMBERS, (...values) => {
     const sorted =
       values.length === 1 ? listSortedNumbers(values[0] ?? null) : sortNumbers(listNumbers(values));
     return getInclusivePercentile(sorted, 0.5);

@@ -1,4 +1,4 @@
-import { beta, centralF, studentt } from 'jstat';
+import { centralF, studentt } from 'jstat';
 import { chargeWork } from '../../limits';
 import { addAliases } from '../definition';
 import { bounded, constrained, integer, nonNegative, number, positive } from '../parameters';
@@ -12,13 +12,16 @@ import {
   OPEN_PROBABILITY,
   PROBABILITY,
 } from './distribution';
+import { findFQuantile, findStudentQuantile } from './quantiles';
 
 const BISECTION_STEP_COUNT = 64;
 const WORK_PER_STEP = 100;
 
+/** From here on, 1 - probability keeps at least 12 digits of the probability. */
+const MIN_COMPLEMENTED_PROBABILITY = 1e-4;
+
 /** Bisects on log x, because inverting at 1 - probability loses the digits of a small tail. */
 function invertRightTail(getTail: (x: number) => number, probability: number): number {
-  if (probability === 1) return 0;
   chargeWork(BISECTION_STEP_COUNT * WORK_PER_STEP);
   let low = -700;
   let high = 700;
@@ -28,14 +31,6 @@ function invertRightTail(getTail: (x: number) => number, probability: number): n
     else high = middle;
   }
   return Math.exp(low);
-}
-
-/** jstat's inverse works from the tail, which loses digits near the median. */
-export function invertStudentT(probability: number, degrees: number): number {
-  const centralProbability = 2 * probability - 1;
-  if (Math.abs(centralProbability) > 0.5) return studentt.inv(probability, degrees);
-  const ratio = beta.inv(Math.abs(centralProbability), 0.5, degrees / 2);
-  return Math.sign(centralProbability) * Math.sqrt((degrees * ratio) / (1 - ratio));
 }
 
 const X = nonNegative(number('x'));
@@ -75,7 +70,9 @@ export const SAMPLING_DISTRIBUTION_FUNCTIONS = [
       'The inverse of the right tail of the chi-squared distribution.',
       [RIGHT_PROBABILITY, DEGREES],
       (probability, degrees) =>
-        invertRightTail((x) => getGammaTail(x, degrees / 2, 2), probability),
+        probability >= MIN_COMPLEMENTED_PROBABILITY
+          ? invertGamma(1 - probability, degrees / 2, 2)
+          : invertRightTail((x) => getGammaTail(x, degrees / 2, 2), probability),
     ),
     'CHIINV',
   ),
@@ -99,14 +96,14 @@ export const SAMPLING_DISTRIBUTION_FUNCTIONS = [
     'F.INV',
     'The inverse of the F-distribution.',
     [LEFT_PROBABILITY, ...F_DEGREES],
-    centralF.inv,
+    findFQuantile,
   ),
   ...addAliases(
     defineDistribution(
       'F.INV.RT',
       'The inverse of the right tail of the F-distribution.',
       [RIGHT_PROBABILITY, ...F_DEGREES],
-      (probability, first, second) => 1 / centralF.inv(probability, second, first),
+      (probability, first, second) => 1 / findFQuantile(probability, second, first),
     ),
     'FINV',
   ),
@@ -139,14 +136,14 @@ export const SAMPLING_DISTRIBUTION_FUNCTIONS = [
     'T.INV',
     'The inverse of the t-distribution.',
     [OPEN_PROBABILITY, DEGREES],
-    invertStudentT,
+    findStudentQuantile,
   ),
   ...addAliases(
     defineDistribution(
       'T.INV.2T',
       'The inverse of both tails of the t-distribution.',
       [bounded(positive(number('probability')), 0, 2), DEGREES],
-      (probability, degrees) => -invertStudentT(probability / 2, degrees),
+      (probability, degrees) => -findStudentQuantile(probability / 2, degrees),
     ),
     'TINV',
   ),

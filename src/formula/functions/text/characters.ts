@@ -5,17 +5,12 @@ import { bounded, constrained, integer, text } from '../parameters';
 /** The characters 128–159 of Windows-1252. The others equal their Unicode code points. */
 const WINDOWS_CHARACTERS = '€\x81‚ƒ„…†‡ˆ‰Š‹Œ\x8dŽ\x8f\x90‘’“”•–—˜™š›œ\x9džŸ';
 const FIRST_WINDOWS_CODE = 128;
-const FULL_WIDTH_OFFSET = 0xfee0;
 
 function getWindowsCode(input: string): number {
   const index = WINDOWS_CHARACTERS.indexOf(input[0]!);
   if (index >= 0) return FIRST_WINDOWS_CODE + index;
   const code = input.charCodeAt(0);
   return code <= 255 ? code : '?'.charCodeAt(0);
-}
-
-function shiftCode(character: string, offset: number): string {
-  return String.fromCharCode(character.charCodeAt(0) + offset);
 }
 
 function encodeUrl(input: string): string {
@@ -59,24 +54,6 @@ export const CHARACTER_FUNCTIONS = [
     'The Unicode number of the first character of a text.',
     [NON_EMPTY_TEXT],
     (input) => input.codePointAt(0)!,
-  ),
-  defineFunction(
-    'ASC',
-    'Changes full-width Latin letters and digits to half-width.',
-    [text('text')],
-    (input) =>
-      input
-        .replace(/[\uff01-\uff5e]/g, (character) => shiftCode(character, -FULL_WIDTH_OFFSET))
-        .replace(/\u3000/g, ' '),
-  ),
-  defineFunction(
-    'DBCS',
-    'Changes half-width Latin letters and digits to full-width.',
-    [text('text')],
-    (input) =>
-      input
-        .replace(/[!-~]/g, (character) => shiftCode(character, FULL_WIDTH_OFFSET))
-        .replace(/ /g, '\u3000'),
   ),
   defineFunction(
     'ENCODEURL',

@@ -20,6 +20,7 @@ import {
   text,
   trailing,
 } from '../parameters';
+import { formatCommonPattern } from './commonPatterns';
 import { joinText } from './editing';
 
 const MAX_PATTERN_LENGTH = 255;
@@ -32,6 +33,8 @@ function formatValue(value: Exclude<Scalar, ErrorValue>, pattern: string): strin
   const input = typeof value === 'string' ? (parseNumericText(value) ?? value) : (value ?? 0);
   if (pattern === '') return typeof input === 'string' ? input : '';
   chargeWork(WORK_PER_FORMAT + pattern.length * 5);
+  const formatted = typeof input === 'number' ? formatCommonPattern(input, pattern) : undefined;
+  if (formatted !== undefined) return formatted;
   try {
     return format(pattern, input, FORMAT_OPTIONS);
   } catch {
@@ -39,7 +42,7 @@ function formatValue(value: Exclude<Scalar, ErrorValue>, pattern: string): strin
   }
 }
 
-function formatFixed(value: number, digitCount: number, omitsCommas: boolean): string {
+export function formatFixed(value: number, digitCount: number, omitsCommas: boolean): string {
   const fraction = digitCount > 0 ? `.${'0'.repeat(digitCount)}` : '';
   return formatValue(roundToDigits(value, digitCount), (omitsCommas ? '0' : '#,##0') + fraction);
 }
@@ -54,21 +57,21 @@ function parseLocalNumber(input: string, [decimalMark]: string, [groupMark]: str
     decimalMark !== undefined && groupMark !== undefined && decimalMark !== groupMark,
     ERRORS.value,
   );
-  const compact = input.replace(/\s/g, '');
+  const compact = input.replace(/[ \t\r\n]/g, '');
   let length = compact.length;
   while (compact[length - 1] === '%') length--;
   const [whole = '', ...fractions] = compact.slice(0, length).split(decimalMark);
   throwUnless(fractions.length <= 1 && !fractions[0]?.includes(groupMark), ERRORS.value);
   const numeral = [whole.split(groupMark).join(''), ...fractions].join('.');
-  return compact === '' ? 0 : toNumber(numeral) / 100 ** (compact.length - length);
+  return length === 0 ? 0 : toNumber(numeral) / 100 ** (compact.length - length);
 }
 
-export function describeValue(value: Scalar, isStrict: number): string {
+export function describeValue(value: Scalar, isStrict: boolean): string {
   if (value instanceof ErrorValue) return value.error;
   return isStrict && typeof value === 'string' ? `"${value.replace(/"/g, '""')}"` : toText(value);
 }
 
-function describeArray(array: Matrix, isStrict: number): string {
+function describeArray(array: Matrix, isStrict: boolean): string {
   const rows = listRows(array).map((row) =>
     joinText(
       row.map((value) => describeValue(value, isStrict)),
@@ -79,7 +82,8 @@ function describeArray(array: Matrix, isStrict: number): string {
 }
 
 const DECIMALS = trailing(bounded(integer('decimals'), -Infinity, 127, ERRORS.value), 2);
-const IS_STRICT = optional(bounded(integer('format'), 0, 1, ERRORS.value), 0);
+const STRICT_FORMAT = 1;
+const FORMAT = optional(bounded(integer('format'), 0, 1, ERRORS.value), 0);
 
 export const CONVERSION_FUNCTIONS = [
   defineFunction(
@@ -116,11 +120,13 @@ export const CONVERSION_FUNCTIONS = [
     [eachReference(firstElement(nonError('value')))],
     (value) => (typeof value === 'string' ? value : ''),
   ),
-  defineFunction('VALUETOTEXT', 'Any value as text.', [scalar('value'), IS_STRICT], describeValue),
+  defineFunction('VALUETOTEXT', 'Any value as text.', [scalar('value'), FORMAT], (value, mode) =>
+    describeValue(value, mode === STRICT_FORMAT),
+  ),
   defineFunction(
     'ARRAYTOTEXT',
     'The values of a range as one text.',
-    [matrix('array'), IS_STRICT],
-    describeArray,
+    [matrix('array'), FORMAT],
+    (array, mode) => describeArray(array, mode === STRICT_FORMAT),
   ),
 ];

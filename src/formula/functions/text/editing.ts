@@ -21,6 +21,8 @@ import {
 } from '../parameters';
 import { hasWildcards, searchWildcards } from '../wildcards';
 
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
 /** Checks the length before it builds the text. The delimiters are used in rotation. */
 export function joinText(parts: readonly string[], delimiters: readonly string[]): string {
   chargeWork(parts.length);
@@ -71,12 +73,20 @@ function toUpperCase(input: string): string {
 
 function capitalizeWords(input: string): string {
   chargeWork(input.length);
+  if (!NON_ASCII_PATTERN.test(input)) {
+    return input.toLowerCase().replace(/[a-z]+/g, (word) => word[0]!.toUpperCase() + word.slice(1));
+  }
   let isInWord = false;
   return Array.from(input, (character) => {
     const converted = isInWord ? character.toLowerCase() : toUpperCase(character);
     isInWord = character.toLowerCase() !== character.toUpperCase();
     return converted;
   }).join('');
+}
+
+/** Unlike String.prototype.trim, keeps tabs and no-break spaces. */
+export function trimSpaces(input: string): string {
+  return input.replace(/ +/g, ' ').replace(/^ | $/g, '');
 }
 
 function findText(search: string, input: string, start: number): Value {
@@ -178,9 +188,7 @@ export const EDITING_FUNCTIONS = [
   defineFunction('UPPER', 'Changes text to capitals.', [TEXT], toUpperCase),
   defineFunction('LOWER', 'Changes text to lower case.', [TEXT], (input) => input.toLowerCase()),
   defineFunction('PROPER', 'Starts each word with a capital.', [TEXT], capitalizeWords),
-  defineFunction('TRIM', 'Removes extra spaces from a text.', [TEXT], (input) =>
-    input.replace(/ +/g, ' ').replace(/^ | $/g, ''),
-  ),
+  defineFunction('TRIM', 'Removes extra spaces from a text.', [TEXT], trimSpaces),
   defineFunction('CLEAN', 'Removes characters that cannot be printed.', [TEXT], (input) =>
     input.replace(/[^ -\uffff]/g, ''),
   ),
