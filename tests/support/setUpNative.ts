@@ -45,6 +45,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// The sync client's timers update screens at any moment, also between two `act` scopes of a test.
+jest.mock('../../src/sync/runtime', () => {
+  const { act } = require('@testing-library/react-native');
+  const { SYSTEM_RUNTIME } = jest.requireActual('../../src/sync/runtime');
+  const startTimer = (callback: () => void, delayMs: number) =>
+    SYSTEM_RUNTIME.startTimer(() => act(() => void callback()), delayMs);
+  return { SYSTEM_RUNTIME: { ...SYSTEM_RUNTIME, startTimer } };
+});
+
 const { Dimensions } = require('react-native');
 const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
