@@ -39,7 +39,10 @@ export type ChangeKind =
   /** The actor's edit arrived after its row, column or sheet was deleted. */
   | 'editOrphaned';
 
-/** Text that is no longer shown: a block's `content`, a cell's `raw` or a task's `text`. */
+/**
+ * Text that is no longer shown: a block's `content`, a task's `text` or a cell's `raw`. In a
+ * `noteChanged` change it is the cell's `note`.
+ */
 export type LostValue = { targetId: string; value: string };
 
 /** What an operation did, as data, so that each device words it in its own language. */

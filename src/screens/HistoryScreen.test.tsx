@@ -164,3 +164,29 @@ describe('older changes', () => {
     expect(screen.getByText('Older changes need a connection.')).toBeOnTheScreen();
   });
 });
+
+it.each([
+  ['alone', {}],
+  ['together with the value', { raw: '2' }],
+])('restores a note that was replaced %s', async (_, otherFields) => {
+  const { view } = await openHistory(
+    'spreadsheet',
+    [SHEET, { type: 'saveCell', id: 's-A1', fields: { raw: '1', note: 'With tax' } }],
+    [
+      {
+        type: 'saveCell',
+        id: 's-A1',
+        fields: { ...otherFields, note: 'Per night' },
+        baseVersion: 1,
+      },
+    ],
+  );
+  expect(screen.getByText('With tax')).toBeOnTheScreen();
+  await pressAndFlush(screen.getByText('Restore'));
+
+  expect(view.getEntity('cells', 's-A1')).toMatchObject({
+    raw: '1',
+    ...otherFields,
+    note: 'With tax',
+  });
+});

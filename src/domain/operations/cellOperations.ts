@@ -46,6 +46,12 @@ function describeInputChange(previous: Cell, saved: Cell, isOrphaned: boolean): 
   return createChange('edited', 'cells', saved.id);
 }
 
+/** A note has no version, so every replaced one is kept, whether or not its writer saw it. */
+function describeNoteChange({ id, note }: Cell): Change {
+  const lostValues = note ? [{ targetId: id, value: note }] : [];
+  return createChange('noteChanged', 'cells', id, { lostValues });
+}
+
 export function applySaveCell(
   { id, fields, baseVersion }: OperationOf<'saveCell'>,
   context: OperationContext,
@@ -63,12 +69,14 @@ export function applySaveCell(
   const contentMetadata = hasNewText ? createContentMetadata(cell.version + 1, context) : {};
   const format = { ...cell.format, ...changedFormat };
   const savedCell = updateEntity(cell, { raw, note, format, ...contentMetadata }, context);
+  const noteChanges = note === cell.note ? [] : [describeNoteChange(cell)];
   if (!hasNewText) {
-    const kind = note === cell.note ? 'formatted' : 'noteChanged';
-    return writeEntity('cells', savedCell, [createChange(kind, 'cells', id)]);
+    const changes = noteChanges.length > 0 ? noteChanges : [createChange('formatted', 'cells', id)];
+    return writeEntity('cells', savedCell, changes);
   }
   return writeEntity('cells', savedCell, [
     describeInputChange(cell, savedCell, isAddressDeleted(sheet, address)),
+    ...noteChanges.filter(({ lostValues }) => lostValues.length > 0),
     ...listConflicts({ collection: 'cells', entity: cell }, baseVersion, context),
   ]);
 }

@@ -10,7 +10,7 @@ import { findCellId } from '../../utils/findSheetTarget';
 
 export type HistorySource = { view: ThreadView; workbook: WorkbookModel; userId: string };
 
-export type EntryDescription = {
+type EntryDescription = {
   /** The part of `sentence` that names who made the change. */
   actor: string;
   sentence: string;
@@ -51,11 +51,12 @@ function resolveTarget(view: ThreadView, entry: ChangeLogEntry): ChangeLogEntry 
 
 function formatLostText(
   { workbook }: HistorySource,
-  { targetCollection, lostValues }: ChangeLogEntry,
+  { kind, targetCollection, lostValues }: ChangeLogEntry,
 ): string {
   const lines = lostValues.map(({ targetId, value }) => {
     if (targetCollection === 'blocks') return getPlainText(value);
-    return targetCollection === 'cells' ? workbook.toA1Input(targetId, value) : value;
+    const isCellInput = targetCollection === 'cells' && kind !== 'noteChanged';
+    return isCellInput ? workbook.toA1Input(targetId, value) : value;
   });
   return lines.join('\n');
 }

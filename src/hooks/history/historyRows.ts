@@ -6,7 +6,7 @@ import type { ThreadView } from '../../sync/types';
 
 const BULK_INTERVAL_MS = 10_000;
 
-export type CommentCollection = 'blockComments' | 'cellComments';
+type CommentCollection = 'blockComments' | 'cellComments';
 
 export type HistoryRow = { key: string } & (
   | { type: 'commentsLabel'; count: number }

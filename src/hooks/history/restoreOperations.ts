@@ -1,24 +1,30 @@
 import type { LostValue } from '../../domain/changes';
-import { isLive, type ChangeLogEntry, type CollectionName } from '../../domain/entities';
+import { isLive, type ChangeLogEntry } from '../../domain/entities';
 import { parseCellId } from '../../domain/ids';
 import { LIMITS } from '../../domain/limits';
 import type { Operation } from '../../domain/operations/operation';
 import type { AxisName } from '../../domain/sheetAxis';
 import type { ThreadView } from '../../sync/types';
 
-function createSaveOperation(
-  collection: CollectionName,
-  { targetId: id, value }: LostValue,
-): Operation {
-  if (collection === 'blocks') return { type: 'saveBlock', id, fields: { content: value } };
-  if (collection === 'tasks') return { type: 'saveTask', id, fields: { text: value } };
-  return { type: 'saveCell', id, fields: { raw: value } };
+type TextField = 'blocks' | 'tasks' | 'cellInputs' | 'cellNotes';
+
+/** The field that the lost values of `entry` come from. */
+function getTextField({ kind, targetCollection }: ChangeLogEntry): TextField {
+  if (targetCollection === 'blocks' || targetCollection === 'tasks') return targetCollection;
+  return kind === 'noteChanged' ? 'cellNotes' : 'cellInputs';
+}
+
+function createSaveOperation(field: TextField, { targetId: id, value }: LostValue): Operation {
+  if (field === 'blocks') return { type: 'saveBlock', id, fields: { content: value } };
+  if (field === 'tasks') return { type: 'saveTask', id, fields: { text: value } };
+  return { type: 'saveCell', id, fields: field === 'cellNotes' ? { note: value } : { raw: value } };
 }
 
 /** null when the target is deleted. */
-function getCurrentValue(view: ThreadView, collection: CollectionName, id: string): string | null {
-  if (collection === 'cells') return view.getEntity('cells', id)?.raw ?? '';
-  const entity = view.getEntity(collection === 'blocks' ? 'blocks' : 'tasks', id);
+function getCurrentValue(view: ThreadView, field: TextField, id: string): string | null {
+  if (field === 'cellInputs') return view.getEntity('cells', id)?.raw ?? '';
+  if (field === 'cellNotes') return view.getEntity('cells', id)?.note ?? '';
+  const entity = view.getEntity(field, id);
   if (!entity || !isLive(entity)) return null;
   return 'content' in entity ? entity.content : entity.text;
 }
@@ -67,18 +73,16 @@ function listAddressRestores(
   ];
 }
 
-function listValueRestores(
-  view: ThreadView,
-  { kind, targetCollection, lostValues }: ChangeLogEntry,
-): Operation[] {
-  return lostValues
+function listValueRestores(view: ThreadView, entry: ChangeLogEntry): Operation[] {
+  const field = getTextField(entry);
+  // A deleted block or task that is back may have been edited since.
+  const isDeletion = entry.kind === 'deleted' && entry.targetCollection !== 'cells';
+  return entry.lostValues
     .filter(({ targetId, value }) => {
-      const currentValue = getCurrentValue(view, targetCollection, targetId);
-      // A deleted block or task that is back may have been edited since.
-      const isDeletion = kind === 'deleted' && targetCollection !== 'cells';
+      const currentValue = getCurrentValue(view, field, targetId);
       return isDeletion ? currentValue === null : currentValue !== value;
     })
-    .map((lostValue) => createSaveOperation(targetCollection, lostValue));
+    .map((lostValue) => createSaveOperation(field, lostValue));
 }
 
 /** The operations that bring back what `entry` removed; empty when nothing is missing any more. */
@@ -100,13 +104,11 @@ export function listRestoreOperations(view: ThreadView, entry: ChangeLogEntry): 
 }
 
 /** The operations that put back the text which restoring `entry` is about to replace. */
-export function listUndoOperations(
-  view: ThreadView,
-  { targetCollection, lostValues }: ChangeLogEntry,
-): Operation[] {
-  return lostValues.flatMap(({ targetId }) => {
-    const value = getCurrentValue(view, targetCollection, targetId);
-    return value === null ? [] : createSaveOperation(targetCollection, { targetId, value });
+export function listUndoOperations(view: ThreadView, entry: ChangeLogEntry): Operation[] {
+  const field = getTextField(entry);
+  return entry.lostValues.flatMap(({ targetId }) => {
+    const value = getCurrentValue(view, field, targetId);
+    return value === null ? [] : createSaveOperation(field, { targetId, value });
   });
 }
 
