@@ -8,7 +8,7 @@ import {
   toContent,
 } from '../../tests/support/editor/blocks';
 import { getPageWindow } from '../../tests/support/editor/JsdomWebView';
-import { flushMessages } from '../../tests/support/editor/flushMessages';
+import { flushMessages, pressAndFlush } from '../../tests/support/editor/flushMessages';
 import { serializeRuns } from '../domain/inlineContent';
 import type { ThreadTarget } from '../navigation/routes';
 import { WebViewEditorHost } from '../services/editorHost/WebViewEditorHost';
@@ -31,6 +31,11 @@ async function typeInFirstBlock(text: string) {
 async function focusText() {
   queryPage('.ProseMirror')!.focus();
   await screen.findByLabelText('Formatting');
+}
+
+function killPageProcess() {
+  const eventName = Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone';
+  fireEvent(screen.getByTestId('webView'), eventName);
 }
 
 async function openDocument({
@@ -102,13 +107,18 @@ it("reloads from the replica, with the last typing, when the page's process is k
   await openDocument();
   await typeInFirstBlock(' more');
   const killedWindow = getPageWindow();
-  fireEvent(
-    screen.getByTestId('webView'),
-    Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone',
-  );
+  killPageProcess();
 
   expect(getPageWindow() === killedWindow).toBe(false);
   await waitForPageText('One more');
+});
+
+it("returns to the caret's block when the page's process is killed", async () => {
+  await openDocument();
+  await focusText();
+  killPageProcess();
+
+  await waitFor(() => expect(queryPage('.highlighted')?.textContent).toBe('One'));
 });
 
 it('replaces the chat bar with a toolbar that formats the block', async () => {
@@ -134,6 +144,19 @@ it('inserts a spreadsheet that opens on a tap', async () => {
     name: 'EmbeddedSheet',
     params: { threadId, sheetId },
   });
+});
+
+it('renames an embedded spreadsheet from its menu', async () => {
+  await openDocument();
+  await focusText();
+  fireEvent.press(screen.getByLabelText('Insert spreadsheet'));
+  await waitForPageText('Spreadsheet 1');
+  queryPage('.embed-menu')!.click();
+  await pressAndFlush(await screen.findByText('Rename'));
+  fireEvent.changeText(screen.getByLabelText('Sheet name'), 'Budget');
+  await pressAndFlush(screen.getByText('Save'));
+
+  await waitForPageText('Budget');
 });
 
 it('opens a link outside the page, whose text stays text', async () => {

@@ -6,12 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner, EmptyState, Header, Screen, Skeleton } from '../components/common';
 import { useHistory } from '../hooks/history/useHistory';
-import { useLoadState, useThread } from '../hooks/sync';
+import { useLoadState } from '../hooks/sync';
 import { useOlderEntities } from '../hooks/useOlderEntities';
 import type { RootScreenProps } from '../navigation/routes';
-import { sizes, spacing, useAppTheme } from '../styles/theme';
+import { centeredColumn, spacing, useAppTheme } from '../styles/theme';
 import { HistoryItem } from './history/HistoryItem';
-import { ThreadOfflineState, ThreadUnavailable } from './thread/ThreadUnavailable';
+import { ThreadGuard } from './thread/ThreadGuard';
+import { ThreadOfflineState } from './thread/ThreadUnavailable';
 
 // New entries arrive at the top, and a reader who is there should see them.
 const KEEP_POSITION = { autoscrollToTopThreshold: spacing.lg };
@@ -19,15 +20,17 @@ const KEEP_POSITION = { autoscrollToTopThreshold: spacing.lg };
 export function HistoryScreen({ route }: Pick<RootScreenProps<'History'>, 'route'>): ReactElement {
   const { t } = useTranslation('history');
   const { threadId } = route.params;
-  const item = useThread(threadId);
   const loadState = useLoadState(threadId);
-  if (!item) return <ThreadUnavailable threadId={threadId} />;
   return (
-    <Screen header={<Header title={t('title')} subtitle={item.thread.title} />}>
-      {loadState === 'ready' && <HistoryList threadId={threadId} />}
-      {loadState === 'loading' && <Skeleton />}
-      {loadState === 'unavailable' && <ThreadOfflineState />}
-    </Screen>
+    <ThreadGuard threadId={threadId}>
+      {({ thread }) => (
+        <Screen header={<Header title={t('title')} subtitle={thread.title} />}>
+          {loadState === 'ready' && <HistoryList threadId={threadId} />}
+          {loadState === 'loading' && <Skeleton />}
+          {loadState === 'unavailable' && <ThreadOfflineState />}
+        </Screen>
+      )}
+    </ThreadGuard>
   );
 }
 
@@ -79,11 +82,6 @@ function HistoryList({ threadId }: { threadId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.gutter,
-  },
+  column: { ...centeredColumn, paddingHorizontal: spacing.gutter },
   footer: { paddingVertical: spacing.gutter },
 });

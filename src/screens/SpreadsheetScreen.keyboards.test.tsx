@@ -16,14 +16,6 @@ import {
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   selectionAsync: jest.fn(async () => {}),
-  impactAsync: jest.fn(async () => {}),
-  notificationAsync: jest.fn(async () => {}),
-}));
-
-// On a busy machine, even a small calculation would continue in a later frame.
-jest.mock('../domain/spreadsheet/timeSlicing', () => ({
-  ...jest.requireActual('../domain/spreadsheet/timeSlicing'),
-  CALCULATION_SLICE_MS: Infinity,
 }));
 
 const getFormulaBar = () => screen.getByLabelText('Formula bar');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { EmptyState, IconButton } from '../components/common';
+import type { HistoryDirection } from '../hooks/spreadsheet/useSheetOperations';
 import { useSpreadsheet } from '../hooks/spreadsheet/useSpreadsheet';
 import type { ThreadContentProps } from '../navigation/routes';
 import { WorkbookView } from './spreadsheet/WorkbookView';
@@ -31,24 +32,20 @@ export function SpreadsheetScreen({
   const canRedo = canEdit && operations.canRedo;
   const { width } = useWindowDimensions();
 
-  const undoButton = (
-    <IconButton
-      key="undo"
-      icon="undo"
-      label={t('undo')}
-      isDisabled={!canUndo}
-      onPress={() => revertStep('undo')}
-    />
-  );
-  const redoButton = (
-    <IconButton
-      key="redo"
-      icon="redo"
-      label={t('redo')}
-      isDisabled={!canRedo}
-      onPress={() => revertStep('redo')}
-    />
-  );
+  function renderHistoryButton(direction: HistoryDirection, isEnabled: boolean): ReactElement {
+    return (
+      <IconButton
+        key={direction}
+        icon={direction}
+        label={t(direction)}
+        isDisabled={!isEnabled}
+        onPress={() => revertStep(direction)}
+      />
+    );
+  }
+
+  const undoButton = renderHistoryButton('undo', canUndo);
+  const redoButton = renderHistoryButton('redo', canRedo);
   // On a phone, Redo appears when needed, on the side where it does not move Undo from the finger.
   const historyButtons =
     width >= WIDE_HEADER_WIDTH

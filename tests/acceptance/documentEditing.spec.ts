@@ -4,7 +4,7 @@ import {
   getEditor,
   getEditorFrame,
   pasteClipboardData,
-  placeCaretAfter,
+  setCaretAfter,
   readOutline,
   tapToolbar,
   waitForSelection,
@@ -185,7 +185,7 @@ test('embedded spreadsheets and comments, for an editor and then a commenter', a
   });
 
   await test.step('the toolbar inserts a spreadsheet, and a tap opens it', async () => {
-    await placeCaretAfter(page, 'Budget');
+    await setCaretAfter(page, 'Budget');
     await tapToolbar(page, 'Insert spreadsheet');
     await editor.getByRole('button', { name: 'Open Spreadsheet 2' }).tap();
     await expect(page.getByRole('heading', { name: 'Spreadsheet 2' })).toBeVisible();

@@ -12,7 +12,7 @@ import {
   createTextOperation,
   getEditor,
   getEditorFrame,
-  placeCaretAfter,
+  setCaretAfter,
   recordEdits,
   toContent,
   waitForSelection,
@@ -62,7 +62,7 @@ test('check 7: an offline edit is pending, then appears on another device', asyn
   const conflictBanner = alexPage.getByText('Changed by someone else');
 
   await goOffline(alexPage);
-  await placeCaretAfter(alexPage, 'Pricing');
+  await setCaretAfter(alexPage, 'Pricing');
   await alexPage.keyboard.type(' page');
   await expect(alexPage.getByText('1 change pending')).toBeVisible();
   await goOnline(alexPage);
@@ -70,7 +70,7 @@ test('check 7: an offline edit is pending, then appears on another device', asyn
   await expect(getEditor(mayaPage)).toContainText('Pricing page');
 
   await test.step('two people typing in different items of one list do not conflict', async () => {
-    await placeCaretAfter(mayaPage, 'Demo');
+    await setCaretAfter(mayaPage, 'Demo');
     await Promise.all([
       alexPage.keyboard.type(' and plans', { delay: 60 }),
       mayaPage.keyboard.type(' video\nPress kit', { delay: 60 }),
@@ -87,9 +87,9 @@ test('check 7: an offline edit is pending, then appears on another device', asyn
 
   await test.step('in one block the last writer wins, and the losing text can be restored', async () => {
     await goOffline(mayaPage);
-    await placeCaretAfter(mayaPage, 'Beta');
+    await setCaretAfter(mayaPage, 'Beta');
     await mayaPage.keyboard.type(', says Maya');
-    await placeCaretAfter(alexPage, 'Beta');
+    await setCaretAfter(alexPage, 'Beta');
     const alexEdits = recordEdits(alexPage);
     await alexPage.keyboard.type(' at noon');
     await expect.poll(() => JSON.stringify(alexEdits)).toContain('at noon');
@@ -121,7 +121,7 @@ test('a long document stays steady while someone else edits it', async ({ openAp
     submitOperations(maya, threadId, [createTextOperation(id, text)]);
 
   await test.step('viewing queues nothing and overwrites nothing', async () => {
-    await placeCaretAfter(page, 'Paragraph 1 end');
+    await setCaretAfter(page, 'Paragraph 1 end');
     await goOffline(page);
     await editAsMaya('b1', 'Rewritten by Maya');
     await goOnline(page);
@@ -134,7 +134,7 @@ test('a long document stays steady while someone else edits it', async ({ openAp
   });
 
   await test.step('edits above leave the scroll position and the caret alone', async () => {
-    await placeCaretAfter(page, 'Paragraph 3 end');
+    await setCaretAfter(page, 'Paragraph 3 end');
     const visibleBlock = editor.getByText('Paragraph 60 end');
     await visibleBlock.scrollIntoViewIfNeeded();
     const boxBefore = await visibleBlock.boundingBox();
@@ -153,14 +153,14 @@ test('a long document stays steady while someone else edits it', async ({ openAp
   });
 
   await test.step('the caret stays visible when a keyboard takes the lower half', async () => {
-    await placeCaretAfter(page, 'Paragraph 16 end');
+    await setCaretAfter(page, 'Paragraph 16 end');
     await page.setViewportSize({ ...PHONE.viewport, height: 400 });
     await expect(editor.getByText('Paragraph 16 end')).toBeInViewport({ ratio: 1 });
     await page.setViewportSize(PHONE.viewport);
   });
 
   await test.step('a composed word appears once, and its block waits for the composition', async () => {
-    await placeCaretAfter(page, 'Paragraph 140 end');
+    await setCaretAfter(page, 'Paragraph 140 end');
     for (let count = 0; count < 'end'.length; count += 1) await page.keyboard.press('ArrowLeft');
     await waitForSelection(page);
     const session = await page.context().newCDPSession(page);
@@ -188,7 +188,7 @@ test('a long document stays steady while someone else edits it', async ({ openAp
   });
 
   await test.step('Backspace and Enter join and split blocks of two groups', async () => {
-    await placeCaretAfter(page, 'Paragraph 82 end');
+    await setCaretAfter(page, 'Paragraph 82 end');
     await page.keyboard.press('Home');
     await waitForSelection(page);
     await page.keyboard.press('Backspace');

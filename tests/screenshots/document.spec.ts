@@ -3,7 +3,7 @@ import type { Operation } from '../../src/domain/operations/operation';
 import {
   createSharedDocument,
   getEditor,
-  placeCaretAfter,
+  setCaretAfter,
   tapToolbar,
 } from '../acceptance/support/document';
 import type { BlockDraft } from '../support/editor/blocks';
@@ -112,7 +112,7 @@ test('document, comments and History', async ({ openApp }) => {
   const page = await openApp(alex, { threadId });
   const editor = getEditor(page);
 
-  await placeCaretAfter(page, 'Record the demo');
+  await setCaretAfter(page, 'Record the demo');
   await captureScreen(page, 'document-editing');
   await tapToolbar(page, 'More formats');
   await captureScreen(page, 'document-formats');

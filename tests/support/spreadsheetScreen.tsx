@@ -10,6 +10,12 @@ import { ALEX, createSyncFixture, MAYA, TOM } from './syncFixture';
 // A scroll view has no native tag under Jest, and useScrollOffset warns about that.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
+// On a busy machine, even a small calculation would continue in a later frame.
+jest.mock('../../src/domain/spreadsheet/timeSlicing', () => ({
+  ...jest.requireActual('../../src/domain/spreadsheet/timeSlicing'),
+  CALCULATION_SLICE_MS: Infinity,
+}));
+
 export const SHEET_ID = 'budget';
 
 export const saveCell = (label: string, raw: string): Operation => ({

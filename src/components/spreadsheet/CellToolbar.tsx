@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ActionName } from '../../domain/spreadsheet/editor/actions';
-import { sizes, spacing } from '../../styles/theme';
+import { centeredColumn, spacing } from '../../styles/theme';
 import { ActionButton } from './ActionButton';
 
 type CellToolbarProps = {
@@ -28,9 +28,7 @@ export function CellToolbar({ actions, onAction, onMore }: CellToolbarProps): Re
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentWidth,
+    ...centeredColumn,
     paddingHorizontal: spacing.xs,
     paddingBottom: spacing.xs,
   },

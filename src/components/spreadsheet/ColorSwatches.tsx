@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CELL_COLORS, type CellColor } from '../../domain/fields';
 import { getCellPalette } from '../../styles/cellColors';
 import { defineStyles, radii, sizes, spacing, useAppTheme, useStyles } from '../../styles/theme';
 import { Icon, Pressable, Text } from '../common';
+import { HorizontalScrollView } from './HorizontalScrollView';
 
 const SWATCH_SIZE = 32;
 
@@ -32,13 +33,7 @@ export function ColorSwatches({ kind, value, onChange }: ColorSwatchesProps): Re
       >
         {title}
       </Text>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.swatches}
-      >
+      <HorizontalScrollView style={styles.scroller} contentContainerStyle={styles.swatches}>
         {[null, ...CELL_COLORS].map((color) => (
           <Pressable
             key={color ?? 'none'}
@@ -74,7 +69,7 @@ export function ColorSwatches({ kind, value, onChange }: ColorSwatchesProps): Re
             </View>
           </Pressable>
         ))}
-      </ScrollView>
+      </HorizontalScrollView>
     </View>
   );
 }
@@ -82,7 +77,7 @@ export function ColorSwatches({ kind, value, onChange }: ColorSwatchesProps): Re
 const createStyles = defineStyles(({ colors }) => ({
   title: { paddingHorizontal: spacing.xs },
   // The row spans the panel's padding, and scrolls on a phone too narrow for all its targets.
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.sm },
+  scroller: { marginHorizontal: -spacing.sm },
   swatches: { flexGrow: 1 },
   target: {
     flexGrow: 1,

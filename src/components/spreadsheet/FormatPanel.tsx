@@ -11,6 +11,7 @@ import {
 import { spacing } from '../../styles/theme';
 import { Chip } from '../common';
 import { ColorSwatches } from './ColorSwatches';
+import { HorizontalScrollView } from './HorizontalScrollView';
 import { KEY_GAP, KeyRows, type KeyProps } from './keyboard/Key';
 import { PanelFrame } from './PanelFrame';
 
@@ -80,13 +81,7 @@ export function FormatPanel({
         style={styles.scroller}
         contentContainerStyle={styles.content}
       >
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          style={styles.chipScroller}
-          contentContainerStyle={styles.chips}
-        >
+        <HorizontalScrollView contentContainerStyle={styles.chips}>
           {NUMBER_FORMAT_KINDS.flatMap((kind) => [
             <Chip
               key={kind}
@@ -99,7 +94,7 @@ export function FormatPanel({
             />,
             ...(kind === 'currency' && kind === currentKind ? renderCurrencyChips() : []),
           ])}
-        </ScrollView>
+        </HorizontalScrollView>
         <View style={styles.styleKeys}>
           <KeyRows rows={[styleKeys]} />
         </View>
@@ -122,7 +117,6 @@ const styles = StyleSheet.create({
   // The padding is inside the scroll view, which would clip the touch targets that extend into it.
   scroller: { marginHorizontal: -spacing.sm },
   content: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.sm },
-  chipScroller: { flexGrow: 0 },
   chips: { gap: KEY_GAP, paddingRight: spacing.sm },
   styleKeys: { height: 52, marginTop: -KEY_GAP },
 });

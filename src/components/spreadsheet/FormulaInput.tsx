@@ -3,7 +3,7 @@ import { Platform, ScrollView, StyleSheet, Text as NativeText, View } from 'reac
 
 import type { ReferenceHighlight } from '../../domain/spreadsheet/editor/formulaSyntax';
 import { getReferenceColors } from '../../styles/cellColors';
-import { useAppTheme } from '../../styles/theme';
+import { fontScaleLimits, useAppTheme } from '../../styles/theme';
 import { Text, TextInput, type TextInputProps } from '../common';
 
 const LINE_HEIGHT = 22;
@@ -27,7 +27,7 @@ export function FormulaText(props: FormulaTextProps): ReactElement {
   const { dark } = useAppTheme();
   return (
     <ScrollView style={styles.scroller}>
-      <Text selectable style={styles.text}>
+      <Text selectable maxFontSizeMultiplier={fontScaleLimits.chrome} style={styles.text}>
         {colorReferences(props, dark)}
       </Text>
     </ScrollView>
@@ -47,6 +47,7 @@ export function FormulaInput({
     return (
       <TextInput
         multiline
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
         selectionColor={colors.primary}
         {...inputProps}
         style={[styles.text, styles.scroller]}
@@ -61,11 +62,12 @@ export function FormulaInput({
   return (
     <ScrollView style={styles.scroller} keyboardShouldPersistTaps="always">
       <View>
-        <Text aria-hidden style={styles.text}>
+        <Text aria-hidden maxFontSizeMultiplier={fontScaleLimits.chrome} style={styles.text}>
           {coloredText}{' '}
         </Text>
         <TextInput
           multiline
+          maxFontSizeMultiplier={fontScaleLimits.chrome}
           {...inputProps}
           value={text}
           style={[styles.text, styles.overlay, overlayStyle]}

@@ -7,6 +7,7 @@ import { getNumberFormatKind } from '../../domain/spreadsheet/numberFormats';
 import { summarizeRange } from '../../domain/spreadsheet/scanning';
 import { useSlicedTask } from '../../hooks/spreadsheet/useSlicedTask';
 import type { WorkbookSnapshot } from '../../hooks/spreadsheet/workbookStore';
+import { fontScaleLimits } from '../../styles/theme';
 import { Text } from '../common';
 import { StatusLine, StatusRow } from './StatusLine';
 
@@ -57,11 +58,15 @@ export function RangeSummaryLine({
           key={name}
           variant="secondary"
           color="onSurfaceVariant"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={fontScaleLimits.chrome}
           style={styles.figure}
         >
           {t(`summary.${name}`)}{' '}
-          <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="secondary"
+            weight="semibold"
+            maxFontSizeMultiplier={fontScaleLimits.chrome}
+          >
             {text}
           </Text>
         </Text>

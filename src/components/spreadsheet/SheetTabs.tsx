@@ -1,10 +1,18 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import type { SheetLayout } from '../../domain/spreadsheet';
-import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/theme';
+import {
+  defineStyles,
+  fontScaleLimits,
+  radii,
+  sizes,
+  spacing,
+  useStyles,
+} from '../../styles/theme';
 import { Icon, IconButton, Pressable, Text } from '../common';
+import { HorizontalScrollView } from './HorizontalScrollView';
 
 type SheetTabsProps = {
   sheets: readonly SheetLayout[];
@@ -35,12 +43,7 @@ export function SheetTabs({
 
   return (
     <View style={styles.bar}>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-      >
+      <HorizontalScrollView ref={scrollRef} style={styles.scroller}>
         <View role="tablist" aria-label={t('tabs.label')} style={styles.tabs}>
           {sheets.map(({ id, name }) => {
             const isActive = id === activeSheetId;
@@ -63,7 +66,7 @@ export function SheetTabs({
                     weight="semibold"
                     color={isActive ? 'primary' : 'onSurfaceVariant'}
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.4}
+                    maxFontSizeMultiplier={fontScaleLimits.chrome}
                     style={styles.name}
                   >
                     {name}
@@ -74,7 +77,7 @@ export function SheetTabs({
             );
           })}
         </View>
-      </ScrollView>
+      </HorizontalScrollView>
       {onAdd && <IconButton icon="plus" label={t('tabs.add')} color="primary" onPress={onAdd} />}
     </View>
   );
@@ -87,6 +90,7 @@ const createStyles = defineStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant,
   },
+  scroller: { flexGrow: 1 },
   tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm },
   target: { minHeight: sizes.touchTarget, justifyContent: 'center', borderRadius: radii.card },
   tab: {

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   defineStyles,
+  fontScaleLimits,
   spacing,
   tones,
   useAppTheme,
@@ -10,6 +11,7 @@ import {
   type Tone,
 } from '../../styles/theme';
 import { Icon, Text, type IconName } from '../common';
+import { HorizontalScrollView } from './HorizontalScrollView';
 
 type StatusLineProps = { icon: IconName; tone?: Tone; children: ReactNode };
 
@@ -28,7 +30,7 @@ export function StatusLine({ icon, tone = 'neutral', children }: StatusLineProps
         variant="secondary"
         color={foreground}
         numberOfLines={3}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={fontScaleLimits.chrome}
         style={styles.text}
       >
         {children}
@@ -41,16 +43,13 @@ export function StatusLine({ icon, tone = 'neutral', children }: StatusLineProps
 export function StatusRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <ScrollView
-      horizontal
+    <HorizontalScrollView
       role="status"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
       style={styles.scroller}
       contentContainerStyle={styles.items}
     >
       {children}
-    </ScrollView>
+    </HorizontalScrollView>
   );
 }
 
@@ -70,7 +69,7 @@ const createStyles = defineStyles(({ colors }) => {
       paddingVertical: 7,
     },
     text: { flex: 1 },
-    scroller: { ...frame, flexGrow: 0, flexShrink: 0 },
+    scroller: { ...frame, flexShrink: 0 },
     items: {
       flexGrow: 1,
       alignItems: 'center',

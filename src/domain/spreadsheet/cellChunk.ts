@@ -19,7 +19,7 @@ export type ImportedCell = {
   importedValue?: CellValue;
 };
 
-export type ChunkHeader = { firstRowIndex: number; lastRowIndex: number; columnCount: number };
+type ChunkHeader = { firstRowIndex: number; lastRowIndex: number; columnCount: number };
 
 type Annotation = Pick<ImportedCell, 'note' | 'importedValue'>;
 
@@ -35,7 +35,7 @@ export type RowSegment = {
 };
 
 /** `formats[0]` is the empty format. */
-export type ChunkBody = { formats: CellFormat[]; segments: RowSegment[] };
+type ChunkBody = { formats: CellFormat[]; segments: RowSegment[] };
 
 type ChunkBuilder = {
   formatIndexes: Map<string, number>;

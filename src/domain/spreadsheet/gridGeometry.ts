@@ -12,7 +12,11 @@ export type Point = { x: number; y: number };
 export type Extent = { width: number; height: number };
 export type Rectangle = Extent & { left: number; top: number };
 
+export type PaneKind = { isRowFrozen?: boolean; isColumnFrozen?: boolean };
+
 export type GridGeometry = GridSize & {
+  /** The system's text size. It enlarges the stored column widths and the row height. */
+  scale: number;
   rowHeight: number;
   /** The left edge of each column, and then the right edge of the last. */
   columnOffsets: readonly number[];
@@ -109,6 +113,28 @@ export function getMountedRange(
     left: Math.max(geometry.frozenColumnCount, origin.columnIndex - OVERSCAN.columnCount),
     bottom: Math.min(geometry.rowCount - 1, lastVisible.rowIndex + OVERSCAN.rowCount),
     right: Math.min(geometry.columnCount - 1, lastVisible.columnIndex + OVERSCAN.columnCount),
+  };
+}
+
+/** The frozen or scrolling rows by the frozen or scrolling columns, and the mounted part of them. */
+export function getPaneRanges(
+  { frozenRowCount, frozenColumnCount, rowCount, columnCount }: GridGeometry,
+  mountedRange: GridRange,
+  { isRowFrozen = false, isColumnFrozen = false }: PaneKind,
+): { range: GridRange; mountedRange: GridRange } {
+  const scrollingRange = {
+    top: frozenRowCount,
+    left: frozenColumnCount,
+    bottom: rowCount - 1,
+    right: columnCount - 1,
+  };
+  const frozenLines = {
+    ...(isRowFrozen && { top: 0, bottom: frozenRowCount - 1 }),
+    ...(isColumnFrozen && { left: 0, right: frozenColumnCount - 1 }),
+  };
+  return {
+    range: { ...scrollingRange, ...frozenLines },
+    mountedRange: { ...mountedRange, ...frozenLines },
   };
 }
 

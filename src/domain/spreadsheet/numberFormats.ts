@@ -12,7 +12,7 @@ export const NUMBER_FORMAT_KINDS = [
   'time',
   'text',
 ] as const;
-export type NumberFormatKind = (typeof NUMBER_FORMAT_KINDS)[number];
+type NumberFormatKind = (typeof NUMBER_FORMAT_KINDS)[number];
 
 type NumberFormat = CellFormat['numberFormat'];
 
@@ -25,10 +25,14 @@ export const CURRENCY_SYMBOL = '[$£¥\\u20A0-\\u20BF]';
 const CURRENCY_FORMAT_PATTERN = new RegExp(`${CURRENCY_SYMBOL}|"[A-Za-z.]{2,4}"`);
 
 const MAXIMUM_DECIMAL_COUNT = 10;
+/** The significant digits of a number without a format. */
+const GENERAL_DIGIT_COUNT = 10;
+/** Currencies without a minor unit: the yen, the won and the dong. */
+const WHOLE_CURRENCY_PATTERN = /[¥₩₫]/;
 /** Quoted text, escapes and bracketed modifiers, or else the last digit with its decimals. */
 const DECIMALS_PATTERN = /"[^"]*"|[\\_*].|\[[^\]]*\]|[Ee][+-]0+|(0)(?:\.[0#]*)?(?![0#,])/g;
 
-export type DeviceLocale = {
+type DeviceLocale = {
   languageCode: string | null;
   regionCode: string | null;
   decimalSeparator: string | null;
@@ -49,6 +53,19 @@ export function registerLocale(device: DeviceLocale): string {
 
 export function getDecimalSeparator(locale: string): string {
   return getLocale(locale)?.decimal ?? '.';
+}
+
+/** Removes the noise that binary arithmetic leaves past the 15 digits that a cell shows. */
+export function roundToCellPrecision(value: number): number {
+  return Number(value.toPrecision(15));
+}
+
+export function countDecimals(value: number): number {
+  return String(roundToCellPrecision(value)).split('.')[1]?.length ?? 0;
+}
+
+export function countFormatDecimals(numberFormat: string): number {
+  return getFormatInfo(normalizeExponent(numberFormat)).maxDecimals;
 }
 
 export function createDecimalPattern(decimalCount: number): string {
@@ -113,12 +130,19 @@ export function changeDecimalCount(
   if (kind === 'date' || kind === 'time' || kind === 'text') return numberFormat;
   const format = kind === 'automatic' ? null : numberFormat;
   const currentCount = format
-    ? getFormatInfo(normalizeExponent(format)).maxDecimals
-    : (String(Number(value.toPrecision(10))).split('.')[1]?.length ?? 0);
+    ? countFormatDecimals(format)
+    : countDecimals(Number(value.toPrecision(GENERAL_DIGIT_COUNT)));
   const pattern = createDecimalPattern(Math.min(currentCount + change, MAXIMUM_DECIMAL_COUNT));
   return (format ?? '0').replace(DECIMALS_PATTERN, (text, digit?: string) =>
     digit ? pattern : text,
   );
+}
+
+/** The currency format `numberFormat` with cents, so that a calculated amount is not rounded. */
+export function addMinorUnits(numberFormat: string): string {
+  const missingCount = 2 - countFormatDecimals(numberFormat);
+  if (missingCount <= 0 || WHOLE_CURRENCY_PATTERN.test(numberFormat)) return numberFormat;
+  return changeDecimalCount(numberFormat, 0, missingCount) ?? numberFormat;
 }
 
 export function getDefaultCurrencySymbol(locale: string): string {

@@ -19,7 +19,7 @@ export type Reference = {
   columns: LineReference[];
 };
 
-export type ReferenceMatch = { reference: Reference; start: number; end: number };
+type ReferenceMatch = { reference: Reference; start: number; end: number };
 
 const NAME_CHARACTER = '[\\w.\\u00A1-\\uFFFF]';
 const COLUMN = '\\$?(?:[A-Za-z]{1,3}|~[a-z]{8})';

@@ -7,7 +7,7 @@ import type { WorkbookModel } from './workbookModel';
 
 export const MAXIMUM_MATCH_COUNT = 1_000;
 
-export type RangeSummary = {
+type RangeSummary = {
   sum: number;
   /** How many cells hold a number. */
   numberCount: number;

@@ -4,7 +4,8 @@ import { sortByOrder } from '../order';
 import { getDefaultLineId, getDefaultLineIndex, listAllLineIds, type AxisName } from '../sheetAxis';
 import type { GridPosition, GridSize, SheetPosition } from './range';
 
-export const DEFAULT_COLUMN_WIDTH = 88;
+/** Four columns fit beside the row headers of a phone that is 390 points wide. */
+export const DEFAULT_COLUMN_WIDTH = 86;
 
 /** Converts between the stable ids of an axis and the indexes that users see. */
 export type AxisLayout = {

@@ -8,6 +8,9 @@ const SEPARATOR_WIDTH = 0.29;
 const SEPARATOR_PATTERN = /[.,:\s]/g;
 
 export const CELL_FONT_SIZE = 14;
+export const CELL_PADDING = 8;
+/** The most that the system's text size enlarges cells. `.embed` in the editor page has it too. */
+export const MAXIMUM_CELL_FONT_SCALE = 1.5;
 const MINIMUM_CELL_FONT_SIZE = 11;
 
 /** These match `.embed` in the editor page's stylesheet. */
@@ -19,6 +22,11 @@ const MAXIMUM_PREVIEW_TEXT_LENGTH = 10;
 function estimateWidthInEm(text: string): number {
   const separatorCount = text.match(SEPARATOR_PATTERN)?.length ?? 0;
   return (text.length - separatorCount) * FIGURE_WIDTH + separatorCount * SEPARATOR_WIDTH;
+}
+
+/** The width of a grid cell that shows `text` whole. Text can only be measured in a layout pass. */
+export function estimateCellWidth(text: string): number {
+  return estimateWidthInEm(text) * CELL_FONT_SIZE + 2 * CELL_PADDING;
 }
 
 /** The largest legible font size at which the value `text` fits in `availableWidth` points. */

@@ -18,7 +18,7 @@ import {
 import { toA1Formula } from './storedFormula';
 import { extendSize, trimSize } from './usedSize';
 
-export type WorkbookEntities = {
+type WorkbookEntities = {
   /** Tombstones included, so that references to deleted sheets become #REF!. */
   sheets: readonly Sheet[];
   cells: readonly Cell[];

@@ -69,7 +69,8 @@ svg {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   padding: 18px var(--gutter) 0;
-  font-size: 1.625rem;
+  /* Headings grow by the same amount as the text, not in proportion. */
+  font-size: calc(1rem + 10px);
   font-weight: 800;
   line-height: 1.23;
   letter-spacing: -0.023em;

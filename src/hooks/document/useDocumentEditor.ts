@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useSnackbar } from '../../context/SnackbarContext';
 import { createId } from '../../domain/ids';
@@ -12,6 +12,7 @@ import type { ThreadTarget } from '../../navigation/routes';
 import { playHaptic } from '../../utils/haptics';
 import { useThread, useThreadView } from '../sync';
 import { useOpenLink } from '../useOpenLink';
+import { useAutomaticBlur } from './useAutomaticBlur';
 import { useCommentMarkers } from './useCommentMarkers';
 import { useEditorBridge, usePostedMessage, type EditorBridge } from './useEditorBridge';
 import { useEmbedPreviews } from './useEmbedPreviews';
@@ -20,9 +21,10 @@ import { useRevealTarget } from './useRevealTarget';
 import { useSelectNewTitle } from './useSelectNewTitle';
 import { useSubmitEdits } from './useSubmitEdits';
 
-export type DocumentOverlay =
+type DocumentOverlay =
   | { type: 'comments'; blockId: string }
   | { type: 'sheetMenu'; blockId: string; sheetId: string }
+  | { type: 'renameSheet'; sheetId: string }
   | { type: 'linkMenu'; href: string }
   | { type: 'linkDialog'; href: string };
 
@@ -32,6 +34,7 @@ export type DocumentEditor = {
   focusedField: FocusedField;
   selection: SelectionState | null;
   overlay: DocumentOverlay | null;
+  setPageWidth(width: number): void;
   handleMessage(data: string): void;
   flushEdits(): void;
   runCommand(command: EditorCommand): void;
@@ -62,16 +65,17 @@ export function useDocumentEditor(threadId: string, target?: ThreadTarget): Docu
   const [focusedField, setFocusedField] = useState<FocusedField>(null);
   const [selection, setSelection] = useState<SelectionState | null>(null);
   const [overlay, setOverlay] = useState<DocumentOverlay | null>(null);
+  const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
+  const previews = useEmbedPreviews(threadId, canEdit, pageWidth);
 
   usePostedMessage(bridge, { type: 'settings', settings });
   usePostedMessage(bridge, { type: 'title', title: item?.thread.title ?? '' });
-  usePostedMessage(bridge, { type: 'previews', previews: useEmbedPreviews(threadId, canEdit) });
+  usePostedMessage(bridge, { type: 'previews', previews });
   usePostedMessage(bridge, { type: 'markers', markers: useCommentMarkers(threadId) });
 
-  const runCommand = useCallback(
-    (command: EditorCommand) => postMessage({ type: 'command', command }),
-    [postMessage],
-  );
+  function runCommand(command: EditorCommand): void {
+    postMessage({ type: 'command', command });
+  }
 
   function resumeEditing(command: EditorCommand): void {
     runCommand(command);
@@ -128,18 +132,15 @@ export function useDocumentEditor(threadId: string, target?: ThreadTarget): Docu
 
   useRevealTarget(bridge, view, target, openComments);
   useSelectNewTitle(bridge, view, canEdit);
-  useEffect(
-    () => navigation.addListener('blur', () => runCommand({ name: 'blur' })),
-    [navigation, runCommand],
-  );
+  useAutomaticBlur(() => runCommand({ name: 'blur' }));
+
+  // The system can kill the page's process in the background. The user returns to the same block.
+  const revealLastBlock = useEffectEvent(() => {
+    if (selection?.blockId) postMessage({ type: 'reveal', blockId: selection.blockId });
+  });
   useEffect(() => {
-    // Android's back button hides the keyboard and leaves the focus in the page.
-    if (Platform.OS !== 'android') return;
-    const subscription = Keyboard.addListener('keyboardDidHide', () =>
-      runCommand({ name: 'blur' }),
-    );
-    return () => subscription.remove();
-  }, [runCommand]);
+    if (bridge.loadCount > 1) revealLastBlock();
+  }, [bridge.loadCount]);
 
   return {
     hostRef,
@@ -147,6 +148,7 @@ export function useDocumentEditor(threadId: string, target?: ThreadTarget): Docu
     focusedField: canEdit ? focusedField : null,
     selection,
     overlay,
+    setPageWidth,
     handleMessage,
     flushEdits: bridge.flushEdits,
     runCommand,

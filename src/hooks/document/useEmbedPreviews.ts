@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { CellDisplay } from '../../domain/spreadsheet';
-import { fitPreviewColumns } from '../../domain/spreadsheet/valueFitting';
+import { fitPreviewColumns, MAXIMUM_CELL_FONT_SCALE } from '../../domain/spreadsheet/valueFitting';
 import type { EmbedPreview, PreviewCell } from '../../editor/protocol';
 import { getCellPalette } from '../../styles/cellColors';
-import { useAppTheme, type AppTheme } from '../../styles/theme';
+import { sizes, useAppTheme, type AppTheme } from '../../styles/theme';
 import { useSheetPreviews } from '../spreadsheet/useSheetPreviews';
 
 /** The page's side margins and the preview's border. */
@@ -20,14 +20,19 @@ function toPreviewCell(cell: CellDisplay, { colors, dark }: AppTheme): PreviewCe
   return { text, alignment, isBold, isItalic, hasComment, hasNote, color, fill };
 }
 
-/** The values and captions of the document's spreadsheets, as the editor page draws them. */
-export function useEmbedPreviews(threadId: string, canEdit: boolean): EmbedPreview[] {
+/** The values and captions of the document's spreadsheets, for a page `pageWidth` points wide. */
+export function useEmbedPreviews(
+  threadId: string,
+  canEdit: boolean,
+  pageWidth: number,
+): EmbedPreview[] {
   const { t } = useTranslation('document');
   const theme = useAppTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_CELL_FONT_SCALE);
+  const previewWidth = Math.min(pageWidth, sizes.contentWidth) - PREVIEW_INSET;
   return Object.entries(useSheetPreviews(threadId)).map(([sheetId, preview]) => {
     const { name, rows, hiddenRowCount } = preview;
-    const columnWidths = fitPreviewColumns(rows, (width - PREVIEW_INSET) / fontScale);
+    const columnWidths = fitPreviewColumns(rows, previewWidth / fontScale);
     const hiddenColumnCount =
       preview.hiddenColumnCount + (rows[0]?.length ?? 0) - columnWidths.length;
     const captions = [

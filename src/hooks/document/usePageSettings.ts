@@ -2,15 +2,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { MAX_FONT_SCALE } from '../../components/common/Text';
 import type { PageSettings } from '../../editor/protocol';
-import { useAppTheme } from '../../styles/theme';
+import { fontScaleLimits, useAppTheme } from '../../styles/theme';
 
 /** The app's theme, text size and strings, for the editor page. */
 export function usePageSettings(isEditable: boolean): PageSettings {
   const { t } = useTranslation('document');
   const theme = useAppTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, fontScaleLimits.content);
   return useMemo(() => {
     const { elevation, ...colors } = theme.colors;
     const placeholder = t(isEditable ? 'placeholder' : 'readOnlyPlaceholder');

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSnackbar } from '../../context/SnackbarContext';
@@ -7,13 +6,8 @@ import { isLive } from '../../domain/entities';
 import type { ThreadTarget } from '../../navigation/routes';
 import type { ThreadView } from '../../sync/types';
 import { findSheetId } from '../../utils/findSheetTarget';
+import { useTargetEffect } from '../useTargetEffect';
 import type { EditorBridge } from './useEditorBridge';
-
-/** A notification can name a comment that has not reached the replica yet. */
-function isAwaited(view: ThreadView, { collection, id }: ThreadTarget): boolean {
-  const isComment = collection === 'blockComments' || collection === 'cellComments';
-  return isComment && !view.getEntity(collection, id);
-}
 
 /** Once the page has loaded, shows the block, comment or embedded cell that `target` names. */
 export function useRevealTarget(
@@ -25,10 +19,8 @@ export function useRevealTarget(
   const { t } = useTranslation('document');
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const isWaiting = useSyncExternalStore(view.subscribe, () => !target || isAwaited(view, target));
-  const isReady = bridge.loadCount > 0 && !isWaiting;
 
-  const revealTarget = useEffectEvent(({ collection, id }: ThreadTarget) => {
+  useTargetEffect(view, bridge.loadCount > 0 ? target : undefined, ({ collection, id }) => {
     const sheetId = findSheetId(view, { collection, id });
     if (sheetId) {
       navigation.navigate('EmbeddedSheet', { threadId: view.threadId, sheetId, target });
@@ -41,8 +33,4 @@ export function useRevealTarget(
       else showSnackbar({ message: t('targetDeleted') });
     }
   });
-
-  useEffect(() => {
-    if (isReady && target) revealTarget(target);
-  }, [isReady, target]);
 }

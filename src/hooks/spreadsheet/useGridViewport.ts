@@ -23,10 +23,10 @@ import {
   type GridGeometry,
   type Point,
 } from '../../domain/spreadsheet/gridGeometry';
+import { MAXIMUM_CELL_FONT_SCALE } from '../../domain/spreadsheet/valueFitting';
 import { useStableCallback } from './useStableCallback';
 
 const ROW_HEIGHT = 44;
-export const MAXIMUM_GRID_FONT_SCALE = 1.5;
 /** A wider first column is not frozen, since it would leave no room to scroll. */
 const MAXIMUM_FROZEN_FRACTION = 0.6;
 
@@ -64,15 +64,16 @@ export function useGridViewport({
   const horizontalScrollRef = useAnimatedRef<Animated.ScrollView>();
   const scroll = useRef<Point>({ x: 0, y: 0 });
   const [origin, setOrigin] = useState(FIRST_CELL);
-  const fontScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAXIMUM_GRID_FONT_SCALE);
-  const rowHeight = Math.round(ROW_HEIGHT * fontScale);
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAXIMUM_CELL_FONT_SCALE);
+  const rowHeight = Math.round(ROW_HEIGHT * scale);
 
   const allColumnOffsets = useMemo(
     () =>
-      listColumnOffsets(sheet.columns.lineCount, (index) =>
-        index === resize?.columnIndex ? resize.width : getColumnWidth(sheet, index),
-      ),
-    [sheet, resize],
+      listColumnOffsets(sheet.columns.lineCount, (index) => {
+        const width = index === resize?.columnIndex ? resize.width : getColumnWidth(sheet, index);
+        return Math.round(width * scale);
+      }),
+    [sheet, resize, scale],
   );
   const viewportRight = (allColumnOffsets[origin.columnIndex + 1] ?? 0) + extent.width;
   const { rowCount, columnCount } = growSize(
@@ -92,12 +93,13 @@ export function useGridViewport({
     () => ({
       rowCount,
       columnCount,
+      scale,
       rowHeight,
       columnOffsets: allColumnOffsets.slice(0, columnCount + 1),
       frozenRowCount,
       frozenColumnCount,
     }),
-    [rowCount, columnCount, rowHeight, allColumnOffsets, frozenRowCount, frozenColumnCount],
+    [rowCount, columnCount, scale, rowHeight, allColumnOffsets, frozenRowCount, frozenColumnCount],
   );
 
   const trackScroll = useStableCallback((offset: Partial<Point>) => {

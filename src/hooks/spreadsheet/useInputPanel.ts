@@ -5,7 +5,7 @@ export const KEYBOARD_MODES = ['numeric', 'functions', 'navigation', 'text'] as 
 export type KeyboardMode = (typeof KEYBOARD_MODES)[number];
 
 /** What is under the formula bar: a keyboard, the format panel, or the toolbar. */
-export type InputPanel = KeyboardMode | 'format' | 'toolbar';
+type InputPanel = KeyboardMode | 'format' | 'toolbar';
 
 export type InputPanelState = {
   panel: InputPanel;

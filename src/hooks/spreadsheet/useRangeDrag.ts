@@ -9,9 +9,10 @@ import { useStableCallback } from './useStableCallback';
 
 /** Within this distance of the viewport's edge, a held finger keeps extending the range. */
 const EDGE_MARGIN = 14;
+const MINIMUM_PUSH_DISTANCE = 4;
 const EDGE_INTERVAL_MS = 140;
 
-export type DragStart = {
+type DragStart = {
   /** Where the finger went down, in content coordinates. */
   point: Point;
   /** Added to the finger's position, so that a handle on a corner stays on its own cell. */
@@ -38,8 +39,9 @@ type ActiveDrag = Required<Omit<DragStart, 'point'>> & {
   timer: ReturnType<typeof setInterval>;
 };
 
-function pushPastEdge(coordinate: number, length: number): number {
-  return coordinate > length - EDGE_MARGIN ? coordinate + 2 * EDGE_MARGIN : coordinate;
+/** A drag along the edge, as from a handle that sits there, does not scroll toward it. */
+function isPushingEdge(start: number, translation: number, length: number): boolean {
+  return start + translation > length - EDGE_MARGIN && translation > MINIMUM_PUSH_DISTANCE;
 }
 
 /** Selects a range as a finger moves. The grid scrolls because it reveals the moving corner. */
@@ -58,16 +60,18 @@ export function useRangeDrag(
     const frozen = getFrozenExtent(geometry);
     const x = drag.viewportPoint.x + drag.translation.x;
     const y = drag.viewportPoint.y + drag.translation.y;
+    const isAtRight = isPushingEdge(drag.viewportPoint.x, drag.translation.x, extent.width);
+    const isAtBottom = isPushingEdge(drag.viewportPoint.y, drag.translation.y, extent.height);
     const isPastEdge =
-      x > extent.width - EDGE_MARGIN ||
-      y > extent.height - EDGE_MARGIN ||
+      isAtRight ||
+      isAtBottom ||
       (x < frozen.width && scroll.x > 0) ||
       (y < frozen.height && scroll.y > 0);
     // Past an edge each step scrolls, so the timer alone sets the pace.
     if (isPastEdge !== isTimerTick) return;
     const focus = findPosition(geometry, {
-      x: pushPastEdge(x, extent.width) + drag.offset.x + scroll.x,
-      y: pushPastEdge(y, extent.height) + drag.offset.y + scroll.y,
+      x: x + (isAtRight ? 2 * EDGE_MARGIN : 0) + drag.offset.x + scroll.x,
+      y: y + (isAtBottom ? 2 * EDGE_MARGIN : 0) + drag.offset.y + scroll.y,
     });
     if (drag.focus && isSamePosition(drag.focus, focus)) return;
     drag.focus = focus;

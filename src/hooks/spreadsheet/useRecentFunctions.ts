@@ -8,7 +8,7 @@ import { getAccountKeyPrefix } from '../../sync/storage/accountStorage';
 
 const RECENT_FUNCTION_COUNT = 12;
 
-export type RecentFunctions = {
+type RecentFunctions = {
   /** The latest first, followed by common functions. */
   functions: FunctionInfo[];
   addFunction(name: string): void;

@@ -8,9 +8,6 @@ import { createSheetOperation } from '../../domain/spreadsheet/editing/structure
 
 export type SheetTabActions = {
   addSheet(): void;
-  /** Returns the error to show, or null. */
-  validateName(sheet: SheetLayout, name: string): string | null;
-  renameSheet(sheet: SheetLayout, name: string): void;
   moveSheet(sheet: SheetLayout, step: 1 | -1): void;
   deleteSheet(sheet: SheetLayout): void;
 };
@@ -27,13 +24,6 @@ export function useSheetTabs(
     addSheet() {
       const operation = createSheetOperation(layout, (number) => t('tabs.newName', { number }));
       if (applyPlan({ operations: [operation] })) showSheet(operation.id);
-    },
-    validateName(sheet, name) {
-      const namesake = layout.findSheetByName(name);
-      return namesake && namesake.id !== sheet.id ? t('tabs.duplicateName') : null;
-    },
-    renameSheet({ id }, name) {
-      applyPlan({ operations: [{ type: 'saveSheet', id, fields: { name } }] });
     },
     moveSheet(sheet, step) {
       const index = layout.sheets.findIndex(({ id }) => id === sheet.id) + step;

@@ -31,7 +31,7 @@ import { useSheetTabs, type SheetTabActions } from './useSheetTabs';
 import { useWorkbookModel } from './useWorkbookModel';
 import type { WorkbookSnapshot } from './workbookStore';
 
-export type SpreadsheetOverlay =
+type SpreadsheetOverlay =
   | { type: 'actions' | 'functionSearch' | 'find' }
   | { type: 'sheetMenu' | 'renameSheet'; sheetId: string }
   | { type: 'comments'; cellId: string };

@@ -56,6 +56,7 @@ export default {
     menu: 'Options for {{name}}',
     openAction: 'Open',
     comment: 'Comment',
+    rename: 'Rename',
     delete: 'Delete spreadsheet',
     deleted: 'Spreadsheet deleted',
     empty: 'Tap to add data',

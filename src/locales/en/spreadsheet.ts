@@ -221,6 +221,7 @@ export default {
     unknownFunction: 'There’s no function called {{name}}. Check its spelling.',
     unknownName: 'Sheaf doesn’t know “{{name}}”. If it’s text, put it in double quotes.',
     unknownSheet: 'There’s no sheet called “{{name}}”.',
+    unstoredInformation: '{{name}} asks for something that Sheaf doesn’t keep.',
   },
   problems: {
     tooManyCells:

@@ -6,10 +6,12 @@ import { QuotedText } from '../../components/document/QuotedText';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { normalizeLink } from '../../editor/normalizeLink';
 import type { DocumentEditor } from '../../hooks/document/useDocumentEditor';
+import { useWorkbookModel } from '../../hooks/spreadsheet/useWorkbookModel';
 import { useSubmit, useThreadView } from '../../hooks/sync';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { describeBlock } from '../../utils/describeBlock';
+import { RenameSheetDialog } from '../spreadsheet/RenameSheetDialog';
 import { CommentSheet } from '../thread/CommentSheet';
 
 interface DocumentOverlaysProps {
@@ -21,6 +23,7 @@ interface DocumentOverlaysProps {
 export function DocumentOverlays({ threadId, editor }: DocumentOverlaysProps): ReactElement | null {
   const { t } = useTranslation(['document', 'comments']);
   const view = useThreadView(threadId);
+  const { model } = useWorkbookModel(threadId);
   const submit = useSubmit(threadId);
   const showSnackbar = useSnackbar();
   const openLink = useOpenLink();
@@ -67,12 +70,26 @@ export function DocumentOverlays({ threadId, editor }: DocumentOverlaysProps): R
               onPress: () => editor.openComments(overlay.blockId),
             },
             canEdit && {
+              icon: 'pencil-outline',
+              label: t('sheet.rename'),
+              onPress: () => editor.openOverlay({ type: 'renameSheet', sheetId: overlay.sheetId }),
+            },
+            canEdit && {
               icon: 'trash-can-outline',
               label: t('sheet.delete'),
               isDestructive: true,
               onPress: () => deleteEmbed(overlay.blockId),
             },
           ]}
+        />
+      );
+    case 'renameSheet':
+      return (
+        <RenameSheetDialog
+          layout={model.getLayout()}
+          sheetId={overlay.sheetId}
+          onSubmit={submit}
+          onClose={closeOverlay}
         />
       );
     case 'linkMenu':

@@ -18,8 +18,8 @@ export function FindBar({ spreadsheet }: { spreadsheet: Spreadsheet }): ReactEle
     embeddedSheetId,
     goToCell,
   );
-  const close = (): void => setOverlay(null);
-  useAndroidBack(close);
+  const closeFind = (): void => setOverlay(null);
+  useAndroidBack(closeFind);
 
   function describeMatches(): string {
     if (matchCount === null) return t('find.searching');
@@ -54,7 +54,7 @@ export function FindBar({ spreadsheet }: { spreadsheet: Spreadsheet }): ReactEle
           blurOnSubmit={false}
           onChangeText={setQuery}
           onSubmitEditing={() => stepMatch(1)}
-          onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && close()}
+          onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && closeFind()}
           trailing={matchStatus}
         />
       </View>
@@ -70,7 +70,7 @@ export function FindBar({ spreadsheet }: { spreadsheet: Spreadsheet }): ReactEle
         isDisabled={!matchCount}
         onPress={() => stepMatch(1)}
       />
-      <IconButton icon="close" label={t('find.close')} onPress={close} />
+      <IconButton icon="close" label={t('find.close')} onPress={closeFind} />
     </View>
   );
 }

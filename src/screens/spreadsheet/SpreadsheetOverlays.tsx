@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, PromptDialog } from '../../components/common';
+import { ActionSheet } from '../../components/common';
 import { CellActionsSheet } from '../../components/spreadsheet/CellActionsSheet';
 import { CellNote } from '../../components/spreadsheet/CellNote';
 import { FunctionSearchSheet } from '../../components/spreadsheet/keyboard/FunctionSearchSheet';
-import { LIMITS } from '../../domain/limits';
 import {
   formatCellLabel,
   getSheetOrThrow,
@@ -18,6 +17,7 @@ import { createExcerpt } from '../../domain/text';
 import type { FunctionInfo } from '../../formula';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
 import { CommentSheet } from '../thread/CommentSheet';
+import { RenameSheetDialog } from './RenameSheetDialog';
 
 const TITLE_VALUE_LENGTH = 32;
 
@@ -58,9 +58,8 @@ function CellCommentSheet({
 function SheetMenu({
   spreadsheet,
   sheetId,
-  isRenaming,
   onClose,
-}: OverlayProps & { sheetId: string; isRenaming: boolean }): ReactElement | null {
+}: OverlayProps & { sheetId: string }): ReactElement | null {
   const { t } = useTranslation('spreadsheet');
   const { editor, tabs, setOverlay } = spreadsheet;
   const { sheets } = editor.state.layout;
@@ -68,19 +67,6 @@ function SheetMenu({
   const sheet = sheets[index];
   if (!sheet) return null;
 
-  if (isRenaming) {
-    return (
-      <PromptDialog
-        title={t('tabs.rename')}
-        label={t('tabs.name')}
-        initialValue={sheet.name}
-        lengthLimit={LIMITS.sheetNameLength}
-        validate={(name) => tabs.validateName(sheet, name)}
-        onSubmit={(name) => tabs.renameSheet(sheet, name)}
-        onClose={onClose}
-      />
-    );
-  }
   return (
     <ActionSheet
       title={sheet.name}
@@ -131,12 +117,13 @@ export function SpreadsheetOverlays({
         <CellCommentSheet spreadsheet={spreadsheet} cellId={overlay.cellId} onClose={onClose} />
       );
     case 'sheetMenu':
+      return <SheetMenu spreadsheet={spreadsheet} sheetId={overlay.sheetId} onClose={onClose} />;
     case 'renameSheet':
       return (
-        <SheetMenu
-          spreadsheet={spreadsheet}
+        <RenameSheetDialog
+          layout={layout}
           sheetId={overlay.sheetId}
-          isRenaming={overlay.type === 'renameSheet'}
+          onSubmit={(operations) => spreadsheet.operations.applyPlan({ operations })}
           onClose={onClose}
         />
       );

@@ -15,7 +15,7 @@ interface CommentComposerProps {
   onEditEnd: () => void;
 }
 
-/** Writes a new comment, which is kept as a draft until it is sent, or edits `editedComment`. */
+/** Writes a new comment, or edits `editedComment`. Either text is a draft until it is sent. */
 export function CommentComposer({
   target,
   members,
@@ -24,26 +24,38 @@ export function CommentComposer({
 }: CommentComposerProps): ReactElement {
   const { t } = useTranslation('comments');
   const { addComment, editComment } = useComments(target);
-  const [draft, setDraft] = useDraft(target.threadId, `comment-${target.targetId}`);
-  const [editedBody, setEditedBody] = useState(editedComment?.body ?? '');
+  const [draft, setDraft] = useDraft(
+    target.threadId,
+    `comment-${editedComment?.id ?? target.targetId}`,
+  );
+  const [text, setText] = useState(draft || (editedComment?.body ?? ''));
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setDraft(newText);
+  }
+
+  function discardText(): void {
+    changeText('');
+    onEditEnd();
+  }
 
   function submitBody(body: string, mentionIds: string[]): void {
-    if (editedComment) {
-      if (editComment(editedComment.id, body, mentionIds)) onEditEnd();
-    } else if (addComment(body, mentionIds)) {
-      setDraft('');
-    }
+    const isQueued = editedComment
+      ? editComment(editedComment.id, body, mentionIds)
+      : addComment(body, mentionIds);
+    if (isQueued) discardText();
   }
 
   return (
     <MentionComposer
-      value={editedComment ? editedBody : draft}
-      onChangeText={editedComment ? setEditedBody : setDraft}
+      value={text}
+      onChangeText={changeText}
       members={members}
       placeholder={t('placeholder')}
       maximumLength={LIMITS.commentLength}
       editingLabel={editedComment ? t('editing') : undefined}
-      onCancelEditing={onEditEnd}
+      onCancelEditing={discardText}
       onSubmit={submitBody}
     />
   );

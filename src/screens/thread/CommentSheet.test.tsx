@@ -82,10 +82,22 @@ it('offers editing and deleting to the author only', async () => {
   expect(screen.queryByRole('button', { name: 'Comment options' })).toBeNull();
 });
 
-it("edits the author's comment", async () => {
-  const { view } = await openComments();
+async function startEditing() {
   await pressAndFlush(screen.getByRole('button', { name: 'Comment options' }));
   await pressAndFlush(await screen.findByText('Edit'));
+}
+
+it('keeps an unfinished edit of a comment as a draft', async () => {
+  const { device, view } = await openComments();
+  await startEditing();
+  fireEvent.changeText(screen.getByPlaceholderText('Add a comment'), 'Too sh');
+
+  expect(device.client.getDraft(view.threadId, 'comment-c0')).toBe('Too sh');
+});
+
+it("edits the author's comment", async () => {
+  const { view } = await openComments();
+  await startEditing();
   await sendComment('Too short?', 'Save changes');
 
   expect(view.getEntity('blockComments', 'c0')?.body).toBe('Too short?');

@@ -76,7 +76,7 @@ export function CommentSheet({
         onClose={onClose}
         footer={
           <CommentComposer
-            key={editedComment?.id}
+            key={editedComment?.id ?? target.targetId}
             target={target}
             members={members.filter((member) => isActiveMember(member) && member.userId !== userId)}
             editedComment={editedComment}

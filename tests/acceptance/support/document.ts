@@ -31,7 +31,7 @@ export async function createSharedDocument(
 }
 
 /** Taps the one-line block that contains `text`, past the end of its text. */
-export async function placeCaretAfter(page: Page, text: string) {
+export async function setCaretAfter(page: Page, text: string) {
   const block = getEditor(page).locator(BLOCK_SELECTOR, { hasText: text });
   await block.tap({ position: { x: 270, y: 12 } });
   await expect(page.getByRole('toolbar', { name: 'Formatting' })).toBeVisible();

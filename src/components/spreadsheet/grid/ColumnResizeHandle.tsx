@@ -30,17 +30,17 @@ export function ColumnResizeHandle(props: ColumnResizeHandleProps): ReactElement
   const { scene, columnIndex, firstColumnIndex, onPreview, onResize } = props;
   const { geometry, sheet, styles } = scene;
   const { t } = useTranslation('spreadsheet');
-  const distance = useRef(0);
+  const widthChange = useRef(0);
   const getResize = (change: number): ColumnResize => ({
     columnIndex,
     width: clampColumnWidth(getColumnWidth(sheet, columnIndex) + change),
   });
 
   const onMove = useStableCallback(({ x }: Point) => {
-    distance.current = x;
-    onPreview(getResize(x));
+    widthChange.current = x / geometry.scale;
+    onPreview(getResize(widthChange.current));
   });
-  const onEnd = useStableCallback(() => onResize(getResize(distance.current)));
+  const onEnd = useStableCallback(() => onResize(getResize(widthChange.current)));
   const gesture = useMemo(
     () => createDragGesture({ onMove, onEnd }).minDistance(2),
     [onMove, onEnd],

@@ -2,10 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, Text, View, type GestureResponderEvent, type TextStyle } from 'react-native';
 
 import { formatCellLabel, type CellDisplay, type GridPosition } from '../../../domain/spreadsheet';
-import { getValueFontSize } from '../../../domain/spreadsheet/valueFitting';
-import { MAXIMUM_GRID_FONT_SCALE } from '../../../hooks/spreadsheet/useGridViewport';
+import {
+  CELL_PADDING,
+  getValueFontSize,
+  MAXIMUM_CELL_FONT_SCALE,
+} from '../../../domain/spreadsheet/valueFitting';
 import { i18n } from '../../../locales';
-import { CELL_PADDING, type GridStyles } from './gridStyles';
+import type { GridStyles } from './gridStyles';
 
 const LONG_PRESS_DELAY_MS = 400;
 /** More than the widest cell shows. Laying out the rest of a long text would only cost time. */
@@ -21,6 +24,7 @@ export type CellHandlers = {
 type GridCellProps = CellDisplay &
   GridPosition & {
     width: number;
+    scale: number;
     /** The width of the empty cells to the right that long text may cover. */
     overflowWidth: number;
     isActive: boolean;
@@ -78,14 +82,16 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactEleme
       {text !== '' && (
         <Text
           numberOfLines={1}
-          maxFontSizeMultiplier={MAXIMUM_GRID_FONT_SCALE}
+          maxFontSizeMultiplier={MAXIMUM_CELL_FONT_SCALE}
           style={[
             styles.text,
             styles[props.alignment],
             getFontStyle(props),
             textColor && styles.textColors[textColor],
             kind !== 'text' && kind !== 'empty' && styles[kind],
-            kind === 'value' && { fontSize: getValueFontSize(text, width - TEXT_INSET) },
+            kind === 'value' && {
+              fontSize: getValueFontSize(text, (width - TEXT_INSET) / props.scale),
+            },
             overflowWidth > 0 && [
               styles.overflowingText,
               { width: width + overflowWidth - 2 * CELL_PADDING },

@@ -36,7 +36,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement 
 
   function getOverflowWidth(columnIndex: number, { kind, alignment, text }: CellDisplay): number {
     if (kind !== 'text' || alignment !== 'left') return 0;
-    const textEnd = getOffset(columnIndex) + text.length * WIDEST_CHARACTER_WIDTH;
+    const textEnd = getOffset(columnIndex) + text.length * WIDEST_CHARACTER_WIDTH * geometry.scale;
     let nextIndex = columnIndex + 1;
     while (
       nextIndex <= lastColumnIndex &&
@@ -64,6 +64,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps): ReactElement 
             rowIndex={rowIndex}
             columnIndex={columnIndex}
             width={getOffset(columnIndex + 1) - getOffset(columnIndex)}
+            scale={geometry.scale}
             overflowWidth={getOverflowWidth(columnIndex, display)}
             isActive={columnIndex === props.activeColumnIndex}
             handlers={handlers}

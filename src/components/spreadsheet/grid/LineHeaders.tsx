@@ -10,7 +10,7 @@ import { hasShiftKey } from './GridCell';
 import type { GridScene } from './gridScene';
 import { COLUMN_HEADER_HEIGHT, ROW_HEADER_WIDTH, type GridStyles } from './gridStyles';
 
-export type HeaderPressHandler = (axis: AxisName, index: number, isExtending: boolean) => void;
+type HeaderPressHandler = (axis: AxisName, index: number, isExtending: boolean) => void;
 
 type LineHeaderProps = {
   axis: AxisName;

@@ -4,26 +4,23 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import type { AxisName } from '../../../domain/sheetAxis';
-import {
-  countCells,
-  type GridPosition,
-  type GridRange,
-  type SheetLayout,
-} from '../../../domain/spreadsheet';
+import { countCells, type GridPosition, type SheetLayout } from '../../../domain/spreadsheet';
 import { FIRST_CELL } from '../../../domain/spreadsheet/editor/editorState';
 import { selectCell, type Selection } from '../../../domain/spreadsheet/editor/selection';
 import {
   findFirstVisible,
-  getFrozenExtent,
+  getPaneRanges,
   type Extent,
+  type PaneKind,
 } from '../../../domain/spreadsheet/gridGeometry';
 import { useGridViewport, type ColumnResize } from '../../../hooks/spreadsheet/useGridViewport';
 import { useRangeDrag } from '../../../hooks/spreadsheet/useRangeDrag';
 import { useStableCallback } from '../../../hooks/spreadsheet/useStableCallback';
 import type { WorkbookSnapshot } from '../../../hooks/spreadsheet/workbookStore';
-import { useStyles } from '../../../styles/theme';
+import { useAppTheme } from '../../../styles/theme';
 import { ColumnResizeHandle } from './ColumnResizeHandle';
 import { ColumnStrip } from './ColumnStrip';
+import { FreezeLines } from './FreezeLines';
 import { GridPane } from './GridPane';
 import type { GridMarks, GridScene } from './gridScene';
 import { COLUMN_HEADER_HEIGHT, createGridStyles, ROW_HEADER_WIDTH } from './gridStyles';
@@ -50,7 +47,8 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
   const { workbook, sheet, marks, navigationCount, onSelect, onColumnResize } = props;
   const { selection } = marks;
   const { t } = useTranslation('spreadsheet');
-  const styles = useStyles(createGridStyles);
+  const theme = useAppTheme();
+  const styles = useMemo(() => createGridStyles(theme), [theme]);
   const windowExtent = useWindowDimensions();
   const [measuredExtent, setMeasuredExtent] = useState<Extent | null>(null);
   const [resize, setResize] = useState<ColumnResize | null>(null);
@@ -102,41 +100,23 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
   });
 
   const scene: GridScene = { workbook, sheet, geometry, marks, handlers, drag, styles };
-  const frozen = getFrozenExtent(geometry);
 
-  function getPaneProps(
-    isRowFrozen: boolean,
-    isColumnFrozen: boolean,
-  ): { scene: GridScene; range: GridRange; mountedRange: GridRange } {
-    const { frozenRowCount, frozenColumnCount, rowCount, columnCount } = geometry;
-    const frozenLines = {
-      ...(isRowFrozen && { top: 0, bottom: frozenRowCount - 1 }),
-      ...(isColumnFrozen && { left: 0, right: frozenColumnCount - 1 }),
-    };
-    const range = {
-      top: frozenRowCount,
-      left: frozenColumnCount,
-      bottom: rowCount - 1,
-      right: columnCount - 1,
-    };
-    return {
-      scene,
-      range: { ...range, ...frozenLines },
-      mountedRange: { ...mountedRange, ...frozenLines },
-    };
+  function renderPane(kind: PaneKind): ReactElement | false {
+    const ranges = getPaneRanges(geometry, mountedRange, kind);
+    return countCells(ranges.range) > 0 && <GridPane scene={scene} {...ranges} />;
   }
 
-  function renderPane(isRowFrozen: boolean, isColumnFrozen: boolean): ReactElement | false {
-    const paneProps = getPaneProps(isRowFrozen, isColumnFrozen);
-    return countCells(paneProps.range) > 0 && <GridPane {...paneProps} />;
+  function renderRowHeaders(kind: PaneKind): ReactElement {
+    const ranges = getPaneRanges(geometry, mountedRange, kind);
+    return <LineHeaders scene={scene} {...ranges} axis="rows" onPress={selectLine} />;
   }
 
-  function renderColumnHeaders(isFrozen: boolean): ReactElement {
-    const paneProps = getPaneProps(false, isFrozen);
-    const { left, right } = paneProps.range;
+  function renderColumnHeaders(kind: PaneKind): ReactElement {
+    const ranges = getPaneRanges(geometry, mountedRange, kind);
+    const { left, right } = ranges.range;
     const columnIndex = selection?.kind === 'columns' ? selection.focus.columnIndex : -1;
     return (
-      <LineHeaders {...paneProps} axis="columns" onPress={selectLine}>
+      <LineHeaders scene={scene} {...ranges} axis="columns" onPress={selectLine}>
         {onColumnResize && columnIndex >= left && columnIndex <= right && (
           <ColumnResizeHandle
             scene={scene}
@@ -171,15 +151,15 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
               onPress={() => onSelect({ ...(selection ?? selectCell(FIRST_CELL)), kind: 'sheet' })}
               style={[styles.header, layoutStyles.corner]}
             />
-            {renderColumnHeaders(true)}
+            {renderColumnHeaders({ isColumnFrozen: true })}
           </View>
           <View style={layoutStyles.row}>
-            <LineHeaders {...getPaneProps(true, false)} axis="rows" onPress={selectLine} />
-            {renderPane(true, true)}
+            {renderRowHeaders({ isRowFrozen: true })}
+            {renderPane({ isRowFrozen: true, isColumnFrozen: true })}
           </View>
         </View>
-        <ColumnStrip viewport={viewport} headers={renderColumnHeaders(false)}>
-          {renderPane(true, false)}
+        <ColumnStrip viewport={viewport} headers={renderColumnHeaders({})}>
+          {renderPane({ isRowFrozen: true })}
         </ColumnStrip>
       </View>
       <Animated.ScrollView
@@ -190,8 +170,8 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
         onScroll={({ nativeEvent }) => trackScroll({ y: nativeEvent.contentOffset.y })}
         contentContainerStyle={layoutStyles.row}
       >
-        <LineHeaders {...getPaneProps(false, false)} axis="rows" onPress={selectLine} />
-        {renderPane(false, true)}
+        {renderRowHeaders({})}
+        {renderPane({ isColumnFrozen: true })}
         <Animated.ScrollView
           ref={horizontalScrollRef}
           testID="grid-columns"
@@ -203,27 +183,10 @@ export function SheetGrid(props: SheetGridProps): ReactElement {
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => trackScroll({ x: nativeEvent.contentOffset.x })}
         >
-          {renderPane(false, false)}
+          {renderPane({})}
         </Animated.ScrollView>
       </Animated.ScrollView>
-      {frozen.height > 0 && (
-        <View
-          style={[
-            styles.freezeLine,
-            layoutStyles.rowFreezeLine,
-            { top: COLUMN_HEADER_HEIGHT + frozen.height - 1 },
-          ]}
-        />
-      )}
-      {frozen.width > 0 && (
-        <View
-          style={[
-            styles.freezeLine,
-            layoutStyles.columnFreezeLine,
-            { left: ROW_HEADER_WIDTH + frozen.width - 1 },
-          ]}
-        />
-      )}
+      <FreezeLines scene={scene} />
     </View>
   );
 }
@@ -232,6 +195,4 @@ const layoutStyles = StyleSheet.create({
   grid: { flex: 1, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   corner: { position: 'relative', width: ROW_HEADER_WIDTH, height: COLUMN_HEADER_HEIGHT },
-  rowFreezeLine: { left: 0, right: 0, height: 1.5 },
-  columnFreezeLine: { top: 0, bottom: 0, width: 1.5 },
 });

@@ -1,13 +1,12 @@
 import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { CELL_COLORS, type CellColor } from '../../../domain/fields';
-import { CELL_FONT_SIZE } from '../../../domain/spreadsheet/valueFitting';
+import { CELL_FONT_SIZE, CELL_PADDING } from '../../../domain/spreadsheet/valueFitting';
 import { getCellPalette } from '../../../styles/cellColors';
 import { defineStyles, fontFamilies, radii, sizes, type AppTheme } from '../../../styles/theme';
 
 export const ROW_HEADER_WIDTH = sizes.touchTarget;
 export const COLUMN_HEADER_HEIGHT = sizes.touchTarget;
-export const CELL_PADDING = 8;
 const MARKER_SIZE = 10;
 
 const createBaseStyles = defineStyles(({ colors }) => ({
@@ -114,6 +113,8 @@ const createBaseStyles = defineStyles(({ colors }) => ({
     opacity: 0.5,
     pointerEvents: 'none',
   },
+  rowFreezeLine: { left: 0, right: 0, height: 1.5 },
+  columnFreezeLine: { top: 0, bottom: 0, width: 1.5 },
 }));
 
 export type GridStyles = ReturnType<typeof createBaseStyles> & {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   listFunctionsByPrefix,
@@ -9,6 +9,7 @@ import {
 import { FUNCTIONS, type FunctionCategory, type FunctionInfo } from '../../../formula';
 import { defineStyles, radii, useStyles } from '../../../styles/theme';
 import { Chip } from '../../common';
+import { HorizontalScrollView } from '../HorizontalScrollView';
 import { FunctionList } from './FunctionList';
 import { KEY_GAP } from './Key';
 
@@ -60,13 +61,7 @@ export function FunctionKeys({
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="always"
-        style={styles.chipScroller}
-        contentContainerStyle={styles.chips}
-      >
+      <HorizontalScrollView style={styles.chipScroller} contentContainerStyle={styles.chips}>
         <Chip
           icon="magnify"
           label={t('functions.search')}
@@ -82,7 +77,7 @@ export function FunctionKeys({
             onPress={() => setChosenGroup(name)}
           />
         ))}
-      </ScrollView>
+      </HorizontalScrollView>
       <View style={styles.list}>
         <FunctionList key={group} functions={listFunctions()} onSelect={onSelect} />
       </View>
@@ -91,7 +86,7 @@ export function FunctionKeys({
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  chipScroller: { flexGrow: 0, marginHorizontal: -8 },
+  chipScroller: { marginHorizontal: -8 },
   chips: { gap: KEY_GAP, paddingHorizontal: 8 },
   list: {
     flex: 1,

@@ -32,7 +32,7 @@ export type KeyProps = {
   onPress(): void;
 };
 
-export function Key({
+function Key({
   label,
   symbol,
   icon,
@@ -46,7 +46,7 @@ export function Key({
   const { foreground, background } = TONES[isSelected ? 'primary' : tone];
   const repeatTimer = useRef<ReturnType<typeof setInterval>>(undefined);
 
-  const press = useStableCallback(() => {
+  const pressKey = useStableCallback(() => {
     playHaptic('selection');
     onPress();
   });
@@ -56,7 +56,7 @@ export function Key({
   function startRepeating(): void {
     stopRepeating();
     onPress();
-    repeatTimer.current = setInterval(press, REPEAT_INTERVAL_MS);
+    repeatTimer.current = setInterval(pressKey, REPEAT_INTERVAL_MS);
   }
 
   // The target includes the gap around the key, so that no touch falls between two keys.
@@ -64,7 +64,7 @@ export function Key({
     <Pressable
       aria-label={label}
       aria-selected={isSelected}
-      onPress={press}
+      onPress={pressKey}
       onLongPress={isRepeating ? startRepeating : undefined}
       onPressOut={stopRepeating}
       style={styles.target}

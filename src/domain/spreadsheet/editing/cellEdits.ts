@@ -10,8 +10,7 @@ import type { WorkbookModel } from '../workbookModel';
 /** The most cells that one action changes, since each becomes an operation in the queue. */
 export const MAXIMUM_EDITED_CELL_COUNT = 20_000;
 
-export type EditProblem =
-  'tooManyCells' | 'outsideSheet' | 'formulaTooLong' | 'textTooLong' | 'sheetFull';
+type EditProblem = 'tooManyCells' | 'outsideSheet' | 'formulaTooLong' | 'textTooLong' | 'sheetFull';
 
 /** All operations of one action, or the reason why none may be applied. */
 export type EditPlan = { operations: Operation[] } | { problem: EditProblem };

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { roundToCellPrecision } from '../numberFormats';
 import { listIndexes, type GridPosition, type GridRange } from '../range';
 import { planRangeEdit, type EditPlan, type EditTarget } from './cellEdits';
 import { getPasteRange } from './copying';
@@ -13,7 +14,7 @@ function formatClipboardCell({ model, sheetId }: EditTarget, position: GridPosit
   if (typeof value === 'string') return /^[=+\-@]./.test(value) ? `'${value}` : value;
   const isRoundedForDisplay = typeof value === 'number' && !format.numberFormat;
   if (!isRoundedForDisplay) return text;
-  return formatEditedText(String(Number(value.toPrecision(15))), null, model.locale);
+  return formatEditedText(String(roundToCellPrecision(value)), null, model.locale);
 }
 
 export function formatClipboardText(target: EditTarget, range: GridRange): string {

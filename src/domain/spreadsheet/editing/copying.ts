@@ -17,7 +17,7 @@ import {
   type EditTarget,
 } from './cellEdits';
 
-export type CopiedCell = { input: string; format: CellFormat };
+type CopiedCell = { input: string; format: CellFormat };
 
 /** Cells in A1 terms, and the position that their relative references start from. */
 export type CopiedBlock = { origin: GridPosition; rows: CopiedCell[][] };

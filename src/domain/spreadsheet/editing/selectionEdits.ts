@@ -11,6 +11,7 @@ import {
   type GridSize,
 } from '../range';
 import { getSheetSize } from '../sheetLayout';
+import { estimateCellWidth } from '../valueFitting';
 import {
   combinePlans,
   getTargetSheet,
@@ -21,9 +22,6 @@ import {
 import { findTableBody, planSort, type SortDirection } from './sorting';
 import { planColumnResize } from './structure';
 
-// An estimate for the grid's font, since text cannot be measured outside a layout pass.
-const CHARACTER_WIDTH = 8.6;
-const CELL_PADDING = 18;
 const FITTED_ROW_COUNT = 200;
 
 export type SelectionTarget = EditTarget & { selection: Selection };
@@ -96,11 +94,10 @@ export function planColumnFit(target: SelectionTarget): EditPlan {
   const rowIndexes = listIndexes(0, FITTED_ROW_COUNT - 1);
   return combinePlans(
     listIndexes(left, right).map((columnIndex) => {
-      const lengths = rowIndexes.map(
-        (rowIndex) => model.getCell(sheetId, { rowIndex, columnIndex }).text.length,
+      const widths = rowIndexes.map((rowIndex) =>
+        estimateCellWidth(model.getCell(sheetId, { rowIndex, columnIndex }).text),
       );
-      const width = Math.max(...lengths) * CHARACTER_WIDTH + CELL_PADDING;
-      return planColumnResize(target, columnIndex, width);
+      return planColumnResize(target, columnIndex, Math.max(...widths));
     }),
   );
 }

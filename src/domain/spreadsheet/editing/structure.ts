@@ -11,6 +11,7 @@ import {
   type EditPlan,
   type EditTarget,
 } from './cellEdits';
+import { listTotalExtensions } from './totalExtension';
 
 const MINIMUM_COLUMN_WIDTH = 44;
 const MAXIMUM_COLUMN_WIDTH = 480;
@@ -58,7 +59,8 @@ export function planLineInsertion(
   const beforeId = lines.getId(index);
   const insertion: Operation = { type: 'insertLines', id: sheetId, axis, lineIds, beforeId };
   const formats = axis === 'rows' ? listInheritedFormats(target, index, lineIds) : [];
-  return { operations: [insertion, ...formats.slice(0, MAXIMUM_EDITED_CELL_COUNT)] };
+  const totals = listTotalExtensions(target, { axis, index, lineIds });
+  return { operations: [insertion, ...totals, ...formats.slice(0, MAXIMUM_EDITED_CELL_COUNT)] };
 }
 
 export function listLineIds(target: EditTarget, { axis, first, last }: LineSpan): string[] {

@@ -46,6 +46,10 @@ describe('parseTypedInput', () => {
     expect(enterText('€5', 'en-US', '€#,##0.00').shown).toBe('€5.00');
   });
 
+  it('shows the cents typed into a cell of whole dollars', () => {
+    expect(enterText('$12.50', 'en-US', '$#,##0').shown).toBe('$12.50');
+  });
+
   it("uses the device's decimal comma with an English interface", () => {
     const device = {
       languageCode: 'en',

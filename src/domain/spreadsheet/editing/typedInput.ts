@@ -2,12 +2,15 @@ import { format as formatNumber, getFormatFromId, parseNumber, parseValue } from
 
 import type { CellFormat } from '../../fields';
 import {
+  countDecimals,
+  countFormatDecimals,
   createCurrencyFormat,
   createDecimalPattern,
   CURRENCY_SYMBOL,
   getDecimalSeparator,
   getNumberFormatKind,
   getShortDateFormat,
+  roundToCellPrecision,
 } from '../numberFormats';
 import { isFormula, parseLiteral, serializeInput, serializeLiteral } from '../rawInput';
 
@@ -17,20 +20,15 @@ const TRAILING_CURRENCY_PATTERN = new RegExp(`^(.*\\S)\\s?(${CURRENCY_SYMBOL})$`
 const IDENTIFIER_PATTERN = /^(?:0\d+|\+\d{7,}|\d{16,}|\d+-\d+)$/;
 /** No number or date is longer, so longer text skips the parsers. */
 const MAXIMUM_VALUE_LENGTH = 64;
-const SIGNIFICANT_DIGIT_COUNT = 15;
 
 type TypedNumber = { value: number; numberFormat?: string; currencySymbol?: string };
 
-export type TypedInput = {
+type TypedInput = {
   /** Raw input, with a formula still in A1 notation. */
   input: string;
   /** Set when the text implies a format that the cell does not have. */
   numberFormat?: string;
 };
-
-function countDecimals(value: number): number {
-  return String(Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))).split('.')[1]?.length ?? 0;
-}
 
 /** Also accepts a decimal point in a decimal-comma locale, where "1.5" would read as 1 May. */
 function parseAmount(text: string, locale: string): number | undefined {
@@ -68,6 +66,12 @@ function parseTypedNumber(text: string, locale: string): TypedNumber | undefined
   return { value: parsed.value, numberFormat };
 }
 
+/** "$12.50" in a cell that shows whole dollars would otherwise read "$13". */
+function showsTypedDecimals(numberFormat: string, { value, currencySymbol }: TypedNumber): boolean {
+  if (currencySymbol === undefined) return true;
+  return countFormatDecimals(numberFormat) >= Math.min(countDecimals(value), 2);
+}
+
 /** Reads `text` as the user of `locale` means it, in a cell that has `numberFormat`. */
 export function parseTypedInput(
   text: string,
@@ -84,12 +88,15 @@ export function parseTypedInput(
   const typed = parseTypedNumber(trimmedText, locale);
   if (!typed || !Number.isFinite(typed.value)) return { input: serializeInput(text) };
   if (typed.numberFormat === undefined) {
-    const value = kind === 'percent' ? Number((typed.value / 100).toPrecision(15)) : typed.value;
+    const value = kind === 'percent' ? roundToCellPrecision(typed.value / 100) : typed.value;
     return { input: serializeLiteral(value) };
   }
   const input = serializeLiteral(typed.value);
-  const hasSameCurrency = numberFormat?.includes(typed.currencySymbol ?? '');
-  const keepsFormat = kind === getNumberFormatKind(typed.numberFormat) && hasSameCurrency;
+  const keepsFormat =
+    numberFormat &&
+    kind === getNumberFormatKind(typed.numberFormat) &&
+    numberFormat.includes(typed.currencySymbol ?? '') &&
+    showsTypedDecimals(numberFormat, typed);
   return keepsFormat ? { input } : { input, numberFormat: typed.numberFormat };
 }
 
@@ -102,7 +109,7 @@ function formatEditedNumber(
     String(number).replace('.', getDecimalSeparator(locale));
   const kind = getNumberFormatKind(numberFormat);
   if (kind === 'percent') {
-    return `${localize(Number((value * 100).toPrecision(SIGNIFICANT_DIGIT_COUNT)))}%`;
+    return `${localize(roundToCellPrecision(value * 100))}%`;
   }
   if ((kind !== 'date' && kind !== 'time') || value < 0) return localize(value);
   const timeFormat = Math.round(value * 86_400) % 60 === 0 ? 'h:mm' : 'h:mm:ss';

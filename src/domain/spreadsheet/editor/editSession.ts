@@ -1,7 +1,7 @@
 import type { CellFields, CellFormat } from '../../fields';
 import { findLengthProblem, type EditPlan } from '../editing/cellEdits';
 import { formatEditedText, parseTypedInput } from '../editing/typedInput';
-import { createNumberFormat, getNumberFormatKind } from '../numberFormats';
+import { addMinorUnits, createNumberFormat, getNumberFormatKind } from '../numberFormats';
 import type { GridPosition } from '../range';
 import { isFormula } from '../rawInput';
 import {
@@ -115,7 +115,8 @@ function inferNumberFormat(formula: string, sheetId: string, model: WorkbookMode
   const currencyFormats = listCurrencyFormats(formula);
   // An amount divided by an amount is a ratio.
   const isRatio = currencyFormats.length > listCurrencyFormats(dividend).length;
-  return isRatio ? null : (currencyFormats[0] ?? null);
+  const [currencyFormat] = currencyFormats;
+  return currencyFormat && !isRatio ? addMinorUnits(currencyFormat) : null;
 }
 
 export function planCommit(session: EditSession, model: WorkbookModel): EditPlan {

@@ -8,7 +8,7 @@ import type { WorkbookLayout } from '../sheetLayout';
 /** An opening bracket that is not closed yet. `functionName` is null for a group or an array. */
 type OpenBracket = { closer: string; functionName: string | null; argumentIndex: number };
 
-export type FunctionCall = { functionName: string; argumentIndex: number };
+type FunctionCall = { functionName: string; argumentIndex: number };
 
 export type ReferenceHighlight = {
   start: number;

@@ -8,8 +8,7 @@ export type KeyPress = { key: string; hasShift?: boolean; hasCommand?: boolean; 
 
 export type Shortcut = 'undo' | 'redo' | 'bold' | 'italic' | 'selectAll';
 
-export type KeyBinding =
-  { command: EditorCommand } | { action: ActionName } | { shortcut: Shortcut };
+type KeyBinding = { command: EditorCommand } | { action: ActionName } | { shortcut: Shortcut };
 
 const ARROW_DIRECTIONS: Record<string, Direction | undefined> = {
   ArrowUp: 'up',

@@ -90,6 +90,12 @@ describe('typing', () => {
     expect(editor.getCell('C1').text).toBe(text);
   });
 
+  it('shows the cents of an amount that is calculated from whole euros', () => {
+    const editor = createTestEditor([[1.5, { input: 3, format: { numberFormat: '"€"#,##0' } }]]);
+    editor.run(select('C1'), type('=A1*B1'), COMMIT);
+    expect(editor.getCell('C1').text).toBe('€4.50');
+  });
+
   it('completes a typed function name', () => {
     const editor = createTestEditor();
     editor.run(type('=1+av'), {

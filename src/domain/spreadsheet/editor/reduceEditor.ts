@@ -29,7 +29,7 @@ import {
 } from './selection';
 
 /** `state` applies only if `plan` is absent or is accepted, so that a refusal loses no text. */
-export type EditorTransition = { state: EditorState; plan?: EditPlan };
+type EditorTransition = { state: EditorState; plan?: EditPlan };
 
 type MoveCommand = Extract<NavigationCommand, { type: 'move' }>;
 

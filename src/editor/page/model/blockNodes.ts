@@ -18,7 +18,7 @@ import { getFormat, pickFormat, TEXT_BLOCK } from './textBlock';
 
 const HARD_BREAK = 'hardBreak';
 
-export type NodeFields = Omit<BlockFields, 'order'>;
+type NodeFields = Omit<BlockFields, 'order'>;
 
 export function getBlockId(node: Node): string {
   return node.attrs.id;

@@ -40,11 +40,11 @@ h3 {
 }
 
 h1 {
-  font-size: 1.375rem;
+  font-size: calc(1rem + 6px);
 }
 
 h2 {
-  font-size: 1.1875rem;
+  font-size: calc(1rem + 3px);
 }
 
 h3 {

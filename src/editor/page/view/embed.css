@@ -5,7 +5,7 @@
   overflow: hidden;
   border: 1px solid var(--outlineVariant);
   border-radius: 12px;
-  font-size: 0.8125rem;
+  font-size: min(0.8125rem, 13px * 1.5);
   white-space: nowrap;
   -webkit-user-select: none;
   user-select: none;
@@ -71,7 +71,7 @@
 }
 
 .embed td {
-  height: 2.25rem;
+  height: 2.77em;
   padding: 0 8px;
   overflow: hidden;
   border-top: 1px solid var(--outlineVariant);
@@ -95,6 +95,6 @@
   padding: 7px 12px;
   border-top: 1px solid var(--outlineVariant);
   color: var(--onSurfaceVariant);
-  font-size: 0.75rem;
+  font-size: 0.923em;
   white-space: normal;
 }

@@ -2,7 +2,7 @@ import { LIMITS } from '../../../domain/limits';
 import type { PageMessage, PageSettings } from '../../protocol';
 import { createElement } from './elements';
 
-export type TitleField = {
+type TitleField = {
   element: HTMLElement;
   setTitle(title: string): void;
   selectText(): void;
