@@ -38,6 +38,22 @@ it('keeps the text of every task that one batch deletes', async () => {
   ]);
 });
 
+it('keeps the notes that one batch replaces in one entry', async () => {
+  const sheet: Operation = { type: 'saveSheet', id: 's', fields: { name: 'Costs', order: 1 } };
+  const saveNotes = (note: string) =>
+    ['s-A1', 's-A2'].map((id): Operation => ({ type: 'saveCell', id, fields: { note } }));
+
+  const entries = await listEntriesAfter(
+    [[sheet, ...saveNotes('Old')], saveNotes('New')],
+    'noteChanged',
+  );
+
+  expect(entries.map(({ lostValues }) => lostValues.map(({ value }) => value))).toEqual([
+    [],
+    ['Old', 'Old'],
+  ]);
+});
+
 it('splits deleted text over entries that each fit in a Firestore document', async () => {
   const blocks = Array.from({ length: 20 }, (_, index) =>
     addBlock(`b${index}`, 'x'.repeat(90_000)),

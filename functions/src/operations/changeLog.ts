@@ -18,7 +18,13 @@ const CONTINUING_KINDS: readonly ChangeKind[] = [
   'threadRenamed',
 ];
 /** Kinds that share an entry within one batch, such as clearing all finished tasks. */
-const BATCH_KINDS: readonly ChangeKind[] = ['checked', 'unchecked', 'deleted', 'restored'];
+const BATCH_KINDS: readonly ChangeKind[] = [
+  'checked',
+  'unchecked',
+  'deleted',
+  'restored',
+  'noteChanged',
+];
 
 /** The entry that this device's next edits may extend, without its text. */
 export type OpenGroup = Pick<ChangeLogEntry, 'id' | 'version' | 'count' | 'at'> & {
