@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { act as mockAct, configure } from '@testing-library/react-native';
 
 import './import/hideNodeBuffer';
 
@@ -47,10 +47,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The sync client's timers update screens at any moment, also between two `act` scopes of a test.
 jest.mock('../../src/sync/runtime', () => {
-  const { act } = require('@testing-library/react-native');
   const { SYSTEM_RUNTIME } = jest.requireActual('../../src/sync/runtime');
   const startTimer = (callback: () => void, delayMs: number) =>
-    SYSTEM_RUNTIME.startTimer(() => act(() => void callback()), delayMs);
+    SYSTEM_RUNTIME.startTimer(() => mockAct(() => void callback()), delayMs);
   return { SYSTEM_RUNTIME: { ...SYSTEM_RUNTIME, startTimer } };
 });
 
