@@ -1,7 +1,7 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Linking, type EmitterSubscription } from 'react-native';
-import { createSyncFixture, type TestDevice } from '../../tests/support';
+import { createSyncFixture, MAYA, type TestDevice } from '../../tests/support';
 import { createTestDependencies } from '../../tests/support/renderScreen';
 import { DependenciesContext } from '../context/DependenciesContext';
 import { SessionContext } from '../context/SessionContext';
@@ -82,6 +82,23 @@ describe('SessionRouter', () => {
       await screen.findByRole('button', { name: /^Groceries, /, selected: true }),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('Oat mi');
+  });
+
+  it('counts the unread threads on the Inbox tab while another tab is open', async () => {
+    const fixture = createSyncFixture();
+    const threadId = await fixture.createThread('chat', { editors: [MAYA] });
+    await fixture.submitAs(MAYA, threadId, [
+      { type: 'sendMessage', id: 'message1', text: 'Hello', mentionIds: [] },
+    ]);
+    const device = await fixture.startDevice();
+    jest.useFakeTimers();
+    render(<TestApp state={createSignedInState(device)} />);
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'My tasks' }));
+
+    expect(
+      await screen.findByRole('tab', { name: 'Inbox', value: { text: '1 unread' } }),
+    ).toBeOnTheScreen();
   });
 
   it('recovers from an error during rendering', async () => {

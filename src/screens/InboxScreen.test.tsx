@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import {
   ALEX,
   createSyncFixture,
@@ -60,6 +60,22 @@ describe('InboxScreen', () => {
     await renderInbox(await fixture.startDevice());
 
     expect(getRow('Design team')).toHaveAccessibleName(/1 unread, Maya: Icons are ready/);
+  });
+
+  it('opens a thread once for a double tap', async () => {
+    const fixture = createSyncFixture();
+    await fixture.createThread('chat', { title: 'Design team' });
+    const { navigation } = await renderInbox(await fixture.startDevice());
+    const row = getRow('Design team');
+
+    await act(async () => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+
+    expect(navigation.getRootState()?.routes.filter(({ name }) => name === 'Thread')).toHaveLength(
+      1,
+    );
   });
 
   it('filters by type', async () => {

@@ -46,7 +46,7 @@ it('groups the open tasks of all lists by due date, offline too', async () => {
 
 it('shows a task that is assigned while it is open', async () => {
   const { fixture, homeId } = await openMyTasks();
-  await fixture.addMember(homeId, MAYA);
+  await act(() => fixture.addMember(homeId, MAYA));
   await act(() => fixture.submitAs(MAYA, homeId, [createSaveTask('t2', { assigneeId: ALEX.id })]));
   expect(await screen.findByText('Unassigned')).toBeOnTheScreen();
 });

@@ -86,7 +86,7 @@ describe('banner', () => {
     ['comment', 'Maya commented: Lunch?'],
   ] as const)('words a notification of kind %s', async (kind, expectedText) => {
     const { pushGateway } = await renderHost();
-    act(() => pushGateway.emit(createNotification({ kind })));
+    await act(async () => pushGateway.emit(createNotification({ kind })));
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
@@ -99,7 +99,7 @@ describe('banner', () => {
 
   it('opens the target when it is pressed', async () => {
     const { pushGateway, onOpen } = await renderHost();
-    act(() => pushGateway.emit(createNotification()));
+    await act(async () => pushGateway.emit(createNotification()));
 
     fireEvent.press(screen.getByText('Maya: Lunch?'));
 
@@ -109,7 +109,7 @@ describe('banner', () => {
 
   it('is not shown for the open thread', async () => {
     const { pushGateway } = await renderHost({ openThreadId: 'thread1' });
-    act(() => pushGateway.emit(createNotification()));
+    await act(async () => pushGateway.emit(createNotification()));
     expect(screen.queryByText('Maya: Lunch?')).toBeNull();
   });
 });

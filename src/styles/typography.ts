@@ -16,7 +16,9 @@ export type FontWeight = keyof typeof fontFamilies;
 /** The values of `maxFontSizeMultiplier`, for the system's text size setting. */
 export const fontScaleLimits = {
   content: 2,
-  /** Headings, and bars that do not scroll and share the screen with the keyboard. */
+  /** Keeps a title larger than the body under it, and its words on one line each. */
+  title: 1.7,
+  /** Screen titles, and bars that do not scroll and share the screen with the keyboard. */
   chrome: 1.4,
 } as const;
 

@@ -10,6 +10,8 @@ import {
 const now = new Date(2027, 0, 15, 0, 30).getTime();
 const MINUTE_MS = 60_000;
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('formatActivityTime', () => {
   it('shows the time for today', () => {
     expect(formatActivityTime(now - MINUTE_MS, now)).toBe(formatTime(now - MINUTE_MS));
@@ -40,6 +42,16 @@ describe('formatCalendarDate', () => {
     expect(formatCalendarDate('2027-07-20', now)).toBe(
       formatDay(new Date(2027, 6, 20).getTime(), now),
     );
+  });
+
+  it('constructs another formatter after the device changes its time zone', () => {
+    formatCalendarDate('2027-07-20', now);
+    const constructFormatter = jest.spyOn(Intl, 'DateTimeFormat');
+    jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-765);
+
+    formatCalendarDate('2027-07-20', now);
+
+    expect(constructFormatter).toHaveBeenCalledTimes(1);
   });
 
   it('names the adjacent days', () => {

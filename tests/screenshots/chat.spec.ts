@@ -5,7 +5,6 @@ import {
   captureScreen,
   createAccount,
   createThread,
-  createUniqueEmail,
   expect,
   getThreadPath,
   goOffline,
@@ -13,7 +12,9 @@ import {
   sendMessage,
   shareThread,
   submitOperations,
+  tapButton,
   test,
+  waitForOfflineBanner,
 } from './support';
 
 test('group chat', async ({ openApp }) => {
@@ -24,6 +25,7 @@ test('group chat', async ({ openApp }) => {
   await goOffline(page);
   await input.fill('Added. Going through a tunnel');
   await page.getByRole('button', { name: 'Send' }).tap();
+  await waitForOfflineBanner(page);
   await captureScreen(page, 'chat-offline');
 
   await input.fill(
@@ -37,6 +39,18 @@ test('group chat', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Edit' }).tap();
   await input.fill('A long message. '.repeat(240));
   await captureScreen(page, 'chat-editing');
+
+  await input.fill(
+    'Added, with a link: https://example.com/a/very/long/address/that/has/no/spaces',
+  );
+  await tapButton(page, 'Save changes');
+  await input.fill('Wrong chat');
+  await tapButton(page, 'Send');
+  await longPress(page.getByTestId('message').getByText('Wrong chat'));
+  await tapButton(page, 'Delete');
+  await captureScreen(page, 'chat-delete');
+  await tapButton(page, 'Delete');
+  await captureScreen(page, 'chat-edited');
 });
 
 test('chat beside a document, an empty chat and a notification', async ({ openApp }) => {
@@ -62,38 +76,6 @@ test('chat beside a document, an empty chat and a notification', async ({ openAp
   );
   await page.getByTestId('notification-banner').waitFor();
   await captureScreen(page, 'chat-empty-notification');
-});
-
-test('Share, Members and New group chat', async ({ openApp }) => {
-  const { team, threadIds } = await seedSampleData();
-  const threadId = await createThread(team.alex, 'document', 'Spring launch plan');
-  await team.alex.call('addMember', { threadId, email: team.maya.email, role: 'editor' });
-  await team.alex.call('addMember', { threadId, email: team.ines.email, role: 'commenter' });
-  await team.alex.call('addMember', { threadId, email: createUniqueEmail('Sam'), role: 'editor' });
-  const page = await openApp(team.alex, { threadId });
-  await page.getByRole('button', { name: 'Share' }).tap();
-  await page.getByText('Invited · 1').waitFor();
-  await captureScreen(page, 'share');
-
-  await page.getByRole('textbox', { name: 'Name or email' }).fill('to');
-  await page.getByRole('button', { name: 'Add Tom Okafor' }).waitFor();
-  await captureScreen(page, 'share-search');
-  await page.getByRole('button', { name: /^Change role of Maya/ }).tap();
-  await captureScreen(page, 'share-role');
-
-  await page.goto('/');
-  await page.getByRole('button', { name: 'New', exact: true }).tap();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Group chat/ })
-    .tap();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Book club');
-  await page.getByRole('button', { name: 'Add Maya Chen' }).tap();
-  await captureScreen(page, 'new-chat');
-
-  const memberPage = await openApp(team.tom, { threadId: threadIds.launchPlan });
-  await memberPage.getByRole('button', { name: 'Members' }).tap();
-  await captureScreen(memberPage, 'members-read-only');
 });
 
 test('many unread messages, and a message opened from search', async ({ openApp }) => {

@@ -1,13 +1,17 @@
-import { captureScreen, createAccount, expect, goOffline, loadApp, test } from './support';
+import {
+  captureScreen,
+  createAccount,
+  expect,
+  goOffline,
+  loadApp,
+  stallRequests,
+  test,
+} from './support';
 
 test('screens on a device that has not loaded its data yet', async ({ openApp }) => {
   const page = await openApp(null);
-  // Chromium needs this permission to reach the emulators from a page with intercepted requests.
-  await page.context().grantPermissions(['local-network-access']);
   // Sign-in reads one document, which passes. Every query stays unanswered.
-  await page.route(/\/Listen\/channel/, async (route) => {
-    if (!route.request().postData()?.includes('structuredQuery')) await route.continue();
-  });
+  await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
   await loadApp(page, await createAccount('Alex Rivera'));
 
   async function captureScreens(state: string) {
@@ -27,5 +31,7 @@ test('screens on a device that has not loaded its data yet', async ({ openApp })
   await captureScreens('loading');
 
   await goOffline(page);
+  await page.getByRole('tab', { name: 'Inbox' }).tap();
+  await page.getByText('Your Inbox isn’t on this device yet').waitFor();
   await captureScreens('not-cached');
 });

@@ -5,7 +5,16 @@ import {
   holdDrag,
   listTaskTexts,
 } from '../acceptance/support/lists';
-import { captureScreen, createAccount, createThread, DESKTOP, expect, test } from './support';
+import {
+  captureScreen,
+  createAccount,
+  createThread,
+  DESKTOP,
+  expect,
+  goOffline,
+  test,
+  waitForOfflineBanner,
+} from './support';
 
 test('task list and My tasks', async ({ openApp }) => {
   const { team, threadIds } = await seedSampleData();
@@ -30,6 +39,11 @@ test('task list and My tasks', async ({ openApp }) => {
   await page.getByRole('tab', { name: 'My tasks' }).tap();
   await getTask(page, 'Coffee beans').waitFor();
   await captureScreen(page, 'my-tasks');
+
+  await goOffline(page);
+  await waitForOfflineBanner(page);
+  await page.getByRole('checkbox', { name: 'Coffee beans' }).tap();
+  await captureScreen(page, 'my-tasks-offline');
 
   await team.alex.call('setMemberRole', {
     threadId: threadIds.groceries,

@@ -10,7 +10,11 @@ import {
   type TextVariant,
 } from '../../styles/theme';
 
-const HEADING_VARIANTS: readonly TextVariant[] = ['screenTitle', 'title', 'header'];
+const variantScaleLimits: Partial<Record<TextVariant, number>> = {
+  screenTitle: fontScaleLimits.chrome,
+  header: fontScaleLimits.chrome,
+  title: fontScaleLimits.title,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,9 +34,7 @@ export function Text({
   const { colors } = useAppTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        fontScaleLimits[HEADING_VARIANTS.includes(variant) ? 'chrome' : 'content']
-      }
+      maxFontSizeMultiplier={variantScaleLimits[variant] ?? fontScaleLimits.content}
       {...textProps}
       style={[
         typography[variant],

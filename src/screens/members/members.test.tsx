@@ -5,8 +5,10 @@ import {
   createSyncFixture,
   MAYA,
   pressButton,
+  pressButtonAsync,
   renderScreen,
   TOM,
+  type TestDevice,
 } from '../../../tests/support';
 import type { AddMemberResponse, Invitation } from '../../domain/api';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -35,7 +37,8 @@ const getSearchField = () => screen.getByPlaceholderText('Name or email');
 
 async function pickPerson(query: string, name: string) {
   fireEvent.changeText(getSearchField(), query);
-  fireEvent.press(await screen.findByRole('button', { name: `Add ${name}` }));
+  await screen.findByRole('button', { name: `Add ${name}` });
+  await pressButtonAsync(`Add ${name}`);
 }
 
 async function createFixtureWithCollaborator() {
@@ -53,12 +56,16 @@ beforeEach(() => {
 });
 
 describe('Share', () => {
+  function renderMembers(threadId: string, device: TestDevice) {
+    const props = { route: { params: { threadId } } } as RootScreenProps<'Members'>;
+    return renderScreen(<MembersScreen {...props} />, device);
+  }
+
   async function openMembers(user = ALEX) {
     const fixture = await createFixtureWithCollaborator();
     const threadId = await fixture.createThread('document', { title: 'Plan', editors: [MAYA] });
     const device = await fixture.startDevice(user);
-    const props = { route: { params: { threadId } } } as RootScreenProps<'Members'>;
-    const { navigation } = await renderScreen(<MembersScreen {...props} />, device);
+    const { navigation } = await renderMembers(threadId, device);
     await screen.findByText('Members · 2');
     return { fixture, threadId, device, navigation };
   }
@@ -97,14 +104,14 @@ describe('Share', () => {
     addMember.mockResolvedValue({ status: 'invited' });
     await openMembers();
     fireEvent.changeText(getSearchField(), 'Sam@Example.com');
-    fireEvent(getSearchField(), 'submitEditing');
+    await act(async () => fireEvent(getSearchField(), 'submitEditing'));
     expect(await screen.findByText('Invitation sent to sam@example.com')).toBeOnTheScreen();
   });
 
   it('refuses an incomplete address without a request', async () => {
     await openMembers();
     fireEvent.changeText(getSearchField(), 'sam@');
-    fireEvent(getSearchField(), 'submitEditing');
+    await act(async () => fireEvent(getSearchField(), 'submitEditing'));
     expect(screen.getByText(/^Enter a full email address/)).toBeOnTheScreen();
     expect(addMember).not.toHaveBeenCalled();
   });
@@ -132,7 +139,7 @@ describe('Share', () => {
   it('changes a role', async () => {
     const { threadId } = await openMembers();
     pressButton('Change role of Maya Chen, Editor');
-    pressButton(/^Commenter/);
+    await pressButtonAsync(/^Commenter/);
 
     expect(await screen.findByText('Maya Chen can now only comment')).toBeOnTheScreen();
     expect(setMemberRole).toHaveBeenCalledWith(FIREBASE, threadId, MAYA.id, 'commenter');
@@ -142,7 +149,7 @@ describe('Share', () => {
     setMemberRole.mockRejectedValue(new Error('internal'));
     await openMembers();
     pressButton('Change role of Maya Chen, Editor');
-    pressButton(/^Commenter/);
+    await pressButtonAsync(/^Commenter/);
     expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
   });
 
@@ -151,7 +158,7 @@ describe('Share', () => {
     pressButton('Change role of Maya Chen, Editor');
     pressButton('Remove from this document');
     expect(removeMember).not.toHaveBeenCalled();
-    pressButton('Remove');
+    await pressButtonAsync('Remove');
 
     await screen.findByText('Maya Chen was removed');
     expect(removeMember).toHaveBeenCalledWith(FIREBASE, threadId, MAYA.id);
@@ -174,7 +181,7 @@ describe('Share', () => {
     );
     expect(screen.getByText('Joins as an editor at sign-in')).toBeOnTheScreen();
 
-    pressButton('Withdraw the invitation to sam@example.com');
+    await pressButtonAsync('Withdraw the invitation to sam@example.com');
 
     await screen.findByText('Invitation withdrawn');
     expect(withdrawInvitation).toHaveBeenCalledWith(FIREBASE, threadId, 'sam@example.com');
@@ -187,10 +194,23 @@ describe('Share', () => {
     expect(listenToInvitations).not.toHaveBeenCalled();
   });
 
+  it('says that the members need a connection when they are not on the device', async () => {
+    const fixture = createSyncFixture();
+    const threadId = await fixture.createThread('document');
+    const device = await fixture.startDevice();
+    await device.client.stop();
+    const keys = await device.storage.getAllKeys();
+    await device.storage.multiRemove(keys.filter((key) => /:(thread\.|cursors)/.test(key)));
+
+    await renderMembers(threadId, await fixture.restartDevice(device, { isConnected: false }));
+
+    expect(await screen.findByText(/^The members appear/)).toBeOnTheScreen();
+  });
+
   it('lets a member leave', async () => {
     const { threadId, navigation } = await openMembers(MAYA);
     pressButton('Leave this document');
-    pressButton('Leave');
+    await pressButtonAsync('Leave');
 
     await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Tabs'));
     expect(leaveThread).toHaveBeenCalledWith(FIREBASE, threadId);
@@ -216,7 +236,7 @@ describe('New group chat', () => {
     const { listChats, waitForThreadScreen } = await openForm();
     await pickPerson('tom', 'Tom Okafor');
     fireEvent.changeText(getSearchField(), 'sam@example.com');
-    pressButton('Create chat');
+    await pressButtonAsync('Create chat');
 
     await waitForThreadScreen();
     const threadId = listChats()[0]?.thread.id;
@@ -230,14 +250,14 @@ describe('New group chat', () => {
     addMember.mockResolvedValue({ status: 'invited' });
     await openForm();
     fireEvent.changeText(getSearchField(), 'sam@example.com');
-    pressButton('Create chat');
+    await pressButtonAsync('Create chat');
 
     expect(await screen.findByText(/^sam@example.com isn’t on Sheaf yet/)).toBeOnTheScreen();
   });
 
   it('asks for a name', async () => {
     await openForm('');
-    pressButton('Create chat');
+    await pressButtonAsync('Create chat');
     expect(await screen.findByText('Give the chat a name.')).toBeOnTheScreen();
   });
 
@@ -245,7 +265,7 @@ describe('New group chat', () => {
     const { device, listChats } = await openForm();
     await pickPerson('tom', 'Tom Okafor');
     act(() => device.client.setConnected(false));
-    pressButton('Create chat');
+    await pressButtonAsync('Create chat');
 
     expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
     expect(listChats()).toEqual([]);
@@ -255,7 +275,7 @@ describe('New group chat', () => {
     addMember.mockRejectedValueOnce(new Error('internal'));
     const { listChats, waitForThreadScreen } = await openForm();
     await pickPerson('tom', 'Tom Okafor');
-    pressButton('Create chat');
+    await pressButtonAsync('Create chat');
 
     fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 

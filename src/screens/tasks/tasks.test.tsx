@@ -3,7 +3,14 @@ import { impactAsync } from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { ALEX, createSyncFixture, MAYA, pressButton, renderScreen } from '../../../tests/support';
+import {
+  ALEX,
+  createSyncFixture,
+  MAYA,
+  pressButton,
+  pressButtonAsync,
+  renderScreen,
+} from '../../../tests/support';
 import { createTaskOperations, getCheckbox, type TaskInput } from '../../../tests/support/tasks';
 import * as taskCardModule from '../../components/tasks/TaskCard';
 import { toCalendarDate } from '../../domain/tasks/dueDates';
@@ -28,12 +35,15 @@ async function openList(tasks: TaskInput[] = GROCERIES) {
     editors: [ALEX],
     operations: createTaskOperations(tasks),
   });
-  await renderScreen(<TaskListScreen threadId={threadId} />, await fixture.startDevice());
+  const device = await fixture.startDevice();
+  const { navigation } = await renderScreen(<TaskListScreen threadId={threadId} />, device);
   await screen.findByPlaceholderText('Add a task');
   const listTasks = () => sortLiveTasks(fixture.database.listEntities('tasks', threadId));
   return {
     fixture,
     threadId,
+    device,
+    navigation,
     expectTexts: (texts: string[]) =>
       waitFor(() => expect(listTasks().map(({ text }) => text)).toEqual(texts)),
     expectFirstTask: (fields: object) =>
@@ -183,6 +193,19 @@ describe('reordering and deleting', () => {
     fireEvent(screen.getByText('Eggs'), 'swipeableOpen');
     await list.expectTexts(['Milk', 'Bread']);
     pressButton('Undo');
+    await list.expectTexts(GROCERIES);
+  });
+
+  it('undoes a deletion after the list has left memory', async () => {
+    const list = await openList();
+    const { client } = list.device;
+    fireEvent(screen.getByText('Eggs'), 'swipeableOpen');
+    await list.expectTexts(['Milk', 'Bread']);
+    await act(async () => list.navigation.goBack());
+    for (const otherId of createTexts(5)) await act(() => client.readThread(otherId, () => null));
+
+    await pressButtonAsync('Undo');
+
     await list.expectTexts(GROCERIES);
   });
 

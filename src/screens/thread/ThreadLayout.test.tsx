@@ -10,8 +10,11 @@ import {
   type TestDevice,
 } from '../../../tests/support';
 import { Text } from '../../components/common';
+import type { Invitation } from '../../domain/api';
 import type { Operation } from '../../domain/operations/operation';
-import { deleteThread, leaveThread } from '../../services/members';
+import { OFFLINE_DELAY_MS } from '../../hooks/useIsOfflineSustained';
+import { deleteThread, fetchInvitations, leaveThread } from '../../services/members';
+import { RESPONSE_TIMEOUT_MS } from '../../utils/timeout';
 import { ThreadLayout } from './ThreadLayout';
 
 jest.mock('../../services/members');
@@ -52,6 +55,7 @@ function editOffline({ client }: TestDevice, threadId: string, text: string) {
 }
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.useRealTimers());
 
 describe('ThreadLayout', () => {
   it('shows pending changes until they are saved', async () => {
@@ -62,6 +66,36 @@ describe('ThreadLayout', () => {
 
     act(() => device.client.setConnected(true));
     expect(await screen.findByText('Saved · 2 members')).toBeOnTheScreen();
+  });
+
+  it('shows the offline banner only once the connection stays down', async () => {
+    const { device } = await openSharedList();
+    jest.useFakeTimers();
+
+    await act(async () => device.client.setConnected(false));
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+
+    await act(() => jest.advanceTimersByTimeAsync(OFFLINE_DELAY_MS));
+    expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
+  });
+
+  it('counts the invited people while nobody has joined', async () => {
+    jest.mocked(fetchInvitations).mockResolvedValue([{ email: 'sam@example.com' } as Invitation]);
+    const fixture = createSyncFixture();
+    const threadId = await fixture.createThread('chat');
+
+    await renderLayout(await fixture.startDevice(), threadId);
+
+    expect(await screen.findByText('1 invited')).toBeOnTheScreen();
+  });
+
+  it('gives a screen reader the title, although it is a button', async () => {
+    await openSharedList();
+
+    expect(screen.getByRole('button', { name: 'Groceries' })).toHaveProp(
+      'accessibilityHint',
+      'Rename',
+    );
   });
 
   it('marks other people’s changes as viewed', async () => {
@@ -166,5 +200,40 @@ describe('ThreadLayout', () => {
 
     expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
     expect(deleteThread).not.toHaveBeenCalled();
+  });
+});
+
+describe('leaving on a stalled connection', () => {
+  /** Confirms Leave while the thread's pending edits are stalled. Returns a function that ends the stall. */
+  async function confirmLeave() {
+    const { device } = await openSharedList(MAYA);
+    let resolveSync: () => void;
+    jest
+      .spyOn(device.client, 'waitUntilSynced')
+      .mockReturnValue(new Promise((resolve) => (resolveSync = resolve)));
+    await pressButtonAsync('More options');
+    await pressButtonAsync('Leave');
+    jest.useFakeTimers();
+    await pressButtonAsync('Leave');
+    return () => act(async () => resolveSync());
+  }
+
+  it('reports a timeout, and does not leave later', async () => {
+    const endStall = await confirmLeave();
+
+    await act(() => jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS));
+    await endStall();
+
+    expect(screen.getByText(/^This is taking too long/)).toBeOnTheScreen();
+    expect(leaveThread).not.toHaveBeenCalled();
+  });
+
+  it('does not leave after Cancel', async () => {
+    const endStall = await confirmLeave();
+
+    await pressButtonAsync('Cancel');
+    await endStall();
+
+    expect(leaveThread).not.toHaveBeenCalled();
   });
 });

@@ -5,6 +5,7 @@ import { PHONE, test as acceptanceTest } from '../../acceptance/support';
 import { installFontScaleEmulation, setFontScale } from './fontScale';
 
 export * from '../../acceptance/support';
+export * from './network';
 
 export const test = acceptanceTest.extend({ initScripts: [installFontScaleEmulation] });
 
@@ -39,6 +40,11 @@ const PHONE_VARIANTS: Variant[] = [
 /** `SCREENSHOT_VARIANTS=light-390,large-320` limits a run to those variants. */
 function isVariantSelected({ name }: Variant) {
   return process.env.SCREENSHOT_VARIANTS?.split(',').includes(name) ?? true;
+}
+
+/** Taps the topmost button with this exact name. */
+export function tapButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).last().tap();
 }
 
 async function applyVariant(page: Page, variant: Omit<Variant, 'name'>) {

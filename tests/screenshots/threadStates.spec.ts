@@ -1,0 +1,70 @@
+import { createTaskOperations } from '../acceptance/support/lists';
+import {
+  captureScreen,
+  createAccount,
+  createThread,
+  goOffline,
+  goOnline,
+  loadApp,
+  shareThread,
+  stallRequests,
+  tapButton,
+  test,
+  waitForOfflineBanner,
+} from './support';
+
+async function createSharedList() {
+  const alex = await createAccount('Alex Rivera');
+  const maya = await createAccount('Maya Chen');
+  const tasks = createTaskOperations(['Oat milk', 'Coffee beans', 'Lemons']);
+  const threadId = await createThread(maya, 'tasklist', 'Groceries', tasks);
+  await shareThread(maya, threadId, alex);
+  return { alex, maya, threadId };
+}
+
+test('a change of role, refused edits and a removal', async ({ openApp }) => {
+  const { alex, maya, threadId } = await createSharedList();
+  const page = await openApp(alex, { threadId });
+  const taskField = page.getByRole('textbox', { name: 'Add a task' });
+  await page.getByText('Lemons').waitFor();
+
+  await goOffline(page);
+  await taskField.fill('Birthday cake for Sunday');
+  await taskField.press('Enter');
+  await waitForOfflineBanner(page);
+  await captureScreen(page, 'tasks-offline');
+
+  await maya.call('setMemberRole', { threadId, userId: alex.userId, role: 'commenter' });
+  await goOnline(page);
+  await page.getByRole('button', { name: 'View' }).waitFor();
+  await captureScreen(page, 'thread-refused');
+
+  await tapButton(page, 'View');
+  await captureScreen(page, 'thread-refused-text');
+
+  await maya.call('removeMember', { threadId, userId: alex.userId });
+  await page.getByText('You no longer have access', { exact: true }).waitFor();
+  await captureScreen(page, 'thread-removed');
+});
+
+test('a thread whose content has not arrived', async ({ openApp }) => {
+  const { alex } = await createSharedList();
+  const page = await openApp(null);
+  // The Inbox arrives, but no request of the sync client that precedes a fetch is answered.
+  await stallRequests(page, /applyOperations/);
+  await loadApp(page, alex);
+  const row = page.getByRole('button', { name: /^Groceries, / });
+  await row.waitFor();
+  await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
+
+  await row.tap();
+  await captureScreen(page, 'thread-loading');
+  await tapButton(page, 'Members');
+  await captureScreen(page, 'members-loading');
+
+  await goOffline(page);
+  await page.getByText('The members appear').waitFor();
+  await captureScreen(page, 'members-not-cached');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'thread-not-cached');
+});
