@@ -105,6 +105,14 @@ describe('InboxScreen', () => {
     expect(within(getRow('Weekend shop')).getByText('Pending')).toBeOnTheScreen();
   });
 
+  it('says that a search is incomplete before the Inbox has loaded', async () => {
+    await renderInbox(await createSyncFixture().startDevice(ALEX, { isConnected: false }));
+
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Search everything'), 'milk'));
+
+    expect(await screen.findByText(/Matches appear as it arrives/)).toBeOnTheScreen();
+  });
+
   it('searches offline after a restart and opens the thread at the match', async () => {
     const fixture = createSyncFixture();
     const threadId = await fixture.createThread('tasklist', {

@@ -54,7 +54,10 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
   const isSidebar = useColumnCount() > 1;
 
   function renderContent(): ReactElement {
-    if (query.trim() !== '') return <SearchResults search={search} onOpen={openItem} />;
+    if (query.trim() !== '') {
+      const isIncomplete = !isLoaded || items.some(({ lastEvent }) => lastEvent === null);
+      return <SearchResults search={search} isIncomplete={isIncomplete} onOpen={openItem} />;
+    }
     if (items.length > 0) {
       return (
         <InboxList

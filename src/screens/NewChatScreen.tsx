@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   BottomBar,
@@ -35,6 +35,7 @@ export function NewChatScreen(): ReactElement {
   const search = usePersonSearch([user, ...chat.people].map(({ email }) => email));
   const [threadIdToOpen, setThreadIdToOpen] = useState<string | null>(null);
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+  const [nameFieldHeight, setNameFieldHeight] = useState(0);
   const isPartlyCreated = chat.error !== null && chat.threadId !== null;
   const hasInput = chat.name !== '' || chat.people.length > 0;
 
@@ -65,18 +66,21 @@ export function NewChatScreen(): ReactElement {
 
   return (
     <Screen header={<Header title={t('newChat.title')} />}>
-      <ScreenScrollView>
+      {/* On a small phone the suggestions fit above the keyboard only without the name field. */}
+      <ScreenScrollView targetOffset={search.hasQuery ? nameFieldHeight + spacing.lg : undefined}>
         <Card style={styles.form}>
-          <TextField
-            autoFocus
-            label={t('newChat.name')}
-            placeholder={t('newChat.namePlaceholder')}
-            icon="forum-outline"
-            editable={chat.threadId === null}
-            value={chat.name}
-            error={chat.nameError}
-            onChangeText={chat.setName}
-          />
+          <View onLayout={({ nativeEvent }) => setNameFieldHeight(nativeEvent.layout.height)}>
+            <TextField
+              autoFocus
+              label={t('newChat.name')}
+              placeholder={t('newChat.namePlaceholder')}
+              icon="forum-outline"
+              editable={chat.threadId === null}
+              value={chat.name}
+              error={chat.nameError}
+              onChangeText={chat.setName}
+            />
+          </View>
           <TextField
             label={t('newChat.members')}
             placeholder={t('members:searchPlaceholder')}
@@ -85,7 +89,7 @@ export function NewChatScreen(): ReactElement {
             autoCapitalize="none"
             autoCorrect={false}
             submitBehavior="submit"
-            hint={chat.people.length === 0 ? t('newChat.hint') : undefined}
+            hint={chat.people.length === 0 && !search.hasQuery ? t('newChat.hint') : undefined}
             value={search.query}
             error={search.error}
             onChangeText={search.changeQuery}

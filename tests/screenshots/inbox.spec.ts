@@ -98,6 +98,7 @@ test('Inbox', async ({ openApp }) => {
   await tapButton(page, 'Delete');
   await tapButton(page, 'Delete');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await page.getByText('2 unread').waitFor();
   await captureScreen(page, 'inbox-deleted');
 
   await goOffline(page);

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Membership } from '../../domain/entities';
 import { radii, sizes, spacing } from '../../styles/theme';
 import { Pressable, Text } from '../common';
 import { MemberAvatar } from '../members/MemberAvatar';
+
+// Under this height, the keyboard and a full composer leave less space for the list.
+const TALL_WINDOW_HEIGHT = 700;
 
 interface MentionSuggestionsProps {
   members: readonly Membership[];
@@ -14,11 +17,13 @@ interface MentionSuggestionsProps {
 
 export function MentionSuggestions({ members, onSelect }: MentionSuggestionsProps): ReactElement {
   const { t } = useTranslation('chat');
+  // Half a row shows that the list scrolls.
+  const visibleRowCount = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 2.5 : 3.5;
   return (
     <ScrollView
       aria-label={t('mentionSuggestions')}
       keyboardShouldPersistTaps="always"
-      style={styles.list}
+      style={[styles.list, { maxHeight: sizes.touchTarget * visibleRowCount }]}
     >
       {members.map((member) => (
         <Pressable
@@ -41,13 +46,7 @@ export function MentionSuggestions({ members, onSelect }: MentionSuggestionsProp
 }
 
 const styles = StyleSheet.create({
-  // Half a row shows that the list scrolls.
-  list: {
-    flexGrow: 0,
-    flexShrink: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: sizes.touchTarget * 3.5,
-  },
+  list: { flexGrow: 0 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -41,5 +41,5 @@ const createStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.primary,
   },
-  count: { fontSize: 11 },
+  count: { fontSize: 11, lineHeight: 14 },
 }));

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     gap: 20,
     padding: spacing.lg,
   },
-  text: { maxWidth: 280, gap: 6 },
+  text: { width: '100%', maxWidth: 280, gap: 6 },
   largeText: { maxWidth: 400 },
   actions: { minWidth: 220, gap: spacing.xs },
 });

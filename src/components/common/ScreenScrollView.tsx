@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import {
   Platform,
   ScrollView,
@@ -16,16 +16,26 @@ import { centeredColumn, spacing } from '../../styles/theme';
 const FOCUSED_INPUT_MARGIN = 40;
 
 interface ScreenScrollViewProps {
+  /** Scrolls to this offset whenever it changes to a number. */
+  targetOffset?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Scrolling content inside the gutter, centred at a readable width. */
-export function ScreenScrollView({ contentStyle, children }: ScreenScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  targetOffset,
+  contentStyle,
+  children,
+}: ScreenScrollViewProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
+
+  useEffect(() => {
+    if (targetOffset !== undefined) scrollViewRef.current?.scrollTo({ y: targetOffset });
+  }, [targetOffset]);
 
   // Android and browsers keep the focused input in view when the keyboard shrinks the screen.
   function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {

@@ -7,6 +7,9 @@ import { Card, Pressable, Text } from '../common';
 import { DueDatePill } from './DueDatePill';
 import { TaskCheckbox } from './TaskCheckbox';
 
+// Keeps the checkbox in view. A card that opens its task leaves the rest of the text to that.
+const MAX_LINE_COUNT = 6;
+
 interface TaskCardProps extends Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
@@ -36,6 +39,7 @@ export function TaskCard({
       <Text
         weight={task.done ? 'regular' : 'medium'}
         color={task.done ? 'onSurfaceVariant' : 'onSurface'}
+        numberOfLines={onPress ? MAX_LINE_COUNT : undefined}
         style={task.done && styles.doneText}
       >
         {task.text}

@@ -56,6 +56,7 @@ export default {
     placeholder: 'Search everything',
     noResults: 'No results for “{{query}}”',
     noResultsHint: 'Check the spelling or try fewer words.',
+    incompleteHint: 'Some of your Inbox isn’t on this device yet. Matches appear as it arrives.',
     clearFilter: 'Search all types',
     showMore: 'Show {{count}} more',
     truncated: 'Add a word to narrow down the other matches.',

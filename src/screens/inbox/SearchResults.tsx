@@ -14,10 +14,12 @@ import type { SearchResult } from '../../services/search/searchThreads';
 
 interface SearchResultsProps {
   search: SearchState;
+  /** True while the content of some searched thread has not been fetched. */
+  isIncomplete: boolean;
   onOpen: OpenThread;
 }
 
-export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElement {
+export function SearchResults({ search, isIncomplete, onOpen }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('inbox');
   const { query, filter, setQuery, setFilter } = useInboxCriteria();
   const { results, resultQuery, status } = search;
@@ -54,7 +56,7 @@ export function SearchResults({ search, onOpen }: SearchResultsProps): ReactElem
       icon="magnify"
       tone="neutral"
       title={t('search.noResults', { query: createExcerpt(query) })}
-      message={t('search.noResultsHint')}
+      message={t(isIncomplete ? 'search.incompleteHint' : 'search.noResultsHint')}
       secondaryAction={
         filter === 'all'
           ? undefined
