@@ -71,6 +71,17 @@ it('sends the page only the block that changed', async () => {
   expect(editor.patches.flatMap(({ blocks }) => blocks.map(({ id }) => id))).toEqual(['b1']);
 });
 
+it('loads a long document as its first screen, then patches with the rest', async () => {
+  const fixture = createSyncFixture();
+  const operations = listBlockOperations(Array.from({ length: 600 }, (_, index) => `${index}`));
+  const threadId = await fixture.createThread('document', { operations });
+  const editor = await openEditor(await fixture.startDevice(ALEX), threadId);
+  expect(editor.page.listBlocks()).toHaveLength(50);
+
+  editor.deliverPatches();
+  expect(editor.page.listBlocks()).toEqual(editor.listStoredBlocks());
+});
+
 it('hands typing to the queue within 300 ms', async () => {
   const { editor } = await setUpDocument();
   jest.useFakeTimers();

@@ -23,6 +23,8 @@ export type EditorSession = {
 type SessionOptions = {
   view: ThreadView;
   settings: PageSettings;
+  /** What the first screen shows besides blocks. The rest of a long document follows them. */
+  firstScreenMessages?: readonly HostMessage[];
   submit(operations: Operation[]): void;
   postMessage(message: HostMessage): void;
 };
@@ -48,9 +50,9 @@ function listEditOperations({ saves, deletions }: BlockEdit): Operation[] {
 export function listLoadMessages(
   blocks: readonly EditorBlock[],
   settings: PageSettings,
-): HostMessage[] {
+): [HostMessage, ...HostMessage[]] {
   const remainingBlocks = sortByOrder(blocks);
-  const messages: HostMessage[] = [
+  const messages: [HostMessage, ...HostMessage[]] = [
     { type: 'load', blocks: remainingBlocks.splice(0, FIRST_SCREEN_BLOCK_COUNT), settings },
   ];
   while (remainingBlocks.length > 0) {
@@ -64,6 +66,7 @@ export function listLoadMessages(
 export function openEditorSession({
   view,
   settings,
+  firstScreenMessages = [],
   submit,
   postMessage,
 }: SessionOptions): EditorSession {
@@ -117,7 +120,8 @@ export function openEditorSession({
   }
 
   const blocks = view.listEntities('blocks').filter(isLive).map(toEditorBlock);
-  for (const message of listLoadMessages(blocks, settings)) postMessage(message);
+  const [loadMessage, ...patches] = listLoadMessages(blocks, settings);
+  for (const message of [loadMessage, ...firstScreenMessages, ...patches]) postMessage(message);
   const unsubscribe = view.subscribe(handleViewChange);
 
   return {

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button } from '../components/common';
+import { Banner, Button, IconButton } from '../components/common';
 import { EditorToolbar } from '../components/document/EditorToolbar';
 import { useDependencies } from '../context/DependenciesContext';
 import { EDITOR_PAGE_HTML } from '../editor/pageHtml.generated';
 import { useDocumentEditor } from '../hooks/document/useDocumentEditor';
 import { useColumnCount } from '../hooks/useColumnCount';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { ThreadContentProps } from '../navigation/routes';
 import { DocumentOverlays } from './document/DocumentOverlays';
 import { ThreadLayout } from './thread/ThreadLayout';
@@ -20,13 +21,11 @@ export function DocumentScreen({ threadId, target }: ThreadContentProps): ReactE
 
   // An iPhone's keyboard has no key that hides it.
   const isPhone = useColumnCount() === 1;
-  const doneButton = (
-    <Button
-      key="done"
-      variant="text"
-      label={t('done')}
-      onPress={() => editor.runCommand({ name: 'blur' })}
-    />
+  const doneProps = { label: t('done'), onPress: () => editor.runCommand({ name: 'blur' }) };
+  const doneButton = useIsLargeText() ? (
+    <IconButton key="done" icon="check" color="primary" {...doneProps} />
+  ) : (
+    <Button key="done" variant="text" {...doneProps} />
   );
 
   function openLinkEditor(href: string | null): void {
@@ -39,7 +38,12 @@ export function DocumentScreen({ threadId, target }: ThreadContentProps): ReactE
     <ThreadLayout
       threadId={threadId}
       background="surface"
-      actions={isPhone && focusedField ? [doneButton] : ['share', 'history']}
+      // The toolbar takes the place of the chat's bar.
+      actions={
+        isPhone && focusedField
+          ? [doneButton]
+          : ['share', 'history', focusedField !== null && 'chat']
+      }
       menuActions={[
         canEdit && {
           icon: 'table-plus',

@@ -78,6 +78,12 @@ describe('keyboards', () => {
     expect(screen.getByTestId('current-argument')).toHaveTextContent('criterion');
   });
 
+  it('says when a function takes no more arguments', async () => {
+    await openSheet();
+    await pressButtons('Functions', 'ROUND', '1', 'Comma', '2', 'Comma');
+    expect(screen.getByText('ROUND takes no more values.')).toBeOnTheScreen();
+  });
+
   it('extends the selection to the edge of the data and sums it', async () => {
     await openSheet({ A1: '1', A2: '2', A3: '6' });
     await pressButtons('Show keyboard', 'Move', 'Extend selection', 'Jump to the bottom edge');

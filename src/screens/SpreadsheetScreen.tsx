@@ -31,6 +31,7 @@ export function SpreadsheetScreen({
   const canUndo = operations.canUndo || editor.state.session !== null;
   const canRedo = canEdit && operations.canRedo;
   const { width } = useWindowDimensions();
+  const isWide = width >= WIDE_HEADER_WIDTH;
 
   function renderHistoryButton(direction: HistoryDirection, isEnabled: boolean): ReactElement {
     return (
@@ -47,17 +48,16 @@ export function SpreadsheetScreen({
   const undoButton = renderHistoryButton('undo', canUndo);
   const redoButton = renderHistoryButton('redo', canRedo);
   // On a phone, Redo appears when needed, on the side where it does not move Undo from the finger.
-  const historyButtons =
-    width >= WIDE_HEADER_WIDTH
-      ? [undoButton, redoButton]
-      : [canRedo && width >= REDO_BUTTON_MINIMUM_WIDTH && redoButton, undoButton];
+  const historyButtons = isWide
+    ? [undoButton, redoButton]
+    : [canRedo && width >= REDO_BUTTON_MINIMUM_WIDTH && redoButton, undoButton];
 
   return (
     <ThreadLayout
       threadId={threadId}
       background="surface"
       title={isEmbedded ? sheet?.name : undefined}
-      actions={canEdit ? [...historyButtons, 'chat'] : ['chat']}
+      actions={[...(canEdit ? historyButtons : []), isWide && !isEmbedded && 'share', 'chat']}
       menuActions={
         sheet && [
           { icon: 'magnify', label: t('actions.find'), onPress: () => runAction('find') },

@@ -3,6 +3,7 @@ import type { Operation } from '../../src/domain/operations/operation';
 import {
   createSharedDocument,
   getEditor,
+  pasteClipboardData,
   setCaretAfter,
   tapToolbar,
 } from '../acceptance/support/document';
@@ -13,9 +14,12 @@ import {
   createThread,
   DESKTOP,
   expect,
+  goOffline,
   sendMessage,
   submitOperations,
+  TABLET,
   test,
+  waitForOfflineBanner,
 } from './support';
 
 const INTRODUCTION = serializeRuns([
@@ -132,6 +136,10 @@ test('document, comments and History', async ({ openApp }) => {
   await captureScreen(page, 'document-comments');
   await page.getByRole('button', { name: 'Close' }).tap();
 
+  await editor.getByRole('button', { name: 'Options for Launch costs' }).tap();
+  await captureScreen(page, 'document-embed-menu');
+  await page.getByRole('button', { name: 'Close' }).tap();
+
   await editor.getByText('A new list starts').scrollIntoViewIfNeeded();
   await captureScreen(page, 'document-lists');
 
@@ -145,6 +153,8 @@ test('document, comments and History', async ({ openApp }) => {
   const desktopPage = await openApp(alex, { threadId, ...DESKTOP });
   await getEditor(desktopPage).getByText('Budget').click();
   await captureScreen(desktopPage, 'document-desktop');
+  await desktopPage.setViewportSize(TABLET.viewport);
+  await captureScreen(desktopPage, 'document-tablet');
 });
 
 test('empty document', async ({ openApp }) => {
@@ -154,4 +164,47 @@ test('empty document', async ({ openApp }) => {
   });
   await expect(getEditor(page)).toBeVisible();
   await captureScreen(page, 'document-empty');
+});
+
+test('document that is offline, with a long discussion', async ({ openApp }) => {
+  const { alex, maya, threadId } = await createSharedDocument(BLOCKS, SHEET_OPERATIONS);
+  const bodies = [
+    'Should this wait for the new price list?',
+    'Legal wants to read it first. They asked for a week, and for the list of countries where we plan to charge from the first day.',
+    'See https://example.com/pricing/second-draft-with-the-regional-discounts',
+    'Any news?',
+    'Still waiting.',
+  ];
+  await submitOperations(
+    maya,
+    threadId,
+    bodies.map((body, index): Operation => ({
+      type: 'addComment',
+      collection: 'blockComments',
+      id: `c${index}`,
+      targetId: 'b3',
+      body,
+      mentionIds: [],
+    })),
+  );
+  const page = await openApp(alex, { threadId });
+  const editor = getEditor(page);
+  await editor.getByRole('button', { name: '5 comments' }).waitFor();
+  await goOffline(page);
+
+  await setCaretAfter(page, 'Record the demo');
+  await page.keyboard.type(' video');
+  await waitForOfflineBanner(page);
+  await captureScreen(page, 'document-offline');
+
+  await editor.getByRole('button', { name: '5 comments' }).tap();
+  await page.getByPlaceholder('Add a comment').fill('I will ask them today.');
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).tap();
+  await captureScreen(page, 'document-long-discussion');
+  await page.getByRole('button', { name: 'Close' }).tap();
+
+  await setCaretAfter(page, 'Record the demo');
+  await pasteClipboardData(editor, { 'text/plain': 'x'.repeat(100_001) });
+  await page.getByText(/^A paragraph can hold/).waitFor();
+  await captureScreen(page, 'document-limit');
 });

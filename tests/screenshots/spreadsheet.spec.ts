@@ -1,6 +1,13 @@
 import { seedTripBudget } from '../../dev/seed/spreadsheets';
 import type { Operation } from '../../src/domain/operations/operation';
-import { getButton, getCell, selectKeyboard, tapButtons } from '../acceptance/support/spreadsheet';
+import { createSharedDocument, getEditor } from '../acceptance/support/document';
+import {
+  getButton,
+  getCell,
+  getFormulaBar,
+  selectKeyboard,
+  tapButtons,
+} from '../acceptance/support/spreadsheet';
 import {
   captureScreen,
   createAccount,
@@ -8,9 +15,13 @@ import {
   DESKTOP,
   dragByTouch,
   expect,
+  goOffline,
   longPress,
   shareThread,
+  submitOperations,
+  TABLET,
   test,
+  waitForOfflineBanner,
 } from './support';
 
 async function createTripBudget() {
@@ -98,6 +109,9 @@ test('spreadsheet for a commenter and on a desktop', async ({ openApp }) => {
   await getCell(desktop, 'D7').click();
   await getButton(desktop, 'Copy').waitFor();
   await captureScreen(desktop, 'spreadsheet-desktop');
+  await desktop.setViewportSize(TABLET.viewport);
+  await getButton(desktop, 'Show keyboard').click();
+  await captureScreen(desktop, 'spreadsheet-tablet');
 });
 
 test('spreadsheet that is empty, and one with frozen lines', async ({ openApp }) => {
@@ -140,4 +154,38 @@ test('spreadsheet that is empty, and one with frozen lines', async ({ openApp })
   await getCell(page, 'D24').tap();
   await dragByTouch(page.getByTestId('selection-handle-end'), { x: 60, y: 132 });
   await captureScreen(page, 'spreadsheet-frozen');
+});
+
+test('embedded spreadsheet that is removed, after a long formula', async ({ openApp }) => {
+  const { alex, maya, threadId } = await createSharedDocument(
+    [{ kind: 'sheetEmbed', sheetId: 'costs' }],
+    [
+      { type: 'saveSheet', id: 'costs', fields: { name: 'Launch costs', order: 1 } },
+      { type: 'saveCell', id: 'costs-A1', fields: { raw: '1234567890123' } },
+    ],
+  );
+  const page = await openApp(alex, { threadId });
+  await getEditor(page).getByRole('button', { name: 'Open Launch costs' }).tap();
+  await getCell(page, 'B2').tap();
+  await getFormulaBar(page).fill(
+    '=IF(SUMIFS(C3:C9,A3:A9,"Video",B3:B9,">100")>AVERAGE(D3:D9),"Over budget",XLOOKUP(A1,A3:A9,',
+  );
+  await captureScreen(page, 'spreadsheet-long-formula');
+  await tapButtons(page, 'Cancel edit');
+
+  await submitOperations(maya, threadId, [
+    { type: 'deleteEntity', collection: 'sheets', id: 'costs' },
+  ]);
+  await page.getByText('This spreadsheet was removed').waitFor();
+  await captureScreen(page, 'spreadsheet-removed');
+});
+
+test('spreadsheet that is offline', async ({ openApp }) => {
+  const { alex, threadId } = await createTripBudget();
+  const page = await openApp(alex, { threadId });
+  await getCell(page, 'B3').tap();
+  await goOffline(page);
+  await tapButtons(page, 'Show keyboard', '5', 'Enter');
+  await waitForOfflineBanner(page);
+  await captureScreen(page, 'spreadsheet-offline');
 });

@@ -53,7 +53,13 @@ export function ChangeRow({
     </>
   );
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+    <View
+      style={[
+        styles.row,
+        isFirst && styles.firstRow,
+        isLast ? styles.lastRow : styles.continuedRow,
+      ]}
+    >
       {onPress ? (
         <Pressable onPress={onPress} style={styles.summary}>
           {summary}
@@ -82,6 +88,8 @@ const createStyles = defineStyles(({ colors }) => ({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
+  // Overlaps the next row, since rows at fractional offsets would show a seam.
+  continuedRow: { marginBottom: -1, paddingBottom: 1 },
   lastRow: {
     paddingBottom: spacing.xs,
     borderBottomWidth: 1,

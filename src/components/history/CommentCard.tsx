@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Comment, Membership } from '../../domain/entities';
 import { spacing } from '../../styles/theme';
@@ -7,6 +7,10 @@ import { MentionText } from '../chat/MentionText';
 import { CommentByline } from '../comments/CommentByline';
 import { Card, Pill } from '../common';
 import { QuotedText } from '../document/QuotedText';
+
+// Estimates in points. A shortened pill would lose the cell's address, so it moves to its own line.
+const BYLINE_WIDTH = 250;
+const PILL_CHARACTER_WIDTH = 7;
 
 interface CommentCardProps {
   comment: Comment;
@@ -19,13 +23,14 @@ interface CommentCardProps {
 
 export function CommentCard({ location, onPress, ...bylineProps }: CommentCardProps): ReactElement {
   const { comment, members } = bylineProps;
+  const { width, fontScale } = useWindowDimensions();
+  const pill = location.type === 'cell' && <Pill tone="primary" label={location.text} />;
+  const isPillInByline =
+    (BYLINE_WIDTH + location.text.length * PILL_CHARACTER_WIDTH) * fontScale <= width;
   return (
     <Card onPress={onPress} style={styles.card}>
-      <CommentByline {...bylineProps}>
-        {location.type === 'cell' && (
-          <Pill tone="primary" label={location.text} style={styles.pill} />
-        )}
-      </CommentByline>
+      <CommentByline {...bylineProps}>{isPillInByline && pill}</CommentByline>
+      {pill && !isPillInByline && <View style={styles.pillRow}>{pill}</View>}
       {location.type === 'block' && <QuotedText text={location.text} lineCount={1} />}
       <MentionText text={comment.body} mentionIds={comment.mentionIds} members={members} />
     </Card>
@@ -34,6 +39,5 @@ export function CommentCard({ location, onPress, ...bylineProps }: CommentCardPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginBottom: spacing.sm },
-  // Shortens before the name and the time wrap.
-  pill: { flexShrink: 1000, minWidth: 64 },
+  pillRow: { alignItems: 'flex-start' },
 });

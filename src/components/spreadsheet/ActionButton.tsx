@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ActionName } from '../../domain/spreadsheet/editor/actions';
-import { radii } from '../../styles/theme';
+import { fontScaleLimits, radii } from '../../styles/theme';
 import { Icon, Pressable, Text, type IconName } from '../common';
+
+/** The narrowest window in which six captions fit in a row. They can grow with a wider one. */
+const UNSCALED_WINDOW_WIDTH = 320;
 
 const ICONS: Record<ActionName | 'more', IconName> = {
   cut: 'content-cut',
@@ -43,6 +46,10 @@ type ActionButtonProps = {
 export function ActionButton({ name, onPress, style }: ActionButtonProps): ReactElement {
   const { t } = useTranslation('spreadsheet');
   const label = t(`actions.${name}`);
+  const captionScaleLimit = Math.min(
+    Math.max(1, useWindowDimensions().width / UNSCALED_WINDOW_WIDTH),
+    fontScaleLimits.chrome,
+  );
   const color = name === 'deleteRows' || name === 'deleteColumns' ? 'error' : 'onSurface';
   return (
     <Pressable aria-label={label} onPress={onPress} style={[styles.button, style]}>
@@ -51,7 +58,7 @@ export function ActionButton({ name, onPress, style }: ActionButtonProps): React
         weight="medium"
         color={color === 'error' ? color : 'onSurfaceVariant'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={captionScaleLimit}
         style={styles.caption}
       >
         {t([`captions.${name}`, `actions.${name}`], label)}

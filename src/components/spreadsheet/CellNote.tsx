@@ -22,7 +22,7 @@ export function CellNote({ note, onChange }: CellNoteProps): ReactElement {
         <View style={styles.card}>
           <View style={styles.content}>
             <View style={styles.heading}>
-              <Icon name="note-text-outline" size={15} color="document" />
+              <Icon isInline name="note-text-outline" size={15} color="document" />
               <Text variant="sectionLabel" color="document">
                 {t('note.label')}
               </Text>

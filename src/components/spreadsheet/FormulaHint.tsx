@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,6 +14,7 @@ import {
   listParameterLabels,
 } from '../../domain/spreadsheet/editor/functionSearch';
 import { findFunctionInfo, type FunctionInfo } from '../../formula';
+import { fontScaleLimits } from '../../styles/theme';
 import { Chip, Text } from '../common';
 import { StatusLine, StatusRow } from './StatusLine';
 
@@ -56,26 +57,31 @@ export function FormulaHint({ edited, onSuggestionPress }: FormulaHintProps): Re
     );
   }
 
+  const labels = listParameterLabels(functionInfo);
   const currentIndex = getParameterIndex(functionInfo, call.argumentIndex);
+  if (currentIndex >= Math.max(labels.length, 1)) {
+    return (
+      <StatusLine icon="alert-outline" tone="warning">
+        {t('hints.tooManyArguments', { name: functionInfo.name })}
+      </StatusLine>
+    );
+  }
+  // One line, so that the grid keeps its room: earlier parameters give way to the current one.
+  const precedingLabels = currentIndex > 1 ? ['…'] : labels.slice(0, currentIndex);
+  const textProps = {
+    variant: 'secondary',
+    maxFontSizeMultiplier: fontScaleLimits.chrome,
+  } as const;
   return (
-    <StatusLine icon="function-variant">
-      <Text variant="secondary" weight="semibold">
+    <StatusLine icon="function-variant" lineCount={1}>
+      <Text {...textProps} weight="semibold">
         {functionInfo.name}
       </Text>
-      (
-      {listParameterLabels(functionInfo).map((label, index) => (
-        <Fragment key={index}>
-          {index > 0 && ', '}
-          {index === currentIndex ? (
-            <Text testID="current-argument" variant="secondary" weight="bold" color="primary">
-              {label}
-            </Text>
-          ) : (
-            label
-          )}
-        </Fragment>
-      ))}
-      )
+      ({precedingLabels.map((label) => `${label}, `)}
+      <Text {...textProps} testID="current-argument" weight="bold" color="primary">
+        {labels[currentIndex]}
+      </Text>
+      {labels.slice(currentIndex + 1).map((label) => `, ${label}`)})
     </StatusLine>
   );
 }

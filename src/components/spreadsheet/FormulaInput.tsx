@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, Text as NativeText, View } from 'react-native';
 
 import type { ReferenceHighlight } from '../../domain/spreadsheet/editor/formulaSyntax';
@@ -38,9 +38,11 @@ export function FormulaText(props: FormulaTextProps): ReactElement {
 export function FormulaInput({
   text,
   highlights,
+  isCaretAtEnd,
   ...inputProps
-}: FormulaTextProps & TextInputProps): ReactElement {
+}: FormulaTextProps & TextInputProps & { isCaretAtEnd: boolean }): ReactElement {
   const { colors, dark } = useAppTheme();
+  const scrollRef = useRef<ScrollView>(null);
   const coloredText = colorReferences({ text, highlights }, dark);
 
   if (Platform.OS !== 'web') {
@@ -60,7 +62,14 @@ export function FormulaInput({
   // A browser's input has one colour, so transparent text lies over a coloured copy of itself.
   const overlayStyle = { color: 'transparent', caretColor: colors.primary };
   return (
-    <ScrollView style={styles.scroller} keyboardShouldPersistTaps="always">
+    <ScrollView
+      ref={scrollRef}
+      style={styles.scroller}
+      keyboardShouldPersistTaps="always"
+      onContentSizeChange={() =>
+        isCaretAtEnd && scrollRef.current?.scrollToEnd({ animated: false })
+      }
+    >
       <View>
         <Text aria-hidden maxFontSizeMultiplier={fontScaleLimits.chrome} style={styles.text}>
           {coloredText}{' '}

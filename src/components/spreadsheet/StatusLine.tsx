@@ -13,10 +13,15 @@ import {
 import { Icon, Text, type IconName } from '../common';
 import { HorizontalScrollView } from './HorizontalScrollView';
 
-type StatusLineProps = { icon: IconName; tone?: Tone; children: ReactNode };
+type StatusLineProps = { icon: IconName; tone?: Tone; lineCount?: number; children: ReactNode };
 
 /** A sentence about the selection, between the grid and the formula bar. */
-export function StatusLine({ icon, tone = 'neutral', children }: StatusLineProps): ReactElement {
+export function StatusLine({
+  icon,
+  tone = 'neutral',
+  lineCount = 3,
+  children,
+}: StatusLineProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useAppTheme();
   const { foreground, background } = tones[tone];
@@ -29,7 +34,7 @@ export function StatusLine({ icon, tone = 'neutral', children }: StatusLineProps
       <Text
         variant="secondary"
         color={foreground}
-        numberOfLines={3}
+        numberOfLines={lineCount}
         maxFontSizeMultiplier={fontScaleLimits.chrome}
         style={styles.text}
       >

@@ -37,12 +37,12 @@ export function listColumnOffsets(
 
 /** The scrollable size: whole steps of the initial size, reaching well past `reachedSize`. */
 export function growSize(reachedSize: GridSize, limit: GridSize): GridSize {
-  const grow = (name: keyof GridSize): number =>
+  const growCount = (name: keyof GridSize): number =>
     Math.min(
       limit[name],
       Math.ceil(reachedSize[name] / INITIAL_SIZE[name] + 0.25) * INITIAL_SIZE[name],
     );
-  return { rowCount: grow('rowCount'), columnCount: grow('columnCount') };
+  return { rowCount: growCount('rowCount'), columnCount: growCount('columnCount') };
 }
 
 export function getColumnOffset({ columnOffsets }: GridGeometry, columnIndex: number): number {

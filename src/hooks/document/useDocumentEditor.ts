@@ -14,7 +14,7 @@ import { useThread, useThreadView } from '../sync';
 import { useOpenLink } from '../useOpenLink';
 import { useAutomaticBlur } from './useAutomaticBlur';
 import { useCommentMarkers } from './useCommentMarkers';
-import { useEditorBridge, usePostedMessage, type EditorBridge } from './useEditorBridge';
+import { useEditorBridge, type EditorBridge } from './useEditorBridge';
 import { useEmbedPreviews } from './useEmbedPreviews';
 import { usePageSettings } from './usePageSettings';
 import { useRevealTarget } from './useRevealTarget';
@@ -59,19 +59,18 @@ export function useDocumentEditor(threadId: string, target?: ThreadTarget): Docu
   const item = useThread(threadId);
   const view = useThreadView(threadId);
   const canEdit = hasPermission(item?.membership, 'edit');
-  const settings = usePageSettings(canEdit);
-  const bridge = useEditorBridge(view, settings, useSubmitEdits(view));
-  const { hostRef, postMessage } = bridge;
   const [focusedField, setFocusedField] = useState<FocusedField>(null);
   const [selection, setSelection] = useState<SelectionState | null>(null);
   const [overlay, setOverlay] = useState<DocumentOverlay | null>(null);
   const [pageWidth, setPageWidth] = useState(useWindowDimensions().width);
-  const previews = useEmbedPreviews(threadId, canEdit, pageWidth);
-
-  usePostedMessage(bridge, { type: 'settings', settings });
-  usePostedMessage(bridge, { type: 'title', title: item?.thread.title ?? '' });
-  usePostedMessage(bridge, { type: 'previews', previews });
-  usePostedMessage(bridge, { type: 'markers', markers: useCommentMarkers(threadId) });
+  const pageState = {
+    settings: usePageSettings(canEdit),
+    title: item?.thread.title ?? '',
+    previews: useEmbedPreviews(threadId, canEdit, pageWidth),
+    markers: useCommentMarkers(threadId),
+  };
+  const bridge = useEditorBridge(view, pageState, useSubmitEdits(view));
+  const { hostRef, postMessage } = bridge;
 
   function runCommand(command: EditorCommand): void {
     postMessage({ type: 'command', command });

@@ -79,34 +79,39 @@ export function useRangeDrag(
     onSelect({ ...drag.fixedCorner, focus });
   });
 
-  const end = useStableCallback(() => {
+  const endDrag = useStableCallback(() => {
     clearInterval(activeDrag.current?.timer);
     activeDrag.current = null;
   });
-  useEffect(() => end, [end]);
+  useEffect(() => endDrag, [endDrag]);
 
-  const start = useStableCallback(({ point, offset = { x: 0, y: 0 }, fixedCorner }: DragStart) => {
-    end();
-    const scroll = viewport.getScroll();
-    const frozen = getFrozenExtent(viewport.geometry);
-    hasDragged.current = true;
-    activeDrag.current = {
-      viewportPoint: {
-        x: point.x + offset.x < frozen.width ? point.x : point.x - scroll.x,
-        y: point.y + offset.y < frozen.height ? point.y : point.y - scroll.y,
-      },
-      offset,
-      fixedCorner: fixedCorner ?? { kind: 'cells', anchor: findPosition(viewport.geometry, point) },
-      translation: { x: 0, y: 0 },
-      focus: null,
-      timer: setInterval(() => selectAtFinger(true), EDGE_INTERVAL_MS),
-    };
-  });
+  const startDrag = useStableCallback(
+    ({ point, offset = { x: 0, y: 0 }, fixedCorner }: DragStart) => {
+      endDrag();
+      const scroll = viewport.getScroll();
+      const frozen = getFrozenExtent(viewport.geometry);
+      hasDragged.current = true;
+      activeDrag.current = {
+        viewportPoint: {
+          x: point.x + offset.x < frozen.width ? point.x : point.x - scroll.x,
+          y: point.y + offset.y < frozen.height ? point.y : point.y - scroll.y,
+        },
+        offset,
+        fixedCorner: fixedCorner ?? {
+          kind: 'cells',
+          anchor: findPosition(viewport.geometry, point),
+        },
+        translation: { x: 0, y: 0 },
+        focus: null,
+        timer: setInterval(() => selectAtFinger(true), EDGE_INTERVAL_MS),
+      };
+    },
+  );
 
   return useMemo(
     () => ({
-      start,
-      end,
+      start: startDrag,
+      end: endDrag,
       update(translation) {
         if (activeDrag.current) activeDrag.current.translation = translation;
         selectAtFinger(false);
@@ -114,6 +119,6 @@ export function useRangeDrag(
       reset: () => void (hasDragged.current = false),
       hasDragged: () => hasDragged.current,
     }),
-    [start, end, selectAtFinger],
+    [startDrag, endDrag, selectAtFinger],
   );
 }

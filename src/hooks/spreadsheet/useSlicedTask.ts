@@ -20,10 +20,10 @@ export function useSlicedTask<Result>(createTask: () => SlicedTask<Result>): Res
   useEffect(() => {
     if (run.outcome) return;
     const { task } = run;
-    let timer = setTimeout(function advance() {
+    let timer = setTimeout(function runSlice() {
       const outcome = advanceTask(task, CALCULATION_SLICE_MS);
       if (outcome) setFinishedRun({ task, outcome });
-      else timer = setTimeout(advance);
+      else timer = setTimeout(runSlice);
     });
     return () => clearTimeout(timer);
   }, [run]);

@@ -21,6 +21,7 @@ export default {
   bar: {
     label: 'Formula bar',
     placeholder: 'Value or formula',
+    shortPlaceholder: 'Value',
     selection: 'Selection {{label}}',
     commit: 'Confirm',
     cancel: 'Cancel edit',
@@ -33,6 +34,7 @@ export default {
     label: 'Keyboard',
     numeric: '123',
     functions: 'Functions',
+    shortFunctions: 'fx',
     navigation: 'Move',
     text: 'ABC',
   },
@@ -88,6 +90,7 @@ export default {
   hints: {
     pick: 'Tap or drag cells. Swipe the headers to scroll.',
     continue: 'Add an operator, or confirm.',
+    tooManyArguments: '{{name}} takes no more values.',
     copied_one: '{{count, number}} cell is ready to paste',
     copied_other: '{{count, number}} cells are ready to paste',
     cellDeleted: 'Someone just deleted this cell. What you confirm is kept in History.',

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
-import { IconButton, Pill } from '../../components/common';
+import { Icon, IconButton, Pill } from '../../components/common';
 import { FormulaInput, FormulaText } from '../../components/spreadsheet/FormulaInput';
 import { KeyCapture } from '../../components/spreadsheet/KeyCapture';
 import { createKeyProps } from '../../components/spreadsheet/keyPress';
@@ -13,6 +13,7 @@ import type { KeyPress } from '../../domain/spreadsheet/editor/hardwareKeys';
 import { formatSelection } from '../../domain/spreadsheet/editor/selection';
 import { getKeyboardMode } from '../../hooks/spreadsheet/useInputPanel';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { defineStyles, radii, spacing, useStyles } from '../../styles/theme';
 
 type FormulaBarProps = {
@@ -27,6 +28,7 @@ export function FormulaBar({ spreadsheet, text, highlights }: FormulaBarProps): 
   const { editor, input, canEdit, overlay, runCommand, pressKey } = spreadsheet;
   const { layout, sheetId, selection, session, navigationCount } = editor.state;
   const label = formatSelection(selection, getSheetSize(getSheetOrThrow(layout, sheetId)));
+  const isLargeText = useIsLargeText();
   const usesSystemKeyboard = input.panel === 'text';
   const isTyping = session !== null || usesSystemKeyboard;
 
@@ -80,8 +82,9 @@ export function FormulaBar({ spreadsheet, text, highlights }: FormulaBarProps): 
             {...createKeyProps(handleInputKey)}
             text={text}
             highlights={highlights}
+            isCaretAtEnd={session?.edited.caret.end === text.length}
             aria-label={t('bar.label')}
-            placeholder={t('bar.placeholder')}
+            placeholder={t(isLargeText ? 'bar.shortPlaceholder' : 'bar.placeholder')}
             inputMode={usesSystemKeyboard ? 'text' : 'none'}
             returnKeyType="next"
             autoCapitalize={text.startsWith('=') ? 'none' : 'sentences'}
@@ -130,8 +133,13 @@ function BarButtons({ spreadsheet, text }: Omit<FormulaBarProps, 'highlights'>):
       </View>
     );
   }
-  if (!canEdit)
-    return <Pill icon="lock-outline" label={t('bar.commentOnly')} style={styles.rolePill} />;
+  if (!canEdit) {
+    return (
+      <View accessible role="img" aria-label={t('bar.commentOnly')} style={styles.lock}>
+        <Icon name="lock-outline" size={20} color="onSurfaceVariant" />
+      </View>
+    );
+  }
   if (input.panel === 'toolbar') {
     return (
       <IconButton
@@ -171,9 +179,9 @@ const createStyles = defineStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant,
   },
-  label: { minWidth: 34, maxWidth: 110, alignItems: 'center', marginRight: spacing.sm },
+  label: { minWidth: 34, maxWidth: '38%', alignItems: 'center', marginRight: spacing.sm },
   field: { flex: 1, borderRadius: radii.card, backgroundColor: colors.surfaceVariant },
   buttons: { flexDirection: 'row' },
   loneButton: { marginLeft: spacing.sm },
-  rolePill: { marginLeft: spacing.sm },
+  lock: { paddingLeft: spacing.md, paddingRight: spacing.xs },
 }));

@@ -17,6 +17,7 @@ import type { FunctionInfo } from '../../formula';
 import { isKeyboardMode, KEYBOARD_MODES } from '../../hooks/spreadsheet/useInputPanel';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 type InputPanelViewProps = {
   spreadsheet: Spreadsheet;
@@ -36,6 +37,7 @@ export function InputPanelView({
   const { panel } = input;
   const { sheetId, selection, session } = editor.state;
   const currencySymbol = useLocales()[0].currencySymbol ?? getDefaultCurrencySymbol(model.locale);
+  const isLargeText = useIsLargeText();
 
   useAndroidBack(() => editor.dispatch({ type: 'commit' }) && input.showPanel('toolbar'));
 
@@ -54,7 +56,10 @@ export function InputPanelView({
     <PanelFrame hasKeys={panel !== 'text'}>
       <SegmentedControl
         label={t('keyboard.label')}
-        options={KEYBOARD_MODES.map((mode) => ({ value: mode, label: t(`keyboard.${mode}`) }))}
+        options={KEYBOARD_MODES.map((mode) => ({
+          value: mode,
+          label: t(`keyboard.${mode === 'functions' && isLargeText ? 'shortFunctions' : mode}`),
+        }))}
         value={panel}
         onChange={spreadsheet.showKeyboard}
       />

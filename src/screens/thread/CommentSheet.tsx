@@ -1,21 +1,20 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { CommentItem } from '../../components/comments/CommentItem';
 import { CommentList } from '../../components/comments/CommentList';
+import { DiscussionScrollView } from '../../components/comments/DiscussionScrollView';
 import { ActionSheet, BottomSheet, ConfirmDialog } from '../../components/common';
 import { useSession } from '../../context/SessionContext';
 import type { Comment } from '../../domain/entities';
 import { isActiveMember } from '../../domain/permissions';
 import { useComments, type CommentTarget } from '../../hooks/comments/useComments';
 import { useEntities, useThreadView } from '../../hooks/sync';
-import { spacing } from '../../styles/theme';
 import { playHaptic } from '../../utils/haptics';
 import { CommentComposer } from './CommentComposer';
 
 // A longer discussion gets the tall sheet, which scrolls to the latest comment.
-const SHORT_DISCUSSION_LENGTH = 3;
+const SHORT_DISCUSSION = { commentCount: 3, textLength: 240 };
 
 interface CommentSheetProps extends CommentTarget {
   title: string;
@@ -41,8 +40,10 @@ export function CommentSheet({
   const [action, setAction] = useState<OwnCommentAction | null>(null);
   const endAction = (): void => setAction(null);
   const editedComment = action?.type === 'edit' ? action.comment : null;
-  const openCount = comments.filter((comment) => !comment.resolved).length;
-  const isLong = openCount > SHORT_DISCUSSION_LENGTH;
+  const openBodies = comments.filter(({ resolved }) => !resolved).map(({ body }) => body);
+  const isLong =
+    openBodies.length > SHORT_DISCUSSION.commentCount ||
+    openBodies.join('').length > SHORT_DISCUSSION.textLength;
 
   function renderComment(comment: Comment): ReactElement {
     return (
@@ -125,36 +126,3 @@ export function CommentSheet({
     </>
   );
 }
-
-/** Scrolls to the end when it opens and when a comment is added. */
-function DiscussionScrollView({
-  commentCount,
-  children,
-}: {
-  commentCount: number;
-  children: ReactNode;
-}): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const shownCount = useRef(0);
-
-  function handleContentSizeChange(): void {
-    if (commentCount > shownCount.current)
-      scrollViewRef.current?.scrollToEnd({ animated: shownCount.current > 0 });
-    shownCount.current = commentCount;
-  }
-
-  return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.discussion}
-      onContentSizeChange={handleContentSizeChange}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  discussion: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xs },
-});

@@ -31,14 +31,14 @@ export function SelectionHandle({ scene, paneRange, corner }: SelectionHandlePro
 
   const pane = getRectangle(geometry, paneRange);
   const { left, top, width, height } = getRectangle(geometry, range);
-  const clamp = (coordinate: number, start: number, length: number): number =>
+  const clampCoordinate = (coordinate: number, start: number, length: number): number =>
     Math.min(Math.max(coordinate, start + DOT_RADIUS), start + length - DOT_RADIUS);
   // Whole rows and columns have no corners, so their handles sit on the middle of an edge.
   const x = kind === 'rows' ? left + width / 2 : left + (isStart ? 0 : width - 1);
   const y = kind === 'columns' ? top + height / 2 : top + (isStart ? 0 : height - 1);
   const origin = {
-    x: clamp(x, pane.left, pane.width) - sizes.touchTarget / 2,
-    y: clamp(y, pane.top, pane.height) - sizes.touchTarget / 2,
+    x: clampCoordinate(x, pane.left, pane.width) - sizes.touchTarget / 2,
+    y: clampCoordinate(y, pane.top, pane.height) - sizes.touchTarget / 2,
   };
 
   const startDrag = useStableCallback((touch: Point) => {

@@ -16,7 +16,7 @@ type DragHandlers = {
  */
 export function createDragGesture({ onTouch, onStart, onMove, onEnd }: DragHandlers): PanGesture {
   let touch = { x: 0, y: 0, absoluteX: 0, absoluteY: 0 };
-  const move = ({ absoluteX, absoluteY }: typeof touch): void =>
+  const reportMove = ({ absoluteX, absoluteY }: typeof touch): void =>
     onMove({ x: absoluteX - touch.absoluteX, y: absoluteY - touch.absoluteY });
   // Callbacks chained directly to `Gesture.Pan()` are compiled to worklets, which copy `touch`.
   const gesture = Gesture.Pan().runOnJS(true).maxPointers(1).minDistance(6);
@@ -27,8 +27,8 @@ export function createDragGesture({ onTouch, onStart, onMove, onEnd }: DragHandl
     })
     .onStart((event) => {
       onStart?.({ x: touch.x, y: touch.y }, event.pointerType);
-      move(event);
+      reportMove(event);
     })
-    .onUpdate(move)
+    .onUpdate(reportMove)
     .onEnd(({ velocityX, velocityY }) => onEnd({ x: velocityX, y: velocityY }));
 }

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { listParameterLabels } from '../../../domain/spreadsheet/editor/functionSearch';
 import type { FunctionInfo } from '../../../formula';
-import { defineStyles, sizes, spacing, useStyles } from '../../../styles/theme';
+import { defineStyles, fontScaleLimits, sizes, spacing, useStyles } from '../../../styles/theme';
 import { playHaptic } from '../../../utils/haptics';
 import { Pressable, Text } from '../../common';
+
+// The list shares the height of a keyboard.
+const SCALE_LIMIT = { maxFontSizeMultiplier: fontScaleLimits.chrome };
 
 type FunctionListProps = {
   functions: readonly FunctionInfo[];
@@ -37,13 +40,18 @@ export function FunctionList({ functions, onSelect }: FunctionListProps): ReactE
           }}
           style={styles.row}
         >
-          <Text color="onSurfaceVariant" numberOfLines={1} style={styles.signature}>
-            <Text weight="bold" style={styles.signature}>
+          <Text
+            {...SCALE_LIMIT}
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            style={styles.signature}
+          >
+            <Text {...SCALE_LIMIT} weight="bold" style={styles.signature}>
               {item.name}
             </Text>
             ({listParameterLabels(item).join(', ')})
           </Text>
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <Text {...SCALE_LIMIT} variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {item.description}
           </Text>
         </Pressable>

@@ -143,6 +143,13 @@ describe('actions on the selection', () => {
     expect(readInputs(workbook, 'A1:A5')).toEqual(['Item', 'Meals', 'Trains', 'Flights', 'Total']);
   });
 
+  it('leaves a bold header of years in place', () => {
+    const header = ['Item', 2026].map((input) => ({ input, format: { bold: true } }));
+    const workbook = createTestWorkbook([header, ['Rent', 9], ['Food', 4]]);
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'B2'), 'ascending'));
+    expect(readInputs(workbook, 'A1:A3')).toEqual(['Item', 'Food', 'Rent']);
+  });
+
   it('moves formulas, formats and notes with their sorted row', () => {
     const workbook = createTestWorkbook(BUDGET);
     workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A2'), 'ascending'));

@@ -9,6 +9,7 @@ import {
 } from '../range';
 import { isFormula } from '../rawInput';
 import { listReferences } from '../references';
+import type { CalculatedCell } from '../workbookModel';
 import {
   combinePlans,
   getTargetSheet,
@@ -32,13 +33,20 @@ function listRowPositions(range: GridRange, rowIndex: number): GridPosition[] {
 function isHeaderRow(target: EditTarget, table: GridRange): boolean {
   const { model, sheetId } = target;
   if (table.top === 0 && getTargetSheet(target).entity.isFirstRowFrozen) return true;
-  const readRow = (rowIndex: number): ReturnType<typeof model.getCell>[] =>
+  const readRow = (rowIndex: number): CalculatedCell[] =>
     listRowPositions(table, rowIndex).map((position) => model.getCell(sheetId, position));
   const firstRow = readRow(table.top);
-  if (firstRow.some(({ value }) => typeof value === 'number')) return false;
-  return readRow(table.top + 1).some(
-    ({ value, format }, offset) =>
-      typeof value === 'number' || (firstRow[offset]?.format.bold === true && !format.bold),
+  const secondRow = readRow(table.top + 1);
+  const hasNumber = (cells: CalculatedCell[]): boolean =>
+    cells.some(({ value }) => typeof value === 'number');
+  const isBold = (cells: CalculatedCell[]): boolean =>
+    cells.every(({ value, format }) => value === null || format.bold);
+  // A bold header can hold numbers, such as years.
+  if (isBold(firstRow) && !isBold(secondRow)) return true;
+  if (hasNumber(firstRow)) return false;
+  return (
+    hasNumber(secondRow) ||
+    secondRow.some(({ format }, offset) => firstRow[offset]?.format.bold && !format.bold)
   );
 }
 

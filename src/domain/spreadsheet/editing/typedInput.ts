@@ -105,13 +105,13 @@ function formatEditedNumber(
   numberFormat: CellFormat['numberFormat'],
   locale: string,
 ): string {
-  const localize = (number: number): string =>
+  const localizeNumber = (number: number): string =>
     String(number).replace('.', getDecimalSeparator(locale));
   const kind = getNumberFormatKind(numberFormat);
   if (kind === 'percent') {
-    return `${localize(roundToCellPrecision(value * 100))}%`;
+    return `${localizeNumber(roundToCellPrecision(value * 100))}%`;
   }
-  if ((kind !== 'date' && kind !== 'time') || value < 0) return localize(value);
+  if ((kind !== 'date' && kind !== 'time') || value < 0) return localizeNumber(value);
   const timeFormat = Math.round(value * 86_400) % 60 === 0 ? 'h:mm' : 'h:mm:ss';
   if (value < 1) return formatNumber(timeFormat, value, { locale });
   const dateFormat = getShortDateFormat(locale).replace(/y+/, 'yyyy');

@@ -75,20 +75,20 @@ export function createSheetPreviews(postMessage: (message: PageMessage) => void)
   function createNodeView(node: Node): NodeView {
     const dom = createElement('div', { class: 'embed' });
     let renderedJson: string | undefined;
-    function render(): void {
+    function renderIfChanged(): void {
       const preview = previewsById.get(node.attrs.sheetId);
       const json = JSON.stringify(preview);
       if (!preview || json === renderedJson) return;
       renderedJson = json;
       dom.replaceChildren(...renderPreview(preview, getBlockId(node), postMessage));
     }
-    render();
-    renderers.add(render);
+    renderIfChanged();
+    renderers.add(renderIfChanged);
     return {
       dom,
       stopEvent: () => true,
       ignoreMutation: (mutation) => mutation.type !== 'selection',
-      destroy: () => renderers.delete(render),
+      destroy: () => renderers.delete(renderIfChanged),
     };
   }
 
@@ -97,7 +97,7 @@ export function createSheetPreviews(postMessage: (message: PageMessage) => void)
     hasSheet: (sheetId) => previewsById.has(sheetId),
     setPreviews(previews) {
       previewsById = new Map(previews.map((preview) => [preview.sheetId, preview]));
-      renderers.forEach((render) => render());
+      renderers.forEach((renderIfChanged) => renderIfChanged());
     },
   };
 }

@@ -1,0 +1,47 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
+
+import { spacing } from '../../styles/theme';
+
+interface DiscussionScrollViewProps {
+  commentCount: number;
+  children: ReactNode;
+}
+
+/** Scrolls to the end when it opens, when a comment is added and when the keyboard shortens it. */
+export function DiscussionScrollView({
+  commentCount,
+  children,
+}: DiscussionScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const shownCount = useRef(0);
+  const height = useRef(0);
+
+  function handleContentSizeChange(): void {
+    if (commentCount > shownCount.current) {
+      scrollViewRef.current?.scrollToEnd({ animated: shownCount.current > 0 });
+    }
+    shownCount.current = commentCount;
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < height.current) scrollViewRef.current?.scrollToEnd({ animated: false });
+    height.current = layout.height;
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onContentSizeChange={handleContentSizeChange}
+      onLayout={handleLayout}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xs },
+});
