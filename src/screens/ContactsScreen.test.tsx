@@ -20,6 +20,11 @@ jest.mock('../services/members');
 const MAYA_CONTACT = createContact('alex', { name: MAYA.displayName, email: MAYA.email }, 'vcf');
 const EMILE_CONTACT = createContact('alex', { name: 'Émile', email: 'er@example.com' }, 'manual');
 
+/** FlashList updates its state one frame after it mounts. */
+function waitForListLoad() {
+  return act(() => new Promise<void>((resolve) => requestAnimationFrame(() => resolve())));
+}
+
 async function renderContacts(
   contacts = [MAYA_CONTACT, EMILE_CONTACT],
   fixture = createSyncFixture(),
@@ -29,7 +34,9 @@ async function renderContacts(
     return () => {};
   });
   const device = await fixture.startDevice();
-  return { device, ...(await renderScreen(<ContactsScreen />, device)) };
+  const result = await renderScreen(<ContactsScreen />, device);
+  await waitForListLoad();
+  return { device, ...result };
 }
 
 async function chooseAction(contactName: string, action: string) {
@@ -60,6 +67,7 @@ describe('Contacts', () => {
     await renderContacts();
 
     fireEvent.changeText(await screen.findByLabelText('Search contacts'), 'emile');
+    await waitForListLoad();
 
     expect(await screen.findByText('Émile')).toBeOnTheScreen();
     expect(screen.queryByText('Maya Chen')).toBeNull();
@@ -89,8 +97,22 @@ describe('Contacts', () => {
     await writeCachedContacts(device.storage, 'alex', [MAYA_CONTACT]);
 
     await renderScreen(<ContactsScreen />, device);
+    await waitForListLoad();
 
     expect(await screen.findByText('Maya Chen')).toBeOnTheScreen();
+  });
+
+  it('lists the contacts that arrived behind another screen only on return', async () => {
+    const { navigation } = await renderContacts([]);
+    const { onContacts } = jest.mocked(listenToContacts).mock.lastCall![2];
+    fireEvent.press(screen.getByText('Import address book'));
+
+    await act(async () => onContacts([MAYA_CONTACT]));
+    expect(screen.queryByText('Maya Chen', { includeHiddenElements: true })).toBeNull();
+    act(() => navigation.goBack());
+    await waitForListLoad();
+
+    expect(screen.getByText('Maya Chen')).toBeOnTheScreen();
   });
 
   it('saves a new contact with a normalized address', async () => {

@@ -18,7 +18,7 @@ import { ContactsIllustration } from '../components/contacts/ContactsIllustratio
 import type { Contact } from '../domain/api';
 import { listContactRows, searchContacts } from '../domain/contacts/contactList';
 import { createExcerpt } from '../domain/text';
-import { useContacts } from '../hooks/contacts/useContacts';
+import { useVisibleContacts } from '../hooks/contacts/useVisibleContacts';
 import { useIsOnline } from '../hooks/sync';
 import { ContactActions } from './contacts/ContactActions';
 import { ContactDialog } from './contacts/ContactDialog';
@@ -27,7 +27,7 @@ export function ContactsScreen(): ReactElement {
   const { t } = useTranslation(['contacts', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { contacts, isLoaded, hasFailed } = useContacts();
+  const { contacts, isLoaded, hasFailed } = useVisibleContacts();
   const [query, setQuery] = useState('');
   const [selectedContact, setSelectedContact] = useState<Contact | null>(null);
   const [form, setForm] = useState<{ contact: Contact | null; query?: string } | null>(null);

@@ -38,7 +38,7 @@ export function DeleteDataScreen(): ReactElement {
         <View style={styles.warning}>
           <IconTile icon="alert-outline" tone="error" />
           <View style={styles.warningText}>
-            <Text role="heading" variant="header">
+            <Text role="heading" variant="title">
               {t('deleteData.heading')}
             </Text>
             <Text variant="secondary" color="onSurfaceVariant">

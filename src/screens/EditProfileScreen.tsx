@@ -18,6 +18,7 @@ import { useSnackbar } from '../context/SnackbarContext';
 import { MAX_DISPLAY_NAME_LENGTH } from '../domain/api';
 import { useProfileForm } from '../hooks/settings/useProfileForm';
 import { useIsOnline } from '../hooks/sync';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { sizes, spacing, useAppTheme } from '../styles/theme';
 
 export function EditProfileScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function EditProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const { user } = useSession();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const showSnackbar = useSnackbar();
   const form = useProfileForm();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -83,6 +85,7 @@ export function EditProfileScreen(): ReactElement {
         />
         <TextField
           readOnly
+          multiline={isLargeText}
           style={{ color: colors.onSurfaceVariant }}
           label={t('profile.email')}
           icon="lock-outline"

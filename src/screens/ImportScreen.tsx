@@ -37,7 +37,7 @@ function ImportContent(props: SectionProps): ReactElement {
     case 'done':
       return (
         <ImportSummary
-          file={file}
+          fileName={file.name}
           job={state.job}
           canOpenThreads={canOpenThreads}
           onOpenThread={openThread}

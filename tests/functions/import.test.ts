@@ -73,6 +73,15 @@ it('records a failed job for a corrupt file, and creates nothing', async () => {
   expect(await listThreads(alex)).toEqual([]);
 });
 
+it('imports a file in a legacy encoding once the request names it', async () => {
+  const bytes = Buffer.from('Zoë', 'latin1');
+  const refusedJob = await uploadFile(alex, 'a.txt', bytes);
+
+  const job = await uploadFile(alex, 'a.txt', bytes, createId(), 'windows-1252');
+
+  expect([refusedJob.failure?.cause, job.state]).toEqual(['unknownEncoding', 'done']);
+});
+
 it('refuses a file over 25 MB', async () => {
   const job = await uploadFile(alex, 'a.txt', Buffer.alloc(IMPORT_LIMITS.fileByteCount + 1, 'a'));
 

@@ -41,9 +41,11 @@ export const importContacts = defineCallable(
       ...addedContacts.map((fields) => createContact(caller.id, fields, source)),
       ...updatedContacts,
     ];
+    const commits: Promise<void>[] = [];
     for (let start = 0; start < contacts.length; start += CONTACTS_PER_COMMIT) {
-      await saveContacts(caller.id, contacts.slice(start, start + CONTACTS_PER_COMMIT));
+      commits.push(saveContacts(caller.id, contacts.slice(start, start + CONTACTS_PER_COMMIT)));
     }
+    await Promise.all(commits);
     return { status: 'done', counts };
   },
   { memory: '512MiB', timeoutSeconds: 120 },

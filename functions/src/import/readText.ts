@@ -14,7 +14,7 @@ export function readText(bytes: Uint8Array, context: ConversionContext): string 
   if (text.trim() === '') throw new ImportRefusal({ cause: 'empty' });
   if (context.encoding || !hasDecodingError(text)) return text;
 
-  const options = listEncodingOptions((encoding) => decodeText(bytes, encoding));
+  const options = listEncodingOptions(bytes);
   if (options.length > 1) throw new ImportRefusal({ cause: 'unknownEncoding', options });
   return text;
 }

@@ -23,7 +23,7 @@ export const ContactRow = memo(function ContactRow({
   onSelect,
 }: ContactRowProps): ReactElement {
   const styles = useStyles(createStyles);
-  const lineCount = useIsLargeText() ? 2 : 1;
+  const nameLineCount = useIsLargeText() && contact.name !== '' ? 2 : 1;
   const label = getContactLabel(contact);
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
@@ -35,11 +35,11 @@ export const ContactRow = memo(function ContactRow({
       >
         <Avatar name={label} colorKey={contact.email} size={AVATAR_SIZE} />
         <View style={styles.text}>
-          <Text variant="rowTitle" numberOfLines={lineCount}>
+          <Text variant="rowTitle" numberOfLines={nameLineCount}>
             {label}
           </Text>
           {contact.name !== '' && (
-            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={lineCount}>
+            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
               {contact.email}
             </Text>
           )}

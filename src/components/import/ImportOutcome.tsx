@@ -9,8 +9,8 @@ type ImportOutcomeProps = {
   icon: IconName;
   tone: Tone;
   title: string;
-  message?: string;
-  file: FileDetails;
+  message: string;
+  file?: FileDetails;
 };
 
 /** The headline of a finished or failed import, above the file that it concerns. */
@@ -28,15 +28,15 @@ export function ImportOutcome({
         <Text role="heading" variant="title" isCentered style={styles.title}>
           {title}
         </Text>
-        {message !== undefined && (
-          <Text color="onSurfaceVariant" isCentered style={styles.message}>
-            {message}
-          </Text>
-        )}
+        <Text color="onSurfaceVariant" isCentered style={styles.message}>
+          {message}
+        </Text>
       </View>
-      <Card>
-        <FileSummary file={file} />
-      </Card>
+      {file && (
+        <Card>
+          <FileSummary file={file} />
+        </Card>
+      )}
     </>
   );
 }

@@ -11,7 +11,6 @@ import {
 import { spacing, type Tone } from '../../styles/theme';
 import { describeWarning } from '../../utils/describeImport';
 import { type IconName, Row, RowGroup, Text, threadTypeIcons } from '../common';
-import type { FileDetails } from './FileSummary';
 import { ImportOutcome } from './ImportOutcome';
 
 /** The Inbox lists the rest. */
@@ -61,14 +60,14 @@ function WarningGroup({ label, tone, warnings }: WarningGroupProps): ReactElemen
 }
 
 type ImportSummaryProps = {
-  file: FileDetails;
+  fileName: string;
   job: ImportJob;
   canOpenThreads: boolean;
   onOpenThread: (threadId: string) => void;
 };
 
 export function ImportSummary({
-  file,
+  fileName,
   job: { threads, warnings },
   canOpenThreads,
   onOpenThread,
@@ -84,11 +83,15 @@ export function ImportSummary({
         icon="check"
         tone="primary"
         title={t(`summary.title.${threads[0]?.type ?? 'document'}`, { count: threads.length })}
-        message={omissions.length > 0 ? t('summary.omissionsHint') : undefined}
-        file={file}
+        message={fileName}
       />
       {omissions.length > 0 && (
-        <WarningGroup label={t('summary.omissions')} tone="warning" warnings={omissions} />
+        <>
+          <WarningGroup label={t('summary.omissions')} tone="warning" warnings={omissions} />
+          <Text variant="secondary" color="onSurfaceVariant" style={styles.footnote}>
+            {t('summary.omissionsHint')}
+          </Text>
+        </>
       )}
       {adaptations.length > 0 && (
         <WarningGroup label={t('summary.adaptations')} tone="neutral" warnings={adaptations} />

@@ -25,8 +25,16 @@ function parseBytes(bytes: Uint8Array, encoding?: string): AddressBook | Address
   return 'cause' in result ? result : { source: 'csv', entries: result };
 }
 
-function joinNames(result: AddressBook | AddressBookFailure): string {
-  return 'cause' in result ? '' : result.entries.map(({ name }) => name).join('\n');
+function listNames(result: AddressBook | AddressBookFailure): string[] {
+  return 'cause' in result ? [] : result.entries.map(({ name }) => name);
+}
+
+/** The bytes of the non-ASCII names, so that the file is not parsed once for each encoding. */
+function readNameBytes(bytes: Uint8Array): Uint8Array {
+  // This encoding maps each byte above 0x7F to a private-use character with that low byte.
+  const names = listNames(parseBytes(bytes, 'x-user-defined'));
+  const text = names.filter((name) => /[\uF780-\uF7FF]/.test(name)).join('\n');
+  return Uint8Array.from(text, (character) => character.charCodeAt(0));
 }
 
 /**
@@ -38,7 +46,7 @@ export function parseAddressBook(
   encoding?: TextEncoding,
 ): AddressBook | AddressBookFailure {
   const result = parseBytes(bytes, encoding);
-  if (encoding || !hasDecodingError(joinNames(result))) return result;
-  const options = listEncodingOptions((candidate) => joinNames(parseBytes(bytes, candidate)));
+  if (encoding || !listNames(result).some(hasDecodingError)) return result;
+  const options = listEncodingOptions(readNameBytes(bytes));
   return options.length > 1 ? { cause: 'unknownEncoding', options } : result;
 }

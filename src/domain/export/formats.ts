@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ThreadType } from '../entities';
 import { idSchema } from '../ids';
 
-export const exportFormatSchema = z.enum(['pdf', 'docx', 'xlsx']);
+const exportFormatSchema = z.enum(['pdf', 'docx', 'xlsx']);
 export type ExportFormat = z.infer<typeof exportFormatSchema>;
 
 export const EXPORT_FORMATS_BY_THREAD_TYPE: Record<ThreadType, readonly ExportFormat[]> = {

@@ -1,9 +1,5 @@
 import { decodeText, listEncodingOptions } from './decodeText';
 
-function listOptions(bytes: Uint8Array) {
-  return listEncodingOptions((encoding) => decodeText(bytes, encoding));
-}
-
 it.each([
   ['UTF-8', Buffer.from('Zoë')],
   ['UTF-8 with a byte order mark', Buffer.from('\uFEFFZoë')],
@@ -22,17 +18,27 @@ it.each([
   ['windows-1251', 'c8e2e0ed', 'Иван'],
   ['shift_jis', '8e529363', '山田'],
 ])('offers a short file in %s with its words', (encoding, hex, sample) => {
-  expect(listOptions(Buffer.from(hex, 'hex'))).toContainEqual({ encoding, sample });
+  expect(listEncodingOptions(Buffer.from(hex, 'hex'))).toContainEqual({ encoding, sample });
 });
 
 it('offers equal results once', () => {
-  const options = listOptions(Buffer.from('Köln', 'latin1'));
+  const options = listEncodingOptions(Buffer.from('Köln', 'latin1'));
 
   expect(options.filter(({ sample }) => sample === 'Köln')).toHaveLength(1);
 });
 
 it('offers no code page that leaves a byte undefined', () => {
-  const options = listOptions(Buffer.from([0x81]));
+  const options = listEncodingOptions(Buffer.from([0x81]));
 
   expect(options.map(({ encoding }) => encoding)).not.toContain('windows-1252');
+});
+
+it('finds the words of a long file whose first accent comes late', () => {
+  const options = listEncodingOptions(Buffer.from(`${'a '.repeat(100_000)}Zoë`, 'latin1'));
+
+  expect(options[0]).toEqual({ encoding: 'windows-1252', sample: 'Zoë' });
+});
+
+it('offers no choice for a damaged file with a byte order mark', () => {
+  expect(listEncodingOptions(Buffer.from('efbbbf5a6feb', 'hex'))).toHaveLength(1);
 });

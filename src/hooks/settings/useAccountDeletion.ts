@@ -27,10 +27,13 @@ export function useAccountDeletion(): AccountDeletion {
   const confirmationWord = t('deleteData.confirmationWord');
   const isConfirmed = typedText.trim().toUpperCase() === confirmationWord;
 
+  async function deleteAndSignOut(): Promise<void> {
+    await deleteAccount(firebase, user.id);
+    await signOut();
+  }
+
   async function deleteData(): Promise<void> {
-    await runAction(() => deleteAccount(firebase, user.id).then(() => signOut()), {
-      timeoutMs: DELETION_TIMEOUT_MS,
-    });
+    await runAction(deleteAndSignOut, { timeoutMs: DELETION_TIMEOUT_MS });
   }
 
   return {

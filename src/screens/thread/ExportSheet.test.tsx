@@ -76,6 +76,16 @@ it('sends pending edits before it requests the file', async () => {
   expect(pendingCount).toBe(0);
 });
 
+it('says so when the connection drops while it waits for pending edits', async () => {
+  const { device } = await renderSheet();
+  jest.spyOn(device.client, 'waitUntilSynced').mockReturnValue(new Promise(() => {}));
+  fireEvent.press(await screen.findByText('PDF'));
+
+  act(() => device.client.setConnected(false));
+
+  expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+});
+
 it('needs a connection', async () => {
   const { device } = await renderSheet();
 

@@ -1,6 +1,7 @@
 import type { Account } from '../../../dev/client';
 import { FUNCTIONS_URL } from '../../../dev/settings';
 import { createId } from '../../../src/domain/ids';
+import type { TextEncoding } from '../../../src/domain/import/encodings';
 import type { ImportJob } from '../../../src/domain/import/importJob';
 
 export function postFile(
@@ -8,8 +9,10 @@ export function postFile(
   fileName: string,
   content: string | Uint8Array,
   requestId = createId(),
+  encoding?: TextEncoding,
 ) {
-  return fetch(`${FUNCTIONS_URL}/importFile?${new URLSearchParams({ requestId, fileName })}`, {
+  const query = new URLSearchParams({ requestId, fileName, ...(encoding && { encoding }) });
+  return fetch(`${FUNCTIONS_URL}/importFile?${query}`, {
     method: 'POST',
     headers: { Authorization: `Bearer ${idToken}`, 'Content-Type': 'application/octet-stream' },
     body: Buffer.from(content),
@@ -21,8 +24,9 @@ export async function uploadFile(
   fileName: string,
   content: string | Uint8Array,
   requestId?: string,
+  encoding?: TextEncoding,
 ) {
-  const response = await postFile(account.idToken, fileName, content, requestId);
+  const response = await postFile(account.idToken, fileName, content, requestId, encoding);
   if (!response.ok) throw new Error(`HTTP ${response.status}: ${await response.text()}`);
   return (await response.json()) as ImportJob;
 }
