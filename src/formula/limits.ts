@@ -1,7 +1,7 @@
 import { ERRORS, ErrorValue } from './values/errors';
 
 export const MAX_FORMULA_LENGTH = 8000;
-const MAX_TEXT_LENGTH = 32_767;
+export const MAX_TEXT_LENGTH = 32_767;
 const MAX_ARRAY_SIZE = 1_100_000;
 export const LAST_ROW_INDEX = 2 ** 20 - 1;
 export const LAST_COLUMN_INDEX = 2 ** 14 - 1;
@@ -44,6 +44,10 @@ export function chargeText(length: number): void {
 
 export function chargeSort(elementCount: number, keyCount: number): void {
   chargeWork(elementCount * Math.log2(elementCount + 1) * keyCount * 3);
+}
+
+export function chargeBisection(elementCount: number): void {
+  chargeWork(Math.log2(elementCount + 1) * 20);
 }
 
 /** A search may compare most of `pattern` at every position of `text`. */

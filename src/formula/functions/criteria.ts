@@ -1,19 +1,16 @@
-import { chargeWork } from '../limits';
 import { parseBoolean, parseNumericText } from '../values/coercion';
-import { compareScalars, foldCase } from '../values/comparison';
-import { ERRORS, findError, throwUnless } from '../values/errors';
-import type { Matrix } from '../values/matrix';
-import type { Grid, Scalar } from '../values/types';
-import { findValueIndex } from './valueIndex';
+import { compareForSorting, compareNumbers, compareScalars, foldCase } from '../values/comparison';
+import { findError } from '../values/errors';
+import type { Scalar } from '../values/types';
 import { createWildcardMatcher, hasWildcards } from './wildcards';
 
 export type Criterion = {
   matches(value: Scalar): boolean;
   /** Set when the criterion matches exactly the values that have this key. */
   key?: Scalar;
+  /** Set when the matches are adjacent in sort order. Tests for a value that precedes them all. */
+  isBeforeMatches?(value: Scalar): boolean;
 };
-
-export type Condition = { range: Grid; criterion: Criterion };
 
 const ORDER_TESTS: Record<string, (order: number) => boolean> = {
   '<': (order) => order < 0,
@@ -21,11 +18,6 @@ const ORDER_TESTS: Record<string, (order: number) => boolean> = {
   '>': (order) => order > 0,
   '>=': (order) => order >= 0,
 };
-
-/** An equality criterion treats the text "5" as the number 5. */
-function getCriterionKey(value: Scalar): Scalar {
-  return typeof value === 'string' ? (parseNumericText(value) ?? foldCase(value)) : value;
-}
 
 function parseOperand(text: string): Scalar {
   return parseNumericText(text) ?? parseBoolean(text) ?? findError(text.toUpperCase()) ?? text;
@@ -45,6 +37,21 @@ function createEqualityCriterion(operand: Scalar): Criterion {
   return { key, matches: (value) => typeof value === 'string' && foldCase(value) === key };
 }
 
+function createOrderCriterion(operand: Scalar, isSatisfied: (order: number) => boolean): Criterion {
+  const type = typeof operand;
+  const matches =
+    typeof operand === 'number'
+      ? (value: Scalar): boolean =>
+          typeof value === 'number' && isSatisfied(compareNumbers(value, operand))
+      : (value: Scalar): boolean =>
+          typeof value === type && value !== null && isSatisfied(compareScalars(value, operand));
+  const isBeforeMatches = (value: Scalar): boolean => {
+    const order = compareForSorting(value, operand);
+    return !matches(value) && (order < 0 || (order === 0 && isSatisfied(1)));
+  };
+  return { matches, isBeforeMatches };
+}
+
 /** Parses a criterion such as 5, ">=10", "<>done" or "app*". */
 export function parseCriterion(input: Scalar): Criterion {
   if (typeof input !== 'string') return createEqualityCriterion(input ?? 0);
@@ -56,91 +63,10 @@ export function parseCriterion(input: Scalar): Criterion {
   const isOrderSatisfied = ORDER_TESTS[operator];
   if (isOrderSatisfied) {
     if (operand === '') return { matches: () => false };
-    const type = typeof operand;
-    return {
-      matches: (value) =>
-        typeof value === type && value !== null && isOrderSatisfied(compareScalars(value, operand)),
-    };
+    return createOrderCriterion(operand, isOrderSatisfied);
   }
   const equality = createEqualityCriterion(operand);
   if (operator !== '<>') return equality;
   if (typeof operand !== 'string') return { matches: (value) => value !== operand };
   return { matches: (value) => !equality.matches(value) };
-}
-
-/** Pairs up the arguments range, criterion, range, criterion… */
-export function parseConditions(values: readonly (Grid | Scalar)[], shape?: Grid): Condition[] {
-  throwUnless(values.length % 2 === 0, ERRORS.value);
-  const { rowCount, columnCount } = shape ?? (values[0] as Grid);
-  const conditions: Condition[] = [];
-  for (let index = 0; index < values.length; index += 2) {
-    const range = values[index] as Grid;
-    throwUnless(range.rowCount === rowCount && range.columnCount === columnCount, ERRORS.value);
-    conditions.push({ range, criterion: parseCriterion(values[index + 1] as Scalar) });
-  }
-  return conditions;
-}
-
-/** Pads `matrix` with blanks, since ranges on different sheets have different used areas. */
-function padValues(matrix: Matrix, rowCount: number, columnCount: number): readonly Scalar[] {
-  if (matrix.rowCount === rowCount && matrix.columnCount === columnCount) return matrix.values;
-  return matrix.slice(0, 0, rowCount, columnCount).values;
-}
-
-/** Returns the condition with the fewest matches among those that an index can answer. */
-function findIndexedMatches(
-  conditions: readonly Condition[],
-): { condition: Condition; indexes: readonly number[] } | undefined {
-  let best;
-  for (const condition of conditions) {
-    const { key } = condition.criterion;
-    if (key === undefined) continue;
-    const valueIndex = findValueIndex(condition.range, 'criterionIndex', getCriterionKey);
-    const indexes = valueIndex && (valueIndex.get(key) ?? []);
-    if (indexes && (!best || indexes.length < best.indexes.length)) best = { condition, indexes };
-  }
-  return best;
-}
-
-/** Filters `indexes`, or every index of `values` if it is undefined. */
-export function filterIndexes(
-  indexes: readonly number[] | undefined,
-  values: readonly Scalar[],
-  { matches }: Criterion,
-): number[] {
-  const count = (indexes ?? values).length;
-  chargeWork(count);
-  const matchingIndexes: number[] = [];
-  for (let position = 0; position < count; position++) {
-    const index = indexes ? indexes[position]! : position;
-    if (matches(values[index] as Scalar)) matchingIndexes.push(index);
-  }
-  return matchingIndexes;
-}
-
-export type Matches = {
-  /** The row-major indexes, within the used area, that meet every condition. */
-  indexes: readonly number[];
-  /** The used area of `target`, which `indexes` refer to. */
-  targetValues: readonly Scalar[];
-};
-
-export function findMatches(conditions: readonly Condition[], target: Grid): Matches {
-  const matrices = conditions.map(({ range }) => range.toUsedMatrix());
-  const targetMatrix = target === conditions[0]?.range ? matrices[0]! : target.toUsedMatrix();
-  let { rowCount, columnCount } = targetMatrix;
-  for (const matrix of matrices) {
-    rowCount = Math.max(rowCount, matrix.rowCount);
-    columnCount = Math.max(columnCount, matrix.columnCount);
-  }
-  const indexed = findIndexedMatches(
-    conditions.filter((_, index) => matrices[index]!.columnCount === columnCount),
-  );
-  let indexes = indexed?.indexes;
-  conditions.forEach((condition, index) => {
-    if (condition === indexed?.condition) return;
-    const values = padValues(matrices[index]!, rowCount, columnCount);
-    indexes = filterIndexes(indexes, values, condition.criterion);
-  });
-  return { indexes: indexes ?? [], targetValues: padValues(targetMatrix, rowCount, columnCount) };
 }

@@ -55,6 +55,7 @@ import { CHARACTER_FUNCTIONS } from './text/characters';
 import { CONVERSION_FUNCTIONS } from './text/conversion';
 import { EDITING_FUNCTIONS } from './text/editing';
 import { JAPANESE_FUNCTIONS } from './text/japanese';
+import { JOINING_FUNCTIONS } from './text/joining';
 import { REGEX_FUNCTIONS } from './text/regex';
 import { SPLITTING_FUNCTIONS } from './text/splitting';
 import { XML_FUNCTIONS } from './xml/filterXml';
@@ -114,6 +115,7 @@ const FAMILIES_BY_CATEGORY: Record<FunctionCategory, FunctionDefinition[][]> = {
     CONVERSION_FUNCTIONS,
     EDITING_FUNCTIONS,
     JAPANESE_FUNCTIONS,
+    JOINING_FUNCTIONS,
     REGEX_FUNCTIONS,
     SPLITTING_FUNCTIONS,
     XML_FUNCTIONS,

@@ -1,4 +1,6 @@
-import { chargeWork } from '../limits';
+import { chargeSort, chargeWork } from '../limits';
+import { compareForSorting } from '../values/comparison';
+import { listIndexes } from '../values/matrix';
 import { Reference } from '../values/reference';
 import type { Grid, Scalar } from '../values/types';
 
@@ -28,4 +30,36 @@ export function findValueIndex(
 ): ValueIndex | undefined {
   if (!(grid instanceof Reference) || !grid.isFrequentlyRead()) return undefined;
   return grid.memoize(cacheKey, () => buildValueIndex(grid.toUsedMatrix().values, getKey));
+}
+
+/** Below this length, a scan is as fast as a bisection. */
+const MIN_LENGTH_TO_SORT = 32;
+
+/** Above this length, sorting would use much of a formula's work limit. */
+const MAX_LENGTH_TO_SORT = 20_000;
+
+/** Sorting takes as long as about this many scans. */
+const MIN_SCAN_COUNT_TO_SORT = 16;
+
+/** The values of a grid in sort order, with the row-major index of each. Equal values keep their order. */
+export type SortedIndex = { values: Scalar[]; indexes: number[] };
+
+function buildSortedIndex(values: readonly Scalar[]): SortedIndex {
+  chargeSort(values.length, 1);
+  const indexes = listIndexes(values.length).sort(
+    (first, second) =>
+      compareForSorting(values[first] as Scalar, values[second] as Scalar) || first - second,
+  );
+  return { indexes, values: indexes.map((index) => values[index] as Scalar) };
+}
+
+/** Returns undefined until `grid` is scanned often enough for sorting it to save time. */
+export function findSortedIndex(grid: Grid): SortedIndex | undefined {
+  const length = grid.rowCount * grid.columnCount;
+  if (!(grid instanceof Reference) || length < MIN_LENGTH_TO_SORT) return undefined;
+  const scans = grid.memoize('scans', () => ({ count: 0 }));
+  if (++scans.count < MIN_SCAN_COUNT_TO_SORT) return undefined;
+  const { values } = grid.toUsedMatrix();
+  if (values.length > MAX_LENGTH_TO_SORT) return undefined;
+  return grid.memoize('sortedIndex', () => buildSortedIndex(values));
 }

@@ -31,7 +31,7 @@ function matchesAt(segment: Segment, text: string, startIndex: number): boolean 
 }
 
 function findSegment(segment: Segment, text: string, startIndex: number): number {
-  const [first] = segment;
+  const first = segment[0];
   for (let index = startIndex; index + segment.length <= text.length; index++) {
     if (first !== undefined) index = text.indexOf(first, index);
     if (index < 0) break;
@@ -43,7 +43,8 @@ function findSegment(segment: Segment, text: string, startIndex: number): number
 /** Matches each segment as early as possible, which needs no backtracking. Returns the end, or -1. */
 function matchInOrder(segments: Segment[], text: string, startIndex: number): number {
   let index = startIndex;
-  for (const segment of segments) {
+  for (let position = 0; position < segments.length; position++) {
+    const segment = segments[position]!;
     index = findSegment(segment, text, index);
     if (index < 0) return -1;
     index += segment.length;
@@ -56,12 +57,17 @@ export function createWildcardMatcher(pattern: string): (text: string) => boolea
   const [first = [], ...middle] = parseSegments(pattern);
   const last = middle.pop();
   return (input) => {
+    chargeWork(2);
     const text = foldCase(input);
-    if (!matchesAt(first, text, 0)) return false;
+    if (first.length > 0 && !matchesAt(first, text, 0)) return false;
     if (!last) return first.length === text.length;
     const endIndex = matchInOrder(middle, text, first.length);
     const lastIndex = text.length - last.length;
-    return endIndex >= 0 && endIndex <= lastIndex && matchesAt(last, text, lastIndex);
+    return (
+      endIndex >= 0 &&
+      endIndex <= lastIndex &&
+      (last.length === 0 || matchesAt(last, text, lastIndex))
+    );
   };
 }
 

@@ -16,6 +16,11 @@ export class Matrix {
   }
 
   slice(top: number, left: number, rowCount: number, columnCount: number): Matrix {
+    if (columnCount === this.columnCount && left === 0 && top + rowCount <= this.rowCount) {
+      chargeWork(rowCount * columnCount);
+      const values = this.values.slice(top * columnCount, (top + rowCount) * columnCount);
+      return new Matrix(rowCount, columnCount, values);
+    }
     return createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
       this.getValue(top + rowIndex, left + columnIndex),
     );

@@ -116,9 +116,9 @@ export class Reference implements Area {
     chargeArray(rowCount, columnCount);
     if (columnCount > 1 && rowCount > 1) this.calculateCells(rowCount, columnCount);
     const values = new Array<Scalar>(rowCount * columnCount);
-    const { top } = this;
+    const { sheet, top, left } = this;
     for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
-      const column = getColumn(this.sheet, this.left + columnIndex);
+      const column = sheet.columns[left + columnIndex] ?? getColumn(sheet, left + columnIndex);
       const columnValues = column.values;
       for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
         values[rowIndex * columnCount + columnIndex] =

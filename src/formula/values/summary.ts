@@ -41,10 +41,35 @@ export function addSummary(summary: Summary, other: Summary): void {
   summary.error ??= other.error;
 }
 
+/** Like `addValue` for each of `values` from `start` to before `end`, with far fewer calls. */
+function addValues(
+  summary: Summary,
+  values: readonly (Scalar | undefined)[],
+  start: number,
+  end: number,
+): void {
+  let { sum, min, max } = summary;
+  let numberCount = 0;
+  for (let index = start; index < end; index++) {
+    const value = values[index];
+    if (typeof value === 'number') {
+      sum += value;
+      numberCount++;
+      if (value < min) min = value;
+      if (value > max) max = value;
+    } else addValue(summary, value ?? null);
+  }
+  summary.sum = sum;
+  summary.min = min;
+  summary.max = max;
+  summary.numberCount += numberCount;
+  summary.valueCount += numberCount;
+}
+
 export function summarizeValues(values: readonly Scalar[]): Summary {
   chargeWork(values.length);
   const summary = createSummary();
-  for (let index = 0; index < values.length; index++) addValue(summary, values[index] ?? null);
+  addValues(summary, values, 0, values.length);
   return summary;
 }
 
@@ -80,8 +105,8 @@ function summarizeReference(reference: Reference): Summary {
     for (let rowIndex = top; rowIndex < top + rowCount; rowIndex++) {
       if (values[rowIndex] === undefined) readCell(column, rowIndex);
     }
-    for (let rowIndex = top; rowIndex < top + rowCount; rowIndex++)
-      addValue(progress.summary, values[rowIndex] as Scalar);
+    if (rowCount === 1) addValue(progress.summary, values[top] as Scalar);
+    else addValues(progress.summary, values, top, top + rowCount);
     progress.columnCount++;
     if (isShared) checkDeadline(sheet.workbook, rowCount);
   }

@@ -1,3 +1,4 @@
+import { chargeWork } from '../limits';
 import { ERRORS } from './errors';
 import type { Grid, Value } from './types';
 
@@ -5,15 +6,18 @@ export type TrimmedEdges = { isStartTrimmed: boolean; isEndTrimmed: boolean };
 
 /** Removes blank outer rows and columns, for TRIMRANGE and the A1.:.B9 syntax. */
 export function trimReference(grid: Grid, rows: TrimmedEdges, columns: TrimmedEdges): Value {
-  const { values, columnCount } = grid.toUsedMatrix();
+  const { values, rowCount, columnCount } = grid.toUsedMatrix();
+  chargeWork(values.length);
   const used = { top: Infinity, left: Infinity, bottom: -1, right: -1 };
-  values.forEach((value, index) => {
-    if (value === null) return;
-    used.bottom = Math.floor(index / columnCount);
-    used.top = Math.min(used.top, used.bottom);
-    used.left = Math.min(used.left, index % columnCount);
-    used.right = Math.max(used.right, index % columnCount);
-  });
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
+    for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+      if (values[rowIndex * columnCount + columnIndex] === null) continue;
+      if (used.bottom < 0) used.top = rowIndex;
+      used.bottom = rowIndex;
+      if (columnIndex < used.left) used.left = columnIndex;
+      if (columnIndex > used.right) used.right = columnIndex;
+    }
+  }
   const top = rows.isStartTrimmed ? used.top : 0;
   const left = columns.isStartTrimmed ? used.left : 0;
   const bottom = rows.isEndTrimmed ? used.bottom : grid.rowCount - 1;

@@ -6,10 +6,13 @@ import { listColumnValues, listIndexes, listRows } from '../../values/matrix';
 import { memoize } from '../../values/reference';
 import type { Grid, Scalar, Value } from '../../values/types';
 import { applyAggregate } from '../aggregates';
-import { filterIndexes, parseCriterion, type Criterion } from '../criteria';
+import { filterIndexes } from '../conditions';
+import { parseCriterion, type Criterion } from '../criteria';
 import { defineFunction, type EagerFunction } from '../definition';
 import { grid } from '../parameters';
 import { describeValue } from '../text/conversion';
+
+const WORK_PER_COLUMN = 10;
 
 type Table = { headerKeys: string[]; columns: (readonly Scalar[])[]; recordCount: number };
 
@@ -20,6 +23,7 @@ function getHeaderKey(header: Scalar): string {
 function readTable(database: Grid): Table {
   return memoize(database, 'table', () => {
     const array = database.toMatrix();
+    chargeWork(array.rowCount + array.columnCount * WORK_PER_COLUMN);
     const columns = listIndexes(array.columnCount).map((index) => listColumnValues(array, index));
     return {
       headerKeys: columns.map((values) => getHeaderKey(values[0] ?? null)),
@@ -57,7 +61,9 @@ function matchCriteriaRow(table: Table, headers: Scalar[], inputs: Scalar[]): nu
 
 /** Returns the indexes of the records that meet every condition in any one row of `criteria`. */
 function findRecords(table: Table, criteria: Grid): readonly number[] {
-  const [headers = [], ...rows] = listRows(criteria.toMatrix());
+  const array = criteria.toMatrix();
+  chargeWork(array.values.length * 2);
+  const [headers = [], ...rows] = listRows(array);
   throwUnless(rows.length > 0, ERRORS.value);
   requireWork(table.recordCount * rows.length);
   if (rows.length === 1) return matchCriteriaRow(table, headers, rows[0]!);
@@ -88,6 +94,7 @@ function defineDatabaseFunction(
       const field = fieldCell.getValue(0, 0);
       const table = readTable(database);
       const indexes = findRecords(table, criteria);
+      chargeWork(indexes.length);
       if (field === null && name.startsWith('DCOUNT')) return indexes.length;
       const values =
         typeof field === 'string'

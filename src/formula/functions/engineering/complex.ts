@@ -1,3 +1,4 @@
+import { chargeWork } from '../../limits';
 import { ERRORS, throwUnless } from '../../values/errors';
 import type { Value } from '../../values/types';
 import { listScalars } from '../collections';
@@ -24,6 +25,8 @@ import {
   type Complex,
   type ParsedComplex,
 } from './complexNumber';
+
+const WORK_PER_OPERAND = 10;
 
 const { sin, cos, sinh, cosh } = Math;
 
@@ -77,9 +80,9 @@ function combineOperands(
 }
 
 function listOperands(values: Value[]): ParsedComplex[] {
-  return listScalars(values)
-    .filter((value) => value !== null)
-    .map(parseComplex);
+  const scalars = listScalars(values).filter((value) => value !== null);
+  chargeWork(scalars.length * WORK_PER_OPERAND);
+  return scalars.map(parseComplex);
 }
 
 const COMPLEX = createScalarParameter('complex_number', parseComplex);

@@ -8,7 +8,7 @@ export type Complex = { real: number; imaginary: number };
 /** `suffix` is "i" or "j", or undefined for a real number, which fits with both. */
 export type ParsedComplex = Complex & { suffix?: string };
 
-const MAX_TEXT_LENGTH = 255;
+const MAX_NUMERAL_LENGTH = 255;
 const NUMERAL = String.raw`(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]?\d+)?`;
 const COMPLEX_PATTERN = new RegExp(`^([+-]?${NUMERAL}(?=[+-]|$))?(?:([+-]?)(${NUMERAL})?([ij]))?$`);
 
@@ -16,7 +16,7 @@ export function parseComplex(input: Scalar): ParsedComplex {
   const value = throwIfError(input) ?? 0;
   throwUnless(typeof value !== 'boolean', ERRORS.value);
   if (typeof value === 'number') return { real: value, imaginary: 0 };
-  const match = value.length <= MAX_TEXT_LENGTH ? COMPLEX_PATTERN.exec(value) : null;
+  const match = value.length <= MAX_NUMERAL_LENGTH ? COMPLEX_PATTERN.exec(value) : null;
   if (!match) throw ERRORS.number;
   const suffix = match[4];
   const imaginary = suffix ? Number(match[2] + (match[3] ?? '1')) : 0;

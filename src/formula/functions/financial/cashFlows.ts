@@ -17,6 +17,8 @@ import {
 } from '../parameters';
 import { solveRate } from './solver';
 
+const WORK_PER_FLOW = 4;
+
 type DatedFlows = { amounts: number[]; years: number[] };
 
 /** Discounts each amount over as many periods as its index. */
@@ -48,6 +50,7 @@ function hasBothSigns(amounts: number[]): boolean {
 
 function toDatedFlows(values: Matrix, dates: Matrix): DatedFlows {
   throwUnless(values.values.length === dates.values.length);
+  chargeWork(values.values.length * WORK_PER_FLOW);
   const amounts = values.values.map(toStrictNumber);
   const serials = dates.values.map((value) => Math.floor(checkSerial(toStrictNumber(value))));
   const years = serials.map((serial) => (serial - serials[0]!) / 365);
@@ -96,6 +99,7 @@ export const CASH_FLOW_FUNCTIONS = [
     'What cash flows on given dates are worth today.',
     [positive(strictNumber('rate')), matrix('values'), matrix('dates')],
     (rate, values, dates) => {
+      chargeWork(values.values.length);
       throwUnless(values.values.every((value) => typeof throwIfError(value) === 'number'));
       return discountDatedFlows(rate, toDatedFlows(values, dates));
     },

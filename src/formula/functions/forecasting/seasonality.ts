@@ -36,12 +36,12 @@ function findStrongestLag(values: readonly number[], maxLag: number): number {
   return bestLag;
 }
 
-/** The Bayesian information criterion, which penalizes each seasonal offset. Lower is better. */
+/** The Bayesian information criterion, corrected for a short series. Lower is better. */
 function scoreModel({ errors, squaredError, state }: SmoothingModel, minError: number): number {
   const count = errors.length;
-  return (
-    count * Math.log(Math.max(squaredError, minError)) + state.seasons.length * Math.log(count)
-  );
+  const parameterCount = state.seasons.length + 1;
+  const penalty = (parameterCount * Math.log(count) * count) / Math.max(1, count - parameterCount);
+  return count * Math.log(Math.max(squaredError, minError)) + penalty;
 }
 
 /** Fits the season that the values or their differences suggest, if it beats having none. */

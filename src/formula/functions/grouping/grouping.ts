@@ -1,3 +1,4 @@
+import { chargeWork } from '../../limits';
 import { toGrid, toNumber } from '../../values/coercion';
 import { ERRORS } from '../../values/errors';
 import { LambdaVector } from '../../values/lambda';
@@ -22,9 +23,9 @@ function toLambdaVector(value: Value): LambdaVector {
 }
 
 function toSortPositions(value: Value): number[] {
-  return toGrid(value)
-    .toMatrix()
-    .values.map((element) => Math.trunc(toNumber(element)));
+  const { values } = toGrid(value).toMatrix();
+  chargeWork(values.length * 3);
+  return values.map((element) => Math.trunc(toNumber(element)));
 }
 
 const option = (name: string, min: number, max: number): Parameter<number, false> =>

@@ -4,7 +4,7 @@ import type { LambdaVector } from '../../values/lambda';
 import { createMatrixFromRows, type Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
 import { describeValue } from '../text/conversion';
-import { joinText } from '../text/editing';
+import { joinText } from '../text/joining';
 import { buildGroups, listGroups, listLabels, type Group } from './groups';
 import { calculateMeasure, getFunctionLabel, listMeasures, type Measure } from './measures';
 import type { Fields, Records } from './records';

@@ -63,6 +63,7 @@ function sortArray(
   directions: Matrix | undefined,
   isByColumn: boolean,
 ): Matrix {
+  chargeWork((positions?.values.length ?? 1) * 3);
   return transformAlongAxis(array, isByColumn, (rows) => {
     const keys = (positions?.values ?? [1]).map((position, index) => {
       const columnIndex = Math.trunc(toNumber(position)) - 1;

@@ -1,4 +1,4 @@
-import { chargeArray } from '../../limits';
+import { chargeArray, chargeWork } from '../../limits';
 import { toGrid, toNumber } from '../../values/coercion';
 import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import {
@@ -79,6 +79,7 @@ function stackArrays(arrays: Matrix[], isVertical: boolean): Matrix {
 }
 
 function chooseRows(array: Matrix, positions: Matrix[]): Matrix {
+  for (const { values } of positions) chargeWork(values.length * 4);
   const rowIndexes = positions
     .flatMap(({ values }) => values)
     .map((value) => {
@@ -91,7 +92,10 @@ function chooseRows(array: Matrix, positions: Matrix[]): Matrix {
 
 /** `skipMode` 1 skips blanks, 2 errors and 3 both. */
 function flattenToColumn(array: Matrix, skipMode: number, isByColumn: boolean): Matrix {
-  const values = (isByColumn ? transposeMatrix(array) : array).values.filter(
+  const { values: allValues } = isByColumn ? transposeMatrix(array) : array;
+  if (skipMode === 0) return createColumnVector(allValues);
+  chargeWork(allValues.length);
+  const values = allValues.filter(
     (value) =>
       !(skipMode % 2 === 1 && value === null) && !(skipMode >= 2 && value instanceof ErrorValue),
   );

@@ -1,9 +1,10 @@
-import { chargeWork } from '../../limits';
+import { chargeBisection, chargeWork } from '../../limits';
 import { findPartitionPoint } from '../../values/bisection';
 import { compareForSorting, compareScalars, getEqualityKey } from '../../values/comparison';
+import { ErrorValue } from '../../values/errors';
 import { memoize } from '../../values/reference';
 import type { Grid, Scalar } from '../../values/types';
-import { findValueIndex } from '../valueIndex';
+import { findSortedIndex, findValueIndex, type SortedIndex } from '../valueIndex';
 import { createWildcardMatcher, hasWildcards } from '../wildcards';
 
 // Each search takes a single row or column, and returns a zero-based index or -1.
@@ -77,6 +78,30 @@ export function findInSorted(vector: Grid, target: Scalar, direction: 1 | -1): n
   return foundIndex;
 }
 
+function findNearestInSorted(
+  { values, indexes }: SortedIndex,
+  target: Scalar,
+  side: number,
+  isReversed: boolean,
+): number {
+  chargeBisection(values.length);
+  const findBound = (value: Scalar, isUpper: boolean): number =>
+    findPartitionPoint(0, values.length, (position) => {
+      const order = compareForSorting(values[position] as Scalar, value);
+      return order < 0 || (isUpper && order === 0);
+    });
+  let position = side > 0 ? findBound(target, false) : findBound(target, true) - 1;
+  while (values[position] instanceof ErrorValue) {
+    position =
+      side > 0
+        ? findBound(values[position] as Scalar, true)
+        : findBound(values[position] as Scalar, false) - 1;
+  }
+  const nearest = values[position];
+  if (nearest === undefined) return -1;
+  return indexes[isReversed ? findBound(nearest, true) - 1 : findBound(nearest, false)]!;
+}
+
 /** In unsorted values, finds `target` or else the closest value below (-1) or above (1) it. */
 export function findNearest(
   vector: Grid,
@@ -84,6 +109,8 @@ export function findNearest(
   side: number,
   isReversed: boolean,
 ): number {
+  const sortedIndex = findSortedIndex(vector);
+  if (sortedIndex) return findNearestInSorted(sortedIndex, target, side, isReversed);
   const { values } = vector.toUsedMatrix();
   chargeWork(2 * values.length);
   let bestIndex = -1;

@@ -3,7 +3,7 @@ import { ERRORS, throwUnless } from '../../values/errors';
 import type { Value } from '../../values/types';
 import { listScalars } from '../collections';
 import { defineFunction } from '../definition';
-import { defineLibraryFunction } from '../library';
+import { bindLibraryFunction, defineLibraryFunction } from '../library';
 import { bounded, nonNegative, number, NUMBERS, strictNumber, toStrictNumber } from '../parameters';
 
 const MAX_EXACT_INTEGER = 2 ** 53;
@@ -36,6 +36,7 @@ function listNaturalNumbers(values: Value[]): number[] {
     .map(toStrictNumber);
   throwUnless(numbers.length > 0, ERRORS.value);
   throwUnless(numbers.every((value) => value >= 0 && value <= MAX_EXACT_INTEGER));
+  chargeWork(numbers.length * 2);
   return numbers.map(Math.trunc);
 }
 
@@ -57,14 +58,22 @@ function countMultinomial(...values: Value[]): number {
   }, 1);
 }
 
+const calculateDoubleFactorial = bindLibraryFunction('FACTDOUBLE');
+
 const CHOICE = [nonNegative(number('number')), nonNegative(number('chosen'))] as const;
 const { trunc } = Math;
 
 export const COMBINATORICS_FUNCTIONS = [
   defineLibraryFunction('FACT', 'The factorial of a number.', [bounded(number('number'), 0, 171)]),
-  defineLibraryFunction('FACTDOUBLE', 'The double factorial of a number.', [
-    bounded(strictNumber('number'), -1, 301),
-  ]),
+  defineFunction(
+    'FACTDOUBLE',
+    'The double factorial of a number.',
+    [bounded(strictNumber('number'), -1, 301)],
+    (value) => {
+      chargeWork(value);
+      return calculateDoubleFactorial(value);
+    },
+  ),
   defineFunction(
     'COMBIN',
     'The number of ways to choose items, in any order.',

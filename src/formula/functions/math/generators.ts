@@ -1,6 +1,8 @@
+import { chargeArray } from '../../limits';
 import { normalizeNumber } from '../../values/coercion';
 import { ERRORS, throwUnless } from '../../values/errors';
-import { createMatrix, type Matrix } from '../../values/matrix';
+import { createMatrix, Matrix } from '../../values/matrix';
+import type { Scalar } from '../../values/types';
 import { defineArrayFunction, defineFunction, markVolatile, type Parameter } from '../definition';
 import {
   boolean,
@@ -15,6 +17,20 @@ import {
 function pickInteger(min: number, max: number): number {
   const low = Math.ceil(min);
   return low + Math.floor(Math.random() * (Math.max(low, Math.floor(max)) - low + 1));
+}
+
+function createSequence(
+  rowCount: number,
+  columnCount: number,
+  start: number,
+  step: number,
+): Matrix {
+  chargeArray(rowCount, columnCount);
+  const values = new Array<Scalar>(rowCount * columnCount);
+  for (let index = 0; index < values.length; index++) {
+    values[index] = normalizeNumber(start + step * index);
+  }
+  return new Matrix(rowCount, columnCount, values);
 }
 
 function createRandomArray(
@@ -41,10 +57,7 @@ export const GENERATOR_FUNCTIONS = [
     'SEQUENCE',
     'Fills cells with a sequence of numbers.',
     [...SIZE, optional(number('start'), 1), optional(number('step'), 1)],
-    (rowCount, columnCount, start, step) =>
-      createMatrix(rowCount, columnCount, (rowIndex, columnIndex) =>
-        normalizeNumber(start + step * (rowIndex * columnCount + columnIndex)),
-      ),
+    createSequence,
   ),
   ...[
     defineFunction('RAND', 'A random number from 0 up to 1.', [], () => Math.random()),

@@ -13,11 +13,11 @@ export function listNumericRows(input: Matrix): number[][] {
 }
 
 /** Gauss-Jordan elimination with partial pivoting. A singular matrix has no inverse. */
-function invertRows(input: number[][]): { determinant: number; inverse?: number[][] } {
-  const size = input.length;
-  throwUnless(input[0]?.length === size, ERRORS.value);
+function invertMatrix(array: Matrix): { determinant: number; inverse?: number[][] } {
+  const size = array.rowCount;
+  throwUnless(array.columnCount === size, ERRORS.value);
   chargeWork(2 * size ** 3);
-  const rows = input.map((row, rowIndex) => [
+  const rows = listNumericRows(array).map((row, rowIndex) => [
     ...row,
     ...row.map((_, index) => +(index === rowIndex)),
   ]);
@@ -44,9 +44,9 @@ function invertRows(input: number[][]): { determinant: number; inverse?: number[
 
 function multiplyMatrices(left: Matrix, right: Matrix): Matrix {
   throwUnless(left.columnCount === right.rowCount, ERRORS.value);
+  chargeWork(left.values.length * right.columnCount);
   const leftRows = listNumericRows(left);
   const rightRows = listNumericRows(right);
-  chargeWork(left.values.length * right.columnCount);
   return createMatrix(left.rowCount, right.columnCount, (rowIndex, columnIndex) =>
     normalizeNumber(
       leftRows[rowIndex]!.reduce(
@@ -68,10 +68,10 @@ export const MATRIX_FUNCTIONS = [
     'MDETERM',
     'The determinant of a square matrix.',
     [matrix('array')],
-    (input) => invertRows(listNumericRows(input)).determinant,
+    (input) => invertMatrix(input).determinant,
   ),
   defineArrayFunction('MINVERSE', 'The inverse of a square matrix.', [matrix('array')], (input) => {
-    const { inverse } = invertRows(listNumericRows(input));
+    const { inverse } = invertMatrix(input);
     return inverse
       ? createMatrixFromRows(inverse.map((row) => row.map(normalizeNumber)))
       : ERRORS.number;

@@ -5,7 +5,6 @@ import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
 import { Matrix } from '../../values/matrix';
 import { Reference, ReferenceUnion } from '../../values/reference';
 import type { Scalar, Value } from '../../values/types';
-import { getColumn } from '../../workbook/model';
 import { applyAggregate } from '../aggregates';
 import { listGrids } from '../collections';
 import { defineArrayFunction, defineFunction } from '../definition';
@@ -36,16 +35,21 @@ const AGGREGATE_NAMES = [
 const FIRST_RANKED_FUNCTION_NUMBER = 14;
 
 /** Returns the values of `range`, with a blank for each cell that holds a subtotal. */
-function omitSubtotals(range: Reference, { rowCount, columnCount, values }: Matrix): Scalar[] {
-  const kept = values.slice();
+function omitSubtotals(
+  { sheet, top, left }: Reference,
+  { rowCount, columnCount, values }: Matrix,
+): readonly Scalar[] {
+  let kept: Scalar[] | undefined;
   for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
-    const { formulas } = getColumn(range.sheet, range.left + columnIndex);
+    // Reading `values` has created the column.
+    const { formulas } = sheet.columns[left + columnIndex]!;
     for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-      const isSubtotal = formulas[range.top + rowIndex]?.program.hasSubtotal;
-      if (isSubtotal) kept[rowIndex * columnCount + columnIndex] = null;
+      if (!formulas[top + rowIndex]?.program.hasSubtotal) continue;
+      kept ??= values.slice();
+      kept[rowIndex * columnCount + columnIndex] = null;
     }
   }
-  return kept;
+  return kept ?? values;
 }
 
 function listValues(ranges: readonly Value[], skipsSubtotals: boolean): readonly Scalar[] {

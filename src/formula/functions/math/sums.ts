@@ -5,7 +5,7 @@ import type { Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
 import { listNumberPairs, listNumbers, summarizeArguments } from '../collections';
 import { defineFunction, type EagerFunction } from '../definition';
-import { bindLibraryFunction, evaluateWithParser } from '../library';
+import { bindLibraryFunction } from '../library';
 import { sumSquaredDistances } from '../numberLists';
 import { anyValue, grid, matrix, NUMBERS, repeated, strictNumber } from '../parameters';
 
@@ -33,10 +33,16 @@ function sumProducts(...matrices: Matrix[]): Scalar {
   return sum;
 }
 
-function definePairSum(name: string, description: string): EagerFunction {
+function definePairSum(
+  name: string,
+  description: string,
+  getTerm: (x: number, y: number) => number,
+): EagerFunction {
   return defineFunction(name, description, [grid('array_x'), grid('array_y')], (first, second) => {
-    const pairs = listNumberPairs(first, second);
-    return pairs[0].length > 0 ? evaluateWithParser(name, ...pairs) : ERRORS.divideByZero;
+    const [xs, ys] = listNumberPairs(first, second);
+    let sum = 0;
+    for (let index = 0; index < xs.length; index++) sum += getTerm(xs[index]!, ys[index]!);
+    return xs.length > 0 ? sum : ERRORS.divideByZero;
   });
 }
 
@@ -59,9 +65,21 @@ export const SUM_FUNCTIONS = [
     [repeated(matrix('array'))],
     sumProducts,
   ),
-  definePairSum('SUMX2MY2', 'Adds the differences between the squares of matching items.'),
-  definePairSum('SUMX2PY2', 'Adds the squares of matching items in two ranges.'),
-  definePairSum('SUMXMY2', 'Adds the squared differences between matching items.'),
+  definePairSum(
+    'SUMX2MY2',
+    'Adds the differences between the squares of matching items.',
+    (x, y) => x * x - y * y,
+  ),
+  definePairSum(
+    'SUMX2PY2',
+    'Adds the squares of matching items in two ranges.',
+    (x, y) => x * x + y * y,
+  ),
+  definePairSum(
+    'SUMXMY2',
+    'Adds the squared differences between matching items.',
+    (x, y) => (x - y) * (x - y),
+  ),
   defineFunction(
     'SERIESSUM',
     'Adds the terms of a power series.',

@@ -11,7 +11,7 @@ import {
 } from '../collections';
 import { addAliases, defineArrayFunction, defineFunction, type EagerFunction } from '../definition';
 import { evaluateWithParser } from '../library';
-import { calculateMean } from '../numberLists';
+import { calculateMean, sortNumbers } from '../numberLists';
 import { anyValue, constrained, number, NUMBERS, repeated } from '../parameters';
 
 export function getAverage({ sum, numberCount }: Summary): Scalar {
@@ -33,15 +33,21 @@ function listModes(values: Value[]): number[] {
     values.every((value) => typeof value !== 'string'),
     ERRORS.value,
   );
-  const counts = new Map<number, number>();
-  let maxCount = 0;
-  for (const value of listNumbers(values)) {
-    const count = (counts.get(value) ?? 0) + 1;
-    counts.set(value, count);
-    maxCount = Math.max(maxCount, count);
+  const numbers = listNumbers(values);
+  const sorted = sortNumbers(numbers);
+  const modes = new Set<number>();
+  let maxCount = 2;
+  let count = 1;
+  for (let index = 1; index < sorted.length; index++) {
+    count = sorted[index] === sorted[index - 1] ? count + 1 : 1;
+    if (count < maxCount) continue;
+    if (count > maxCount) modes.clear();
+    maxCount = count;
+    modes.add(sorted[index]!);
   }
-  throwUnless(maxCount > 1, ERRORS.notAvailable);
-  return [...counts.keys()].filter((value) => counts.get(value) === maxCount);
+  throwUnless(modes.size > 0, ERRORS.notAvailable);
+  chargeWork(numbers.length);
+  return modes.size === 1 ? [...modes] : numbers.filter((value) => modes.delete(value));
 }
 
 function listPositiveNumbers(values: Value[]): number[] {

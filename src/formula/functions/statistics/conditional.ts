@@ -4,7 +4,8 @@ import { addValue, createSummary, type Summary } from '../../values/summary';
 import type { Grid, Scalar } from '../../values/types';
 import { trackRange } from '../../workbook/dependencies';
 import type { FormulaCell } from '../../workbook/model';
-import { findMatches, parseConditions, parseCriterion, type Condition } from '../criteria';
+import { countSortedMatches, findMatches, parseConditions, type Condition } from '../conditions';
+import { parseCriterion } from '../criteria';
 import { defineCellFunction, defineFunction, type EagerFunction } from '../definition';
 import { eachReference, grid, optional, repeated, scalar } from '../parameters';
 import { getAverage, getMax, getMin } from './averages';
@@ -23,6 +24,8 @@ function summarizeMatches(conditions: Condition[], target: Grid): Summary {
 
 function countMatches(...values: (Grid | Scalar)[]): number {
   const conditions = parseConditions(values);
+  const sortedCount = conditions.length === 1 ? countSortedMatches(conditions[0]!) : undefined;
+  if (sortedCount !== undefined) return sortedCount;
   const { range } = conditions[0]!;
   const { indexes, targetValues } = findMatches(conditions, range);
   const unusedCount = range.rowCount * range.columnCount - targetValues.length;

@@ -6,12 +6,13 @@ import {
   CUMULATIVE,
   defineDistribution,
   evaluateGamma,
+  getBetaCdf,
+  invertBeta,
   invertGamma,
   OPEN_PROBABILITY,
   PROBABILITY,
   shape,
 } from './distribution';
-import { findBetaQuantile } from './quantiles';
 
 function evaluateBeta(
   x: number,
@@ -25,7 +26,7 @@ function evaluateBeta(
   const width = upper - lower;
   const scaled = (x - lower) / width;
   return isCumulative
-    ? beta.cdf(scaled, alpha, betaShape)
+    ? getBetaCdf(scaled, alpha, betaShape)
     : beta.pdf(scaled, alpha, betaShape) / width;
 }
 
@@ -81,7 +82,7 @@ export const CONTINUOUS_DISTRIBUTION_FUNCTIONS = [
       [OPEN_PROBABILITY, ...SHAPES, ...BOUNDS],
       (probability, alpha, betaShape, lower, upper) => {
         throwUnless(lower < upper);
-        return lower + (upper - lower) * findBetaQuantile(probability, alpha, betaShape);
+        return lower + (upper - lower) * invertBeta(probability, alpha, betaShape);
       },
     ),
     'BETAINV',

@@ -26,7 +26,7 @@ function definePairStatistic(
   name: string,
   description: string,
   parameters: typeof ARRAYS,
-  calculate: CalculateStatistic = bindLibraryFunction(name),
+  calculate: CalculateStatistic = (first, second) => evaluateWithParser(name, first, second),
 ): EagerFunction {
   return defineFunction(name, description, parameters, (first, second) =>
     calculatePairStatistic(calculate, first, second),
@@ -56,7 +56,12 @@ function sumProbabilities(range: Grid, weights: Grid, lower: number, upper = low
 
 export const CORRELATION_FUNCTIONS = [
   ...addAliases(
-    definePairStatistic('PEARSON', 'How closely two lists move together, from -1 to 1.', ARRAYS),
+    definePairStatistic(
+      'PEARSON',
+      'How closely two lists move together, from -1 to 1.',
+      ARRAYS,
+      bindLibraryFunction('PEARSON'),
+    ),
     'CORREL',
   ),
   definePairStatistic('RSQ', 'How much of the variation a straight line explains.', KNOWN_VALUES),
@@ -65,7 +70,12 @@ export const CORRELATION_FUNCTIONS = [
     'COVAR',
   ),
   definePairStatistic('COVARIANCE.S', 'The covariance of a sample.', ARRAYS),
-  definePairStatistic('SLOPE', 'The slope of the best straight line through points.', KNOWN_VALUES),
+  definePairStatistic(
+    'SLOPE',
+    'The slope of the best straight line through points.',
+    KNOWN_VALUES,
+    calculateSlope,
+  ),
   definePairStatistic(
     'INTERCEPT',
     'Where the best straight line crosses the y-axis.',
@@ -75,7 +85,6 @@ export const CORRELATION_FUNCTIONS = [
     'STEYX',
     'The standard error of the values that a line predicts.',
     KNOWN_VALUES,
-    (knownYs, knownXs) => evaluateWithParser('STEYX', knownYs, knownXs),
   ),
   ...addAliases(
     defineFunction(

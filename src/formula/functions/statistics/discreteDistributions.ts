@@ -1,4 +1,4 @@
-import { beta, binomial, combinationln, poisson } from 'jstat';
+import { binomial, combinationln, poisson } from 'jstat';
 import { chargeWork } from '../../limits';
 import { findPartitionPoint } from '../../values/bisection';
 import { throwUnless } from '../../values/errors';
@@ -8,18 +8,20 @@ import {
   count,
   CUMULATIVE,
   defineDistribution,
+  getBetaCdf,
   getGammaTail,
   OPEN_PROBABILITY,
   PROBABILITY,
 } from './distribution';
 
 const WORK_PER_TERM = 50;
+const MAX_SUMMED_TRIAL_COUNT = 100;
 const MIN_RECURRENCE_TERM = 1e-300;
 
 // jstat's own discrete distribution functions round to 10 decimal places or loop without a bound.
 function getBinomialCdf(successCount: number, trialCount: number, probability: number): number {
   if (successCount >= trialCount) return 1;
-  return beta.cdf(1 - probability, trialCount - successCount, successCount + 1);
+  return getBetaCdf(1 - probability, trialCount - successCount, successCount + 1);
 }
 
 function sumTerms(first: number, last: number, getTerm: (index: number) => number): number {
@@ -30,9 +32,19 @@ function sumTerms(first: number, last: number, getTerm: (index: number) => numbe
 }
 
 function invertBinomial(trialCount: number, probability: number, alpha: number): number {
+  const threshold = alpha * (1 - 1e-14);
+  let term = (1 - probability) ** trialCount;
+  if (trialCount <= MAX_SUMMED_TRIAL_COUNT && term > MIN_RECURRENCE_TERM) {
+    let successCount = 0;
+    for (let sum = term; sum < threshold && successCount < trialCount; sum += term) {
+      successCount++;
+      term *= ((trialCount - successCount + 1) * probability) / (successCount * (1 - probability));
+    }
+    return successCount;
+  }
   return findPartitionPoint(0, trialCount, (successCount) => {
     chargeWork(WORK_PER_TERM);
-    return getBinomialCdf(successCount, trialCount, probability) < alpha * (1 - 1e-14);
+    return getBinomialCdf(successCount, trialCount, probability) < threshold;
   });
 }
 
@@ -73,7 +85,7 @@ function evaluateNegativeBinomial(
   probability: number,
   isCumulative = false,
 ): number {
-  if (isCumulative) return beta.cdf(probability, successCount, failureCount + 1);
+  if (isCumulative) return getBetaCdf(probability, successCount, failureCount + 1);
   return probability * binomial.pdf(successCount - 1, failureCount + successCount - 1, probability);
 }
 

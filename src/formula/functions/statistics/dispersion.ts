@@ -1,27 +1,51 @@
+import { chargeWork } from '../../limits';
 import { ERRORS, type ErrorValue } from '../../values/errors';
 import { isGrid, memoize } from '../../values/reference';
 import type { Value } from '../../values/types';
 import { listNumbers, listValuesAsNumbers } from '../collections';
 import { addAliases, defineFunction, type EagerFunction } from '../definition';
 import { defineLibraryFunction, evaluateWithParser } from '../library';
-import { calculatePopulationVariance, calculateSampleVariance } from '../numberLists';
+import {
+  calculateMean,
+  calculatePopulationVariance,
+  calculateSampleVariance,
+} from '../numberLists';
 import { constrained, number, NUMBERS, positive } from '../parameters';
 
 type CalculateVariance = (numbers: readonly number[]) => number;
 
-/** With fewer than `minCount` numbers, the result is `error`. The library does not check this. */
+/** With fewer than `minCount` numbers, or numbers that do not vary, the result is `error`. */
 function defineSampleStatistic(
   name: string,
   description: string,
   minCount: number,
   error: ErrorValue,
+  calculate = (numbers: number[]): number => evaluateWithParser(name, numbers),
 ): EagerFunction {
   return defineFunction(name, description, NUMBERS, (...values) => {
     const numbers = listNumbers(values);
-    if (numbers.length < minCount) return error;
-    const result = evaluateWithParser(name, numbers);
+    const result = numbers.length < minCount ? NaN : calculate(numbers);
     return Number.isNaN(result) ? error : result;
   });
+}
+
+/** Returns the mean of `getTerm` over the distances of `numbers` from their mean. */
+function averageDeviations(numbers: number[], getTerm: (deviation: number) => number): number {
+  chargeWork(numbers.length * 2);
+  const mean = calculateMean(numbers);
+  let sum = 0;
+  for (let index = 0; index < numbers.length; index++) sum += getTerm(numbers[index]! - mean);
+  return sum / numbers.length;
+}
+
+function calculatePopulationSkewness(numbers: number[]): number {
+  const thirdMoment = averageDeviations(numbers, (deviation) => deviation * deviation * deviation);
+  return thirdMoment / calculatePopulationVariance(numbers) ** 1.5;
+}
+
+function calculateSampleSkewness(numbers: number[]): number {
+  const count = numbers.length;
+  return (calculatePopulationSkewness(numbers) * Math.sqrt(count * (count - 1))) / (count - 2);
 }
 
 /** Returns a variance and its standard deviation. These fill columns, as in z-scores. */
@@ -78,6 +102,7 @@ export const DISPERSION_FUNCTIONS = [
     'The average distance of numbers from their mean.',
     1,
     ERRORS.number,
+    (numbers) => averageDeviations(numbers, Math.abs),
   ),
   defineSampleStatistic(
     'DEVSQ',
@@ -90,12 +115,14 @@ export const DISPERSION_FUNCTIONS = [
     'How lopsided a sample is around its mean.',
     3,
     ERRORS.divideByZero,
+    calculateSampleSkewness,
   ),
   defineSampleStatistic(
     'SKEW.P',
     'How lopsided a population is around its mean.',
     3,
     ERRORS.divideByZero,
+    calculatePopulationSkewness,
   ),
   defineSampleStatistic('KURT', 'How heavy the tails of a sample are.', 4, ERRORS.divideByZero),
   defineFunction(

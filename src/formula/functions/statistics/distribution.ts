@@ -1,4 +1,4 @@
-import { gamma } from 'jstat';
+import { beta, gamma } from 'jstat';
 import { chargeWork } from '../../limits';
 import { toNumber } from '../../values/coercion';
 import { defineFunction } from '../definition';
@@ -10,13 +10,14 @@ import {
   integer,
   number,
 } from '../parameters';
-import { findGammaQuantile } from './quantiles';
+import { findBetaQuantile, findFQuantile, findGammaQuantile } from './quantiles';
 
 // Bounds the number of terms in jstat's series and continued fractions.
 const MAX_SHAPE = 1e10;
 const MAX_COUNT = 2 ** 31 - 2;
 export const WORK_PER_DISTRIBUTION = 500;
 const WORK_PER_GAMMA_TERM = 6;
+const MAX_BETA_WORK = 1000;
 const INVERSE_EVALUATION_COUNT = 8;
 
 export const CUMULATIVE = boolean('cumulative');
@@ -54,6 +55,26 @@ export const defineDistribution: typeof defineFunction = (
 /** The incomplete gamma function needs a number of terms that grows with the root of its shape. */
 function chargeGamma(shapeValue: number, evaluationCount = 1): void {
   chargeWork(Math.ceil(Math.sqrt(shapeValue) * WORK_PER_GAMMA_TERM * evaluationCount));
+}
+
+/** So does the incomplete beta function, until jstat changes to an asymptotic formula. */
+function chargeBeta(a: number, b: number, evaluationCount = 1): void {
+  chargeWork(Math.ceil(Math.min(Math.sqrt(Math.min(a, b)), MAX_BETA_WORK) * evaluationCount));
+}
+
+export function getBetaCdf(x: number, a: number, b: number): number {
+  chargeBeta(a, b);
+  return beta.cdf(x, a, b);
+}
+
+export function invertBeta(probability: number, a: number, b: number): number {
+  chargeBeta(a, b, 2 * INVERSE_EVALUATION_COUNT);
+  return findBetaQuantile(probability, a, b);
+}
+
+export function invertF(probability: number, first: number, second: number): number {
+  chargeBeta(first / 2, second / 2, 2 * INVERSE_EVALUATION_COUNT);
+  return findFQuantile(probability, first, second);
 }
 
 export function evaluateGamma(

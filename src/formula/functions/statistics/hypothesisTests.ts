@@ -48,7 +48,8 @@ function runFTest(first: number[], second: number[]): number {
   const ratio = calculateSampleVariance(first) / calculateSampleVariance(second);
   throwUnless(ratio > 0 && ratio < Infinity, ERRORS.divideByZero);
   const degrees = [first.length - 1, second.length - 1] as const;
-  return 2 * Math.min(centralF.cdf(ratio, ...degrees), centralF.sf(ratio, ...degrees));
+  const tail = ratio < 1 ? centralF.cdf(ratio, ...degrees) : centralF.sf(ratio, ...degrees);
+  return 2 * Math.min(tail, 1 - tail);
 }
 
 function runChiSquaredTest(actual: Grid, expected: Grid): number {

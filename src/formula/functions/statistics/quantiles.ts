@@ -16,7 +16,7 @@ const MAX_SHAPE = 1000;
 const MAX_STEP_COUNT = 5;
 
 /** The method triples the correct digits, so one step from this relative error is enough. */
-const RESIDUAL_TOLERANCE = 5e-6;
+const RESIDUAL_TOLERANCE = 5e-5;
 
 function isOrdinaryCase(probability: number, minShape: number, maxShape = minShape): boolean {
   const isCentral = Math.min(probability, 1 - probability) >= MIN_TAIL_PROBABILITY;

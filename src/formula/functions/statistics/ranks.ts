@@ -9,6 +9,8 @@ import { addAliases, defineArrayFunction, defineFunction, type EagerFunction } f
 import { sortNumbers, type SortedNumbers } from '../numberLists';
 import { boolean, grid, integer, number, NUMBERS, optional, positive } from '../parameters';
 
+const WORK_PER_BIN = 5;
+
 /** Returns how many leading elements of `sorted` satisfy `isBefore`. */
 function countLeading(sorted: SortedNumbers, isBefore: (value: number) => boolean): number {
   return findPartitionPoint(0, sorted.length, (index) => isBefore(sorted[index]!));
@@ -50,9 +52,11 @@ function defineRank(name: string, description: string, tieWeight: number): Eager
     [number('number'), grid('range'), optional(boolean('ascending'), false)],
     (target, range, isAscending) => {
       // Unlike the other functions of lists, RANK skips errors.
-      const sorted = memoize(range, 'rankedNumbers', () =>
-        sortNumbers(range.toUsedMatrix().values.filter((value) => typeof value === 'number')),
-      );
+      const sorted = memoize(range, 'rankedNumbers', () => {
+        const { values } = range.toUsedMatrix();
+        chargeWork(values.length);
+        return sortNumbers(values.filter((value) => typeof value === 'number'));
+      });
       const lowerCount = countLeading(sorted, (value) => value < target);
       const tieCount = countLeading(sorted, (value) => value <= target) - lowerCount;
       throwUnless(tieCount > 0, ERRORS.notAvailable);
@@ -84,10 +88,10 @@ function definePercentRank(name: string, description: string, isExclusive: boole
 function countFrequencies(data: number[], bins: number[]): Matrix {
   const sortedData = sortNumbers(data);
   const limits = bins.length > 0 ? bins : [0];
+  chargeWork(limits.length * (WORK_PER_BIN + Math.log2(data.length + 1)));
   const countsByLimit = new Map<number, number>();
   let previousCount = 0;
   for (const limit of new Set(sortNumbers(limits))) {
-    chargeWork(Math.log2(data.length + 1));
     const count = countLeading(sortedData, (value) => value <= limit);
     countsByLimit.set(limit, count - previousCount);
     previousCount = count;

@@ -1,3 +1,4 @@
+import { requireWork } from '../../limits';
 import { normalizeNumber } from '../../values/coercion';
 import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix, Matrix, transposeMatrix } from '../../values/matrix';
@@ -5,6 +6,8 @@ import { defineArrayFunction, type EagerFunction } from '../definition';
 import { listNumericRows } from '../math/matrices';
 import { boolean, matrix, optional } from '../parameters';
 import { fitLeastSquares, getDotProduct, type Fit } from './leastSquares';
+
+const MIN_WORK_PER_OBSERVATION = 7;
 
 /** `single`: each x is one observation. Otherwise each row, or each column, of the xs is one. */
 type Layout = 'single' | 'rows' | 'columns';
@@ -30,8 +33,9 @@ function createDefaultXs({ rowCount, columnCount }: Matrix): Matrix {
 }
 
 function fitModel(ys: Matrix, xs: Matrix, hasIntercept: boolean, isExponential: boolean): Fit {
+  requireWork(ys.values.length * MIN_WORK_PER_OBSERVATION);
   const predictors = listNumericRows(transposeMatrix(toObservationRows(xs, getLayout(ys, xs))));
-  const values = listNumericRows(ys).flat();
+  const values = listNumericRows(new Matrix(1, ys.values.length, ys.values))[0]!;
   throwUnless(!isExponential || values.every((value) => value > 0));
   return fitLeastSquares(isExponential ? values.map(Math.log) : values, predictors, hasIntercept);
 }

@@ -8,11 +8,12 @@ import {
   degreesOfFreedom,
   evaluateGamma,
   getGammaTail,
+  invertF,
   invertGamma,
   OPEN_PROBABILITY,
   PROBABILITY,
 } from './distribution';
-import { findFQuantile, findStudentQuantile } from './quantiles';
+import { findStudentQuantile } from './quantiles';
 
 const BISECTION_STEP_COUNT = 64;
 const WORK_PER_STEP = 100;
@@ -96,14 +97,14 @@ export const SAMPLING_DISTRIBUTION_FUNCTIONS = [
     'F.INV',
     'The inverse of the F-distribution.',
     [LEFT_PROBABILITY, ...F_DEGREES],
-    findFQuantile,
+    invertF,
   ),
   ...addAliases(
     defineDistribution(
       'F.INV.RT',
       'The inverse of the right tail of the F-distribution.',
       [RIGHT_PROBABILITY, ...F_DEGREES],
-      (probability, first, second) => 1 / findFQuantile(probability, second, first),
+      (probability, first, second) => 1 / invertF(probability, second, first),
     ),
     'FINV',
   ),

@@ -2,7 +2,7 @@ import { format } from 'numfmt';
 import { chargeWork } from '../../limits';
 import { parseNumericText, toNumber, toText } from '../../values/coercion';
 import { ERRORS, ErrorValue, throwUnless } from '../../values/errors';
-import { listRows, type Matrix } from '../../values/matrix';
+import type { Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
 import { defineFunction } from '../definition';
 import { roundToDigits } from '../math/rounding';
@@ -21,7 +21,7 @@ import {
   trailing,
 } from '../parameters';
 import { formatCommonPattern } from './commonPatterns';
-import { joinText } from './editing';
+import { joinText } from './joining';
 
 const MAX_PATTERN_LENGTH = 255;
 const WORK_PER_FORMAT = 200;
@@ -71,14 +71,11 @@ export function describeValue(value: Scalar, isStrict: boolean): string {
   return isStrict && typeof value === 'string' ? `"${value.replace(/"/g, '""')}"` : toText(value);
 }
 
-function describeArray(array: Matrix, isStrict: boolean): string {
-  const rows = listRows(array).map((row) =>
-    joinText(
-      row.map((value) => describeValue(value, isStrict)),
-      [isStrict ? ',' : ', '],
-    ),
-  );
-  return isStrict ? `{${joinText(rows, [';'])}}` : joinText(rows, [', ']);
+function describeArray({ values, columnCount }: Matrix, isStrict: boolean): string {
+  const convert = (value: Scalar): string => describeValue(value, isStrict);
+  if (!isStrict) return joinText(values, [', '], convert);
+  const delimiters = new Array<string>(columnCount).fill(',').fill(';', -1);
+  return `{${joinText(values, delimiters, convert)}}`;
 }
 
 const DECIMALS = trailing(bounded(integer('decimals'), -Infinity, 127, ERRORS.value), 2);

@@ -1,49 +1,21 @@
 import { chargeSearch, chargeText, chargeWork } from '../../limits';
-import { toText } from '../../values/coercion';
 import { ERRORS } from '../../values/errors';
-import type { Grid, Value } from '../../values/types';
-import { listGrids, listScalars } from '../collections';
+import type { Value } from '../../values/types';
 import { addAliases, defineFunction } from '../definition';
 import {
-  anyValue,
-  boolean,
-  firstElement,
-  grid,
   integer,
   nonNegative,
   number,
   optional,
   positive,
-  repeated,
   strictInteger,
   text,
   trailing,
 } from '../parameters';
 import { hasWildcards, searchWildcards } from '../wildcards';
+import { joinText } from './joining';
 
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
-
-/** Checks the length before it builds the text. The delimiters are used in rotation. */
-export function joinText(parts: readonly string[], delimiters: readonly string[]): string {
-  chargeWork(parts.length);
-  const pieces: string[] = [];
-  let length = 0;
-  parts.forEach((part, index) => {
-    const piece = index > 0 ? delimiters[(index - 1) % delimiters.length] + part : part;
-    length += piece.length;
-    pieces.push(piece);
-  });
-  chargeText(length);
-  return pieces.join('');
-}
-
-function joinValues(delimiters: Grid, skipsEmpty: boolean, ...values: Value[]): string {
-  const scalars = skipsEmpty
-    ? listScalars(values)
-    : values.flatMap(listGrids).flatMap((range) => range.toMatrix().values);
-  const parts = scalars.map(toText).filter((part) => !skipsEmpty || part !== '');
-  return joinText(parts, delimiters.toMatrix().values.map(toText));
-}
 
 function substituteText(
   input: string,
@@ -203,19 +175,5 @@ export const EDITING_FUNCTIONS = [
     'Repeats a text.',
     [TEXT, nonNegative(number('times'), ERRORS.value)],
     repeatText,
-  ),
-  defineFunction('CONCATENATE', 'Joins texts.', [repeated(TEXT)], (...parts) => parts.join('')),
-  defineFunction('CONCAT', 'Joins texts and ranges.', [repeated(anyValue('text'))], (...values) =>
-    joinText(listScalars(values).map(toText), ['']),
-  ),
-  defineFunction(
-    'TEXTJOIN',
-    'Joins texts with a separator between them.',
-    [
-      grid('separator'),
-      { ...optional(firstElement(boolean('ignore_empty')), true), isOptional: false },
-      repeated(anyValue('text')),
-    ],
-    joinValues,
   ),
 ];

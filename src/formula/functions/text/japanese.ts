@@ -4,7 +4,7 @@ import type { Reference } from '../../values/reference';
 import { listScalars } from '../collections';
 import { addAliases, defineFunction } from '../definition';
 import { reference, text } from '../parameters';
-import { joinText } from './editing';
+import { joinText } from './joining';
 
 const FULL_WIDTH_OFFSET = 0xfee0;
 const PRINTABLE_ASCII = String.fromCharCode(...listIndexes(94).map((index) => index + 0x21));

@@ -5,13 +5,20 @@ import { Matrix } from '../../values/matrix';
 import type { Value } from '../../values/types';
 import { defineArrayFunction, defineFunction } from '../definition';
 import { boolean, bounded, integer, optional, text } from '../parameters';
-import { joinText } from './editing';
+import { joinText } from './joining';
 
 type RegexMatch = { start: number; end: number; groups: string[] };
-type Regex = { test(input: string): boolean; listMatches(input: string): RegexMatch[] };
+type Regex = {
+  test(input: string): boolean;
+  listMatches(input: string, maxCount: number): RegexMatch[];
+};
 
 const MAX_PATTERN_LENGTH = 1000;
 const WORK_PER_INSTRUCTION = 50;
+const WORK_PER_SEARCH = 100;
+
+/** The share of the worst case that is charged for a pattern that `canRescan` clears. */
+const SAFE_RESCAN_SHARE = 1 / 32;
 
 /** The same pattern usually fills a whole column. */
 let lastCompiled: RE2JS | undefined;
@@ -28,21 +35,34 @@ function compilePattern(pattern: string, flags: number): RE2JS {
   return lastCompiled;
 }
 
+/**
+ * Returns whether a repetition may run to the end of the text, fail, and leave a shorter
+ * alternative to match, as in a*b|a. Listing every match then takes quadratic time.
+ */
+function canRescan(pattern: string): boolean {
+  if (!/\||\)[?*+{]/.test(pattern)) return false;
+  // A repetition that ends a top-level alternative cannot fail.
+  const inner = pattern.includes('(') ? pattern : pattern.replace(/[*+](?=\||$)/g, '');
+  return /[*+]|,\}/.test(inner);
+}
+
 /** RE2 matches in linear time, whereas a RegExp can backtrack for hours. */
 export function compileRegex(pattern: string, ignoresCase: boolean): Regex {
   const compiled = compilePattern(pattern, ignoresCase ? RE2JS.CASE_INSENSITIVE : 0);
+  const programSize = compiled.programSize();
+  const rescanCost = programSize * (canRescan(pattern) ? 1 : SAFE_RESCAN_SHARE);
   return {
     test(input) {
-      chargeWork(input.length * compiled.programSize());
+      chargeWork(WORK_PER_SEARCH + input.length * programSize);
       return compiled.matcher(input).find();
     },
-    listMatches(input) {
-      chargeWork(input.length * compiled.programSize());
+    listMatches(input, maxCount) {
+      chargeWork(WORK_PER_SEARCH + input.length * programSize);
       const matcher = compiled.matcher(input);
       const matches: RegexMatch[] = [];
-      while (matcher.find()) {
+      while (matches.length < maxCount && matcher.find()) {
         // Each search may read to the end of the text before it settles on a match.
-        chargeWork(input.length - matcher.end());
+        chargeWork(WORK_PER_SEARCH + programSize + (input.length - matcher.end()) * rescanCost);
         const groups = Array.from(
           { length: matcher.groupCount() + 1 },
           (_, index) => matcher.group(index) ?? '',
@@ -56,7 +76,7 @@ export function compileRegex(pattern: string, ignoresCase: boolean): Regex {
 
 /** `mode` 0 returns the first match, 1 every match and 2 the groups of the first match. */
 function extractMatches(input: string, pattern: string, mode: number, ignoresCase: boolean): Value {
-  const matches = compileRegex(pattern, ignoresCase).listMatches(input);
+  const matches = compileRegex(pattern, ignoresCase).listMatches(input, mode === 1 ? Infinity : 1);
   const [first] = matches;
   if (!first) return ERRORS.notAvailable;
   if (mode === 0) return first.groups[0]!;
@@ -72,7 +92,10 @@ function replaceMatches(
   occurrence: number,
   ignoresCase: boolean,
 ): string {
-  const matches = compileRegex(pattern, ignoresCase).listMatches(input);
+  const matches = compileRegex(pattern, ignoresCase).listMatches(
+    input,
+    occurrence > 0 ? occurrence : Infinity,
+  );
   const selectedIndex = occurrence > 0 ? occurrence - 1 : matches.length + occurrence;
   // The odd elements are group numbers.
   const template = replacement.split(/\$(\d+)/);

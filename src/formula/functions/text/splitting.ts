@@ -1,5 +1,5 @@
 import { chargeSearch, chargeWork } from '../../limits';
-import { toText } from '../../values/coercion';
+import { toGrid } from '../../values/coercion';
 import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix, type Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
@@ -9,28 +9,23 @@ import {
   type EagerFunction,
   type Parameter,
 } from '../definition';
-import {
-  boolean,
-  createValueParameter,
-  integer,
-  matrix,
-  optional,
-  scalar,
-  text,
-} from '../parameters';
+import { boolean, createValueParameter, integer, optional, scalar, text } from '../parameters';
+import { listTexts } from './joining';
 
 type Match = { start: number; end: number };
 
 function findDelimiters(input: string, delimiters: string[], ignoresCase: boolean): Match[] {
   chargeWork(input.length * delimiters.length);
   delimiters.forEach((delimiter) => chargeSearch(delimiter, input));
-  const haystack = ignoresCase ? input.toLowerCase() : input;
-  const needles = ignoresCase ? delimiters.map((delimiter) => delimiter.toLowerCase()) : delimiters;
+  const searched = ignoresCase ? input.toLowerCase() : input;
+  const patterns = ignoresCase
+    ? delimiters.map((delimiter) => delimiter.toLowerCase())
+    : delimiters;
   const matches: Match[] = [];
-  for (let start = 0; start <= haystack.length;) {
-    const needle = needles.find((candidate) => haystack.startsWith(candidate, start));
-    if (needle !== undefined) matches.push({ start, end: start + needle.length });
-    start += needle?.length || 1;
+  for (let start = 0; start <= searched.length;) {
+    const pattern = patterns.find((candidate) => searched.startsWith(candidate, start));
+    if (pattern !== undefined) matches.push({ start, end: start + pattern.length });
+    start += pattern?.length || 1;
   }
   return matches;
 }
@@ -67,7 +62,7 @@ function splitText(
 }
 
 const delimiterList = (name: string): Parameter<string[], false> =>
-  createValueParameter(name, (value) => matrix(name).convert(value).values.map(toText));
+  createValueParameter(name, (value) => listTexts(toGrid(value)));
 
 const IGNORES_CASE = optional(boolean('ignore_case'), false);
 

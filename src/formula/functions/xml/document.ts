@@ -17,6 +17,7 @@ export type XmlNode = {
   endIndex: number;
 };
 
+const WORK_PER_DOCUMENT = 200;
 const WORK_PER_CHARACTER = 4;
 
 function addNode(
@@ -45,7 +46,7 @@ function addNode(
 
 /** Throws #VALUE! unless `xml` is well formed. No entity of a DTD is expanded or fetched. */
 export function parseXml(xml: string): XmlNode {
-  chargeWork(xml.length * WORK_PER_CHARACTER);
+  chargeWork(WORK_PER_DOCUMENT + xml.length * WORK_PER_CHARACTER);
   const allNodes: XmlNode[] = [];
   const root = addNode(allNodes, undefined, 'document', '', '');
   let current = root;

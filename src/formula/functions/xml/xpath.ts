@@ -85,7 +85,7 @@ function parseStep(tokens: Tokens): Step {
   const applyPredicates = parsePredicates(tokens);
   return (node) => {
     const nodes = listNodes(node);
-    chargeWork(nodes.length);
+    chargeWork(nodes.length * WORK_PER_OPERATION);
     return applyPredicates(nodes.filter(isMatch));
   };
 }

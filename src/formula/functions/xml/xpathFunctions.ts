@@ -1,6 +1,7 @@
 import { chargeSearch, chargeWork } from '../../limits';
 import { sumNumbers } from '../numberLists';
-import { joinText, trimSpaces } from '../text/editing';
+import { trimSpaces } from '../text/editing';
+import { joinText } from '../text/joining';
 import {
   toNodes,
   toXPathBoolean,
