@@ -4,9 +4,7 @@ import type { RequestCodeResponse, User, VerifyCodeResponse } from '../domain/ap
 import { commitWrites } from './commitWrites';
 import { callFunction, type Firebase } from './firebase';
 
-export type ProfileFields = Partial<
-  Pick<User, 'displayName' | 'avatarUrl' | 'notificationSettings'>
->;
+type ProfileFields = Partial<Pick<User, 'displayName' | 'avatarUrl' | 'notificationSettings'>>;
 
 /** Rejects when the server cannot be reached. */
 export function requestCode(firebase: Firebase, email: string): Promise<RequestCodeResponse> {

@@ -30,7 +30,7 @@ const DISMISS_VELOCITY = 800;
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
-export interface BottomSheetProps {
+interface BottomSheetProps {
   title: string;
   subtitle?: string;
   /** Shown before the close button. */

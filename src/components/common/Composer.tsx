@@ -10,7 +10,7 @@ import type { TextInputProps } from './TextInput';
 
 const MAX_INPUT_HEIGHT = 132;
 
-export interface ComposerProps extends TextInputProps {
+interface ComposerProps extends TextInputProps {
   value: string;
   /** Also the accessible name of the input. */
   placeholder: string;

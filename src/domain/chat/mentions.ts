@@ -3,10 +3,10 @@ import { getFirstName } from '../names';
 
 export type NamedMember = Pick<Membership, 'userId' | 'displayName'>;
 
-export type MentionRange = { start: number; end: number; userIds: string[] };
+type MentionRange = { start: number; end: number; userIds: string[] };
 
 /** An unfinished mention: `start` is the index of its "@" and `end` is the caret's. */
-export type MentionQuery = { start: number; end: number; prefix: string };
+type MentionQuery = { start: number; end: number; prefix: string };
 
 const WORD_CHARACTER = /[\p{L}\p{N}_]/u;
 const TRAILING_MENTION = /(?:^|[^\p{L}\p{N}_])@([^\s@]*)$/u;

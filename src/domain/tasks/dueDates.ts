@@ -5,7 +5,7 @@ import { compareByOrder } from '../order';
 
 const UPCOMING_DAY_COUNT = 7;
 
-export const DUE_GROUPS = ['overdue', 'today', 'tomorrow', 'upcoming', 'later', 'none'] as const;
+const DUE_GROUPS = ['overdue', 'today', 'tomorrow', 'upcoming', 'later', 'none'] as const;
 export type DueGroup = (typeof DUE_GROUPS)[number];
 
 /** The local calendar date `dayOffset` days after `time`, as YYYY-MM-DD. */

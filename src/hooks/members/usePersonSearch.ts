@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { suggestPeople, type Person } from '../../domain/members/people';
 import { useKnownPeople } from './useKnownPeople';
 
-export interface PersonSearch {
+interface PersonSearch {
   query: string;
   hasQuery: boolean;
   suggestions: readonly Person[];

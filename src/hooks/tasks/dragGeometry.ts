@@ -3,7 +3,7 @@ const BASE_SPEED_PER_MS = 0.6;
 const ACCELERATION_INTERVAL_MS = 1_000;
 const MAX_ACCELERATION = 12;
 
-export type RowLayout = { y: number; height: number };
+type RowLayout = { y: number; height: number };
 
 /**
  * From -1 at the top of the viewport to 1 at its bottom, and 0 outside the edge zones. A row that

@@ -21,7 +21,7 @@ export interface DragHandlers {
   endDrag(isCompleted: boolean): void;
 }
 
-export interface Drag<Item> {
+interface Drag<Item> {
   /** The list as it was at the start. It is shown until the drop, so remote edits move no row. */
   items: readonly Item[];
   fromIndex: number;

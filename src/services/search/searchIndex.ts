@@ -3,7 +3,7 @@ import type { InboxItem, SyncClient } from '../../sync/types';
 import { listSearchSections, type SearchEntry } from './searchEntries';
 import { startTimeSlice } from './timeSlice';
 
-export interface IndexedEntry extends SearchEntry {
+interface IndexedEntry extends SearchEntry {
   normalizedText: string;
 }
 

@@ -1,7 +1,7 @@
 const SLICE_DURATION_MS = 16;
 
 /** Lets long work share the thread with typing and rendering. */
-export interface TimeSlice {
+interface TimeSlice {
   isExpired(): boolean;
   /** Ends the current task, and resolves at the start of the next slice. */
   waitForNext(): Promise<void>;
