@@ -5,6 +5,8 @@ it('accepts a formula that refers to a known sheet', () => {
 });
 
 it.each([
+  ['=CELL("filename",A1)', { kind: 'unstoredInformation', name: 'CELL' }],
+  ['=LET(x,Rate,x)', { kind: 'unknownName', name: 'Rate' }],
   ['=IF(TRUE,1,WEBSERVICE(A1))', { kind: 'unknownFunction', name: 'WEBSERVICE' }],
   ['=TaxRate*2', { kind: 'unknownName', name: 'TaxRate' }],
   ['=SUM(Sales[Total])', { kind: 'unknownName', name: 'Sales[Total]' }],

@@ -50,6 +50,12 @@ describe('requests for too much work', () => {
     ['=BINOM.DIST.RANGE(1E9,0.5,0,1E9)', '#NUM!'],
     ['=LET(f,LAMBDA(self,self(self)),f(f))', '#NUM!'],
     ['=LET(f,LAMBDA(self,n,IF(n,self(self,n-1)+self(self,n-1),1)),IFERROR(f(f,50),0))', '#NUM!'],
+    ['=LET(a,SEQUENCE(1E5),ROWS(MAP(SEQUENCE(99),LAMBDA(i,XIRR(a,a)))))', '#NUM!'],
+    ['=LET(a,SEQUENCE(1E5),ROWS(MAP(SEQUENCE(99),LAMBDA(i,ROWS(TOCOL(a,1))))))', '#NUM!'],
+    ['=ARRAYTOTEXT(SEQUENCE(1E6))', '#VALUE!'],
+    ['=REGEXREPLACE(REPT("a",3000),"a*?b|a","x")', '#NUM!'],
+    ['=SUM(BETA.INV(0.3,1E9+SEQUENCE(1000),1E9))', '#NUM!'],
+    ['=FILTERXML("<t>"&REPT("<s/>",999)&"</t>","//*[//*[//*]]")', '#NUM!'],
     ['=SUM(MAP(SEQUENCE(1E5),LAMBDA(x,SUM(SEQUENCE(1E5)))))', '#NUM!'],
   ]);
 });

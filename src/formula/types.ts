@@ -1,7 +1,7 @@
 /** Dates are Excel serial numbers. A blank cell is null. */
 export type CellValue = string | number | boolean | null | { error: string };
 
-/** A formula whose `fallbackValue` is used when `checkFormula` finds a problem with it. */
+/** `fallbackValue` is used when `checkFormula` finds a problem, or when the spill is blocked. */
 export type ImportedFormula = { formula: string; fallbackValue: CellValue };
 
 /**

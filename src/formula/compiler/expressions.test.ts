@@ -71,3 +71,13 @@ describe('broadcasting', () => {
     CELLS,
   );
 });
+
+describe('parentheses', () => {
+  testFormulas(
+    [
+      ['=(0.1+0.2-0.3)', 5.551115123125783e-17],
+      ['=SUM((A1,A2:A3 A3))', 5],
+    ],
+    { A1: 1, A2: 2, A3: 4 },
+  );
+});

@@ -70,7 +70,7 @@ export function getSpillReference(value: Value, cell: FormulaCell): Value {
   const spill = sheet.workbook.spillsByAnchor.get(anchor);
   if (!spill) return value;
   if (spill.state === 'blocked') return ERRORS.reference;
-  // The array stands in for cells that have not been written yet.
+  // The array replaces the cells that have not been written yet.
   if (spill.matrix) {
     trackRange(cell, value.slice(0, 0, spill.matrix.rowCount, spill.matrix.columnCount));
     return spill.matrix;

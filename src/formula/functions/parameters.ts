@@ -141,6 +141,14 @@ export function optional<Argument, Default extends Argument | undefined = undefi
   };
 }
 
+/** Like `optional`, for an argument that may be empty but has required arguments after it. */
+export function omittable<Argument, Default extends Argument | undefined = undefined>(
+  parameter: Single<Argument>,
+  defaultValue?: Default,
+): Single<Argument | Default> {
+  return { ...optional(parameter, defaultValue), isOptional: false };
+}
+
 /** `defaultValue` replaces a missing argument. An empty one counts as a blank cell. */
 export function trailing<Argument>(
   parameter: Single<Argument>,

@@ -1,7 +1,10 @@
 import { findFunctionInfo, FUNCTION_NAMES, FUNCTIONS } from '..';
+import { findFunction } from './table';
 
-it('has at least 460 functions', () => {
-  expect(FUNCTION_NAMES.length).toBeGreaterThanOrEqual(460);
+it('has at least 460 functions without counting their other names', () => {
+  const distinctNames = FUNCTION_NAMES.filter((name) => !findFunction(name)?.aliasOf);
+
+  expect(distinctNames.length).toBeGreaterThanOrEqual(460);
 });
 
 it('describes every function in one short sentence', () => {

@@ -5,7 +5,7 @@ import { Matrix } from './matrix';
 import type { Summary } from './summary';
 import type { Grid, Scalar } from './types';
 
-/** A range that few formulas read is not worth the memory of a cache. */
+/** A range that few formulas read is not cached, which saves memory. */
 const MIN_READ_COUNT_TO_CACHE = 3;
 
 /** An area of a sheet. Reading it calculates its dirty cells. */
@@ -73,7 +73,7 @@ export class Reference implements Area {
     );
   }
 
-  /** Returns whether the range has been read often enough since it changed to deserve an index. */
+  /** Returns whether the range has been read often enough since it changed to justify an index. */
   isFrequentlyRead(): boolean {
     // Caching every prefix of a column would take quadratic memory.
     return !this.isExpanding && ++this.readCount >= MIN_READ_COUNT_TO_CACHE;

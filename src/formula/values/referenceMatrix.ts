@@ -3,7 +3,7 @@ import type { Value } from './types';
 
 /**
  * The result of OFFSET or INDIRECT for an array argument. SUMIF and its relatives run once for each
- * reference, and every other function sees the top-left value of each.
+ * reference, and every other function receives the top-left value of each.
  */
 export class ReferenceMatrix extends Matrix {
   /** `elements` is parallel to `values`, and holds an error where there is no reference. */

@@ -1,6 +1,6 @@
 import type { CellAddress } from './model';
 
-// A binary heap that yields cells from the top left, which is the way that data usually flows.
+// A binary heap that yields cells from the top left, since precedents are usually above or to the left.
 
 function isBefore(first: CellAddress, second: CellAddress): boolean {
   if (first.rowIndex !== second.rowIndex) return first.rowIndex < second.rowIndex;

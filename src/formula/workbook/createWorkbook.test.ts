@@ -136,3 +136,15 @@ describe('calculation on demand', () => {
     expect(readValue(workbook, 'A5000')).toBe(10);
   });
 });
+
+it('keeps the rows of formulas that share a program', () => {
+  const workbook = createTestWorkbook({
+    A1: 1,
+    A2: 10,
+    A3: 100,
+    B1: '=A3+SUM($A$1:A2)',
+    B2: '=A2+SUM($A$3:A2)',
+  });
+
+  expect([readValue(workbook, 'B1'), readValue(workbook, 'B2')]).toEqual([111, 120]);
+});

@@ -71,6 +71,6 @@ export function applyEdit(
   growArrayExtent(invalidation, workbook, rowIndex + 1, columnIndex + 1);
   markChanged(invalidation, column, rowIndex);
   if (sheet.blockedSpills.size > 0) retryBlockedSpills(invalidation, column, rowIndex);
-  // A new formula may spill, and a cleared cell may make room for a formula that is still unread.
+  // A new formula may spill, and a cleared cell may unblock a formula that is still unread.
   if (!isConstant) enqueueCell(workbook.spillQueue, { column, rowIndex });
 }

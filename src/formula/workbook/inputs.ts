@@ -1,4 +1,4 @@
-import type { CellInput, CellValue } from '../types';
+import type { CellInput } from '../types';
 import { normalizeNumber, parseBoolean } from '../values/coercion';
 import { ERRORS, findError } from '../values/errors';
 import type { Scalar } from '../values/types';
@@ -33,7 +33,10 @@ export function parseConstant(input: string | number | boolean): Scalar {
   return parseBoolean(input) ?? input;
 }
 
-export function convertCellValue(value: CellValue): Scalar {
+/** Returns undefined unless `input` is an imported formula. */
+export function getFallbackValue(input: CellInput): Scalar | undefined {
+  if (input === null || typeof input !== 'object') return undefined;
+  const value = input.fallbackValue;
   if (value === null || typeof value !== 'object') return value;
   return findError(value.error) ?? ERRORS.value;
 }

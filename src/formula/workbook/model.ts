@@ -65,7 +65,7 @@ export type Spill = {
   matrix: Matrix | undefined;
   area: Area;
   state: 'pending' | 'written' | 'blocked';
-  /** The other spill that is in the way, if that is what blocks this one. */
+  /** The overlapping spill that blocks this one, if any. */
   blocker?: Spill;
 };
 

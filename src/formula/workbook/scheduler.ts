@@ -7,7 +7,7 @@ import type { Scalar, Value } from '../values/types';
 import { dequeueCell, enqueueCell } from './cellQueue';
 import { checkDeadline } from './deadline';
 import { linkPrecedents } from './dependencies';
-import { convertCellValue, getFormulaText, getInput, parseConstant } from './inputs';
+import { getFallbackValue, getFormulaText, getInput, parseConstant } from './inputs';
 import type { CellAddress, Column, FormulaCell, Program, Variables, WorkbookState } from './model';
 import { queueSpillCandidates } from './spillDiscovery';
 import { isSpillUnstable, queueSpill, writeSpill } from './spills';
@@ -23,8 +23,8 @@ const DEPTH_SIGNAL = { signal: 'depth' };
 const CYCLE_SIGNAL = { signal: 'cycle' };
 
 function applyFallback(program: Program, input: CellInput): Program {
-  if (!program.problem || input === null || typeof input !== 'object') return program;
-  const value = convertCellValue(input.fallbackValue);
+  const value = program.problem && getFallbackValue(input);
+  if (value === undefined) return program;
   return { ...program, evaluate: () => value, precedents: [], canSpill: false };
 }
 

@@ -40,3 +40,11 @@ describe('the clock', () => {
     expect(evaluateFormula('=NOW()')).toBeCloseTo(45351.75);
   });
 });
+
+describe('rounding and common date texts', () => {
+  testFormulas([
+    ['=DAYS360(45658,45658.9999999)', 1],
+    ['=DATEVALUE("3/5/2024")', 45356],
+    ['=DATEVALUE("2023-02-29")', '#VALUE!'],
+  ]);
+});

@@ -27,8 +27,10 @@ function toWeekend(value: Scalar): Weekend {
   // 1–7 are pairs of days from Saturday and Sunday on, and 11–17 single days from Sunday on.
   const code = Math.trunc(toNumber(value));
   throwUnless((code >= 1 && code <= 7) || (code >= 11 && code <= 17));
-  const daysOff = code <= 7 ? [(code + 4) % 7, (code + 5) % 7] : [(code - 5) % 7];
-  return Array.from(DEFAULT_WEEKEND, (_, index) => (daysOff.includes(index) ? '1' : '0')).join('');
+  const weekendIndexes = code <= 7 ? [(code + 4) % 7, (code + 5) % 7] : [(code - 5) % 7];
+  return Array.from(DEFAULT_WEEKEND, (_, index) =>
+    weekendIndexes.includes(index) ? '1' : '0',
+  ).join('');
 }
 
 function toHolidays(value: Value): number[] {

@@ -61,3 +61,20 @@ describe('securities', () => {
     ['=TBILLEQ(39538,39600,0.0914)', 0.09415149],
   ]);
 });
+
+describe('rates far from the guess', () => {
+  testFormulas([
+    ['=RATE(360,-300,2400)', 0.125],
+    ['=RATE(20000,-1,4)', 0.25],
+    ['=RATE(360,300,2400)', '#NUM!'],
+  ]);
+});
+
+describe('the euro', () => {
+  testFormulas([
+    ['=EUROCONVERT(1.2,"DEM","EUR")', 0.61],
+    ['=EUROCONVERT(1,"FRF","DEM",TRUE,3)', 0.29728616],
+    ['=EUROCONVERT(10,"EUR","ITL")', 19363],
+    ['=EUROCONVERT(1,"USD","EUR")', '#VALUE!'],
+  ]);
+});

@@ -68,7 +68,7 @@ function smoothValues(values: readonly number[], initial: State, weights: Weight
 }
 
 /** Returns the admissible weights that differ from `weights` by `step` in one of them. */
-function listNeighbours(
+function listAdjacentWeights(
   { alpha, beta, gamma }: Weights,
   step: number,
   isSeasonal: boolean,
@@ -94,7 +94,7 @@ export function fitSmoothingModel(values: readonly number[], period: number): Sm
   for (const step of SEARCH_STEPS) {
     for (let moveCount = 0; moveCount < MAX_MOVES_PER_STEP; moveCount++) {
       const start = best;
-      for (const weights of listNeighbours(start, step, isSeasonal)) {
+      for (const weights of listAdjacentWeights(start, step, isSeasonal)) {
         const model = smoothValues(values, initial, weights);
         if (model.squaredError < best.squaredError) best = model;
       }

@@ -12,7 +12,7 @@ export type Group = {
   children: Group[];
 };
 
-export type SortOrder = {
+type SortOrder = {
   /** One-based positions among the fields and then the results, negative for descending. */
   positions: number[];
   /** Sorts the rows by each field on its own, instead of within the previous field. */

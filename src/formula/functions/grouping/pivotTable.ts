@@ -11,7 +11,7 @@ import type { Fields, Records } from './records';
 
 export type AxisOptions = { totalDepth: number; sortPositions: number[]; isFlat: boolean };
 
-export type PivotOptions = {
+type PivotOptions = {
   functions: LambdaVector;
   rows: AxisOptions;
   columns: AxisOptions;

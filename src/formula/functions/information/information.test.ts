@@ -21,3 +21,12 @@ describe('information functions', () => {
     CELLS,
   );
 });
+
+describe('INFO', () => {
+  testFormulas([
+    ['=INFO("numfile")', 1],
+    ['=INFO("Recalc")', 'Automatic'],
+    ['=INFO("directory")', '#N/A'],
+    ['=INFO("other")', '#VALUE!'],
+  ]);
+});

@@ -13,6 +13,7 @@ import {
   grid,
   integer,
   lambda,
+  omittable,
   positive,
   repeated,
   toLambda,
@@ -64,26 +65,36 @@ function mapElements(...values: Value[]): Matrix {
   });
 }
 
-function reduceElements(initial: Value, source: Grid, callback: Lambda): Value {
-  const array = source.toMatrix();
-  checkCalls(callback, 2, array.values.length);
+/** Returns the accumulator after each element in turn. Without `initial`, the first element is it. */
+function createAccumulator(
+  initial: Value | undefined,
+  source: Grid,
+  array: Matrix,
+  callback: Lambda,
+): (index: number) => Value {
+  checkCalls(callback, 2, array.values.length - 1);
   const readElement = createElementReader(source, array, array);
   let total = initial;
-  for (let index = 0; index < array.values.length; index++) {
-    total = callback.call([total, readElement(index)]);
-  }
+  return (index) => {
+    total = total === undefined ? readElement(index) : callback.call([total, readElement(index)]);
+    return total;
+  };
+}
+
+function reduceElements(initial: Value | undefined, source: Grid, callback: Lambda): Value {
+  const array = source.toMatrix();
+  const accumulate = createAccumulator(initial, source, array, callback);
+  let total: Value = null;
+  for (let index = 0; index < array.values.length; index++) total = accumulate(index);
   return total;
 }
 
-function scanElements(initial: Value, source: Grid, callback: Lambda): Matrix {
+function scanElements(initial: Value | undefined, source: Grid, callback: Lambda): Matrix {
   const array = source.toMatrix();
-  checkCalls(callback, 2, array.values.length);
-  const readElement = createElementReader(source, array, array);
-  let total = initial;
-  return createMatrix(array.rowCount, array.columnCount, (rowIndex, columnIndex) => {
-    total = callback.call([total, readElement(rowIndex * array.columnCount + columnIndex)]);
-    return toElement(total);
-  });
+  const accumulate = createAccumulator(initial, source, array, callback);
+  return createMatrix(array.rowCount, array.columnCount, (rowIndex, columnIndex) =>
+    toElement(accumulate(rowIndex * array.columnCount + columnIndex)),
+  );
 }
 
 function mapRows(array: Grid, callback: Lambda): Matrix {
@@ -111,7 +122,7 @@ function makeArray(rowCount: number, columnCount: number, callback: Lambda): Mat
 }
 
 const LAMBDA = lambda('lambda');
-const ACCUMULATION = [anyValue('initial_value'), grid('array'), LAMBDA] as const;
+const ACCUMULATION = [omittable(anyValue('initial_value')), grid('array'), LAMBDA] as const;
 
 export const LAMBDA_FUNCTIONS: FunctionDefinition[] = [
   {

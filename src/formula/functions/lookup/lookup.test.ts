@@ -61,6 +61,7 @@ describe('arrays', () => {
       ['=SCAN(0,A2:A3,LAMBDA(total,cell,total+OFFSET(cell,0,1)))', '{10;30}'],
       ['=CHOOSECOLS({1,2,3},-1,1)', '{3,1}'],
       ['=TOROW({1,2;3,4},0,TRUE)', '{1,3,2,4}'],
+      ['=WRAPROWS({1,2,3},5)', '{1,2,3}'],
       ['=WRAPROWS({1,2,3},2,0)', '{1,2;3,0}'],
       ['=WRAPCOLS({1,2,3},2,0)', '{1,3;2,0}'],
       ['=TRIMRANGE(E:F)', '{"Count";">15"}'],

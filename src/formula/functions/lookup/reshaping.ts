@@ -105,10 +105,11 @@ function flattenToColumn(array: Matrix, skipMode: number, isByColumn: boolean): 
 
 function wrapRows(
   { rowCount, columnCount, values }: Matrix,
-  width: number,
+  maxWidth: number,
   padding: Scalar,
 ): Matrix {
   throwUnless(rowCount === 1 || columnCount === 1, ERRORS.value);
+  const width = Math.min(maxWidth, values.length);
   return createMatrix(Math.ceil(values.length / width), width, (rowIndex, columnIndex) => {
     const value = values[rowIndex * width + columnIndex];
     return value === undefined ? padding : value;

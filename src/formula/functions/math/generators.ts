@@ -14,7 +14,7 @@ import {
   strictNumber,
 } from '../parameters';
 
-function pickInteger(min: number, max: number): number {
+function drawInteger(min: number, max: number): number {
   const low = Math.ceil(min);
   return low + Math.floor(Math.random() * (Math.max(low, Math.floor(max)) - low + 1));
 }
@@ -42,7 +42,7 @@ function createRandomArray(
 ): Matrix {
   throwUnless(min <= max, ERRORS.value);
   return createMatrix(rowCount, columnCount, () =>
-    normalizeNumber(isInteger ? pickInteger(min, max) : min + Math.random() * (max - min)),
+    normalizeNumber(isInteger ? drawInteger(min, max) : min + Math.random() * (max - min)),
   );
 }
 
@@ -65,7 +65,7 @@ export const GENERATOR_FUNCTIONS = [
       'RANDBETWEEN',
       'A random whole number between two numbers.',
       [strictNumber('bottom'), strictNumber('top')],
-      (min, max) => (min <= max ? pickInteger(min, max) : ERRORS.number),
+      (min, max) => (min <= max ? drawInteger(min, max) : ERRORS.number),
     ),
     defineArrayFunction(
       'RANDARRAY',

@@ -99,3 +99,25 @@ describe('distributions and tests', () => {
 describe('frequencies', () => {
   testArrayFormulas([['=FREQUENCY(B:B,{15;30})', '{1;2;1}']], FRUIT_CELLS);
 });
+
+describe('inverse distributions', () => {
+  testFormulas([
+    ['=BETA.DIST(BETA.INV(0.3,5,7),5,7,TRUE)', 0.3],
+    ['=GAMMA.DIST(GAMMA.INV(0.9,5,7),5,7,TRUE)', 0.9],
+    ['=F.DIST.RT(F.INV.RT(0.05,5,7),5,7)', 0.05],
+    ['=T.INV(0.975,10)', 2.228139],
+    ['=BINOM.INV(6,0.5,0.75)', 4],
+  ]);
+});
+
+describe('a range that is searched often enough to be sorted', () => {
+  testFormulas(
+    [
+      ['=SUM(COUNTIF(A1:A50,">"&A1:A50))', 1000],
+      ['=SUM(COUNTIF(A1:A50,"<="&A1:A50))', 1500],
+      ['=SUM(XMATCH(A1:A50+0.5,A1:A50,-1))', 150],
+      ['=SUM(XMATCH(A1:A50-0.5,A1:A50,1,-1))', 2400],
+    ],
+    { A1: '=MOD(SEQUENCE(50),5)' },
+  );
+});

@@ -4,7 +4,7 @@ import { ERRORS } from '../../values/errors';
 import type { Grid, Scalar, Value } from '../../values/types';
 import { listGrids, listScalars } from '../collections';
 import { defineFunction } from '../definition';
-import { anyValue, boolean, firstElement, grid, optional, repeated, text } from '../parameters';
+import { anyValue, boolean, firstElement, grid, omittable, repeated, text } from '../parameters';
 
 /** Stops as soon as the text is too long. The delimiters are used in rotation. */
 export function joinText(
@@ -48,7 +48,7 @@ export const JOINING_FUNCTIONS = [
     'Joins texts with a separator between them.',
     [
       grid('separator'),
-      { ...optional(firstElement(boolean('ignore_empty')), true), isOptional: false },
+      omittable(firstElement(boolean('ignore_empty')), true),
       repeated(anyValue('text')),
     ],
     joinValues,

@@ -49,3 +49,26 @@ describe('conversion', () => {
 describe('splitting', () => {
   testArrayFormulas([['=TEXTSPLIT("a,b;c",",",";")', '{"a","b";"c",#N/A}']]);
 });
+
+describe('Japanese and Thai', () => {
+  testFormulas(
+    [
+      ['=ASC("ガパア　Ａ１あ")', 'ｶﾞﾊﾟｱ A1あ'],
+      ['=DBCS("ｶﾞﾊﾟｱﾞA1")', 'ガパア゛Ａ１'],
+      ['=PHONETIC(A1:A3)', '東京都'],
+      ['=BAHTTEXT(1221.5)', 'หนึ่งพันสองร้อยยี่สิบเอ็ดบาทห้าสิบสตางค์'],
+      ['=BAHTTEXT(-2000000)', 'ลบสองล้านบาทถ้วน'],
+      ['=BAHTTEXT(0)', 'ศูนย์บาทถ้วน'],
+    ],
+    { A1: '東京', A2: 5, A3: '都' },
+  );
+});
+
+describe('common patterns of TEXT', () => {
+  testFormulas([
+    ['=TEXT(-1234567.005,"#,##0.00")', '-1,234,567.01'],
+    ['=TEXT(-0.001,"0.00")', '0.00'],
+    ['=TEXT(45356,"m/d/yyyy")', '3/5/2024'],
+    ['=TEXT(45356,"yyyy-mm-dd")', '2024-03-05'],
+  ]);
+});
