@@ -1,5 +1,5 @@
 import { parseBoolean, parseNumericText } from '../values/coercion';
-import { compareForSorting, compareNumbers, compareScalars, foldCase } from '../values/comparison';
+import { createComparer, foldCase } from '../values/comparison';
 import { findError } from '../values/errors';
 import type { Scalar } from '../values/types';
 import { createWildcardMatcher, hasWildcards } from './wildcards';
@@ -39,14 +39,11 @@ function createEqualityCriterion(operand: Scalar): Criterion {
 
 function createOrderCriterion(operand: Scalar, isSatisfied: (order: number) => boolean): Criterion {
   const type = typeof operand;
-  const matches =
-    typeof operand === 'number'
-      ? (value: Scalar): boolean =>
-          typeof value === 'number' && isSatisfied(compareNumbers(value, operand))
-      : (value: Scalar): boolean =>
-          typeof value === type && value !== null && isSatisfied(compareScalars(value, operand));
+  const compare = createComparer(operand);
+  const matches = (value: Scalar): boolean =>
+    typeof value === type && value !== null && isSatisfied(compare(value));
   const isBeforeMatches = (value: Scalar): boolean => {
-    const order = compareForSorting(value, operand);
+    const order = compare(value);
     return !matches(value) && (order < 0 || (order === 0 && isSatisfied(1)));
   };
   return { matches, isBeforeMatches };

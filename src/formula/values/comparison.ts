@@ -17,16 +17,19 @@ export function compareNumbers(left: number, right: number): number {
   return roundToPrecision(left) - roundToPrecision(right);
 }
 
-/** Ignores letter case. The locale is fixed so that every device gets the same order. */
-function compareText(left: string, right: string): number {
-  const first = foldCase(left);
-  const second = foldCase(right);
+/** Takes lower-case texts. The locale is fixed so that every device gets the same order. */
+function compareFoldedText(first: string, second: string, isSecondAlphanumeric: boolean): number {
   if (first === second) return 0;
   const codeUnitOrder = first < second ? -1 : 1;
-  if (!NON_ALPHANUMERIC_PATTERN.test(first + second)) return codeUnitOrder;
+  if (isSecondAlphanumeric && !NON_ALPHANUMERIC_PATTERN.test(first)) return codeUnitOrder;
   chargeWork(WORK_PER_COLLATION);
   collator ??= new Intl.Collator('en');
   return collator.compare(first, second) || codeUnitOrder;
+}
+
+function compareText(left: string, right: string): number {
+  const second = foldCase(right);
+  return compareFoldedText(foldCase(left), second, !NON_ALPHANUMERIC_PATTERN.test(second));
 }
 
 function getTypeRank(value: Scalar): number {
@@ -54,6 +57,21 @@ export function compareScalars(left: Scalar, right: Scalar): number {
 export function compareForSorting(left: Scalar, right: Scalar): number {
   if (left === null || right === null) return +(left === null) - +(right === null);
   return compareScalars(left, right);
+}
+
+/** Returns `compareForSorting` with a fixed right operand, which is prepared only once. */
+export function createComparer(target: Scalar): (value: Scalar) => number {
+  if (typeof target === 'number') {
+    return (value) =>
+      typeof value === 'number' ? compareNumbers(value, target) : compareForSorting(value, target);
+  }
+  if (typeof target !== 'string') return (value) => compareForSorting(value, target);
+  const folded = foldCase(target);
+  const isAlphanumeric = !NON_ALPHANUMERIC_PATTERN.test(folded);
+  return (value) =>
+    typeof value === 'string'
+      ? compareFoldedText(foldCase(value), folded, isAlphanumeric)
+      : compareForSorting(value, target);
 }
 
 /** `direction` is 1 or -1. Blanks stay last in both directions. */

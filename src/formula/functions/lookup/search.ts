@@ -1,6 +1,11 @@
 import { chargeBisection, chargeWork } from '../../limits';
 import { findPartitionPoint } from '../../values/bisection';
-import { compareForSorting, compareScalars, getEqualityKey } from '../../values/comparison';
+import {
+  compareForSorting,
+  compareScalars,
+  createComparer,
+  getEqualityKey,
+} from '../../values/comparison';
 import { ErrorValue } from '../../values/errors';
 import { memoize } from '../../values/reference';
 import type { Grid, Scalar } from '../../values/types';
@@ -113,15 +118,18 @@ export function findNearest(
   if (sortedIndex) return findNearestInSorted(sortedIndex, target, side, isReversed);
   const { values } = vector.toUsedMatrix();
   chargeWork(2 * values.length);
+  const compareToTarget = createComparer(target);
+  let compareToBest: typeof compareToTarget | undefined;
   let bestIndex = -1;
   for (let step = 0; step < values.length; step++) {
     const index = isReversed ? values.length - 1 - step : step;
     const value = values[index] as Scalar;
-    const order = side * compareForSorting(value, target);
+    const order = side * compareToTarget(value);
     if (order === 0) return index;
-    if (order < 0 || (typeof value === 'object' && value !== null)) continue;
-    if (bestIndex < 0 || side * compareForSorting(value, values[bestIndex] as Scalar) < 0)
-      bestIndex = index;
+    if (order < 0 || value instanceof ErrorValue) continue;
+    if (compareToBest && side * compareToBest(value) >= 0) continue;
+    compareToBest = createComparer(value);
+    bestIndex = index;
   }
   return bestIndex;
 }
