@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
+  Card,
   Header,
   IconTile,
   Row,
@@ -61,7 +62,7 @@ export function DeleteDataScreen(): ReactElement {
         <Text variant="secondary" color="onSurfaceVariant" style={styles.hint}>
           {t('deleteData.exportHint')}
         </Text>
-        <View style={styles.confirmation}>
+        <Card style={styles.confirmation}>
           <TextField
             label={t('deleteData.confirmationLabel', { word: deletion.confirmationWord })}
             autoCapitalize="characters"
@@ -79,7 +80,7 @@ export function DeleteDataScreen(): ReactElement {
             isLoading={deletion.isDeleting}
             onPress={deletion.deleteData}
           />
-        </View>
+        </Card>
       </ScreenScrollView>
     </Screen>
   );
@@ -89,5 +90,5 @@ const styles = StyleSheet.create({
   warning: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
   warningText: { flex: 1, gap: 2 },
   hint: { paddingTop: spacing.md },
-  confirmation: { gap: spacing.md, paddingTop: spacing.lg },
+  confirmation: { gap: spacing.md, marginTop: spacing.gutter },
 });

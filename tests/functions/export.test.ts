@@ -28,7 +28,7 @@ it('gives a commenter the current content, and records a finished job', async ()
 
   expect(response.headers.get('Content-Type')).toBe('application/pdf');
   expect(readPdfPages(new Uint8Array(await response.arrayBuffer()))).toEqual([
-    'Open the beta\nSpring launch 1 of 1',
+    'Spring launch\nOpen the beta\nSpring launch 1 of 1',
   ]);
   expect(await listDocuments('exportJobs', 'userId', team.commenter.userId)).toMatchObject([
     { threadId: team.threadId, format: 'pdf', state: 'done', error: null },
