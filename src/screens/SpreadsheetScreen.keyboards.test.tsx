@@ -22,6 +22,18 @@ const getFormulaBar = () => screen.getByLabelText('Formula bar');
 const getKeyCapture = () => screen.getByLabelText(/^Selection /);
 const getSelectionLabel = () => screen.getByTestId('selection-label');
 
+/** Drags from row 2, `x` points from the left edge of column A, while a reference can be picked. */
+function dragDownTwoRows(x: number) {
+  const touch = { x, y: 50, absoluteX: x, absoluteY: 50, pointerType: PointerType.TOUCH };
+  act(() =>
+    fireGestureHandler(getByGestureTestId('pick-range'), [
+      { ...touch, state: State.BEGAN },
+      { ...touch, state: State.ACTIVE, absoluteY: 138 },
+      { ...touch, state: State.END },
+    ]),
+  );
+}
+
 describe('keyboards', () => {
   it('check 4: sums three typed numbers with the function keyboard', async () => {
     await openSheet();
@@ -65,17 +77,17 @@ describe('keyboards', () => {
   it('picks a range by dragging and hints at the next argument', async () => {
     await openSheet();
     await pressButtons('Functions', 'SUMIF');
-    const touch = { x: 100, y: 50, absoluteX: 100, absoluteY: 50, pointerType: PointerType.TOUCH };
-    act(() =>
-      fireGestureHandler(getByGestureTestId('pick-range'), [
-        { ...touch, state: State.BEGAN },
-        { ...touch, state: State.ACTIVE, absoluteY: 138 },
-        { ...touch, state: State.END },
-      ]),
-    );
+    dragDownTwoRows(100);
     await pressButtons('Comma');
     expect(getFormulaBar()).toHaveTextContent('=SUMIF(B2:B4,');
     expect(screen.getByTestId('current-argument')).toHaveTextContent('criterion');
+  });
+
+  it("stays in its column when a drag runs along the screen's edge", async () => {
+    await openSheet();
+    await pressButtons('Equals');
+    dragDownTwoRows(340);
+    expect(getFormulaBar()).toHaveTextContent('=D2:D4');
   });
 
   it('says when a function takes no more arguments', async () => {

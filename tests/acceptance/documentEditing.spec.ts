@@ -24,7 +24,7 @@ const GOOGLE_DOCS_HTML = `<meta charset="utf-8"><b style="font-weight:normal" id
 
 const BROWSER_HTML = `<h4>From a page</h4><ol><li>Outer<ul><li><a href="https://example.com">Linked</a></li></ul></li><li>Next</li></ol>
 <table><tr><td>Item</td><td>Cost</td></tr></table>
-<p><a href="javascript:void 0">Plain</a> &lt;img src=x&gt; a * b * c</p><script>document.title = 'ran'</script>`;
+<p><a href="javascript:void 0">Plain</a> &lt;img src=x&gt; a * b * c (https://example.org)</p><script>document.title = 'ran'</script>`;
 
 test('writing: shortcuts, the toolbar, links and the clipboard', async ({ openApp }) => {
   const { alex, threadId } = await createSharedDocument([]);
@@ -119,9 +119,9 @@ test('writing: shortcuts, the toolbar, links and the clipboard', async ({ openAp
       '  bulleted: Linked',
       'numbered: Next',
       'p: Item | Cost',
-      'p: Plain <img src=x> a * b * c',
+      'p: Plain <img src=x> a * b * c (https://example.org)',
     ]);
-    await expect(editor.getByRole('link')).toHaveText(['Linked']);
+    await expect(editor.getByRole('link')).toHaveText(['Linked', 'https://example.org']);
   });
 
   await test.step('the page runs no script but its own', async () => {

@@ -197,6 +197,12 @@ test('a long document stays steady while someone else edits it', async ({ openAp
     await expect(editor.getByText('New Paragraph 82 end', { exact: true })).toBeVisible();
   });
 
+  await test.step('the keyboard jumps past the groups that are not laid out', async () => {
+    await page.keyboard.press(process.platform === 'darwin' ? 'Meta+ArrowUp' : 'Control+Home');
+    await page.keyboard.type('Top ');
+    await expect(editor.getByText('Top Added above')).toBeInViewport();
+  });
+
   await test.step('a History entry scrolls to its block', async () => {
     await page.getByRole('button', { name: 'Done' }).tap();
     await submitOperations(maya, threadId, [

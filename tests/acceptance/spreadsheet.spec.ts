@@ -197,7 +197,7 @@ test('a hardware keyboard and a mouse edit, copy, paste and undo', async ({ open
     ...'*2',
     'Enter',
   );
-  await expect(getCell(page, 'C1')).toHaveText('$2,400');
+  await expect(getCell(page, 'C1')).toHaveText('$2,400.00');
   await expect(page.getByTestId('selection-label')).toHaveText('A2');
 
   await getCell(page, 'A1').hover();
@@ -208,7 +208,7 @@ test('a hardware keyboard and a mouse edit, copy, paste and undo', async ({ open
   await pressKeys('Control+c');
   await expect
     .poll(() => page.evaluate('navigator.clipboard.readText()'))
-    .toBe('Hotel\t$1,200\t$2,400');
+    .toBe('Hotel\t$1,200\t$2,400.00');
   await pressKeys('ArrowDown', 'Control+v');
   await getCell(page, 'C2').click();
   await expect(getFormulaBar(page)).toHaveValue('=B2*2');

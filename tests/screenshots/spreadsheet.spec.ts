@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { seedTripBudget } from '../../dev/seed/spreadsheets';
 import type { Operation } from '../../src/domain/operations/operation';
 import { createSharedDocument, getEditor } from '../acceptance/support/document';
@@ -30,36 +32,47 @@ async function createTripBudget() {
   return { alex, threadId: await seedTripBudget({ alex, tom, maya: tom, ines: tom }) };
 }
 
+/** The smaller variants scroll the grid to its selection, so the offsets are restored afterwards. */
+async function captureGrid(page: Page, name: string) {
+  const restoreScroll = await page.getByTestId('sheet-grid').evaluateHandle((grid) => {
+    const scrollers = [...grid.querySelectorAll('[data-testid^="grid-"]')];
+    const offsets = scrollers.map(({ scrollLeft: left, scrollTop: top }) => ({ left, top }));
+    return () => scrollers.forEach((scroller, index) => scroller.scrollTo(offsets[index]));
+  });
+  await captureScreen(page, name);
+  await restoreScroll.evaluate((restore) => restore());
+}
+
 test('spreadsheet keyboards', async ({ openApp }) => {
   const { alex, threadId } = await createTripBudget();
   const page = await openApp(alex, { threadId });
   await getCell(page, 'D7').tap();
-  await captureScreen(page, 'spreadsheet-selected');
+  await captureGrid(page, 'spreadsheet-selected');
 
   await getCell(page, 'D7').tap();
-  await captureScreen(page, 'spreadsheet-numeric');
+  await captureGrid(page, 'spreadsheet-numeric');
   await tapButtons(page, 'Cancel edit');
 
   await getCell(page, 'B7').tap();
   await selectKeyboard(page, 'Functions');
-  await captureScreen(page, 'spreadsheet-functions');
+  await captureGrid(page, 'spreadsheet-functions');
   await tapButtons(page, 'Search');
   await page.getByPlaceholder('Search by name').fill('average');
-  await captureScreen(page, 'spreadsheet-function-search');
+  await captureGrid(page, 'spreadsheet-function-search');
   await page.getByPlaceholder('Search by name').fill('sumif');
   await page.getByPlaceholder('Search by name').press('Enter');
   await dragByTouch(getCell(page, 'B2'), { x: 0, y: 176 });
   await tapButtons(page, 'Comma');
   await getCell(page, 'C3').tap();
-  await captureScreen(page, 'spreadsheet-picking');
+  await captureGrid(page, 'spreadsheet-picking');
 
   await tapButtons(page, 'Backspace', 'Backspace', 'Confirm');
   await selectKeyboard(page, 'Move');
-  await captureScreen(page, 'spreadsheet-error-and-move');
+  await captureGrid(page, 'spreadsheet-error-and-move');
 
   await selectKeyboard(page, 'ABC');
   await page.getByRole('textbox', { name: 'Formula bar' }).fill('=SU');
-  await captureScreen(page, 'spreadsheet-text');
+  await captureGrid(page, 'spreadsheet-text');
 
   await selectKeyboard(page, '123');
   await page.setViewportSize({ width: 740, height: 360 });
@@ -71,23 +84,23 @@ test('spreadsheet ranges, formats and comments', async ({ openApp }) => {
   const page = await openApp(alex, { threadId });
   await getCell(page, 'C2').tap();
   await dragByTouch(page.getByTestId('selection-handle-end'), { x: 0, y: 176 });
-  await captureScreen(page, 'spreadsheet-range');
+  await captureGrid(page, 'spreadsheet-range');
 
   await tapButtons(page, 'Format');
   await page.getByRole('radio', { name: 'Fill, yellow' }).tap();
   await page.getByRole('radio', { name: 'Text color, red' }).tap();
-  await captureScreen(page, 'spreadsheet-format');
+  await captureGrid(page, 'spreadsheet-format');
 
   await tapButtons(page, 'Close formatting', 'More cell actions');
-  await captureScreen(page, 'spreadsheet-actions');
+  await captureGrid(page, 'spreadsheet-actions');
   await tapButtons(page, 'Freeze first row', 'Column B');
-  await captureScreen(page, 'spreadsheet-column');
+  await captureGrid(page, 'spreadsheet-column');
 
   await longPress(getCell(page, 'C3'));
   await tapButtons(page, 'Add a note');
   await page.getByRole('textbox', { name: 'Note' }).fill('Per night, with the city tax.');
   await tapButtons(page, 'Save');
-  await captureScreen(page, 'spreadsheet-comments');
+  await captureGrid(page, 'spreadsheet-comments');
 
   await tapButtons(page, 'Close', 'Add sheet');
   await page.getByRole('tab', { name: 'Sheet2' }).tap();
