@@ -1,4 +1,4 @@
-import { beta, centralF, gamma, studentt } from 'jstat';
+import { beta, betacf, betaln, centralF, gamma, studentt } from 'jstat';
 
 // Simulations fill columns with inverse distributions. Away from the tails, two or three steps of
 // Halley's method on jstat's distribution functions take half the time of jstat's own inverses,
@@ -58,6 +58,15 @@ export function findGammaQuantile(probability: number, shape: number): number {
   return refineQuantile(distribution, probability, estimate) ?? gamma.inv(probability, shape, 1);
 }
 
+/** The beta distribution at `x`, given `y` = 1 - `x` and `logBeta`, which every step shares. */
+function evaluateBetaCdf(x: number, y: number, a: number, b: number, logBeta: number): number {
+  const factor = Math.exp(a * Math.log(x) + b * Math.log(y) - logBeta);
+  if (Number.isNaN(factor)) return NaN;
+  return x < (a + 1) / (a + b + 2)
+    ? (factor * betacf(x, a, b)) / a
+    : 1 - (factor * betacf(y, b, a)) / b;
+}
+
 /** The estimate is formula 26.5.22 of Abramowitz and Stegun. */
 function refineBetaQuantile(probability: number, a: number, b: number): number | undefined {
   if (!isOrdinaryCase(probability, Math.min(a, b), Math.max(a, b))) return undefined;
@@ -66,9 +75,10 @@ function refineBetaQuantile(probability: number, a: number, b: number): number |
   const h = 2 / (1 / (2 * a - 1) + 1 / (2 * b - 1));
   const skew = (1 / (2 * b - 1) - 1 / (2 * a - 1)) * (lambda + 5 / 6 - 2 / (3 * h));
   const estimate = a / (a + b * Math.exp(2 * ((z * Math.sqrt(h + lambda)) / h - skew)));
+  const logBeta = betaln(a, b);
   const distribution: Distribution = {
-    getCdf: (x) => beta.cdf(x, a, b),
-    getDensity: (x) => beta.pdf(x, a, b),
+    getCdf: (x) => evaluateBetaCdf(x, 1 - x, a, b, logBeta),
+    getDensity: (x) => Math.exp((a - 1) * Math.log(x) + (b - 1) * Math.log1p(-x) - logBeta),
     getLogSlope: (x) => (a - 1) / x - (b - 1) / (1 - x),
   };
   return refineQuantile(distribution, probability, estimate);
@@ -94,9 +104,15 @@ export function findStudentQuantile(probability: number, degrees: number): numbe
   const square = z * z;
   const firstTerm = (square + 1) / (4 * degrees);
   const secondTerm = (5 * square * square + 16 * square + 3) / (96 * degrees * degrees);
+  const logBeta = betaln(0.5, degrees / 2);
   const distribution: Distribution = {
-    getCdf: (x) => studentt.cdf(x, degrees),
-    getDensity: (x) => studentt.pdf(x, degrees),
+    getCdf(x) {
+      const sum = degrees + x * x;
+      const central = evaluateBetaCdf((x * x) / sum, degrees / sum, 0.5, degrees / 2, logBeta);
+      return (1 + Math.sign(x) * central) / 2;
+    },
+    getDensity: (x) =>
+      Math.exp((-(degrees + 1) / 2) * Math.log1p((x * x) / degrees) - logBeta) / Math.sqrt(degrees),
     getLogSlope: (x) => (-(degrees + 1) * x) / (degrees + x * x),
   };
   const refined = refineQuantile(distribution, probability, z * (1 + firstTerm + secondTerm));
