@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ALEX, createSyncFixture, pressButtonAsync, renderScreen } from '../../tests/support';
-import type { ImportJob } from '../domain/import/importJob';
+import { createJob } from '../../tests/support/import/createJob';
 import { IMPORT_LIMITS } from '../domain/import/limits';
 import { listNewThreadOperations } from '../domain/newThread';
 import type { PickedFile } from '../services/files';
@@ -11,23 +11,6 @@ import { ImportScreen } from './ImportScreen';
 jest.mock('../services/importFile', () => ({ importFile: jest.fn(), cancelImport: jest.fn() }));
 
 const FILE: PickedFile = { name: 'Plan.docx', size: 2048, readBytes: jest.fn(), upload: jest.fn() };
-
-function createJob(fields: Partial<ImportJob>): ImportJob {
-  return {
-    id: 'alex_request',
-    userId: 'alex',
-    threadId: fields.threads?.[0]?.id ?? null,
-    format: 'docx',
-    state: fields.failure ? 'failed' : 'done',
-    savedFraction: null,
-    error: null,
-    failure: null,
-    threads: [],
-    warnings: [],
-    createdAt: 0,
-    ...fields,
-  };
-}
 
 async function renderImportScreen() {
   const fixture = createSyncFixture();

@@ -1,5 +1,6 @@
 import { onSnapshot } from 'firebase/firestore';
 
+import { createJob } from '../../tests/support/import/createJob';
 import type { ImportJob } from '../domain/import/importJob';
 import type { UploadResponse } from './files';
 import type { Firebase } from './firebase';
@@ -12,20 +13,8 @@ jest.mock('./firebase', () => ({
   getAuthorizationHeaders: async () => ({}),
 }));
 
-const PENDING_JOB: ImportJob = {
-  id: 'alex_request',
-  userId: 'alex',
-  threadId: null,
-  format: 'txt',
-  state: 'pending',
-  savedFraction: null,
-  error: null,
-  failure: null,
-  threads: [],
-  warnings: [],
-  createdAt: 0,
-};
-const DONE_JOB: ImportJob = { ...PENDING_JOB, state: 'done' };
+const PENDING_JOB = createJob({ state: 'pending' });
+const DONE_JOB = createJob({ state: 'done' });
 
 function startImport(upload: () => Promise<UploadResponse>) {
   const file = { name: 'a.txt', size: 1, readBytes: jest.fn(), upload };
