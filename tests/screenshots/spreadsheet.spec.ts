@@ -26,6 +26,8 @@ import {
   waitForOfflineBanner,
 } from './support';
 
+const EVENT_DELAY_MS = 200;
+
 async function createTripBudget() {
   const alex = await createAccount('Alex Rivera');
   const tom = await createAccount('Tom Okafor');
@@ -36,11 +38,14 @@ async function createTripBudget() {
 async function captureGrid(page: Page, name: string) {
   const restoreScroll = await page.getByTestId('sheet-grid').evaluateHandle((grid) => {
     const scrollers = [...grid.querySelectorAll('[data-testid^="grid-"]')];
-    const offsets = scrollers.map(({ scrollLeft: left, scrollTop: top }) => ({ left, top }));
-    return () => scrollers.forEach((scroller, index) => scroller.scrollTo(offsets[index]));
+    const offsets = scrollers.map(({ scrollLeft, scrollTop }) => ({ scrollLeft, scrollTop }));
+    return () => scrollers.forEach((scroller, index) => Object.assign(scroller, offsets[index]));
   });
   await captureScreen(page, name);
+  // The grid learns of the restored window size and offsets from throttled events.
+  await page.waitForTimeout(EVENT_DELAY_MS);
   await restoreScroll.evaluate((restore) => restore());
+  await page.waitForTimeout(EVENT_DELAY_MS);
 }
 
 test('spreadsheet keyboards', async ({ openApp }) => {
