@@ -3,7 +3,7 @@ import type {
   importContactsRequestSchema,
   ImportContactsResponse,
 } from '../contacts/importRequest';
-import type { cancelImportRequestSchema, ImportJob } from '../import/importJob';
+import type { importRequestSchema, ImportJob } from '../import/importJob';
 import type {
   AddMemberResponse,
   addMemberRequestSchema,
@@ -43,7 +43,7 @@ export interface CallableContracts {
   leaveThread: Contract<typeof threadRequestSchema, DoneResponse>;
   deleteThread: Contract<typeof threadRequestSchema, DoneResponse>;
   restoreThread: Contract<typeof threadRequestSchema, RestoreThreadResponse>;
-  cancelImport: Contract<typeof cancelImportRequestSchema, ImportJob>;
+  cancelImport: Contract<typeof importRequestSchema, ImportJob>;
   importContacts: Contract<typeof importContactsRequestSchema, ImportContactsResponse>;
   deleteAccount: Contract<typeof deleteAccountRequestSchema, DoneResponse>;
 }
