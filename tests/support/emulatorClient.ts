@@ -11,6 +11,8 @@ import { openSyncClient } from '../../src/sync/openSyncClient';
 import type { SyncTransport } from '../../src/sync/ports';
 import { createMemoryStorage } from './memoryStorage';
 
+const LISTENER_REMOVAL_MS = 1_000;
+
 /** The part of an account that can be serialized and passed to another process or a page. */
 export type Credentials = Omit<Account, 'call'>;
 
@@ -25,7 +27,11 @@ export function connectToEmulators(): Firebase {
   return firebase;
 }
 
-export type EmulatorDevice = Awaited<ReturnType<typeof startEmulatorDevice>>;
+/** The emulator keeps the listeners of a browser that disconnects before it has removed them. */
+export async function disconnectFromEmulators({ auth }: Firebase) {
+  await new Promise((resolve) => setTimeout(resolve, LISTENER_REMOVAL_MS));
+  await deleteApp(auth.app);
+}
 
 /** The app's sync client and Firebase transport in Node, signed in as `account`. */
 export async function startEmulatorDevice(
@@ -48,7 +54,7 @@ export async function startEmulatorDevice(
     storage,
     async stop() {
       await client.stop();
-      await deleteApp(firebase.auth.app);
+      await disconnectFromEmulators(firebase);
     },
   };
 }
