@@ -51,7 +51,10 @@ export async function openSyncClient(options: SyncClientOptions): Promise<SyncCl
   const context = { transport, connection, runtime, inbox, cache };
   const inboxListener = createInboxListener(context);
   const liveThreads = createLiveThreads(context, {
-    onClose: () => fetcher.requestRound(),
+    onClose() {
+      sender.sendReadPositions();
+      fetcher.requestRound();
+    },
     // The user may have lost access. When one commit both denies a listener and changes the Inbox,
     // the Firestore emulator withholds the Inbox's snapshot until another write or a new query.
     onListenerError: inboxListener.restart,
@@ -116,6 +119,7 @@ export async function openSyncClient(options: SyncClientOptions): Promise<SyncCl
       return threadId;
     },
     submit,
+    sendReadPositions: sender.sendReadPositions,
     waitUntilSynced: (threadId) =>
       new Promise((resolve, reject) => {
         const unsubscribe = status.subscribe(checkProgress);

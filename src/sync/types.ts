@@ -128,6 +128,8 @@ export type SyncClient = {
    * thread's content need the thread to be retained and loaded.
    */
   submit(threadId: string, operations: readonly Operation[]): SubmitResult;
+  /** Read positions are throttled. Call this before the app is suspended. */
+  sendReadPositions(): void;
   /** Resolves once the thread has no pending operations; rejects if the device is offline. */
   waitUntilSynced(threadId: string): Promise<void>;
   dismissRefusedEdits(ids: readonly string[]): void;

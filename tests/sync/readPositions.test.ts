@@ -1,6 +1,6 @@
 import type { OperationOf } from '../../src/domain/operations/operation';
 import { READ_POSITION_INTERVAL_MS } from '../../src/sync/queue/batchSender';
-import { ALEX, createSyncFixture, openThread } from '../support/syncFixture';
+import { ALEX, createSyncFixture } from '../support/syncFixture';
 import { sendMessage } from './operations';
 
 afterEach(() => jest.useRealTimers());
@@ -10,7 +10,8 @@ async function openChat() {
   const fixture = createSyncFixture();
   const threadId = await fixture.createThread('chat');
   const device = await fixture.startDevice(ALEX);
-  const view = await openThread(device, threadId);
+  const closeThread = device.client.retainThread(threadId, { isLive: true });
+  const view = device.client.getThreadView(threadId);
   jest.useFakeTimers();
 
   async function saveMembership(fields: OperationOf<'saveMembership'>['fields']) {
@@ -20,7 +21,7 @@ async function openChat() {
 
   await saveMembership({ lastReadAt: 1 });
   const getStoredMembership = () => fixture.database.getEntity('memberships', threadId, ALEX.id);
-  return { fixture, threadId, device, view, saveMembership, getStoredMembership };
+  return { fixture, threadId, device, view, closeThread, saveMembership, getStoredMembership };
 }
 
 it('sends the first read position at once', async () => {
@@ -45,6 +46,16 @@ it('sends the later read positions as one operation after the interval', async (
 
   expect(getStoredMembership()?.lastReadAt).toBe(4);
   expect(device.network.sentBatches.flatMap(({ operations }) => operations)).toHaveLength(2);
+});
+
+it('sends a read position that is held back when the thread closes', async () => {
+  const { closeThread, saveMembership, getStoredMembership } = await openChat();
+  await saveMembership({ lastReadAt: 2 });
+
+  closeThread();
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(getStoredMembership()?.lastReadAt).toBe(2);
 });
 
 it('sends a message past a read position that is held back', async () => {

@@ -10,7 +10,8 @@ import type { Dependencies } from '../dependencies';
 import { createSyncTransport } from '../syncTransport';
 import { eraseAccount, eraseReplacedAccount, wasErasureInterrupted } from './eraseAccount';
 import { loadStoredUser, saveStoredUser } from './storedUser';
-import { watchAccount, watchConnection } from './watchAccount';
+import { watchAccount } from './watchAccount';
+import { watchConnection } from './watchConnection';
 
 export type Session = { user: User; syncClient: SyncClient };
 

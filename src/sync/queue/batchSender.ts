@@ -7,11 +7,13 @@ import { isReadPosition } from './pendingOperation';
 
 // Otherwise each edit would cost a request from every member who has the thread open. Up to as
 // much again is added at random, so that those members' requests do not arrive together.
-export const READ_POSITION_INTERVAL_MS = 5_000;
+export const READ_POSITION_INTERVAL_MS = 15_000;
 
 export type BatchSender = {
   /** Starts sending the thread's operations, unless a batch is in flight or awaits a retry. */
   sendThread(threadId: string): void;
+  /** Sends the read positions that the throttle is holding back. */
+  sendReadPositions(): void;
   /** Drops the backoff and the throttles, and sends every thread's operations if the device is connected. */
   restart(): void;
 };
@@ -83,6 +85,14 @@ export function createBatchSender(options: SenderOptions): BatchSender {
     void drainThread(threadId);
   }
 
+  function sendReadPositions(): void {
+    for (const [threadId, cancelTimer] of throttleTimers) {
+      cancelTimer();
+      throttleTimers.delete(threadId);
+      sendThread(threadId);
+    }
+  }
+
   function sendAllThreads(): void {
     failedThreadIds.clear();
     queue.listThreadIds().forEach(sendThread);
@@ -90,10 +100,10 @@ export function createBatchSender(options: SenderOptions): BatchSender {
 
   return {
     sendThread,
+    sendReadPositions,
     restart() {
       retryTimer.reset();
-      for (const cancelTimer of throttleTimers.values()) cancelTimer();
-      throttleTimers.clear();
+      sendReadPositions();
       sendAllThreads();
     },
   };
