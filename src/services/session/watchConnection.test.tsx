@@ -5,10 +5,11 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { createTestDependencies } from '../../../tests/support/renderScreen';
 import type { SyncClient } from '../../sync/types';
 import { createNativeConnectivity } from '../platform/connectivity';
-import { watchConnection } from './watchAccount';
+import { watchConnection } from './watchConnection';
 
-jest.mock('firebase/auth', () => ({}));
 jest.mock('firebase/firestore', () => ({ disableNetwork: jest.fn(), enableNetwork: jest.fn() }));
+
+const syncClient = { setConnected: jest.fn(), sendReadPositions: jest.fn() };
 
 function startWatching({ isConnected }: { isConnected: boolean }) {
   const listeners: ((appState: AppStateStatus) => void)[] = [];
@@ -20,7 +21,7 @@ function startWatching({ isConnected }: { isConnected: boolean }) {
     ...createTestDependencies(null),
     connectivity: createNativeConnectivity(),
   };
-  watchConnection(dependencies, { setConnected: () => {} } as unknown as SyncClient);
+  watchConnection(dependencies, syncClient as unknown as SyncClient);
   jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as never);
   jest.clearAllMocks();
   return (appState: AppStateStatus) => listeners.forEach((listener) => listener(appState));
@@ -53,4 +54,12 @@ it('reads the network state again before it reconnects an offline device', () =>
 
   expect(NetInfo.refresh).toHaveBeenCalled();
   expect(enableNetwork).not.toHaveBeenCalled();
+});
+
+it('sends the read positions before the app is suspended', () => {
+  const setAppState = startWatching({ isConnected: true });
+
+  setAppState('background');
+
+  expect(syncClient.sendReadPositions).toHaveBeenCalledTimes(1);
 });
