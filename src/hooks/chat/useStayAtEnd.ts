@@ -25,7 +25,8 @@ interface StayAtEndHandlers {
 export function useStayAtEnd<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
 ): StayAtEndHandlers {
-  const heightRef = useRef(0);
+  const sizeRef = useRef({ width: 0, height: 0 });
+  const hasNewWidthRef = useRef(false);
   const lastScrollTimeRef = useRef(0);
   const isResizing = (): boolean => Date.now() - lastScrollTimeRef.current < RESIZE_INTERVAL_MS;
 
@@ -37,14 +38,15 @@ export function useStayAtEnd<Item>(
   return {
     onLayout({ nativeEvent: { layout } }) {
       const list = listRef.current;
-      const previousHeight = heightRef.current;
-      heightRef.current = layout.height;
+      const { width: previousWidth, height: previousHeight } = sizeRef.current;
+      sizeRef.current = layout;
+      hasNewWidthRef.current = layout.width !== previousWidth;
       if (!list || layout.height >= previousHeight) return;
       if (isResizing() || getDistanceFromEnd(list, previousHeight) <= END_TOLERANCE) scrollToEnd();
     },
     // A change of width wraps the rows again, which the list measures after the resize.
     onContentSizeChange() {
-      if (isResizing()) scrollToEnd();
+      if (hasNewWidthRef.current && isResizing()) scrollToEnd();
     },
   };
 }
