@@ -1,3 +1,5 @@
+import { backdateThreads } from '../../dev/seed/backdate';
+import { DAY_MS } from '../../src/domain/api';
 import {
   createAccount,
   createThread,
@@ -63,6 +65,8 @@ test('the chat does not move while someone reads older messages', async ({ openA
   const threadId = await createThread(alex, 'chat', 'Long chat');
   await submitOperations(alex, threadId, createMessageOperations(createTexts('Note', 540)));
   await shareThread(alex, threadId, maya);
+  // Keeps the 540 out of the listener's first result, during which the emulator loses writes.
+  await backdateThreads({ [threadId]: DAY_MS });
   const page = await openApp(alex, { threadId });
   const list = page.getByTestId('message-list');
   const getMessage = (text: string) => list.getByText(text, { exact: true });

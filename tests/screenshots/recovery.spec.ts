@@ -1,4 +1,4 @@
-import { captureScreen, createAccount, createThread, test } from './support';
+import { captureScreen, createAccount, createThread, sendMessage, test } from './support';
 
 test('full storage, then a store that cannot be read', async ({ openApp }) => {
   const alex = await createAccount('Alex Rivera');
@@ -24,6 +24,20 @@ test('full storage, then a store that cannot be read', async ({ openApp }) => {
   await page.reload();
   await page.getByText('Couldn’t open your data').waitFor();
   await captureScreen(page, 'storage-failure');
+});
+
+test('a rendering error', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const threadId = await createThread(alex, 'chat', 'Family');
+  const page = await openApp(alex, { threadId });
+  await page.getByRole('textbox', { name: 'Message' }).waitFor();
+
+  await page.evaluate(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined });
+  });
+  await sendMessage(alex, threadId, 'A message whose time cannot be formatted');
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'render-error');
 });
 
 test('a thread in Trash', async ({ openApp }) => {
