@@ -142,9 +142,13 @@ export function createSyncFixture() {
 }
 
 /** Opens the thread as a screen does, and resolves to its view once the content is there. */
-export async function openThread({ client }: { client: SyncClient }, threadId: string) {
+export async function openThread(
+  { client }: { client: SyncClient },
+  threadId: string,
+  timeoutMs?: number,
+) {
   client.retainThread(threadId, { isLive: true });
   const view = client.getThreadView(threadId);
-  await waitUntil(() => view.getLoadState() === 'ready');
+  await waitUntil(() => view.getLoadState() === 'ready', timeoutMs);
   return view;
 }
