@@ -1,10 +1,15 @@
+import type { ThreadType } from '../../src/domain/entities';
 import type { Operation } from '../../src/domain/operations/operation';
 import { ALEX, createSyncFixture } from '../support/syncFixture';
 import { addBlock, saveTask, writeBlock } from './operations';
 
-async function listEntriesAfter(batches: Operation[][], kind: string) {
+async function listEntriesAfter(
+  batches: Operation[][],
+  kind: string,
+  threadType: ThreadType = 'document',
+) {
   const fixture = createSyncFixture();
-  const threadId = await fixture.createThread('document');
+  const threadId = await fixture.createThread(threadType);
   for (const batch of batches) await fixture.submitAs(ALEX, threadId, batch);
   return fixture.database
     .listEntities('changeLog', threadId)
@@ -33,7 +38,7 @@ it('keeps the text of every task that one batch deletes', async () => {
   const tasks = ids.map((id) => saveTask(id, { text: id, order: 1 }));
   const deletions = ids.map((id): Operation => ({ type: 'deleteEntity', collection: 'tasks', id }));
 
-  expect(await listEntriesAfter([tasks, deletions], 'deleted')).toMatchObject([
+  expect(await listEntriesAfter([tasks, deletions], 'deleted', 'tasklist')).toMatchObject([
     { lostValues: [{ value: 'Milk' }, { value: 'Eggs' }] },
   ]);
 });

@@ -3,7 +3,14 @@ import { getPlainText } from '../../src/domain/inlineContent';
 import { LIMITS } from '../../src/domain/limits';
 import { createSyncFixture, MAYA, openThread } from '../support/syncFixture';
 import { waitUntil } from '../support/waitUntil';
-import { addBlock, getInboxItem, getPendingCount, sendMessage, writeBlock } from './operations';
+import {
+  addBlock,
+  getInboxItem,
+  getPendingCount,
+  saveTask,
+  sendMessage,
+  writeBlock,
+} from './operations';
 
 /** Maya has Alex's document open. */
 async function openSharedDocument() {
@@ -122,6 +129,14 @@ it('queues none of the operations when one is past a limit', async () => {
 
   expect(result).toEqual({ status: 'refused', reason: 'invalid' });
   expect(getPendingCount(device)).toBe(0);
+});
+
+it('refuses a task in a document', async () => {
+  const { client, threadId } = await openSharedDocument();
+
+  const result = client.submit(threadId, [saveTask('t1', { text: 'Milk', order: 1 })]);
+
+  expect(result).toEqual({ status: 'refused', reason: 'invalid' });
 });
 
 it('does not count a read position as a pending edit', async () => {

@@ -36,7 +36,7 @@ type BatchOutcome = Omit<BatchResponse, 'serverTime'> & { applied: ValidOperatio
 /** Applies the operations that have no outcome yet, and returns the next idempotency record. */
 function applyNewOperations(
   { scope, batchId, operations }: Batch,
-  { profile, idempotency: previous }: StoredState,
+  { profile, threadType, idempotency: previous }: StoredState,
   table: EntityTable,
   store: TransactionStore,
 ): IdempotencyRecord {
@@ -50,7 +50,7 @@ function applyNewOperations(
     if (commitLength > COMMIT_LENGTH) break;
     if (outcomes.some((outcome) => outcome.id === id)) continue;
     now += 1;
-    const context = { ...scope, now, profile, getEntity: table.getEntity };
+    const context = { ...scope, now, profile, threadType, getEntity: table.getEntity };
     const result = applyOperation(operation, context);
     outcomes.push({ id, refusal: result.status === 'refused' ? result.reason : null });
     if (result.status === 'refused') continue;

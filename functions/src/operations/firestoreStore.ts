@@ -12,6 +12,7 @@ import {
   encodeIdempotencyRecord,
   type IdempotencyDocument,
 } from './idempotencyDocument';
+import { readThreadType } from './threadTypes';
 import type { TransactionStore } from './transactionStore';
 
 export const firestoreStore: TransactionStore = {
@@ -26,16 +27,20 @@ export const firestoreStore: TransactionStore = {
     return firestore.runTransaction((transaction) =>
       task({
         async read(keys) {
-          const [user, idempotency, ...snapshots] = await transaction.getAll(
-            getUserReference(userId),
-            idempotencyReference,
-            ...keys.map(({ collection, id }) => getEntityReference(collection, threadId, id)),
-          );
+          const [[user, idempotency, ...snapshots], threadType] = await Promise.all([
+            transaction.getAll(
+              getUserReference(userId),
+              idempotencyReference,
+              ...keys.map(({ collection, id }) => getEntityReference(collection, threadId, id)),
+            ),
+            readThreadType(threadId),
+          ]);
           const records = snapshots
             .filter((snapshot) => snapshot.exists)
             .map((snapshot) => ({ collection: snapshot.ref.parent.id, entity: snapshot.data() }));
           return {
             profile: getMemberProfile(requireLiveUser(user!)),
+            threadType,
             idempotency: idempotency?.exists
               ? decodeIdempotencyDocument(idempotency.data() as IdempotencyDocument)
               : undefined,

@@ -1,5 +1,5 @@
 import type { MemberProfile } from '../../../src/domain/createEntities';
-import type { EntityKey, EntityRecord } from '../../../src/domain/entities';
+import type { EntityKey, EntityRecord, ThreadType } from '../../../src/domain/entities';
 import type { RefusalReason } from '../../../src/domain/operations/result';
 import type { OpenGroup } from './changeLog';
 
@@ -21,6 +21,8 @@ export type IdempotencyRecord = BatchScope & {
 
 export type StoredState = {
   profile: MemberProfile;
+  /** Read outside the transaction. Absent if the thread does not exist. */
+  threadType?: ThreadType;
   idempotency?: IdempotencyRecord;
   /** Entities that do not exist are left out. */
   records: EntityRecord[];

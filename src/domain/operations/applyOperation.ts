@@ -1,4 +1,4 @@
-import type { EntityKey } from '../entities';
+import { CONTENT_COLLECTIONS, type CollectionName, type EntityKey } from '../entities';
 import { parseCellId } from '../ids';
 import { hasPermission, isActiveMember } from '../permissions';
 import { applySaveBlock } from './blockOperations';
@@ -74,12 +74,21 @@ export function applyAuthorizedOperation(
   }
 }
 
+/** An entity in a collection that the thread's type lacks would never be fetched. */
+function isCollectionAllowed(collection: CollectionName, context: OperationContext): boolean {
+  const threadType = context.getEntity('threads', context.threadId)?.type ?? context.threadType;
+  // A device can receive a membership before its thread, and then leaves the check to the server.
+  if (threadType === undefined || collection === 'threads') return true;
+  return CONTENT_COLLECTIONS[threadType].includes(collection);
+}
+
 /** The device calls this for the optimistic result, and the server for the authoritative one. */
 export function applyOperation(operation: Operation, context: OperationContext): OperationResult {
   if (operation.type !== 'createThread') {
     const membership = context.getEntity('memberships', context.userId);
     if (!isActiveMember(membership)) return refuseOperation('notMember');
     const { collection } = getTargetKey(operation, context.threadId, context.userId);
+    if (!isCollectionAllowed(collection, context)) return refuseOperation('invalid');
     const isDiscussion =
       COMMENTER_COLLECTIONS.includes(collection) && operation.type !== 'moveComment';
     const permission = isDiscussion ? 'comment' : 'edit';

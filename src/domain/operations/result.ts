@@ -1,9 +1,9 @@
 import type { Change } from '../changes';
 import type { MemberProfile, WriteContext } from '../createEntities';
-import type { CollectionName, EntityMap, EntityRecord } from '../entities';
+import type { CollectionName, EntityMap, EntityRecord, ThreadType } from '../entities';
 
 export const REFUSAL_REASONS = [
-  // The operation does not pass `operationSchema`.
+  // The operation does not pass `operationSchema`, or does not fit the thread's type.
   'invalid',
   // The sender left or was removed, or the thread is deleted.
   'notMember',
@@ -16,6 +16,8 @@ export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
 export type OperationContext = WriteContext & {
   profile: MemberProfile;
+  /** Set by the server, whose `getEntity` has the thread only if the batch changes it. */
+  threadType?: ThreadType;
   getEntity<Name extends CollectionName>(collection: Name, id: string): EntityMap[Name] | undefined;
 };
 
