@@ -1,9 +1,11 @@
 import type { BatchRequest, BatchResponse } from '../domain/operations/batch';
 import { createEmitter } from './emitter';
-import type { SyncTransport } from './ports';
+import type { Runtime, SyncTransport } from './ports';
 import type { Unsubscribe } from './types';
 
 const UNUSED_ID = 'none';
+
+export const SLOW_REQUEST_MS = 3_000;
 
 /** What the device knows about its link to the server. */
 export type Connection = {
@@ -11,6 +13,8 @@ export type Connection = {
   isConnected(): boolean;
   /** Connected, and the last request did not fail. */
   isOnline(): boolean;
+  /** Online, but a request has been unanswered for `SLOW_REQUEST_MS`. */
+  isSlow(): boolean;
   setConnected(isConnected: boolean): void;
   /** The server's time in its last response; 0 before the first. */
   getServerTime(): number;
@@ -19,11 +23,18 @@ export type Connection = {
   subscribe(listener: () => void): Unsubscribe;
 };
 
-export function createConnection(transport: SyncTransport, deviceId: string): Connection {
+export function createConnection(
+  transport: SyncTransport,
+  deviceId: string,
+  runtime: Runtime,
+): Connection {
   const emitter = createEmitter();
   let isConnected = false;
   let isReachable = true;
   let serverTime = 0;
+  const slowRequests = new Set<BatchRequest>();
+
+  const isOnline = (): boolean => isConnected && isReachable;
 
   function setReachable(value: boolean): void {
     if (isReachable === value) return;
@@ -32,20 +43,29 @@ export function createConnection(transport: SyncTransport, deviceId: string): Co
   }
 
   const sendBatch: Connection['sendBatch'] = async (batch) => {
+    const request = { ...batch, deviceId };
+    const cancelSlowTimer = runtime.startTimer(() => {
+      slowRequests.add(request);
+      emitter.emit();
+    }, SLOW_REQUEST_MS);
     try {
-      const response = await transport.applyOperations({ ...batch, deviceId });
+      const response = await transport.applyOperations(request);
       serverTime = Math.max(serverTime, response.serverTime);
       setReachable(true);
       return response;
     } catch (error) {
       setReachable(false);
       throw error;
+    } finally {
+      cancelSlowTimer();
+      if (slowRequests.delete(request)) emitter.emit();
     }
   };
 
   return {
     isConnected: () => isConnected,
-    isOnline: () => isConnected && isReachable,
+    isOnline,
+    isSlow: () => isOnline() && slowRequests.size > 0,
     setConnected(value) {
       if (isConnected === value) return;
       isConnected = value;

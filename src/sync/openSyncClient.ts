@@ -45,7 +45,7 @@ export async function openSyncClient(options: SyncClientOptions): Promise<SyncCl
   const identity = { deviceId, profile };
   const inbox = await openInboxReplica({ identity, storage, scheduler, queue });
   const cache = createThreadCache({ identity, replicaStorage, scheduler, queue, inbox, runtime });
-  const connection = createConnection(transport, deviceId);
+  const connection = createConnection(transport, deviceId, runtime);
   const status = createSyncStatus({ connection, queue, drafts, inbox, scheduler });
 
   const context = { transport, connection, runtime, inbox, cache };

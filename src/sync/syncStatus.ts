@@ -44,6 +44,7 @@ export function createSyncStatus(sources: StatusSources): DerivedState<SyncStatu
     if (!isSameList) refusedEdits = currentEdits;
     return {
       isOnline: connection.isOnline(),
+      isConnectionSlow: connection.isSlow(),
       pendingCount: queue.listThreadIds().reduce((sum, id) => sum + queue.getEditCount(id), 0),
       isStorageFull: scheduler.hasBeenFull(),
       refusedEdits,

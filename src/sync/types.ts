@@ -101,6 +101,8 @@ export type RefusedEdit = { id: string; threadId: string; reason: RefusalReason;
 export type SyncStatus = {
   /** False when the device has no network or requests to the server fail. */
   isOnline: boolean;
+  /** True while the app is online and a request has been unanswered for a few seconds. */
+  isConnectionSlow: boolean;
   /** Unconfirmed edits in all threads. Read positions are not counted. */
   pendingCount: number;
   isStorageFull: boolean;

@@ -24,3 +24,8 @@ export function useIsOnline(): boolean {
   const { status } = useSession().syncClient;
   return useSyncExternalStore(status.subscribe, () => status.getState().isOnline);
 }
+
+export function useIsConnectionSlow(): boolean {
+  const { status } = useSession().syncClient;
+  return useSyncExternalStore(status.subscribe, () => status.getState().isConnectionSlow);
+}

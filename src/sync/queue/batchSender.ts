@@ -14,7 +14,10 @@ export type BatchSender = {
   sendThread(threadId: string): void;
   /** Sends the read positions that the throttle is holding back. */
   sendReadPositions(): void;
-  /** Drops the backoff and the throttles, and sends every thread's operations if the device is connected. */
+  /**
+   * Resets the backoff and the throttles, and sends every thread's operations if the device is
+   * connected.
+   */
   restart(): void;
 };
 
