@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { create as createFont, type Font } from 'fontkit';
 import type { TextRun } from '../../../../src/domain/inlineContent';
 import { listCjkFontPaths } from './cjkSubsets';
+import { enablePairShaping } from './pairShaping';
 
 export interface Typeface {
   font: Font;
@@ -17,7 +18,7 @@ function resolveGoogleFont(packageName: string, family: string, style = '400Regu
   return require.resolve(`@expo-google-fonts/${packageName}/${style}/${family}_${style}.ttf`);
 }
 
-const TEXT_FONT_PATHS = {
+export const TEXT_FONT_PATHS = {
   regular: resolveGoogleFont('inter', 'Inter'),
   bold: resolveGoogleFont('inter', 'Inter', '700Bold'),
   italic: resolveGoogleFont('inter', 'Inter', '400Regular_Italic'),
@@ -37,15 +38,6 @@ const FALLBACK_FONT_PATHS = [
 const typefacesByPath = new Map<string, Typeface>();
 const fallbacksByCharacter = new Map<string, Typeface | undefined>();
 
-/**
- * Inter's contextual alternates only nudge punctuation, and take most of the time of shaping. They
- * are turned off here, since PDFKit does not cache the words that it shapes with `features`.
- */
-function disableContextualAlternates(font: Font): Font {
-  const layout: Font['layout'] = (text) => font.layout(text, { calt: false });
-  return Object.assign(Object.create(font) as Font, { layout });
-}
-
 function loadTypeface(fontPath: string): Typeface {
   let typeface = typefacesByPath.get(fontPath);
   if (!typeface) {
@@ -54,7 +46,7 @@ function loadTypeface(fontPath: string): Typeface {
     // The default instance of the variable fonts is the thinnest.
     const instance = font.variationAxes.wght ? font.getVariation({ wght: REGULAR_WEIGHT }) : font;
     typeface = {
-      font: hasOwnStyles ? disableContextualAlternates(instance) : instance,
+      font: hasOwnStyles ? enablePairShaping(instance) : instance,
       hasOwnStyles,
     };
     typefacesByPath.set(fontPath, typeface);
