@@ -2,14 +2,14 @@ import { POINTS_PER_DIGIT } from '../../common/excel';
 import type { Converter } from '../conversion';
 import { packOfficeParts, readOfficeParts } from '../officeArchive';
 import { ImportRefusal, runParser } from '../refusal';
-import { addCellReferences } from '../xlsx/addCellReferences';
 import { convertStyles } from '../xlsx/cellFormats';
 import { checkSheetSizes } from '../xlsx/checkSheetSizes';
 import { createCellConverter } from '../xlsx/convertCell';
 import { convertSheet } from '../xlsx/convertSheet';
-import { extractPlainCells, listSheetCells } from '../xlsx/plainCells';
+import { listSheetCells } from '../xlsx/plainCells';
 import { reportLayout } from '../xlsx/reportLayout';
 import { reportOmissions } from '../xlsx/reportOmissions';
+import { listPlainCellsBySheet, readSheetParts } from '../xlsx/sheetParts';
 
 // A filled cell takes up to four elements: itself, its value and a shared string's two.
 const ARCHIVE_LIMITS = { xmlByteCount: 150 * 1024 * 1024, elementCount: 4_500_000 };
@@ -23,10 +23,11 @@ const PARSER_OPTIONS = {
 
 export const convertXlsx: Converter = async (bytes, context) => {
   const parts = await readOfficeParts(bytes, ARCHIVE_LIMITS);
-  addCellReferences(parts);
-  checkSheetSizes(parts);
-  reportLayout(parts, context);
-  const plainCellsBySheet = extractPlainCells(parts);
+  const sheetParts = readSheetParts(parts);
+  checkSheetSizes(sheetParts);
+  reportLayout(parts, sheetParts, context);
+  const plainCellsBySheet = listPlainCellsBySheet(parts, sheetParts);
+  for (const { path, remainingXml } of sheetParts) parts.set(path, Buffer.from(remainingXml));
 
   // The package's CommonJS build cannot load its own dependencies.
   const { convertBinary } = await import('@borgar/xlsx-convert');
@@ -40,7 +41,7 @@ export const convertXlsx: Converter = async (bytes, context) => {
   const cellsBySheet = workbook.sheets.map((sheet, index) =>
     listSheetCells(sheet, plainCellsBySheet[index] ?? []),
   );
-  reportOmissions(workbook, cellsBySheet.flat(), context);
+  reportOmissions(workbook, cellsBySheet, context);
   const formats = await runParser(() => convertStyles(workbook));
   const convertCell = createCellConverter(workbook, formats, context);
   const sheets = workbook.sheets.map((sheet, index) =>

@@ -1,14 +1,15 @@
 import { LIMITS } from '../../../../src/domain/limits';
 import { formatColumnLabel } from '../../../../src/domain/sheetAxis';
-import type { OfficeParts } from '../officeArchive';
 import { ImportRefusal } from '../refusal';
-import { parseAttributes, parseCellLabel, WORKSHEET_PATH } from './sheetXml';
+import { parseAttributes, parseCellLabel } from './sheetXml';
 
 const EXCEL_COLUMN_COUNT = 16_384;
 const CELL_WITHOUT_REFERENCE = /<(?:\w{1,9}:)?c(?=[\s/>])(?![^<>]*?\sr\s*=)/;
 const ROW_OR_CELL_TAG = /(<(?:\w{1,9}:)?(row|c))(?=[\s/>])([^<>]*)/g;
 
-function addSheetReferences(sheetXml: string): string {
+/** A row or cell without an `r` attribute follows the previous one. The parser needs it on cells. */
+export function addCellReferences(sheetXml: string): string {
+  if (!CELL_WITHOUT_REFERENCE.test(sheetXml)) return sheetXml;
   let rowIndex = -1;
   let columnIndex = -1;
   return sheetXml.replace(ROW_OR_CELL_TAG, (tag, start: string, name: string, rest: string) => {
@@ -30,15 +31,4 @@ function addSheetReferences(sheetXml: string): string {
     if (!parseCellLabel(label)) throw new ImportRefusal({ cause: 'corrupt' });
     return `${start} r="${label}"${rest}`;
   });
-}
-
-/** A row or cell without an `r` attribute follows the previous one. The parser needs it on cells. */
-export function addCellReferences(parts: OfficeParts): void {
-  for (const [path, part] of parts) {
-    if (!WORKSHEET_PATH.test(path)) continue;
-    const sheetXml = part.toString();
-    if (CELL_WITHOUT_REFERENCE.test(sheetXml)) {
-      parts.set(path, Buffer.from(addSheetReferences(sheetXml)));
-    }
-  }
 }

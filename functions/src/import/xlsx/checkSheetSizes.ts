@@ -3,9 +3,9 @@ import { parseA1Ref } from '@borgar/fx';
 import { IMPORT_LIMITS } from '../../../../src/domain/import/limits';
 import { LIMITS } from '../../../../src/domain/limits';
 import type { GridPosition } from '../../../../src/domain/spreadsheet';
-import { listPartTexts, type OfficeParts } from '../officeArchive';
 import { assertWithinLimit } from '../refusal';
-import { FILLED_CELL, parseCellLabel, WORKSHEET_PATH } from './sheetXml';
+import type { SheetPart } from './sheetParts';
+import { listFilledPositions } from './sheetXml';
 
 const FORMULA_TAG_WITH_RANGE = /<(?:\w{1,9}:)?f\s[^<>]{0,200}?\bref=["']([^"']{1,40})[^<>]{0,200}/g;
 const SHARED_FORMULA = /\ssi=["'](\d{1,9})[^<>]{0,200}>([^<]*)/g;
@@ -39,22 +39,22 @@ function measureSharedFormulas(sheetXml: string): number {
 }
 
 /** Refuses an oversized workbook from its XML, before parsing takes seconds and gigabytes. */
-export function checkSheetSizes(parts: OfficeParts): void {
-  const sheetXmls = listPartTexts(parts, WORKSHEET_PATH);
-  assertWithinLimit('tooManySheets', sheetXmls.length, IMPORT_LIMITS.sheetCount);
+export function checkSheetSizes(sheetParts: readonly SheetPart[]): void {
+  assertWithinLimit('tooManySheets', sheetParts.length, IMPORT_LIMITS.sheetCount);
   let filledCellCount = 0;
   let arrayCellCount = 0;
   let sharedFormulaLength = 0;
-  for (const sheetXml of sheetXmls) {
-    for (const [, label = ''] of sheetXml.matchAll(FILLED_CELL)) {
-      const position = parseCellLabel(label);
-      if (position) assertInsideSheet(position);
+  for (const { plainCells, remainingXml } of sheetParts) {
+    plainCells.forEach(assertInsideSheet);
+    filledCellCount += plainCells.length;
+    for (const position of listFilledPositions(remainingXml)) {
+      assertInsideSheet(position);
       filledCellCount += 1;
     }
-    arrayCellCount += countArrayCells(sheetXml);
+    arrayCellCount += countArrayCells(remainingXml);
     const cellCount = Math.max(filledCellCount, arrayCellCount);
     assertWithinLimit('tooManyCells', cellCount, IMPORT_LIMITS.filledCellCount);
-    sharedFormulaLength += measureSharedFormulas(sheetXml);
+    sharedFormulaLength += measureSharedFormulas(remainingXml);
     assertWithinLimit('tooMuchText', sharedFormulaLength, IMPORT_LIMITS.characterCount);
   }
 }

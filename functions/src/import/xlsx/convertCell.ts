@@ -3,6 +3,7 @@ import { getFormatInfo } from 'numfmt';
 
 import type { CellFormat } from '../../../../src/domain/fields';
 import { LIMITS } from '../../../../src/domain/limits';
+import { getOrCreate } from '../../../../src/domain/maps';
 import type { CellDraft, GridPosition } from '../../../../src/domain/spreadsheet';
 import { type CellValue, checkFormula } from '../../../../src/formula';
 import type { ConversionContext } from '../conversion';
@@ -43,9 +44,7 @@ export function createCellConverter(
 
   function isCalculable(formula: string): boolean {
     const shape = formula.replace(ROW_NUMBER, '1');
-    const result = calculabilityByShape.get(shape) ?? !checkFormula(formula, sheetNames);
-    calculabilityByShape.set(shape, result);
-    return result;
+    return getOrCreate(calculabilityByShape, shape, () => !checkFormula(formula, sheetNames));
   }
 
   /** `formula` as Sheaf can calculate it, or null. */

@@ -1,12 +1,7 @@
 import type { ConversionContext } from '../conversion';
 import { listPartTexts, type OfficeParts } from '../officeArchive';
-import {
-  type Attributes,
-  FILLED_CELL,
-  parseAttributes,
-  parseCellLabel,
-  WORKSHEET_PATH,
-} from './sheetXml';
+import type { SheetPart } from './sheetParts';
+import { type Attributes, FILLED_CELL, listFilledPositions, parseAttributes } from './sheetXml';
 
 // Read from the XML, since the parser ignores `customHeight`, `strike` and hidden="true".
 
@@ -31,17 +26,16 @@ function reportRows(sheetXml: string, context: ConversionContext): void {
   }
 }
 
-function countHiddenColumns(sheetXml: string): number {
-  const hiddenRanges = (sheetXml.match(COLUMN_TAG) ?? [])
+function countHiddenColumns({ xml, remainingXml }: SheetPart): number {
+  const hiddenRanges = (remainingXml.match(COLUMN_TAG) ?? [])
     .map(parseAttributes)
     .filter((column) => isEnabled(column, 'hidden'))
     .map((column) => ({ first: Number(column.get('min')), last: Number(column.get('max')) }));
   if (hiddenRanges.length === 0) return 0;
 
   const filledColumnNumbers = new Set<number>();
-  for (const [, label = ''] of sheetXml.matchAll(FILLED_CELL)) {
-    const position = parseCellLabel(label);
-    if (position) filledColumnNumbers.add(position.columnIndex + 1);
+  for (const { columnIndex } of listFilledPositions(xml)) {
+    filledColumnNumbers.add(columnIndex + 1);
   }
   return [...filledColumnNumbers].filter((number) =>
     hiddenRanges.some(({ first, last }) => first <= number && number <= last),
@@ -49,12 +43,16 @@ function countHiddenColumns(sheetXml: string): number {
 }
 
 /** Reports strike-through, and the tall and hidden rows and columns that have a filled cell. */
-export function reportLayout(parts: OfficeParts, context: ConversionContext): void {
+export function reportLayout(
+  parts: OfficeParts,
+  sheetParts: readonly SheetPart[],
+  context: ConversionContext,
+): void {
   if (listPartTexts(parts, FONT_PART_PATH).some((xml) => STRIKE_TAG.test(xml))) {
     context.addWarning('strikethrough');
   }
-  for (const sheetXml of listPartTexts(parts, WORKSHEET_PATH)) {
-    reportRows(sheetXml, context);
-    context.addWarning('hiddenColumns', countHiddenColumns(sheetXml));
+  for (const sheetPart of sheetParts) {
+    reportRows(sheetPart.xml, context);
+    context.addWarning('hiddenColumns', countHiddenColumns(sheetPart));
   }
 }

@@ -33,12 +33,13 @@ function hasDistinctBorder(style: Style): boolean {
 /** A workbook also defines styles that no cell uses. */
 function countBorderedCells({ styles = [] }: Workbook, cells: readonly Cell[]): number {
   const hasBorderByStyleIndex = styles.map(hasDistinctBorder);
+  if (!hasBorderByStyleIndex.includes(true)) return 0;
   return cells.filter((cell) => hasBorderByStyleIndex[cell.s ?? 0]).length;
 }
 
 export function reportOmissions(
   workbook: Workbook,
-  cells: readonly Cell[],
+  cellsBySheet: readonly Cell[][],
   context: ConversionContext,
 ): void {
   for (const sheet of workbook.sheets) {
@@ -49,7 +50,8 @@ export function reportOmissions(
       context.addWarning(WARNINGS_BY_GRAPHIC_TYPE[type]);
     }
   }
-  context.addWarning('borders', countBorderedCells(workbook, cells));
+  for (const cells of cellsBySheet)
+    context.addWarning('borders', countBorderedCells(workbook, cells));
   context.addWarning('pivotTables', workbook.pivotTables?.length ?? 0);
   for (const tag of workbook.unsupported ?? []) {
     const kind = WARNINGS_BY_UNSUPPORTED_TAG.get(tag);
