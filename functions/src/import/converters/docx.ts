@@ -4,7 +4,7 @@ import mammoth from 'mammoth';
 import type { ConversionContext, Converter } from '../conversion';
 import { adjustDom } from '../docx/adjustDom';
 import { checkParagraphCount } from '../docx/checkParagraphCount';
-import { inlineChecklistBullets } from '../docx/checklistBullets';
+import { inlineChecklistBullets, readBullets } from '../docx/checklistBullets';
 import { reportColors } from '../docx/reportColors';
 import { STYLE_MAP } from '../docx/styleMap';
 import { convertDom } from '../html/convertDom';
@@ -46,9 +46,10 @@ function reportOmissions(parts: OfficeParts, context: ConversionContext): void {
 function inlineBullets(parts: OfficeParts): void {
   const numberingXml = parts.get('word/numbering.xml')?.toString();
   if (numberingXml === undefined) return;
+  const getBullet = readBullets(numberingXml);
   for (const [path, part] of parts) {
     if (!BODY_PATH.test(path)) continue;
-    parts.set(path, Buffer.from(inlineChecklistBullets(part.toString(), numberingXml)));
+    parts.set(path, Buffer.from(inlineChecklistBullets(part.toString(), getBullet)));
   }
 }
 

@@ -4,6 +4,7 @@ import { LIMITS } from '../../../../src/domain/limits';
 import { TITLE_STYLE } from '../../common/word';
 import { assertWithinLimit } from '../refusal';
 
+const PARAGRAPH_START_TAG = /<w:p[\s>]/g;
 /** The elements whose text mammoth always keeps in the body. A table is not among them. */
 const BODY_TEXT_TAG = /^w:(?:document|body|sdt|sdtContent|p|hyperlink|ins|smartTag|r|t)$/;
 /** In the properties of a paragraph, these track the removal of its paragraph mark. */
@@ -15,6 +16,9 @@ const REMOVAL_TAG = /^w:(?:del|moveFrom)$/;
  * or a text box, or joined to the next one by a tracked change.
  */
 export function checkParagraphCount(documentXml: string): void {
+  // Counting start tags is much faster than parsing, and clears nearly every document.
+  if ((documentXml.match(PARAGRAPH_START_TAG)?.length ?? 0) <= LIMITS.blockCount) return;
+
   const openTags: string[] = [];
   let paragraphCount = 0;
   let hasText = false;

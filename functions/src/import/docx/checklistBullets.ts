@@ -10,6 +10,8 @@ const CHECKBOX_BULLET = /^[☐☑☒]$/;
 const NUMBERING_PROPERTIES =
   /<w:numPr>([^]{0,500}?)<\/w:numPr>((?:(?!<w:numPr>)[^]){0,2000}?<\/w:pPr>)/g;
 
+type BulletLookup = (numberingId?: string, level?: string) => string | undefined;
+
 function getChildValue(parent: Element, tagName: string): string | undefined {
   return getElementsByTagName(tagName, parent, true, 1)[0]?.attribs['w:val'];
 }
@@ -21,8 +23,7 @@ function listLevelBullets(definition: Element): [string | undefined, string | un
   ]);
 }
 
-/** Returns a lookup of bullets by numbering id and level. */
-function readBullets(numberingXml: string): (id?: string, level?: string) => string | undefined {
+export function readBullets(numberingXml: string): BulletLookup {
   const numbering = parseMarkup(numberingXml, { xmlMode: true });
   const bulletsByDefinitionId = new Map(
     getElementsByTagName('w:abstractNum', numbering).map((definition) => [
@@ -40,8 +41,7 @@ function readBullets(numberingXml: string): (id?: string, level?: string) => str
 }
 
 /** Copies each checkbox bullet to the start of its paragraph, and unlists those with no bullet. */
-export function inlineChecklistBullets(documentXml: string, numberingXml: string): string {
-  const getBullet = readBullets(numberingXml);
+export function inlineChecklistBullets(documentXml: string, getBullet: BulletLookup): string {
   return documentXml.replace(NUMBERING_PROPERTIES, (match, numbering: string, rest: string) => {
     const id = /<w:numId w:val="(\d+)"/.exec(numbering)?.[1];
     const level = /<w:ilvl w:val="(\d+)"/.exec(numbering)?.[1];
