@@ -1,4 +1,5 @@
 import { fromCol } from '@borgar/fx';
+import { areListsEqual } from '../functions/numberLists';
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX, MAX_FORMULA_LENGTH } from '../limits';
 import type { Column, CompiledFormula, Operands } from '../workbook/model';
 import { compileProgram } from './compileProgram';
@@ -49,14 +50,6 @@ function getShape(formula: string, rowIndex: number, columnIndex: number): Formu
     },
   );
   return { key, constants, rowOffsets };
-}
-
-function areListsEqual(first: readonly number[], second: readonly number[]): boolean {
-  if (first.length !== second.length) return false;
-  for (let index = 0; index < first.length; index++) {
-    if (first[index] !== second[index]) return false;
-  }
-  return true;
 }
 
 /** Returns `previous` if it equals `list`, and otherwise a copy without push's spare capacity. */

@@ -2,19 +2,24 @@ import formulajs from '@handsontable/formulajs';
 import { Parser } from 'hot-formula-parser';
 import { chargeWork } from '../limits';
 import { ERRORS, findError } from '../values/errors';
+import type { FormulaCell } from '../workbook/model';
 import { defineFunction, type EagerFunction, type Parameter } from './definition';
+import { areListsEqual } from './numberLists';
 
 // hot-formula-parser evaluates a call by parsing it and passing it to Formula.js. Parsing costs many
 // times more than most functions, so the functions that fill columns call Formula.js directly.
-// Either way, the caller coerces and bounds the arguments, and the library may modify a list.
+// Either way, the caller coerces and bounds the arguments.
 
 type LibraryArgument = number | string | number[] | undefined;
 type LibraryFunction<Result> = (...values: LibraryArgument[]) => Result;
+type ParsedFunction = (cell: FormulaCell, ...lists: number[][]) => number;
 
 const WORK_PER_PARSE = 500;
 const WORK_PER_DIRECT_CALL = 10;
 const WORK_PER_ELEMENT = 10;
-const VARIABLE_NAMES = ['A', 'B', 'C', 'D'];
+const VARIABLE_NAMES = ['A', 'B'];
+/** For longer lists, parsing is a small share of a call, and keeping them would cost memory. */
+const MAX_CACHED_LIST_LENGTH = 64;
 
 let parser: Parser | undefined;
 
@@ -28,13 +33,34 @@ function chargeCall(unitCount: number, values: readonly LibraryArgument[]): void
 }
 
 /** The arguments are passed as variables, so they never become part of an expression. */
-export function evaluateWithParser(name: string, ...values: (number | number[])[]): number {
-  chargeCall(WORK_PER_PARSE, values);
+function evaluateWithParser(expression: string, lists: number[][]): number {
   parser ??= new Parser();
-  for (const [index, value] of values.entries()) parser.setVariable(VARIABLE_NAMES[index]!, value);
-  const { error, result } = parser.parse(`${name}(${VARIABLE_NAMES.slice(0, values.length)})`);
+  for (let index = 0; index < lists.length; index++) {
+    parser.setVariable(VARIABLE_NAMES[index]!, lists[index]);
+  }
+  const { error, result } = parser.parse(expression);
   if (error) throw findError(error) ?? ERRORS.value;
   return Number(result);
+}
+
+/**
+ * Returns a function that hot-formula-parser evaluates. A cell that passes the same lists as in its
+ * previous call gets the previous result, and is charged the same work either way.
+ */
+export function bindParsedFunction(name: string, listCount: 1 | 2): ParsedFunction {
+  const expression = `${name}(${VARIABLE_NAMES.slice(0, listCount).join()})`;
+  const lastCalls = new WeakMap<FormulaCell, { lists: number[][]; result: number }>();
+
+  return (cell, ...lists) => {
+    chargeCall(WORK_PER_PARSE, lists);
+    const lastCall = lastCalls.get(cell);
+    if (lastCall?.lists.every((list, index) => areListsEqual(list, lists[index]!))) {
+      return lastCall.result;
+    }
+    const result = evaluateWithParser(expression, lists);
+    if (lists[0]!.length <= MAX_CACHED_LIST_LENGTH) lastCalls.set(cell, { lists, result });
+    return result;
+  };
 }
 
 /** Returns a function of Formula.js that throws an error value where the original returns one. */

@@ -9,8 +9,14 @@ import {
   sortedNumberList,
   summarizeArguments,
 } from '../collections';
-import { addAliases, defineArrayFunction, defineFunction, type EagerFunction } from '../definition';
-import { evaluateWithParser } from '../library';
+import {
+  addAliases,
+  defineArrayFunction,
+  defineCellFunction,
+  defineFunction,
+  type EagerFunction,
+} from '../definition';
+import { bindParsedFunction } from '../library';
 import { calculateMean, sortNumbers } from '../numberLists';
 import { anyValue, constrained, number, NUMBERS, repeated } from '../parameters';
 
@@ -55,6 +61,8 @@ function listPositiveNumbers(values: Value[]): number[] {
   throwUnless(numbers.length > 0 && numbers.every((value) => value > 0));
   return numbers;
 }
+
+const calculateHarmonicMean = bindParsedFunction('HARMEAN', 1);
 
 const VALUES = [repeated(anyValue('value'))] as const;
 
@@ -113,8 +121,11 @@ export const AVERAGE_FUNCTIONS = [
   defineFunction('GEOMEAN', 'The geometric mean of positive numbers.', NUMBERS, (...values) =>
     Math.exp(calculateMean(listPositiveNumbers(values).map(Math.log))),
   ),
-  defineFunction('HARMEAN', 'The harmonic mean of positive numbers.', NUMBERS, (...values) =>
-    evaluateWithParser('HARMEAN', listPositiveNumbers(values)),
+  defineCellFunction(
+    'HARMEAN',
+    'The harmonic mean of positive numbers.',
+    NUMBERS,
+    (cell, ...values) => calculateHarmonicMean(cell, listPositiveNumbers(values)),
   ),
   defineFunction(
     'TRIMMEAN',

@@ -2,46 +2,55 @@ import { ERRORS, throwUnless } from '../../values/errors';
 import type { Matrix } from '../../values/matrix';
 import { memoizePair } from '../../values/pairCache';
 import type { Grid } from '../../values/types';
+import type { FormulaCell } from '../../workbook/model';
 import { listNumberPairs } from '../collections';
-import { addAliases, defineFunction, type EagerFunction } from '../definition';
-import { bindLibraryFunction, evaluateWithParser } from '../library';
-import { sumNumbers } from '../numberLists';
+import { addAliases, defineCellFunction, defineFunction } from '../definition';
+import { bindLibraryFunction, bindParsedFunction } from '../library';
+import { hasVariance, sumNumbers } from '../numberLists';
 import { grid, matrix, number, optional } from '../parameters';
 
-type CalculateStatistic = (first: number[], second: number[]) => number;
+type Pairs = [number[], number[]];
 
-/** The library gives NaN or an infinity where the data has no variance. */
-function calculatePairStatistic(calculate: CalculateStatistic, first: Grid, second: Grid): number {
-  const [firstNumbers, secondNumbers] = listNumberPairs(first, second);
-  throwUnless(firstNumbers.length > 0, ERRORS.divideByZero);
-  const result = calculate(firstNumbers, secondNumbers);
-  throwUnless(Number.isFinite(result), ERRORS.divideByZero);
-  return result;
-}
-
-const ARRAYS = [grid('array1'), grid('array2')] as const;
-const KNOWN_VALUES = [grid('known_ys'), grid('known_xs')] as const;
-
-function definePairStatistic(
-  name: string,
-  description: string,
-  parameters: typeof ARRAYS,
-  calculate: CalculateStatistic = (first, second) => evaluateWithParser(name, first, second),
-): EagerFunction {
-  return defineFunction(name, description, parameters, (first, second) =>
-    calculatePairStatistic(calculate, first, second),
-  );
-}
-
+const calculateCorrelation = bindLibraryFunction('PEARSON');
 const calculateSlope = bindLibraryFunction('SLOPE');
-const calculateIntercept = bindLibraryFunction('INTERCEPT');
+const calculateInterceptDirectly = bindLibraryFunction('INTERCEPT');
+const calculateIntercept = bindParsedFunction('INTERCEPT', 2);
+const calculateRSquared = bindParsedFunction('RSQ', 2);
+const calculatePopulationCovariance = bindParsedFunction('COVARIANCE.P', 2);
+const calculateSampleCovariance = bindParsedFunction('COVARIANCE.S', 2);
+const calculateStandardError = bindParsedFunction('STEYX', 2);
+
+function listPairs(first: Grid, second: Grid, minCount: number): Pairs {
+  const pairs = listNumberPairs(first, second);
+  throwUnless(pairs[0].length >= minCount, ERRORS.divideByZero);
+  return pairs;
+}
+
+/** A line can be fitted only to points with different xs. */
+function listLinePoints(knownYs: Grid, knownXs: Grid, minCount = 2): Pairs {
+  const pairs = listPairs(knownYs, knownXs, minCount);
+  throwUnless(hasVariance(pairs[1]), ERRORS.divideByZero);
+  return pairs;
+}
+
+function listVaryingPairs(first: Grid, second: Grid): Pairs {
+  const pairs = listNumberPairs(first, second);
+  throwUnless(pairs.every(hasVariance), ERRORS.divideByZero);
+  return pairs;
+}
+
+function getStandardError(cell: FormulaCell, knownYs: Grid, knownXs: Grid): number {
+  const result = calculateStandardError(cell, ...listLinePoints(knownYs, knownXs, 3));
+  // For points on one line, the library can take the root of a negative rounding error.
+  return Number.isNaN(result) ? 0 : result;
+}
 
 /** A column of forecasts shares one fit. */
 function forecastLinear(x: number, knownYs: Matrix, knownXs: Matrix): number {
-  const { slope, intercept } = memoizePair(knownYs, knownXs, 'line', () => ({
-    slope: calculatePairStatistic(calculateSlope, knownYs, knownXs),
-    intercept: calculatePairStatistic(calculateIntercept, knownYs, knownXs),
-  }));
+  const { slope, intercept } = memoizePair(knownYs, knownXs, 'line', () => {
+    const points = listLinePoints(knownYs, knownXs);
+    return { slope: calculateSlope(...points), intercept: calculateInterceptDirectly(...points) };
+  });
   return intercept + slope * x;
 }
 
@@ -54,37 +63,54 @@ function sumProbabilities(range: Grid, weights: Grid, lower: number, upper = low
   );
 }
 
+const ARRAYS = [grid('array1'), grid('array2')] as const;
+const KNOWN_VALUES = [grid('known_ys'), grid('known_xs')] as const;
+
 export const CORRELATION_FUNCTIONS = [
   ...addAliases(
-    definePairStatistic(
+    defineFunction(
       'PEARSON',
       'How closely two lists move together, from -1 to 1.',
       ARRAYS,
-      bindLibraryFunction('PEARSON'),
+      (first, second) => calculateCorrelation(...listVaryingPairs(first, second)),
     ),
     'CORREL',
   ),
-  definePairStatistic('RSQ', 'How much of the variation a straight line explains.', KNOWN_VALUES),
+  defineCellFunction(
+    'RSQ',
+    'How much of the variation a straight line explains.',
+    KNOWN_VALUES,
+    (cell, ys, xs) => calculateRSquared(cell, ...listVaryingPairs(ys, xs)),
+  ),
   ...addAliases(
-    definePairStatistic('COVARIANCE.P', 'The covariance of a whole population.', ARRAYS),
+    defineCellFunction(
+      'COVARIANCE.P',
+      'The covariance of a whole population.',
+      ARRAYS,
+      (cell, first, second) => calculatePopulationCovariance(cell, ...listPairs(first, second, 1)),
+    ),
     'COVAR',
   ),
-  definePairStatistic('COVARIANCE.S', 'The covariance of a sample.', ARRAYS),
-  definePairStatistic(
+  defineCellFunction('COVARIANCE.S', 'The covariance of a sample.', ARRAYS, (cell, first, second) =>
+    calculateSampleCovariance(cell, ...listPairs(first, second, 2)),
+  ),
+  defineFunction(
     'SLOPE',
     'The slope of the best straight line through points.',
     KNOWN_VALUES,
-    calculateSlope,
+    (ys, xs) => calculateSlope(...listLinePoints(ys, xs)),
   ),
-  definePairStatistic(
+  defineCellFunction(
     'INTERCEPT',
     'Where the best straight line crosses the y-axis.',
     KNOWN_VALUES,
+    (cell, ys, xs) => calculateIntercept(cell, ...listLinePoints(ys, xs)),
   ),
-  definePairStatistic(
+  defineCellFunction(
     'STEYX',
     'The standard error of the values that a line predicts.',
     KNOWN_VALUES,
+    getStandardError,
   ),
   ...addAliases(
     defineFunction(

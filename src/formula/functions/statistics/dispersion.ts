@@ -1,32 +1,31 @@
 import { chargeWork } from '../../limits';
-import { ERRORS, type ErrorValue } from '../../values/errors';
+import { ERRORS, throwUnless } from '../../values/errors';
 import { isGrid, memoize } from '../../values/reference';
 import type { Value } from '../../values/types';
 import { listNumbers, listValuesAsNumbers } from '../collections';
-import { addAliases, defineFunction, type EagerFunction } from '../definition';
-import { defineLibraryFunction, evaluateWithParser } from '../library';
+import { addAliases, defineCellFunction, defineFunction, type EagerFunction } from '../definition';
+import { bindParsedFunction, defineLibraryFunction } from '../library';
 import {
   calculateMean,
   calculatePopulationVariance,
   calculateSampleVariance,
+  hasVariance,
 } from '../numberLists';
 import { constrained, number, NUMBERS, positive } from '../parameters';
 
 type CalculateVariance = (numbers: readonly number[]) => number;
 
-/** With fewer than `minCount` numbers, or numbers that do not vary, the result is `error`. */
-function defineSampleStatistic(
-  name: string,
-  description: string,
-  minCount: number,
-  error: ErrorValue,
-  calculate = (numbers: number[]): number => evaluateWithParser(name, numbers),
-): EagerFunction {
-  return defineFunction(name, description, NUMBERS, (...values) => {
-    const numbers = listNumbers(values);
-    const result = numbers.length < minCount ? NaN : calculate(numbers);
-    return Number.isNaN(result) ? error : result;
-  });
+function listSample(values: Value[]): number[] {
+  const numbers = listNumbers(values);
+  throwUnless(numbers.length > 0);
+  return numbers;
+}
+
+/** For a statistic that divides by the variance of at least `minCount` numbers. */
+function listVaryingSample(values: Value[], minCount: number): number[] {
+  const numbers = listNumbers(values);
+  throwUnless(numbers.length >= minCount && hasVariance(numbers), ERRORS.divideByZero);
+  return numbers;
 }
 
 /** Returns the mean of `getTerm` over the distances of `numbers` from their mean. */
@@ -47,6 +46,9 @@ function calculateSampleSkewness(numbers: number[]): number {
   const count = numbers.length;
   return (calculatePopulationSkewness(numbers) * Math.sqrt(count * (count - 1))) / (count - 2);
 }
+
+const sumSquaredDeviations = bindParsedFunction('DEVSQ', 1);
+const calculateKurtosis = bindParsedFunction('KURT', 1);
 
 /** Returns a variance and its standard deviation. These fill columns, as in z-scores. */
 function defineSpread(
@@ -97,34 +99,27 @@ export const DISPERSION_FUNCTIONS = [
     calculatePopulationVariance,
     listValuesAsNumbers,
   ),
-  defineSampleStatistic(
+  defineFunction(
     'AVEDEV',
     'The average distance of numbers from their mean.',
-    1,
-    ERRORS.number,
-    (numbers) => averageDeviations(numbers, Math.abs),
+    NUMBERS,
+    (...values) => averageDeviations(listSample(values), Math.abs),
   ),
-  defineSampleStatistic(
+  defineCellFunction(
     'DEVSQ',
     'Adds the squared distances of numbers from their mean.',
-    1,
-    ERRORS.number,
+    NUMBERS,
+    (cell, ...values) => sumSquaredDeviations(cell, listSample(values)),
   ),
-  defineSampleStatistic(
-    'SKEW',
-    'How lopsided a sample is around its mean.',
-    3,
-    ERRORS.divideByZero,
-    calculateSampleSkewness,
+  defineFunction('SKEW', 'How lopsided a sample is around its mean.', NUMBERS, (...values) =>
+    calculateSampleSkewness(listVaryingSample(values, 3)),
   ),
-  defineSampleStatistic(
-    'SKEW.P',
-    'How lopsided a population is around its mean.',
-    3,
-    ERRORS.divideByZero,
-    calculatePopulationSkewness,
+  defineFunction('SKEW.P', 'How lopsided a population is around its mean.', NUMBERS, (...values) =>
+    calculatePopulationSkewness(listVaryingSample(values, 3)),
   ),
-  defineSampleStatistic('KURT', 'How heavy the tails of a sample are.', 4, ERRORS.divideByZero),
+  defineCellFunction('KURT', 'How heavy the tails of a sample are.', NUMBERS, (cell, ...values) =>
+    calculateKurtosis(cell, listVaryingSample(values, 4)),
+  ),
   defineFunction(
     'STANDARDIZE',
     'How many standard deviations a value is from the mean.',

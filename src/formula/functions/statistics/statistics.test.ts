@@ -1,4 +1,11 @@
-import { FRUIT_CELLS, testArrayFormulas, testFormulas } from '../../../../tests/support/formula';
+import {
+  createTestWorkbook,
+  FRUIT_CELLS,
+  parsePosition,
+  readValue,
+  testArrayFormulas,
+  testFormulas,
+} from '../../../../tests/support/formula';
 
 describe('summaries', () => {
   testFormulas(
@@ -68,6 +75,43 @@ describe('correlation and regression', () => {
   );
 });
 
+describe('equal numbers whose sum has a rounding error', () => {
+  testFormulas(
+    [
+      ['=STDEV(A1:A6)', 0],
+      ['=SKEW(A1:A6)', '#DIV/0!'],
+      ['=KURT(A1:A6)', '#DIV/0!'],
+      ['=CORREL(B1:B6,A1:A6)', '#DIV/0!'],
+      ['=RSQ(A1:A6,B1:B6)', '#DIV/0!'],
+      ['=SLOPE(B1:B6,A1:A6)', '#DIV/0!'],
+      ['=INTERCEPT(B1:B6,A1:A6)', '#DIV/0!'],
+      ['=STEYX(B1:B6,A1:A6)', '#DIV/0!'],
+      ['=FORECAST(1,B1:B6,A1:A6)', '#DIV/0!'],
+      ['=T.TEST(A1:A6,A1:A6*2,2,2)', '#DIV/0!'],
+    ],
+    { A1: '=SEQUENCE(6,1,0.1,0)', B1: '=SEQUENCE(6)^2' },
+  );
+});
+
+describe('a statistic that hot-formula-parser evaluates', () => {
+  testFormulas([
+    ['=DEVSQ(4,5,8,7,11,4,3)', 48],
+    ['=HARMEAN(4,5,8,7,11,4,3)', 5.028376],
+    ['=RSQ({2,3,9,1,8,7,5},{6,5,11,7,5,4,4})', 0.05795019],
+    ['=INTERCEPT({2,3,9,1,8},{6,5,11,7,5})', 0.0483871],
+    ['=STEYX({2,3,9,1,8,7,5},{6,5,11,7,5,4,4})', 3.305719],
+    ['=STEYX({1.1,2.2,3.3},{0.1,0.2,0.3})', 0],
+    ['=DEVSQ(1,3)+DEVSQ(1,5)', 10],
+  ]);
+
+  it('follows an edit of its second list', () => {
+    const workbook = createTestWorkbook({ A1: 1, A2: 3, B1: 1, B2: 3, C1: '=COVAR(A1:A2,B1:B2)' });
+    readValue(workbook, 'C1');
+    workbook.setCell(parsePosition('B2'), 5);
+    expect(readValue(workbook, 'C1')).toBe(2);
+  });
+});
+
 describe('distributions and tests', () => {
   testFormulas(
     [
@@ -115,6 +159,8 @@ describe('a range that is searched often enough to be sorted', () => {
     [
       ['=SUM(COUNTIF(A1:A50,">"&A1:A50))', 1000],
       ['=SUM(COUNTIF(A1:A50,"<="&A1:A50))', 1500],
+      ['=SUM(SUMIF(A1:A50,">"&A1:A50))', 3000],
+      ['=SUM(COUNTIFS(A1:A50,"<"&A1:A50,A1:A50,"<>0"))', 600],
       ['=SUM(XMATCH(A1:A50+0.5,A1:A50,-1))', 150],
       ['=SUM(XMATCH(A1:A50-0.5,A1:A50,1,-1))', 2400],
     ],
