@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { create as createFont, type Font } from 'fontkit';
 import type { TextRun } from '../../../../src/domain/inlineContent';
+import { getOrCreate } from '../../../../src/domain/maps';
 import { listCjkFontPaths } from './cjkSubsets';
 import { enablePairShaping } from './pairShaping';
 
@@ -39,19 +40,15 @@ const typefacesByPath = new Map<string, Typeface>();
 const fallbacksByCharacter = new Map<string, Typeface | undefined>();
 
 function loadTypeface(fontPath: string): Typeface {
-  let typeface = typefacesByPath.get(fontPath);
-  if (!typeface) {
+  return getOrCreate(typefacesByPath, fontPath, () => {
     const font = createFont(readFileSync(fontPath)) as Font;
-    const hasOwnStyles = Object.values(TEXT_FONT_PATHS).includes(fontPath);
+    if (Object.values(TEXT_FONT_PATHS).includes(fontPath)) {
+      return { font: enablePairShaping(font), hasOwnStyles: true };
+    }
     // The default instance of the variable fonts is the thinnest.
     const instance = font.variationAxes.wght ? font.getVariation({ wght: REGULAR_WEIGHT }) : font;
-    typeface = {
-      font: hasOwnStyles ? enablePairShaping(instance) : instance,
-      hasOwnStyles,
-    };
-    typefacesByPath.set(fontPath, typeface);
-  }
-  return typeface;
+    return { font: instance, hasOwnStyles: false };
+  });
 }
 
 function hasGlyphs({ font }: Typeface, text: string): boolean {

@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { type Font, type GlyphRun, openSync } from 'fontkit';
+import { create as createFont, type Font, type GlyphRun } from 'fontkit';
 import { TEXT_FONT_PATHS } from './fonts';
 import { enablePairShaping, SHAPING_FEATURES } from './pairShaping';
 
@@ -14,7 +15,7 @@ function describeRun({ glyphs, positions, advanceWidth }: GlyphRun) {
 }
 
 it.each(Object.entries(TEXT_FONT_PATHS))('shapes %s text as fontkit does', (_style, fontPath) => {
-  const font = openSync(fontPath) as Font;
+  const font = createFont(readFileSync(fontPath)) as Font;
   const pairShapedFont = enablePairShaping(font);
 
   fc.assert(

@@ -1,4 +1,5 @@
 import type { Font, Glyph, GlyphRun } from 'fontkit';
+import { getOrCreate } from '../../../../src/domain/maps';
 
 // Inter's contextual alternates only nudge punctuation. Without them it has no ligatures, so in text
 // without combining marks a glyph's advance depends only on the next character.
@@ -21,13 +22,10 @@ export function enablePairShaping(font: Font): Font {
   const shapedCharactersByPair = new Map<string, ShapedCharacter>();
 
   function shapeFirstCharacter(pair: string): ShapedCharacter {
-    let shaped = shapedCharactersByPair.get(pair);
-    if (!shaped) {
+    return getOrCreate(shapedCharactersByPair, pair, () => {
       const { glyphs, positions } = font.layout(pair, SHAPING_FEATURES);
-      shaped = { glyph: glyphs[0], xAdvance: positions[0]?.xAdvance ?? 0 };
-      shapedCharactersByPair.set(pair, shaped);
-    }
-    return shaped;
+      return { glyph: glyphs[0], xAdvance: positions[0]?.xAdvance ?? 0 };
+    });
   }
 
   function layOutGlyphs(text: string): GlyphRun {

@@ -10,6 +10,7 @@ import {
 import escapeHtml from 'escape-html';
 
 import { IMPORT_LIMITS } from '../../../../src/domain/import/limits';
+import { getOrCreate } from '../../../../src/domain/maps';
 import type { ConversionContext, Converter, ThreadDraft } from '../conversion';
 import { convertDom } from '../html/convertDom';
 import { parseMarkup } from '../html/parseMarkup';
@@ -57,8 +58,7 @@ function insertTasks(body: Document, tasks: readonly Element[]): void {
   const tasksByGroupId = new Map<string, Element[]>();
   for (const task of tasks) {
     const groupId = getChildText(task, 'taskGroupNoteLevelID').toLowerCase();
-    if (!tasksByGroupId.has(groupId)) tasksByGroupId.set(groupId, []);
-    tasksByGroupId.get(groupId)?.push(task);
+    getOrCreate(tasksByGroupId, groupId, () => []).push(task);
   }
 
   const isPlaceholder = (element: Element): boolean =>
@@ -98,7 +98,7 @@ export const convertEnex: Converter = async (bytes, context) => {
   const text = readText(bytes, context);
   const { children } = parseMarkup(text, { xmlMode: true });
   const root = findOne(({ name }) => name === 'en-export', children);
-  // The parser accepts a truncated file, whose last notes would be missing without a word.
+  // The parser accepts a truncated file, whose last notes would be dropped silently.
   if (!root || !text.includes('</en-export>')) throw new ImportRefusal({ cause: 'corrupt' });
 
   const notes = getElementsByTagName('note', root);
