@@ -10,6 +10,9 @@ import { findSortedIndex, findValueIndex } from './valueIndex';
 
 export type Condition = { range: Grid; criterion: Criterion };
 
+type IndexedMatches = { condition: Condition; indexes: ArrayLike<number> };
+type SortedMatches = { indexes: Int32Array; start: number; end: number };
+
 /** An equality criterion treats the text "5" as the number 5. */
 function getCriterionKey(value: Scalar): Scalar {
   return typeof value === 'string' ? (parseNumericText(value) ?? foldCase(value)) : value;
@@ -34,10 +37,21 @@ function padValues(matrix: Matrix, rowCount: number, columnCount: number): reado
   return matrix.slice(0, 0, rowCount, columnCount).values;
 }
 
-/** Returns the condition with the fewest matches among those that an index can answer. */
-function findIndexedMatches(
-  conditions: readonly Condition[],
-): { condition: Condition; indexes: readonly number[] } | undefined {
+/** The part of the range's sorted index, from `start` to before `end`, that meets an order criterion. */
+function findSortedMatches({ range, criterion }: Condition): SortedMatches | undefined {
+  const { matches, isBeforeMatches } = criterion;
+  const sortedIndex = isBeforeMatches && findSortedIndex(range);
+  if (!sortedIndex) return undefined;
+  const { values, indexes } = sortedIndex;
+  const start = findPartitionPoint(0, values.length, (index) =>
+    isBeforeMatches(values[index] as Scalar),
+  );
+  const end = findPartitionPoint(start, values.length, (index) => matches(values[index] as Scalar));
+  return { indexes, start, end };
+}
+
+/** Returns the equality condition with the fewest matches among those that have an index. */
+function findEqualityMatches(conditions: readonly Condition[]): IndexedMatches | undefined {
   let best;
   for (const condition of conditions) {
     const { key } = condition.criterion;
@@ -49,9 +63,18 @@ function findIndexedMatches(
   return best;
 }
 
+/** Answers `condition` by bisection, which is charged like the scan that it replaces. */
+function findOrderMatches(condition: Condition | undefined): IndexedMatches | undefined {
+  const sorted = condition && findSortedMatches(condition);
+  if (!sorted) return undefined;
+  chargeWork(sorted.indexes.length);
+  // Row order keeps the rounding of a sum, and its first error, the same as after a scan.
+  return { condition, indexes: sorted.indexes.slice(sorted.start, sorted.end).sort() };
+}
+
 /** Filters `indexes`, or every index of `values` if it is undefined. */
 export function filterIndexes(
-  indexes: readonly number[] | undefined,
+  indexes: ArrayLike<number> | undefined,
   values: readonly Scalar[],
   { matches }: Criterion,
 ): number[] {
@@ -65,9 +88,9 @@ export function filterIndexes(
   return matchingIndexes;
 }
 
-export type Matches = {
+type Matches = {
   /** The row-major indexes, within the used area, that meet every condition. */
-  indexes: readonly number[];
+  indexes: ArrayLike<number>;
   /** The used area of `target`, which `indexes` refer to. */
   targetValues: readonly Scalar[];
 };
@@ -80,9 +103,8 @@ export function findMatches(conditions: readonly Condition[], target: Grid): Mat
     rowCount = Math.max(rowCount, matrix.rowCount);
     columnCount = Math.max(columnCount, matrix.columnCount);
   }
-  const indexed = findIndexedMatches(
-    conditions.filter((_, index) => matrices[index]!.columnCount === columnCount),
-  );
+  const indexable = conditions.filter((_, index) => matrices[index]!.columnCount === columnCount);
+  const indexed = findEqualityMatches(indexable) ?? findOrderMatches(indexable[0]);
   let indexes = indexed?.indexes;
   conditions.forEach((condition, index) => {
     if (condition === indexed?.condition) return;
@@ -93,15 +115,9 @@ export function findMatches(conditions: readonly Condition[], target: Grid): Mat
 }
 
 /** Counts by bisection, so that a column of COUNTIF(A:A,">"&A1) is not quadratic. */
-export function countSortedMatches({ range, criterion }: Condition): number | undefined {
-  const { matches, isBeforeMatches } = criterion;
-  const values = isBeforeMatches && findSortedIndex(range)?.values;
-  if (!values) return undefined;
-  chargeBisection(values.length);
-  const start = findPartitionPoint(0, values.length, (index) =>
-    isBeforeMatches(values[index] as Scalar),
-  );
-  return (
-    findPartitionPoint(start, values.length, (index) => matches(values[index] as Scalar)) - start
-  );
+export function countSortedMatches(condition: Condition): number | undefined {
+  const sorted = findSortedMatches(condition);
+  if (!sorted) return undefined;
+  chargeBisection(sorted.indexes.length);
+  return sorted.end - sorted.start;
 }

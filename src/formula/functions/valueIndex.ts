@@ -1,4 +1,4 @@
-import { chargeSort, chargeWork } from '../limits';
+import { chargeWork } from '../limits';
 import { compareForSorting } from '../values/comparison';
 import { listIndexes } from '../values/matrix';
 import { Reference } from '../values/reference';
@@ -35,22 +35,24 @@ export function findValueIndex(
 /** Below this length, a scan is as fast as a bisection. */
 const MIN_LENGTH_TO_SORT = 32;
 
-/** Above this length, sorting would use much of a formula's work limit. */
+/** Above this length, sorting would overrun a time slice by too much. */
 const MAX_LENGTH_TO_SORT = 20_000;
 
-/** Sorting takes as long as about this many scans. */
-const MIN_SCAN_COUNT_TO_SORT = 16;
+/** Sorting takes about as long as this many scans, so their charges cover it. */
+const MIN_SCAN_COUNT_TO_SORT = 40;
 
 /** The values of a grid in sort order, with the row-major index of each. Equal values keep their order. */
-export type SortedIndex = { values: Scalar[]; indexes: number[] };
+export type SortedIndex = { values: Scalar[]; indexes: Int32Array };
 
 function buildSortedIndex(values: readonly Scalar[]): SortedIndex {
-  chargeSort(values.length, 1);
   const indexes = listIndexes(values.length).sort(
     (first, second) =>
       compareForSorting(values[first] as Scalar, values[second] as Scalar) || first - second,
   );
-  return { indexes, values: indexes.map((index) => values[index] as Scalar) };
+  return {
+    indexes: new Int32Array(indexes),
+    values: indexes.map((index) => values[index] as Scalar),
+  };
 }
 
 /** Returns undefined until `grid` is scanned often enough for sorting it to save time. */
