@@ -1,4 +1,4 @@
-import { getDocsFromServer, type QuerySnapshot } from 'firebase/firestore';
+import { getDocsFromServer, onSnapshot, type QuerySnapshot } from 'firebase/firestore';
 
 import {
   invitationSchema,
@@ -85,8 +85,11 @@ export function listenToInvitations(
   threadId: string,
   listener: (invitations: Invitation[]) => void,
 ): Unsubscribe {
-  return listenWithRetry(
-    () => queryInvitations(firestore, threadId),
-    (snapshot) => listener(parseInvitations(snapshot)),
+  return listenWithRetry((onError) =>
+    onSnapshot(
+      queryInvitations(firestore, threadId),
+      (snapshot) => listener(parseInvitations(snapshot)),
+      onError,
+    ),
   );
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { onAuthStateChanged } from 'firebase/auth';
+import { onSnapshot, type QuerySnapshot } from 'firebase/firestore';
 import { AppState } from 'react-native';
 
 import { pushNotificationSchema, type PushNotification } from '../../domain/api';
@@ -38,22 +39,26 @@ export function createFirestorePushGateway(
   ): Unsubscribe {
     let cursor = initialCursor;
     const getOldestTime = (): number => Date.now() - MAX_NOTIFICATION_AGE_MS;
-    return listenWithRetry(
-      () => queryPushNotifications(firestore, userId, token, Math.max(cursor, getOldestTime())),
-      (snapshot) => {
-        const notifications = snapshot
-          .docChanges()
-          .filter((change) => change.type === 'added')
-          .flatMap((change) => pushNotificationSchema.safeParse(change.doc.data()).data ?? []);
-        if (notifications.length === 0) return;
-        cursor = Math.max(cursor, ...notifications.map(({ createdAt }) => createdAt));
-        // A lost cursor only repeats the last minutes' notifications after a restart.
-        storage.setItem(cursorKey, String(cursor)).catch(() => undefined);
-        notifications
-          .filter(({ createdAt }) => createdAt > getOldestTime())
-          .forEach(deliverNotification);
-      },
-    );
+
+    function handleSnapshot(snapshot: QuerySnapshot): void {
+      const notifications = snapshot
+        .docChanges()
+        .filter((change) => change.type === 'added')
+        .flatMap((change) => pushNotificationSchema.safeParse(change.doc.data()).data ?? []);
+      if (notifications.length === 0) return;
+      cursor = Math.max(cursor, ...notifications.map(({ createdAt }) => createdAt));
+      // A lost cursor only repeats the last minutes' notifications after a restart.
+      storage.setItem(cursorKey, String(cursor)).catch(() => undefined);
+      notifications
+        .filter(({ createdAt }) => createdAt > getOldestTime())
+        .forEach(deliverNotification);
+    }
+
+    return listenWithRetry((onError) => {
+      const createdAfter = Math.max(cursor, getOldestTime());
+      const query = queryPushNotifications(firestore, userId, token, createdAfter);
+      return onSnapshot(query, handleSnapshot, onError);
+    });
   }
 
   /** Each account gets its own token on this installation, so no token ever changes accounts. */

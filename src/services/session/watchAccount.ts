@@ -2,10 +2,9 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
 
 import { userSchema, type User } from '../../domain/api';
-import { createRetryTimer } from '../../sync/retryTimer';
-import { SYSTEM_RUNTIME } from '../../sync/runtime';
 import type { Unsubscribe } from '../../sync/types';
 import type { Dependencies } from '../dependencies';
+import { listenWithRetry } from '../listenWithRetry';
 
 export type AccountObserver = {
   onUserChange(user: User): void;
@@ -20,27 +19,21 @@ export function watchAccount(
   userId: string,
   observer: AccountObserver,
 ): Unsubscribe {
-  const retryTimer = createRetryTimer(SYSTEM_RUNTIME, listenToUser);
-  let unsubscribeFromUser: Unsubscribe;
-
-  function listenToUser(): void {
-    unsubscribeFromUser = onSnapshot(
+  const unsubscribeFromUser = listenWithRetry((onError) =>
+    onSnapshot(
       doc(firestore, 'users', userId),
       { includeMetadataChanges: true },
       (snapshot) => {
         if (snapshot.exists()) observer.onUserChange(userSchema.parse(snapshot.data()));
         else if (!snapshot.metadata.fromCache) observer.onDeletion();
       },
-      retryTimer.schedule,
-    );
-  }
-
-  listenToUser();
+      onError,
+    ),
+  );
   const unsubscribeFromAuth = onAuthStateChanged(auth, (authUser) => {
     if (authUser?.uid !== userId) observer.onCredentialLoss();
   });
   return () => {
-    retryTimer.reset();
     unsubscribeFromUser();
     unsubscribeFromAuth();
   };
