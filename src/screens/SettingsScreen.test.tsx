@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { ALEX, createSyncFixture, MAYA, renderScreen, TOM } from '../../tests/support';
 import { DAY_MS } from '../domain/api';
+import type { Operation } from '../domain/operations/operation';
 import { commitProfile } from '../services/authentication';
 import { restoreThread } from '../services/members';
 import { deleteAccount } from '../services/settings/deleteAccount';
@@ -86,21 +87,75 @@ describe('Settings', () => {
 
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
   });
+});
 
-  it('warns about unsent edits before it signs out', async () => {
+describe('Sign out', () => {
+  async function renderOfflineWithThread() {
     const fixture = createSyncFixture();
     const threadId = await fixture.createThread('document');
     const { device, sessionActions } = await renderSignedIn(<SettingsScreen />, fixture);
-    act(() => {
-      device.client.setConnected(false);
-      device.client.submit(threadId, [{ type: 'renameThread', title: 'Plan' }]);
-    });
+    const { client } = device;
+    act(() => client.setConnected(false));
+    const submit = (operation: Operation) => act(() => void client.submit(threadId, [operation]));
+    return { client, threadId, sessionActions, submit };
+  }
+
+  it('warns about an unsent edit before it signs out', async () => {
+    const { submit, sessionActions } = await renderOfflineWithThread();
+    submit({ type: 'renameThread', title: 'Plan' });
 
     await pressText('Sign out');
-    expect(await screen.findByText('1 edit hasn’t been sent')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Only on this device: 1 edit\./)).toBeOnTheScreen();
     await pressText('Erase and sign out');
 
     expect(sessionActions.signOut).toHaveBeenCalledTimes(1);
+  });
+
+  it('warns about an unsent notification switch', async () => {
+    jest.mocked(sendNotificationChanges).mockReturnValue(new Promise(() => {}));
+    await renderOfflineWithThread();
+    await pressText('Mentions');
+
+    await pressText('Sign out');
+
+    expect(await screen.findByText(/: 1 notification setting\./)).toBeOnTheScreen();
+  });
+
+  it('warns about an unsent mute', async () => {
+    const { submit } = await renderOfflineWithThread();
+    submit({ type: 'saveMembership', fields: { isMuted: true } });
+
+    await pressText('Sign out');
+
+    expect(await screen.findByText(/: 1 notification setting\./)).toBeOnTheScreen();
+  });
+
+  it('warns about a draft', async () => {
+    const { client, threadId } = await renderOfflineWithThread();
+    act(() => client.setDraft(threadId, 'message', 'See you at'));
+
+    await pressText('Sign out');
+
+    expect(await screen.findByText(/: 1 draft\./)).toBeOnTheScreen();
+  });
+
+  it('does not warn about a read position', async () => {
+    const { submit } = await renderOfflineWithThread();
+    submit({ type: 'saveMembership', fields: { lastReadAt: 5 } });
+
+    await pressText('Sign out');
+
+    expect(await screen.findByText('Sign out of Sheaf?')).toBeOnTheScreen();
+  });
+
+  it('stops warning once the last change is sent', async () => {
+    const { client, submit } = await renderOfflineWithThread();
+    submit({ type: 'renameThread', title: 'Plan' });
+    await pressText('Sign out');
+
+    act(() => client.setConnected(true));
+
+    expect(await screen.findByText('Sign out of Sheaf?')).toBeOnTheScreen();
   });
 });
 

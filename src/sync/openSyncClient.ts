@@ -46,7 +46,7 @@ export async function openSyncClient(options: SyncClientOptions): Promise<SyncCl
   const inbox = await openInboxReplica({ identity, storage, scheduler, queue });
   const cache = createThreadCache({ identity, replicaStorage, scheduler, queue, inbox, runtime });
   const connection = createConnection(transport, deviceId, runtime);
-  const status = createSyncStatus({ connection, queue, drafts, inbox, scheduler });
+  const status = createSyncStatus({ userId, connection, queue, drafts, inbox, scheduler });
 
   const context = { transport, connection, runtime, inbox, cache };
   const inboxListener = createInboxListener(context);

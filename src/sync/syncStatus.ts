@@ -3,11 +3,13 @@ import type { Connection } from './connection';
 import { createDerivedState, type DerivedState } from './emitter';
 import type { InboxReplica } from './inbox/inboxReplica';
 import type { OperationQueue } from './queue/operationQueue';
+import { isReadPosition } from './queue/pendingOperation';
 import type { Drafts } from './storage/drafts';
 import type { StorageScheduler } from './storage/storageScheduler';
 import type { RefusedEdit, SyncStatus } from './types';
 
 type StatusSources = {
+  userId: string;
   connection: Connection;
   queue: OperationQueue;
   drafts: Drafts;
@@ -32,8 +34,14 @@ function listRefusedEdits({ queue, drafts, inbox }: StatusSources): RefusedEdit[
   return [...refusedOperations, ...orphanedDrafts];
 }
 
+function hasPendingMute({ userId, queue }: StatusSources, threadId: string): boolean {
+  return queue
+    .listOperations(threadId, { collection: 'memberships', id: userId })
+    .some((pending) => !isReadPosition(pending));
+}
+
 export function createSyncStatus(sources: StatusSources): DerivedState<SyncStatus> {
-  const { connection, queue, inbox, scheduler } = sources;
+  const { connection, queue, drafts, inbox, scheduler } = sources;
   let refusedEdits: readonly RefusedEdit[] = [];
 
   const status = createDerivedState(() => {
@@ -42,16 +50,21 @@ export function createSyncStatus(sources: StatusSources): DerivedState<SyncStatu
       currentEdits.length === refusedEdits.length &&
       currentEdits.every(({ id }, index) => id === refusedEdits[index]?.id);
     if (!isSameList) refusedEdits = currentEdits;
+    const threadIds = queue.listThreadIds();
     return {
       isOnline: connection.isOnline(),
       isConnectionSlow: connection.isSlow(),
-      pendingCount: queue.listThreadIds().reduce((sum, id) => sum + queue.getEditCount(id), 0),
+      pendingCount: threadIds.reduce((sum, id) => sum + queue.getEditCount(id), 0),
+      pendingMuteCount: threadIds.filter((id) => hasPendingMute(sources, id)).length,
+      draftCount: drafts.listDrafts().filter(({ threadId }) => !inbox.hasLostAccess(threadId))
+        .length,
       isStorageFull: scheduler.hasBeenFull(),
       refusedEdits,
     };
   });
   connection.subscribe(status.invalidate);
   queue.subscribe(status.invalidate);
+  drafts.subscribeToCount(status.invalidate);
   inbox.state.subscribe(status.invalidate);
   scheduler.subscribe(status.invalidate);
   return status;

@@ -105,6 +105,10 @@ export type SyncStatus = {
   isConnectionSlow: boolean;
   /** Unconfirmed edits in all threads. Read positions are not counted. */
   pendingCount: number;
+  /** The threads that were muted or unmuted without the server's confirmation yet. */
+  pendingMuteCount: number;
+  /** The drafts that are not among `refusedEdits`. */
+  draftCount: number;
   isStorageFull: boolean;
   refusedEdits: readonly RefusedEdit[];
 };

@@ -37,12 +37,22 @@ export default {
     action: 'Sign out',
     title: 'Sign out of Sheaf?',
     message: 'Everything is removed from this device, and comes back when you sign in again.',
-    unsentTitle_one: '{{count}} edit hasn’t been sent',
-    unsentTitle_other: '{{count}} edits haven’t been sent',
-    unsentMessage:
-      'Unsent edits exist only on this device, and signing out erases them for good. Stay signed in to keep them.',
-    unsentAction: 'Erase and sign out',
-    stay: 'Stay signed in',
+    unsent: {
+      title_one: '{{count}} change hasn’t been sent',
+      title_other: '{{count}} changes haven’t been sent',
+      message_one: 'Only on this device: {{summary}}. Signing out erases it for good.',
+      message_other: 'Only on this device: {{summary}}. Signing out erases them for good.',
+      kinds: {
+        edit_one: '{{count}} edit',
+        edit_other: '{{count}} edits',
+        draft_one: '{{count}} draft',
+        draft_other: '{{count}} drafts',
+        notificationSetting_one: '{{count}} notification setting',
+        notificationSetting_other: '{{count}} notification settings',
+      },
+      action: 'Erase and sign out',
+      stay: 'Stay signed in',
+    },
   },
   trash: {
     title: 'Trash',

@@ -2,24 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/common';
 import { useSessionActions } from '../../context/SessionContext';
-import { useSyncStatus } from '../../hooks/sync';
+import { useUnsentChanges } from '../../hooks/settings/useUnsentChanges';
 
-/** Follows the queue, so that the warning disappears once the last edit is sent. */
+/** Its warning disappears once the last change is sent. */
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('settings');
   const { signOut } = useSessionActions();
-  const { pendingCount, refusedEdits } = useSyncStatus();
-  const unsentCount = pendingCount + refusedEdits.length;
-  const hasUnsentEdits = unsentCount > 0;
-  return (
-    <ConfirmDialog
-      isDestructive={hasUnsentEdits}
-      title={hasUnsentEdits ? t('signOut.unsentTitle', { count: unsentCount }) : t('signOut.title')}
-      message={t(hasUnsentEdits ? 'signOut.unsentMessage' : 'signOut.message')}
-      confirmLabel={t(hasUnsentEdits ? 'signOut.unsentAction' : 'signOut.action')}
-      cancelLabel={hasUnsentEdits ? t('signOut.stay') : undefined}
-      onConfirm={signOut}
-      onClose={onClose}
-    />
-  );
+  const unsentChanges = useUnsentChanges();
+  const totalCount = unsentChanges.reduce((sum, { count }) => sum + count, 0);
+  const summary = unsentChanges
+    .map(({ kind, count }) => t(`signOut.unsent.kinds.${kind}`, { count }))
+    .join(', ');
+
+  const content =
+    totalCount === 0
+      ? {
+          title: t('signOut.title'),
+          message: t('signOut.message'),
+          confirmLabel: t('signOut.action'),
+        }
+      : {
+          title: t('signOut.unsent.title', { count: totalCount }),
+          message: t('signOut.unsent.message', { count: totalCount, summary }),
+          confirmLabel: t('signOut.unsent.action'),
+          cancelLabel: t('signOut.unsent.stay'),
+          isDestructive: true,
+        };
+  return <ConfirmDialog {...content} onConfirm={signOut} onClose={onClose} />;
 }

@@ -1,16 +1,20 @@
 import { createMemoryStorage } from '../../../tests/support/memoryStorage';
 import { waitUntil } from '../../../tests/support/waitUntil';
+import { eraseAccountStorage } from '../../sync/storage/accountStorage';
 import { createNotificationOutbox } from './notificationOutbox';
 
 const createStalledSender = () => jest.fn(() => new Promise<void>(() => {}));
 
-it('sends a change again after the app closed before its confirmation', async () => {
+async function storeUnconfirmedChange() {
   const storage = createMemoryStorage();
-  void createNotificationOutbox(storage, 'alex', createStalledSender()).setEnabled(
-    'mention',
-    false,
-  );
+  const outbox = createNotificationOutbox(storage, 'alex', createStalledSender());
+  void outbox.setEnabled('mention', false);
   await waitUntil(() => storage.values.size > 0);
+  return storage;
+}
+
+it('sends a change again after the app closed before its confirmation', async () => {
+  const storage = await storeUnconfirmedChange();
   const sendChanges = createStalledSender();
 
   const outbox = createNotificationOutbox(storage, 'alex', sendChanges);
@@ -18,6 +22,17 @@ it('sends a change again after the app closed before its confirmation', async ()
   await waitUntil(() => sendChanges.mock.calls.length > 0);
   expect(sendChanges).toHaveBeenCalledWith({ mention: false });
   expect(outbox.getState()).toEqual({ mention: false });
+});
+
+it('sends a change at the next sign-in after an involuntary sign-out', async () => {
+  const storage = await storeUnconfirmedChange();
+  const sendChanges = createStalledSender();
+
+  await eraseAccountStorage(storage, 'alex', { keepUnsent: true });
+  createNotificationOutbox(storage, 'alex', sendChanges);
+
+  await waitUntil(() => sendChanges.mock.calls.length > 0);
+  expect(sendChanges).toHaveBeenCalledWith({ mention: false });
 });
 
 it('forgets a confirmed change', async () => {

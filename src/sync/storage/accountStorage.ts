@@ -5,15 +5,22 @@ import type { KeyValueStorage } from '../ports';
 const SEPARATOR = ':';
 // Android reads a multiGet's result through one cursor, so large requests are split.
 const READ_KEY_COUNT = 200;
+// What the server has no copy of. The last is the notification outbox's one key, which has no name.
+const UNSENT_GROUPS = ['queue', 'drafts', 'notificationChanges'];
 
 /** The prefix of every key that belongs to `userId`. `eraseAccountStorage` removes them all. */
 export function getAccountKeyPrefix(userId: string): string {
   return `sheaf${SEPARATOR}${userId}${SEPARATOR}`;
 }
 
+function parseKey(key: string, prefix: string): { group: string; name: string } {
+  const [group = '', ...nameParts] = key.slice(prefix.length).split(SEPARATOR);
+  return { group, name: nameParts.join(SEPARATOR) };
+}
+
 /**
- * With `keepUnsent`, queued operations and drafts stay for the account's next sign-in. Resolves to
- * whether anything stayed.
+ * With `keepUnsent`, the `UNSENT_GROUPS` stay for the account's next sign-in. Resolves to whether
+ * anything stayed.
  */
 export async function eraseAccountStorage(
   storage: KeyValueStorage,
@@ -23,10 +30,10 @@ export async function eraseAccountStorage(
   const prefix = getAccountKeyPrefix(userId);
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const listKeys = (...groups: string[]): string[] =>
-    keys.filter((key) => groups.some((group) => key.startsWith(prefix + group + SEPARATOR)));
-  const hasUnsent = keepUnsent && listKeys('queue', 'drafts').length > 0;
+    keys.filter((key) => groups.includes(parseKey(key, prefix).group));
+  const hasUnsent = keepUnsent && listKeys(...UNSENT_GROUPS).length > 0;
   // The device id stays with the queue, since the server recognizes a resent batch by it.
-  const keptKeys = new Set(hasUnsent ? listKeys('queue', 'drafts', 'device') : []);
+  const keptKeys = new Set(hasUnsent ? listKeys(...UNSENT_GROUPS, 'device') : []);
 
   // If this is interrupted, no cursor may outlive its data, and no operation its device id.
   for (const erasedKeys of [listKeys('cursors', 'queue'), keys]) {
@@ -58,8 +65,8 @@ export async function openAccountStorage(
 
   for (const key of await storage.getAllKeys()) {
     if (!key.startsWith(prefix)) continue;
-    const [group = '', ...nameParts] = key.slice(prefix.length).split(SEPARATOR);
-    getNames(group).add(nameParts.join(SEPARATOR));
+    const { group, name } = parseKey(key, prefix);
+    getNames(group).add(name);
   }
 
   async function remove(group: string, names: readonly string[]): Promise<void> {
