@@ -13,7 +13,7 @@ import {
   listFunctionsByPrefix,
   listParameterLabels,
 } from '../../domain/spreadsheet/editor/functionSearch';
-import { findFunctionInfo, type FunctionInfo } from '../../formula';
+import { findFunction, type FunctionInfo } from '../../formula';
 import { fontScaleLimits } from '../../styles/theme';
 import { Chip, Text } from '../common';
 import { StatusLine, StatusRow } from './StatusLine';
@@ -47,7 +47,7 @@ export function FormulaHint({ edited, onSuggestionPress }: FormulaHintProps): Re
   }
 
   const call = findEnclosingCall(getTextBeforeCaret(edited));
-  const functionInfo = call && findFunctionInfo(call.functionName);
+  const functionInfo = call && findFunction(call.functionName);
   if (!call || !functionInfo) {
     const isPicking = canPickReference(edited);
     return (

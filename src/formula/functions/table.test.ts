@@ -1,5 +1,4 @@
-import { findFunctionInfo, FUNCTION_NAMES, FUNCTIONS } from '..';
-import { findFunction } from './table';
+import { findFunction, FUNCTION_NAMES, FUNCTIONS } from '..';
 
 it('has at least 460 functions without counting their other names', () => {
   const distinctNames = FUNCTION_NAMES.filter((name) => !findFunction(name)?.aliasOf);
@@ -14,7 +13,7 @@ it('describes every function in one short sentence', () => {
 });
 
 it('finds a function and its parameters in any letter case', () => {
-  expect(findFunctionInfo('sumif')).toMatchObject({
+  expect(findFunction('sumif')).toMatchObject({
     category: 'math',
     parameters: [
       { name: 'range', isOptional: false },

@@ -138,8 +138,6 @@ export function findFunction(name: string): (FunctionDefinition & FunctionInfo) 
   return FUNCTIONS_BY_NAME.get(name.toUpperCase());
 }
 
-export const findFunctionInfo: (name: string) => FunctionInfo | undefined = findFunction;
-
 /** In alphabetical order. */
 export const FUNCTION_NAMES: readonly string[] = [...FUNCTIONS_BY_NAME.keys()].sort();
 

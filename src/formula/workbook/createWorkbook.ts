@@ -1,7 +1,7 @@
 import { LAST_COLUMN_INDEX, LAST_ROW_INDEX } from '../limits';
 import type {
   Area,
-  CellEdit,
+  CellInput,
   CellPosition,
   CellValue,
   SheetArea,
@@ -48,14 +48,9 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
     revision++;
   }
 
-  function setCells(edits: readonly CellEdit[]): void {
-    // Validates every position before it changes any cell.
-    const columns = edits.map(({ position }) => getColumnAt(position));
-    invalidate((invalidation) =>
-      edits.forEach(({ position, input }, index) =>
-        applyEdit(invalidation, columns[index]!, position.rowIndex, input),
-      ),
-    );
+  function setCell(position: CellPosition, input: CellInput): void {
+    const column = getColumnAt(position);
+    invalidate((invalidation) => applyEdit(invalidation, column, position.rowIndex, input));
   }
 
   function getValue(position: CellPosition): CellValue {
@@ -112,8 +107,7 @@ export function createWorkbook(sheets: readonly (SheetRows | SheetSource)[]): Wo
   }
 
   return {
-    setCell: (position, input) => setCells([{ position, input }]),
-    setCells,
+    setCell,
     getValue,
     peekValue,
     calculateArea,

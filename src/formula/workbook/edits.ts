@@ -62,8 +62,7 @@ export function applyEdit(
     removeSpill(invalidation, previous);
   }
   (column.edits ??= new Map()).set(rowIndex, input);
-  const isConstant =
-    typeof input !== 'object' && input !== '' && getFormulaText(input) === undefined;
+  const isConstant = input !== null && input !== '' && getFormulaText(input) === undefined;
   column.values[rowIndex] = isConstant ? parseConstant(input) : undefined;
   column.blankRun = undefined;
   sheet.usedRowCount = Math.max(sheet.usedRowCount, rowIndex + 1);

@@ -1,6 +1,6 @@
 import type { CellInput } from '../types';
 import { normalizeNumber, parseBoolean } from '../values/coercion';
-import { ERRORS, findError } from '../values/errors';
+import { findError } from '../values/errors';
 import type { Scalar } from '../values/types';
 import type { Column } from './model';
 
@@ -19,8 +19,7 @@ export function getInput(column: Column, rowIndex: number): CellInput {
 }
 
 export function getFormulaText(input: CellInput): string | undefined {
-  if (typeof input === 'string') return input[0] === '=' && input.length > 1 ? input : undefined;
-  return typeof input === 'object' ? input?.formula : undefined;
+  return typeof input === 'string' && input[0] === '=' && input.length > 1 ? input : undefined;
 }
 
 export function parseConstant(input: string | number | boolean): Scalar {
@@ -31,14 +30,6 @@ export function parseConstant(input: string | number | boolean): Scalar {
   if (firstCharacter === '#') return findError(input.toUpperCase()) ?? input;
   if (firstCharacter <= '9' && NUMERAL_PATTERN.test(input)) return normalizeNumber(Number(input));
   return parseBoolean(input) ?? input;
-}
-
-/** Returns undefined unless `input` is an imported formula. */
-export function getFallbackValue(input: CellInput): Scalar | undefined {
-  if (input === null || typeof input !== 'object') return undefined;
-  const value = input.fallbackValue;
-  if (value === null || typeof value !== 'object') return value;
-  return findError(value.error) ?? ERRORS.value;
 }
 
 /** Returns the last row in `top`..`bottom` that has an input, or -1. */

@@ -1,5 +1,4 @@
 import { WORK_LIMIT_SIGNAL, workMeter } from '../limits';
-import type { CellInput } from '../types';
 import { dereference } from '../values/coercion';
 import { ERRORS, ErrorValue } from '../values/errors';
 import { Matrix } from '../values/matrix';
@@ -7,8 +6,8 @@ import type { Scalar, Value } from '../values/types';
 import { dequeueCell, enqueueCell } from './cellQueue';
 import { checkDeadline } from './deadline';
 import { linkPrecedents } from './dependencies';
-import { getFallbackValue, getFormulaText, getInput, parseConstant } from './inputs';
-import type { CellAddress, Column, FormulaCell, Program, Variables, WorkbookState } from './model';
+import { getFormulaText, getInput, parseConstant } from './inputs';
+import type { CellAddress, Column, FormulaCell, Variables, WorkbookState } from './model';
 import { queueSpillCandidates } from './spillDiscovery';
 import { isSpillUnstable, queueSpill, writeSpill } from './spills';
 
@@ -22,21 +21,13 @@ const NO_VARIABLES: Variables = [];
 const DEPTH_SIGNAL = { signal: 'depth' };
 const CYCLE_SIGNAL = { signal: 'cycle' };
 
-function applyFallback(program: Program, input: CellInput): Program {
-  const value = program.problem && getFallbackValue(input);
-  if (value === undefined) return program;
-  return { ...program, evaluate: () => value, precedents: [], canSpill: false };
-}
-
 /** Stores the value of a constant or blank cell, or else returns its compiled formula. */
 function loadCell(column: Column, rowIndex: number): FormulaCell | undefined {
   const { workbook } = column.sheet;
   const input = getInput(column, rowIndex);
   const formula = getFormulaText(input);
   if (formula !== undefined) {
-    const compiled = workbook.compileFormula(formula, column, rowIndex);
-    const program = applyFallback(compiled.program, input);
-    const { constants, rowOffsets } = compiled;
+    const { program, constants, rowOffsets } = workbook.compileFormula(formula, column, rowIndex);
     const cell: FormulaCell = {
       column,
       rowIndex,
@@ -50,7 +41,7 @@ function loadCell(column: Column, rowIndex: number): FormulaCell | undefined {
     return cell;
   }
   if (input === null) queueSpillCandidates(column, rowIndex);
-  column.values[rowIndex] = typeof input === 'object' ? null : parseConstant(input);
+  column.values[rowIndex] = input === null ? null : parseConstant(input);
   checkDeadline(workbook, WORK_PER_INPUT);
   return undefined;
 }

@@ -3,7 +3,7 @@ import { ERRORS } from '../values/errors';
 import type { Matrix } from '../values/matrix';
 import type { Scalar } from '../values/types';
 import { enqueueCell } from './cellQueue';
-import { findLastInputRow, getFallbackValue, getInput } from './inputs';
+import { findLastInputRow } from './inputs';
 import {
   createInvalidation,
   markChanged,
@@ -45,11 +45,6 @@ function isSpillAreaAvailable(spill: Spill): boolean {
   return isBlank;
 }
 
-/** An import stores the array of a formula that it cannot calculate as constants, which block it. */
-function getBlockedValue({ column, rowIndex }: FormulaCell): Scalar {
-  return getFallbackValue(getInput(column, rowIndex)) ?? ERRORS.spill;
-}
-
 function markBlocked(spill: Spill): void {
   const { sheet } = spill.anchor.column;
   spill.state = 'blocked';
@@ -70,7 +65,7 @@ export function queueSpill(anchor: FormulaCell, matrix: Matrix): Scalar {
   const spill: Spill = { anchor, matrix, area, state: 'pending' };
   if (!isSpillAreaAvailable(spill)) {
     markBlocked(spill);
-    return getBlockedValue(anchor);
+    return ERRORS.spill;
   }
   column.sheet.workbook.spillsByAnchor.set(anchor, spill);
   enqueueCell(column.sheet.workbook.spillQueue, anchor);
@@ -119,7 +114,7 @@ export function writeSpill(spill: Spill, matrix: Matrix): void {
   spill.blocker = overlapping?.find((other) => other.area.left < area.left);
   if (!overlapping || spill.blocker) {
     markBlocked(spill);
-    anchor.column.values[anchor.rowIndex] = getBlockedValue(anchor);
+    anchor.column.values[anchor.rowIndex] = ERRORS.spill;
     markChanged(invalidation, anchor.column, anchor.rowIndex);
     return propagateChanges(invalidation);
   }

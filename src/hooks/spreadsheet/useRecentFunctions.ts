@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import { COMMON_FUNCTION_NAMES } from '../../domain/spreadsheet/editor/functionSearch';
-import { findFunctionInfo, type FunctionInfo } from '../../formula';
+import { findFunction, type FunctionInfo } from '../../formula';
 import { getAccountKeyPrefix } from '../../sync/storage/accountStorage';
 
 const RECENT_FUNCTION_COUNT = 12;
@@ -37,6 +37,6 @@ export function useRecentFunctions(): RecentFunctions {
     storage.setItem(storageKey, nextNames.join(',')).catch(() => undefined);
   }
 
-  const functions = useMemo(() => names.flatMap((name) => findFunctionInfo(name) ?? []), [names]);
+  const functions = useMemo(() => names.flatMap((name) => findFunction(name) ?? []), [names]);
   return { functions, addFunction };
 }

@@ -1,5 +1,5 @@
 import { isFunction, isRange, isWhitespace, type Token, tokenize, tokenTypes } from '@borgar/fx';
-import { findFunctionInfo } from '../../../../src/formula';
+import { findFunction } from '../../../../src/formula';
 import { RANGE_FUNCTIONS, toFileFunctionName } from './functionNames';
 
 export interface ExcelFormula {
@@ -32,7 +32,7 @@ function hasRangeOperand(tokens: readonly Token[]): boolean {
 
 /** A function's name without a call, as in `BYROW(A1:B3,SUM)`. */
 function isFunctionValue({ type, value }: Token): boolean {
-  return type === tokenTypes.REF_NAMED && findFunctionInfo(value) !== undefined;
+  return type === tokenTypes.REF_NAMED && findFunction(value) !== undefined;
 }
 
 /** The names at the even argument indexes of LET, and before the last argument of LAMBDA. */

@@ -4,7 +4,7 @@ import {
   parseRange,
   SHEET_ID,
 } from '../../../../tests/support/workbook';
-import { findFunctionInfo } from '../../../formula';
+import { findFunction } from '../../../formula';
 import { planLineDeletion, planLineInsertion } from '../editing/structure';
 import { getSheetOrThrow, getSheetSize } from '../sheetLayout';
 import { createEditorState, rebaseEditorState, type EditorCommand } from './editorState';
@@ -100,7 +100,7 @@ describe('typing', () => {
     const editor = createTestEditor();
     editor.run(type('=1+av'), {
       type: 'insertFunction',
-      functionInfo: findFunctionInfo('AVERAGE')!,
+      functionInfo: findFunction('AVERAGE')!,
     });
     expect(editor.getText()).toBe('=1+AVERAGE(');
   });
@@ -228,7 +228,7 @@ describe('formula syntax', () => {
   });
 
   it('cycles through repeated parameters', () => {
-    const sumIfs = findFunctionInfo('SUMIFS')!;
+    const sumIfs = findFunction('SUMIFS')!;
     expect(getParameterIndex(sumIfs, 6)).toBe(getParameterIndex(sumIfs, 4));
   });
 
