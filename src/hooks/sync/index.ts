@@ -1,4 +1,4 @@
 export { useDraft } from './useDraft';
-export { useInbox, useIsConnectionSlow, useIsOnline, useSyncStatus, useThread } from './useInbox';
+export { useInbox, useIsOnline, useSyncStatus, useThread } from './useInbox';
 export { useSubmit } from './useSubmit';
 export { useEntities, useEntity, useLoadState, useMembers, useThreadView } from './useThreadView';

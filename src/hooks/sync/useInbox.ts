@@ -24,8 +24,3 @@ export function useIsOnline(): boolean {
   const { status } = useSession().syncClient;
   return useSyncExternalStore(status.subscribe, () => status.getState().isOnline);
 }
-
-export function useIsConnectionSlow(): boolean {
-  const { status } = useSession().syncClient;
-  return useSyncExternalStore(status.subscribe, () => status.getState().isConnectionSlow);
-}
