@@ -6,9 +6,12 @@ const NON_ALPHANUMERIC_PATTERN = /[^a-z0-9 ]/;
 const WORK_PER_COLLATION = 10;
 let collator: Intl.Collator | undefined;
 
+/** Keeps the index of every character, which `toLowerCase` does not for "İ", and has one sigma. */
 export function foldCase(text: string): string {
   if (text.length > 64) chargeWork(text.length >> 3);
-  return text.toLowerCase();
+  const folded = text.toLowerCase();
+  if (folded.length === text.length && !folded.includes('ς')) return folded;
+  return text.replace(/İ/g, 'i').toLowerCase().replace(/ς/g, 'σ');
 }
 
 export function compareNumbers(left: number, right: number): number {

@@ -1,4 +1,5 @@
 import { chargeSearch, chargeText, chargeWork } from '../../limits';
+import { foldCase } from '../../values/comparison';
 import { ERRORS } from '../../values/errors';
 import type { Value } from '../../values/types';
 import { addAliases, defineFunction } from '../definition';
@@ -70,7 +71,7 @@ function findText(search: string, input: string, start: number): Value {
 function searchText(pattern: string, input: string, start: number): Value {
   // Unlike FIND, SEARCH does not match an empty pattern at the end of the text.
   if (start > input.length) return ERRORS.value;
-  if (!hasWildcards(pattern)) return findText(pattern.toLowerCase(), input.toLowerCase(), start);
+  if (!hasWildcards(pattern)) return findText(foldCase(pattern), foldCase(input), start);
   const index = searchWildcards(pattern, input, start - 1);
   return index < 0 ? ERRORS.value : index + 1;
 }

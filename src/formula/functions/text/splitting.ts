@@ -1,5 +1,6 @@
 import { chargeSearch, chargeWork } from '../../limits';
 import { toGrid } from '../../values/coercion';
+import { foldCase } from '../../values/comparison';
 import { ERRORS, throwUnless } from '../../values/errors';
 import { createMatrix, type Matrix } from '../../values/matrix';
 import type { Scalar } from '../../values/types';
@@ -17,10 +18,8 @@ type Match = { start: number; end: number };
 function findDelimiters(input: string, delimiters: string[], ignoresCase: boolean): Match[] {
   chargeWork(input.length * delimiters.length);
   delimiters.forEach((delimiter) => chargeSearch(delimiter, input));
-  const searched = ignoresCase ? input.toLowerCase() : input;
-  const patterns = ignoresCase
-    ? delimiters.map((delimiter) => delimiter.toLowerCase())
-    : delimiters;
+  const searched = ignoresCase ? foldCase(input) : input;
+  const patterns = ignoresCase ? delimiters.map(foldCase) : delimiters;
   const matches: Match[] = [];
   for (let start = 0; start <= searched.length;) {
     const pattern = patterns.find((candidate) => searched.startsWith(candidate, start));

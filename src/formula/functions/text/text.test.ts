@@ -22,6 +22,16 @@ describe('editing', () => {
   ]);
 });
 
+describe('ignoring the case of letters without a simple lower case', () => {
+  testFormulas([
+    ['=SEARCH("z","İzmir")', 2],
+    ['=SEARCH("m?r","İzmir")', 3],
+    ['=TEXTAFTER("İzmir-35","-",1,1)', '35'],
+    ['=SEARCH("Σ","ΟΔΟΣ")', 4],
+    ['=COUNTIF({"ΟΔΟΣ"},"*Σ")', 1],
+  ]);
+});
+
 describe('regular expressions', () => {
   testFormulas([
     ['=REGEXTEST("Sheaf","^s",1)', true],
