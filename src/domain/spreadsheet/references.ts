@@ -1,4 +1,5 @@
 import { getDefaultLineId, getDefaultLineIndex, type AxisName } from '../sheetAxis';
+import type { GridRange } from './range';
 
 // One scanner reads references in A1 notation and in stored formulas, which no formula parser
 // accepts: a stored reference may name an inserted row (12 digits) or column ("~" and 8 letters).
@@ -89,6 +90,18 @@ export function getLineIndex(axisName: AxisName, line: LineReference): number {
   return getDefaultLineIndex(axisName, line.id) ?? LAST_LINE_INDEX[axisName];
 }
 
+/** The cells of a reference in A1 notation. */
+export function getReferenceRange({ rows, columns }: Reference): GridRange {
+  const rowIndexes = rows.map((line) => getLineIndex('rows', line));
+  const columnIndexes = columns.map((line) => getLineIndex('columns', line));
+  return {
+    top: rows.length > 0 ? Math.min(...rowIndexes) : 0,
+    left: columns.length > 0 ? Math.min(...columnIndexes) : 0,
+    bottom: rows.length > 0 ? Math.max(...rowIndexes) : LAST_LINE_INDEX.rows,
+    right: columns.length > 0 ? Math.max(...columnIndexes) : LAST_LINE_INDEX.columns,
+  };
+}
+
 function shiftLines(
   axisName: AxisName,
   lines: LineReference[],
@@ -103,11 +116,20 @@ function shiftLines(
   return shiftedLines;
 }
 
+/** Returns null if the shifted reference leaves the sheet. */
+export function shiftReference(
+  reference: Reference,
+  rowOffset: number,
+  columnOffset: number,
+): Reference | null {
+  const rows = shiftLines('rows', reference.rows, rowOffset);
+  const columns = shiftLines('columns', reference.columns, columnOffset);
+  return rows && columns && { ...reference, rows, columns };
+}
+
 /** Adjusts the relative references of an A1 formula that is copied by the given offsets. */
 export function shiftFormula(formula: string, rowOffset: number, columnOffset: number): string {
-  return replaceReferences(formula, (reference) => {
-    const rows = shiftLines('rows', reference.rows, rowOffset);
-    const columns = shiftLines('columns', reference.columns, columnOffset);
-    return rows && columns && { ...reference, rows, columns };
-  });
+  return replaceReferences(formula, (reference) =>
+    shiftReference(reference, rowOffset, columnOffset),
+  );
 }

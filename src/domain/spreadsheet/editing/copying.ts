@@ -35,7 +35,7 @@ export function readBlock(target: EditTarget, range: GridRange): CopiedBlock {
   return { origin: { rowIndex: range.top, columnIndex: range.left }, rows };
 }
 
-export function shiftCell(cell: CopiedCell, rowOffset: number, columnOffset: number): CopiedCell {
+function shiftCell(cell: CopiedCell, rowOffset: number, columnOffset: number): CopiedCell {
   if (!isFormula(cell.input)) return cell;
   return { ...cell, input: shiftFormula(cell.input, rowOffset, columnOffset) };
 }

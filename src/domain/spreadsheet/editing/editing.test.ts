@@ -150,6 +150,35 @@ describe('actions on the selection', () => {
     expect(readInputs(workbook, 'A1:A3')).toEqual(['Item', 'Food', 'Rent']);
   });
 
+  it('leaves a total with absolute references in place', () => {
+    const workbook = createTestWorkbook([[1], [2], ['=SUM($A$1:$A$2)']]);
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A1'), 'descending'));
+    expect(readInputs(workbook, 'A1:A3')).toEqual(['2', '1', '=SUM($A$1:$A$2)']);
+  });
+
+  it('sorts a last row that shares its range with the rows above', () => {
+    const rank = '=COUNT($A$1:$A$2)';
+    const workbook = createTestWorkbook([
+      [1, rank],
+      [2, rank],
+      [3, rank],
+    ]);
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A1'), 'descending'));
+    expect(readInputs(workbook, 'A1:A3')).toEqual(['3', '2', '1']);
+  });
+
+  it('keeps a sorted formula on its cell of another sheet', () => {
+    const workbook = createTestWorkbook(
+      [
+        ['Hotel', '=Prices!A1*First!C1'],
+        ['Flights', '=Prices!A2*First!C2'],
+      ],
+      [{ id: 'prices', name: 'Prices', rows: [[90], [200]] }],
+    );
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A1'), 'ascending'));
+    expect(readInputs(workbook, 'A1:B1')).toEqual(['Flights', '=Prices!A2*First!C1']);
+  });
+
   it('moves formulas, formats and notes with their sorted row', () => {
     const workbook = createTestWorkbook(BUDGET);
     workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A2'), 'ascending'));

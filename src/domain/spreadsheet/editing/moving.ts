@@ -8,7 +8,13 @@ import {
   type SheetPosition,
 } from '../range';
 import { isFormula } from '../rawInput';
-import { getLineIndex, replaceReferences, type LineReference, type Reference } from '../references';
+import {
+  getLineIndex,
+  getReferenceRange,
+  replaceReferences,
+  type LineReference,
+  type Reference,
+} from '../references';
 import { getSheetOrThrow, type WorkbookLayout } from '../sheetLayout';
 import type { WorkbookModel } from '../workbookModel';
 import {
@@ -31,14 +37,9 @@ type Move = {
   columnOffset: number;
 };
 
-function isInsideRange({ rows, columns }: Reference, range: GridRange): boolean {
-  const rowIndexes = rows.map((line) => getLineIndex('rows', line));
-  const columnIndexes = columns.map((line) => getLineIndex('columns', line));
-  return (
-    rows.length === columns.length &&
-    rowIndexes.every((index) => index >= range.top && index <= range.bottom) &&
-    columnIndexes.every((index) => index >= range.left && index <= range.right)
-  );
+function isInsideRange(reference: Reference, range: GridRange): boolean {
+  const { top, left, bottom, right } = getReferenceRange(reference);
+  return top >= range.top && left >= range.left && bottom <= range.bottom && right <= range.right;
 }
 
 function offsetPosition({ rowIndex, columnIndex }: GridPosition, move: Move): GridPosition {

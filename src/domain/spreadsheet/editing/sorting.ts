@@ -8,7 +8,13 @@ import {
   type GridRange,
 } from '../range';
 import { isFormula } from '../rawInput';
-import { listReferences } from '../references';
+import {
+  formatReference,
+  listReferences,
+  replaceReferences,
+  shiftReference,
+  type Reference,
+} from '../references';
 import type { CalculatedCell } from '../workbookModel';
 import {
   combinePlans,
@@ -19,7 +25,7 @@ import {
   type EditTarget,
 } from './cellEdits';
 import { planCommentMoves } from './commentMoves';
-import { readCell, shiftCell } from './copying';
+import { readCell } from './copying';
 
 export type SortDirection = 'ascending' | 'descending';
 
@@ -50,16 +56,30 @@ function isHeaderRow(target: EditTarget, table: GridRange): boolean {
   );
 }
 
-/** Whether a formula of the row aggregates rows above it, and not the row itself. */
-function isTotalRow({ model, sheetId }: EditTarget, table: GridRange): boolean {
-  return listRowPositions(table, table.bottom)
+function listRowReferences(
+  { model, sheetId }: EditTarget,
+  table: GridRange,
+  rowIndex: number,
+): Reference[] {
+  return listRowPositions(table, rowIndex)
     .map((position) => model.getInput(sheetId, position))
     .filter(isFormula)
     .flatMap(listReferences)
-    .some(
-      ({ reference: { sheet, rows } }) =>
-        sheet === null && rows[1]?.isAbsolute === false && Number(rows[1].id) === table.bottom,
-    );
+    .map(({ reference }) => reference);
+}
+
+/** Whether the last row has a range that ends in the row above, and that was not filled down. */
+function hasTotalRow(target: EditTarget, table: GridRange): boolean {
+  const previousReferences = listRowReferences(target, table, table.bottom - 1).map(
+    formatReference,
+  );
+  // Row ids are one-based, so the index of the last row is the id of the row above it.
+  return listRowReferences(target, table, table.bottom).some(
+    (reference) =>
+      reference.sheet === null &&
+      reference.rows[1]?.id === String(table.bottom) &&
+      !previousReferences.includes(formatReference(reference)),
+  );
 }
 
 /** The block of filled rows and columns around `position`, without its header and total rows. */
@@ -81,7 +101,7 @@ export function findTableBody(target: EditTarget, position: GridPosition): GridR
     while (hasInput({ ...table, left: table.right + 1, right: table.right + 1 })) table.right += 1;
   }
   if (table.top < table.bottom && isHeaderRow(target, table)) table.top += 1;
-  if (table.top < table.bottom && isTotalRow(target, table)) table.bottom -= 1;
+  if (table.top < table.bottom && hasTotalRow(target, table)) table.bottom -= 1;
   return table;
 }
 
@@ -99,6 +119,21 @@ function createComparator(
     if (typeof left === 'string') return sign * collator.compare(left, String(right));
     return sign * (Number(left) - Number(right));
   };
+}
+
+/** References to other sheets stay as they are, because the sort moves no cell there. */
+function shiftSortedInput(
+  { model, sheetId }: EditTarget,
+  input: string,
+  rowOffset: number,
+): string {
+  if (!isFormula(input)) return input;
+  return replaceReferences(input, (reference) => {
+    const isOwnSheet =
+      reference.sheet === null ||
+      model.getLayout().findSheetByName(reference.sheet)?.id === sheetId;
+    return isOwnSheet ? shiftReference(reference, rowOffset, 0) : reference;
+  });
 }
 
 /** Reorders the rows of `range` by the values in `columnIndex`. Formats, notes and comments follow. */
@@ -120,8 +155,12 @@ export function planSort(
   const cellPlan = planRangeEdit(target, range, (position) => {
     const rowIndex = sortedRows[position.rowIndex - range.top]?.rowIndex ?? position.rowIndex;
     const source = { ...position, rowIndex };
-    const cell = shiftCell(readCell(target, source), position.rowIndex - rowIndex, 0);
-    return { ...cell, note: model.getContent(sheetId, source).note };
+    const { input, format } = readCell(target, source);
+    return {
+      input: shiftSortedInput(target, input, position.rowIndex - rowIndex),
+      format,
+      note: model.getContent(sheetId, source).note,
+    };
   });
   const commentPlan = planCommentMoves(model, (position) => {
     if (position.sheetId !== sheetId || !containsPosition(range, position)) return null;

@@ -1,8 +1,7 @@
 import { isFunction, tokenize, type Token } from '@borgar/fx';
 
 import type { GridRange } from '../range';
-import { getLineIndex, LAST_LINE_INDEX, listReferences, replaceReferences } from '../references';
-import type { Reference } from '../references';
+import { getReferenceRange, listReferences, replaceReferences } from '../references';
 import type { WorkbookLayout } from '../sheetLayout';
 
 /** An opening bracket that is not closed yet. `functionName` is null for a group or an array. */
@@ -63,17 +62,6 @@ export function findEnclosingCall(textBeforeCaret: string): FunctionCall | null 
     if (functionName !== null) return { functionName, argumentIndex };
   }
   return null;
-}
-
-function getReferenceRange({ rows, columns }: Reference): GridRange {
-  const rowIndexes = rows.map((line) => getLineIndex('rows', line));
-  const columnIndexes = columns.map((line) => getLineIndex('columns', line));
-  return {
-    top: rows.length > 0 ? Math.min(...rowIndexes) : 0,
-    left: columns.length > 0 ? Math.min(...columnIndexes) : 0,
-    bottom: rows.length > 0 ? Math.max(...rowIndexes) : LAST_LINE_INDEX.rows,
-    right: columns.length > 0 ? Math.max(...columnIndexes) : LAST_LINE_INDEX.columns,
-  };
 }
 
 /** The references of `text`, a formula on `ownSheetId`, for the formula bar and the grid. */
