@@ -16,13 +16,19 @@ export function listenToContacts(
   ownerId: string,
   { onContacts, onError }: ContactsObserver,
 ): Unsubscribe {
+  // Unchanged contacts keep their objects, whose search keys and rows are memoized.
+  const contactsById = new Map<string, Contact>();
   return onSnapshot(
     queryContacts(firebase.firestore, ownerId),
     { includeMetadataChanges: true },
     (snapshot) => {
+      for (const { type, doc } of snapshot.docChanges()) {
+        if (type === 'removed') contactsById.delete(doc.id);
+        else contactsById.set(doc.id, doc.data() as Contact);
+      }
       // Offline, the SDK reports an empty list from its memory cache.
       if (snapshot.metadata.fromCache) return;
-      onContacts(snapshot.docs.map((document) => document.data() as Contact));
+      onContacts([...contactsById.values()]);
     },
     onError,
   );
