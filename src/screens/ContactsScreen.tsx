@@ -66,16 +66,14 @@ export function ContactsScreen(): ReactElement {
       );
     }
     if (rows.length === 0) {
+      const addSearchedContact = (): void => setForm({ contact: null, query: searchedQuery });
       return (
         <EmptyState
           icon="account-search-outline"
           tone="neutral"
           title={t('noMatches.title', { query: createExcerpt(searchedQuery) })}
-          message={t('noMatches.message')}
-          secondaryAction={{
-            ...addAction,
-            onPress: () => setForm({ contact: null, query: searchedQuery }),
-          }}
+          message={t(isOnline ? 'noMatches.message' : 'noMatches.offlineMessage')}
+          secondaryAction={isOnline ? { ...addAction, onPress: addSearchedContact } : undefined}
         />
       );
     }

@@ -17,11 +17,11 @@ import { EncodingOptions } from '../components/import/EncodingOptions';
 import { ImportActions } from '../components/import/ImportActions';
 import { useAddressBookImport } from '../hooks/contacts/useAddressBookImport';
 import { useIsOnline } from '../hooks/sync';
-import { radii, spacing } from '../styles/theme';
+import { radii, spacing, useAppTheme } from '../styles/theme';
 import { describeAddressBookRefusal } from '../utils/describeImport';
 
 export function ImportContactsScreen(): ReactElement {
-  const { t } = useTranslation(['contacts', 'common']);
+  const { t } = useTranslation(['contacts', 'import', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { state, chooseFile, importFile, resetImport } = useAddressBookImport();
@@ -36,7 +36,7 @@ export function ImportContactsScreen(): ReactElement {
             <ImportActions
               action={{
                 icon: 'folder-open-outline',
-                label: t('import.chooseFile'),
+                label: t('import:chooseFile'),
                 ...chooseAction,
               }}
             />
@@ -65,7 +65,7 @@ export function ImportContactsScreen(): ReactElement {
             )}
             message={notes.filter(Boolean).join(' ') || fileName}
             action={{ label: t('import.viewContacts'), onPress: () => navigation.goBack() }}
-            secondaryAction={{ label: t('import.importAnother'), onPress: resetImport }}
+            secondaryAction={{ label: t('import:importAnotherFile'), onPress: resetImport }}
           />
         );
       }
@@ -83,7 +83,11 @@ export function ImportContactsScreen(): ReactElement {
                 />
               </ScreenScrollView>
               <ImportActions
-                action={{ label: t('import.chooseAnother'), variant: 'secondary', ...chooseAction }}
+                action={{
+                  label: t('import:chooseAnotherFile'),
+                  variant: 'secondary',
+                  ...chooseAction,
+                }}
               />
             </>
           );
@@ -93,7 +97,7 @@ export function ImportContactsScreen(): ReactElement {
             icon="file-alert-outline"
             tone="error"
             {...describeAddressBookRefusal(refusal)}
-            action={{ label: t('import.chooseAnother'), ...chooseAction }}
+            action={{ label: t('import:chooseAnotherFile'), ...chooseAction }}
             secondaryAction={{ label: t('import.showDirections'), onPress: resetImport }}
           />
         );
@@ -103,14 +107,14 @@ export function ImportContactsScreen(): ReactElement {
           <EmptyState
             icon="cloud-alert-outline"
             tone="warning"
-            title={t('import.interrupted.title')}
-            message={t('import.interrupted.message')}
+            title={t('import:interrupted.title')}
+            message={t('import.interrupted')}
             action={{
               label: t('common:retry'),
               isDisabled: !isOnline,
               onPress: () => importFile(state.file, state.encoding),
             }}
-            secondaryAction={{ label: t('import.chooseAnother'), ...chooseAction }}
+            secondaryAction={{ label: t('import:chooseAnotherFile'), ...chooseAction }}
           />
         );
     }
@@ -146,11 +150,15 @@ function Directions(): ReactElement {
 }
 
 function ImportProgress(): ReactElement {
+  const { colors } = useAppTheme();
   return (
     <>
       <ContactsIllustration />
       <View style={styles.progressFrame}>
-        <ProgressBar indeterminate style={styles.progress} />
+        <ProgressBar
+          indeterminate
+          style={[styles.progress, { backgroundColor: colors.outlineVariant }]}
+        />
       </View>
     </>
   );

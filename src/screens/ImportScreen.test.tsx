@@ -49,6 +49,15 @@ it('shows the progress of the upload', async () => {
   expect(screen.getByText('40%')).toBeOnTheScreen();
 });
 
+it('opens the picker from the row of a file type', async () => {
+  const { dependencies } = await renderImportScreen();
+  jest.mocked(dependencies.fileGateway.pickFile).mockResolvedValue(FILE);
+
+  await pressButtonAsync(/Word or Google Docs/);
+
+  expect(screen.getByText('Plan.docx')).toBeOnTheScreen();
+});
+
 it('opens the new thread at once when nothing was left out', async () => {
   const { chooseFile, navigation, thread } = await renderImportScreen();
   jest.mocked(importFile).mockResolvedValue(createJob({ threads: [thread] }));

@@ -25,10 +25,12 @@ import { describeFailure } from '../utils/describeImport';
 type SectionProps = ImportController & ImportNavigation & { isOnline: boolean };
 
 function ImportContent(props: SectionProps): ReactElement {
-  const { state, canOpenThreads, isOnline, selectEncoding } = props;
+  const { state, canOpenThreads, isOnline, pickFile, selectEncoding } = props;
   const { t } = useTranslation('import');
   const openThread = useOpenThread();
-  if (state.status === 'idle') return <ImportIntro />;
+  if (state.status === 'idle') {
+    return <ImportIntro onPickFile={isOnline ? pickFile : undefined} />;
+  }
 
   const { file } = state.attempt;
   switch (state.status) {

@@ -77,8 +77,24 @@ test('contacts', async ({ openApp }) => {
   await captureScreen(page, 'contacts-form');
   await getButton('Cancel').tap();
 
+  await getButton(/^Anders/).tap();
+  await getButton('Delete').tap();
+  await expect(page.getByText('Deleted Anders Lund')).toBeVisible();
+  await captureScreen(page, 'contacts-deleted');
+
+  await page.getByRole('textbox', { name: 'Search contacts' }).fill('Zoe');
+  await expect(page.getByText('No one matches')).toBeVisible();
+  await captureScreen(page, 'contacts-no-matches');
+  await page.getByRole('textbox', { name: 'Search contacts' }).clear();
+
   await goOffline(page);
   await captureScreen(page, 'contacts-offline');
+  await getButton('Add a contact').tap();
+  await page.getByRole('textbox', { name: 'Email address' }).fill('zoe@example.com');
+  await getButton('Save').tap();
+  await expect(page.getByText('Needs a connection')).toBeVisible();
+  await captureScreen(page, 'contacts-form-offline');
+  await getButton('Cancel').tap();
   await getButton('Import address book').tap();
   await getButton('Android').tap();
   await captureScreen(page, 'contacts-import-offline');

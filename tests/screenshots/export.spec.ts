@@ -65,3 +65,17 @@ test('export sheet', async ({ openApp }) => {
   await expect(page.getByText('Needs a connection')).toBeVisible();
   await captureScreen(page, 'export-offline');
 });
+
+test('export of a thread with a long title', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const title =
+    'Everything to pack, book and cancel before the family moves to Lisbon in the spring';
+  await createThread(alex, 'tasklist', title);
+  const page = await openApp(alex);
+
+  await longPress(page.getByText(title));
+  await page.getByRole('button', { name: 'Export' }).tap();
+  await page.getByRole('button', { name: /^Word/ }).tap();
+  await expect(page.getByText(/^Downloaded/)).toBeVisible();
+  await captureScreen(page, 'export-long-title');
+});

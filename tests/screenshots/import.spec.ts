@@ -82,6 +82,15 @@ test('import', async ({ openApp }) => {
   await captureWithText('$828.00', 'import-opened-workbook');
 });
 
+test('import of a long notebook', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Alex Rivera'));
+  const notes = Array.from({ length: 45 }, (_, index) => createNote(`Week ${index + 1}`, 'Notes'));
+  await page.getByRole('button', { name: 'Import a file' }).tap();
+  await chooseImportFile(page, 'Weekly notes.enex', createEnex(...notes));
+  await page.getByText('and 25 more').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-summary-long');
+});
+
 test('import on large screens', async ({ openApp }) => {
   const page = await openApp(await createAccount('Alex Rivera'), TABLET);
   await page.getByRole('button', { name: 'Import a file' }).tap();

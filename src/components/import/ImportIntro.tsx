@@ -26,8 +26,10 @@ const SOURCE_GROUPS = [
   },
 ] as const;
 
-/** Says which files can be imported and what each becomes. */
-export function ImportIntro(): ReactElement {
+type ImportIntroProps = { onPickFile?: () => void };
+
+/** Lists the importable files and what each becomes. With `onPickFile`, each row opens the picker. */
+export function ImportIntro({ onPickFile }: ImportIntroProps): ReactElement {
   const { t } = useTranslation('import');
   return (
     <>
@@ -44,6 +46,7 @@ export function ImportIntro(): ReactElement {
               tone={tone}
               title={t(`source.${name}.title`)}
               subtitle={t(`source.${name}.hint`)}
+              onPress={onPickFile}
             />
           ))}
         </RowGroup>

@@ -76,6 +76,7 @@ export function useImport(): ImportController {
   }
 
   async function pickFile(): Promise<void> {
+    if (isPicking) return;
     setIsPicking(true);
     const file = await fileGateway.pickFile(IMPORT_EXTENSIONS).catch(() => {
       showSnackbar({ message: t('pickerFailed') });

@@ -19,6 +19,7 @@ export default {
   noMatches: {
     title: 'No one matches “{{query}}”',
     message: 'Check the spelling, or add them as a new contact.',
+    offlineMessage: 'Check the spelling.',
   },
   unavailable: {
     title: 'Your contacts aren’t on this device yet',
@@ -46,20 +47,15 @@ export default {
     message: 'Export them from your mail provider or phone, then choose the file here.',
     directionsLabel: 'How to get the file',
     privacy: 'The file stays on this device. Only names and email addresses are saved.',
-    chooseFile: 'Choose a file',
-    chooseAnother: 'Choose another file',
-    importAnother: 'Import another file',
     showDirections: 'Show directions',
     viewContacts: 'View contacts',
     importing: 'Importing contacts',
-    summary: '{{addedCount}} added, {{skippedCount}} skipped',
-    summaryWithMerged: '{{addedCount}} added, {{skippedCount}} skipped, {{mergedCount}} merged',
+    summary: '{{addedCount, number}} added, {{skippedCount, number}} skipped',
+    // The no-break space moves the last count to the next line together with its word.
+    summaryWithMerged: '$t(import.summary), {{mergedCount, number}}\u00a0merged',
     skippedNote: 'Skipped entries have no valid email address.',
     mergedNote: 'Merged entries repeat an address that you already have.',
-    interrupted: {
-      title: 'The import didn’t finish',
-      message: 'Check your connection and try again. Nobody will be added twice.',
-    },
+    interrupted: 'Check your connection and try again. Nobody will be added twice.',
     refused: {
       unsupported: 'Choose a .vcf file, or a .csv file with a column of email addresses.',
       fileTooLarge: {

@@ -24,7 +24,7 @@ export default {
     failed: 'Couldn’t create the file. Your work is safe.',
     noAccess: 'You no longer have access to this.',
     tooManyCells:
-      'Its spreadsheets have more than {{cellCount, number}} cells, which is too many to put on pages.',
+      'Its spreadsheets have more than {{cellCount, number}} cells, too many to put on pages. Move the largest into a spreadsheet of its own.',
     tooLarge: 'The file would be over 30 MB. Split the content and export each part.',
   },
 } as const;

@@ -81,13 +81,15 @@ export default {
     fileTooLarge: 'The file is larger than {{size}}.',
     archiveTooLarge: 'Its contents unpack to more than {{size}}. Split it into smaller files.',
     nestingTooDeep: 'Its contents are nested more than {{limit, number}} levels deep.',
-    tooManyRows: 'A sheet can have up to {{limit, number}} rows, and this file has more.',
-    tooManyColumns: 'A sheet can have up to {{limit, number}} columns, and this file has more.',
+    tooManyRows:
+      'A sheet can have up to {{limit, number}} rows. Split this one into shorter sheets.',
+    tooManyColumns:
+      'A sheet can have up to {{limit, number}} columns. Split this one into narrower sheets.',
     tooManyCells: 'It has more than {{limit, number}} filled cells. Split it into smaller files.',
     tooManySheets:
       'It has more than {{limit, number}} sheets or tables. Split it into smaller files.',
     tooManyBlocks:
-      'A document can have up to {{limit, number}} paragraphs, and this file has more.',
+      'A document can have up to {{limit, number}} paragraphs. Split this one into smaller files.',
     tooManyThreads: 'It has more than {{limit, number}} notes. Export fewer notes at a time.',
     tooManyEntities:
       'It has more than {{limit, number}} paragraphs and comments. Split it into smaller files.',
@@ -95,7 +97,7 @@ export default {
       'It has more than {{limit, number}} pieces of text and formatting. Split it into smaller files.',
     tooMuchText: 'It has more than {{limit, number}} characters. Split it into smaller files.',
     cellTooLong:
-      'A cell can hold up to {{limit, number}} characters, and one in this file has more.',
+      'A cell can hold up to {{limit, number}} characters. Shorten the longest one in this file.',
     unknownEncoding: 'The file isn’t UTF-8 text, and doesn’t say which encoding it has.',
     unclosedQuote: 'A quotation mark in row {{rowNumber}} is never closed.',
   },
