@@ -8,6 +8,8 @@ export type GridSize = { rowCount: number; columnCount: number };
 /** Inclusive zero-based indexes. */
 export type GridRange = { top: number; left: number; bottom: number; right: number };
 
+export const WHOLE_SHEET: GridRange = { top: 0, left: 0, bottom: Infinity, right: Infinity };
+
 export function createRange(corner: GridPosition, opposite: GridPosition = corner): GridRange {
   return {
     top: Math.min(corner.rowIndex, opposite.rowIndex),

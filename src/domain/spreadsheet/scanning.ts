@@ -1,6 +1,6 @@
 import { normalizeText } from '../search';
 import { formatValue } from './displayText';
-import { clipRange, listPositions, type GridRange, type SheetPosition } from './range';
+import { clipRange, listPositions, WHOLE_SHEET, type GridRange, type SheetPosition } from './range';
 import { getSheetOrThrow, getSheetSize } from './sheetLayout';
 import { CALCULATION_SLICE_MS, type SlicedTask } from './timeSlicing';
 import type { WorkbookModel } from './workbookModel';
@@ -77,9 +77,8 @@ export function* findCells(
 ): SlicedTask<SheetPosition[]> {
   const normalizedQuery = normalizeText(query);
   const matches: SheetPosition[] = [];
-  const wholeSheet = { top: 0, left: 0, bottom: Infinity, right: Infinity };
   for (const sheetId of normalizedQuery === '' ? [] : sheetIds) {
-    yield* scanRange(model, sheetId, wholeSheet, (position) => {
+    yield* scanRange(model, sheetId, WHOLE_SHEET, (position) => {
       if (matches.length >= MAXIMUM_MATCH_COUNT) return false;
       const { numberFormat } = model.getContent(sheetId, position).format;
       const text = formatValue(model.getValue(sheetId, position), numberFormat, model.locale);

@@ -265,4 +265,32 @@ describe('undo', () => {
     undo();
     expect(readInputs(workbook, 'A1:B1')).toEqual(['1', 'theirs']);
   });
+
+  it('leaves a format that someone else has changed since', () => {
+    const workbook = createTestWorkbook([[1]]);
+    const target = selectInWorkbook(workbook, 'A1');
+    const undo = applyUndoablePlan(workbook, planFormat(target, { fillColor: 'red' }));
+    workbook.applyPlan(planFormat(target, { fillColor: 'blue' }));
+    undo();
+    expect(workbook.getCell('A1').format.fillColor).toBe('blue');
+  });
+
+  it('leaves an inserted row that someone else has typed in', () => {
+    const workbook = createTestWorkbook([[1], [2], ['=SUM(A1:A2)']]);
+    const plan = planLineInsertion(workbook.target, { axis: 'rows', first: 2, last: 2 }, 'before');
+    const undo = applyUndoablePlan(workbook, plan);
+    workbook.applyPlan(planTextPaste(workbook.target, parseRange('A3'), '4').plan);
+    undo();
+    expect(readInputs(workbook, 'A3:A4')).toEqual(['4', '=SUM(A1:A3)']);
+  });
+
+  it('leaves an added sheet that someone else has typed in', () => {
+    const workbook = createTestWorkbook();
+    const undo = applyUndoablePlan(workbook, {
+      operations: [{ type: 'saveSheet', id: 'notes', fields: { name: 'Notes', order: 9 } }],
+    });
+    workbook.applyOperations({ type: 'saveCell', id: 'notes-B2', fields: { raw: 'theirs' } });
+    undo();
+    expect(workbook.getCell('B2', 'notes').value).toBe('theirs');
+  });
 });
