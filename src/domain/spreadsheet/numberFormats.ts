@@ -20,9 +20,12 @@ type NumberFormat = CellFormat['numberFormat'];
 const SHORT_DATE_FORMAT_ID = 14;
 const TIME_FORMAT_ID = 20;
 
+/** Hours that continue past 24. */
+export const DURATION_FORMAT = '[h]:mm';
+
 /** The source of a regular expression. */
 export const CURRENCY_SYMBOL = '[$£¥\\u20A0-\\u20BF]';
-const CURRENCY_FORMAT_PATTERN = new RegExp(`${CURRENCY_SYMBOL}|"[A-Za-z.]{2,4}"`);
+const CURRENCY_FORMAT_PATTERN = new RegExp(`${CURRENCY_SYMBOL}|"[A-Za-z.\\u00C0-\\u017F]{2,4}"`);
 
 const MAXIMUM_DECIMAL_COUNT = 10;
 /** The significant digits of a number without a format. */

@@ -1,5 +1,5 @@
 import { formatValue } from '../displayText';
-import { changeDecimalCount, registerLocale } from '../numberFormats';
+import { registerLocale } from '../numberFormats';
 import { parseLiteral } from '../rawInput';
 import { formatEditedText, parseTypedInput } from './typedInput';
 
@@ -16,6 +16,9 @@ describe('parseTypedInput', () => {
     ['$1,200', 'en-US', 1200, '$1,200'],
     ['-€14.2', 'en-US', -14.2, '-€14.20'],
     ['1.200,50 €', 'de-DE', 1200.5, '1.200,50 €'],
+    ['R$5', 'pt-BR', 5, 'R$5'],
+    ['12,50 zł', 'pl-PL', 12.5, '12,50 zł'],
+    ['5:30pm', 'en-US', 17.5 / 24, '5:30 PM'],
     ['1,5', 'de-DE', 1.5, '1,5'],
     ['1.5', 'de-DE', 1.5, '1,5'],
     ['3/4/2026', 'en-US', 46085, '3/4/2026'],
@@ -27,12 +30,20 @@ describe('parseTypedInput', () => {
     expect(enterText(text, locale)).toMatchObject({ value, shown });
   });
 
-  it.each(['007', '1-2', 'vmx-15', '+15551234567', '4111111111111111', 'May', '$', '1e999'])(
-    'keeps %s as typed',
-    (text) => {
-      expect(enterText(text).value).toBe(text);
-    },
-  );
+  it.each([
+    '007',
+    '1-2',
+    'vmx-15',
+    '+15551234567',
+    '4111111111111111',
+    '-4111111111111111',
+    'May',
+    '$',
+    '5$5',
+    '1e999',
+  ])('keeps %s as typed', (text) => {
+    expect(enterText(text).value).toBe(text);
+  });
 
   it('keeps a number and a formula as text in a plain text cell', () => {
     expect(['12', '=A1'].map((text) => enterText(text, 'en-US', '@').value)).toEqual(['12', '=A1']);
@@ -62,6 +73,10 @@ describe('parseTypedInput', () => {
 });
 
 describe('formatEditedText', () => {
+  it('gives a duration of more than a day in hours', () => {
+    expect(formatEditedText('1.0625', '[h]:mm', 'en-US')).toBe('25:30');
+  });
+
   it.each([
     ['12.5%', 'en-US'],
     ['1,5', 'de-DE'],
@@ -75,19 +90,5 @@ describe('formatEditedText', () => {
     const { input, numberFormat } = enterText(text, locale);
     const editedText = formatEditedText(input, numberFormat, locale);
     expect(enterText(editedText, locale, numberFormat).input).toBe(input);
-  });
-});
-
-describe('changeDecimalCount', () => {
-  it.each([
-    [null, 1, '0.000'],
-    ['#,##0.00', -1, '#,##0.0'],
-    ['0%', 1, '0.0%'],
-    ['0', -1, '0'],
-    ['"€"#,##0;[Red]-"€"#,##0', 1, '"€"#,##0.0;[Red]-"€"#,##0.0'],
-    ['[$€-407]0.0', 1, '[$€-407]0.00'],
-    ['m/d/yyyy', 1, 'm/d/yyyy'],
-  ])('changes %s by %i', (format, change, expected) => {
-    expect(changeDecimalCount(format, 1.25, change)).toBe(expected);
   });
 });

@@ -7,17 +7,18 @@ import {
   createCurrencyFormat,
   createDecimalPattern,
   CURRENCY_SYMBOL,
+  DURATION_FORMAT,
   getDecimalSeparator,
+  getDefaultCurrencySymbol,
   getNumberFormatKind,
   getShortDateFormat,
   roundToCellPrecision,
 } from '../numberFormats';
 import { isFormula, parseLiteral, serializeInput, serializeLiteral } from '../rawInput';
 
-const LEADING_CURRENCY_PATTERN = new RegExp(`^(-?)(${CURRENCY_SYMBOL})\\s*(.+)$`);
-const TRAILING_CURRENCY_PATTERN = new RegExp(`^(.*\\S)\\s?(${CURRENCY_SYMBOL})$`);
+const CURRENCY_SYMBOL_PATTERN = new RegExp(CURRENCY_SYMBOL);
 /** Codes with leading zeros, phone numbers, digits past a double's precision and spans like 1-2. */
-const IDENTIFIER_PATTERN = /^(?:0\d+|\+\d{7,}|\d{16,}|\d+-\d+)$/;
+const IDENTIFIER_PATTERN = /^(?:0\d+|\+\d{7,}|-?\d{16,}|\d+-\d+)$/;
 /** No number or date is longer, so longer text skips the parsers. */
 const MAXIMUM_VALUE_LENGTH = 64;
 
@@ -35,16 +36,28 @@ function parseAmount(text: string, locale: string): number | undefined {
   return (parseNumber(text, { locale }) ?? parseNumber(text, { locale: 'en-US' }))?.value;
 }
 
+/** The sign of a currency such as "€", or the locale's own symbol such as "kr" or "R$". */
+function findCurrencySymbol(text: string, locale: string): string | undefined {
+  const localSymbol = getDefaultCurrencySymbol(locale);
+  return text.includes(localSymbol) ? localSymbol : CURRENCY_SYMBOL_PATTERN.exec(text)?.[0];
+}
+
 function parseCurrency(text: string, locale: string): TypedNumber | undefined {
-  const leading = LEADING_CURRENCY_PATTERN.exec(text);
-  const trailing = TRAILING_CURRENCY_PATTERN.exec(text);
-  const currencySymbol = leading?.[2] ?? trailing?.[2];
-  const amount = leading ? `${leading[1]}${leading[3]}` : trailing?.[1];
-  const value = amount === undefined ? undefined : parseAmount(amount, locale);
-  if (currencySymbol === undefined || value === undefined) return undefined;
+  const currencySymbol = findCurrencySymbol(text, locale);
+  if (currencySymbol === undefined) return undefined;
+  const symbolIndex = text.indexOf(currencySymbol);
+  const prefix = text.slice(0, symbolIndex).trim();
+  const suffix = text.slice(symbolIndex + currencySymbol.length).trim();
+  const isLeading = prefix === '' || prefix === '-';
+  const value = isLeading || suffix === '' ? parseAmount(prefix + suffix, locale) : undefined;
+  if (value === undefined) return undefined;
+
   const decimalCount = Number.isInteger(value) && !/[.,]00\D*$/.test(text) ? 0 : 2;
-  const position = leading ? 'before' : 'after';
-  const numberFormat = createCurrencyFormat(currencySymbol, position, decimalCount);
+  const numberFormat = createCurrencyFormat(
+    currencySymbol,
+    isLeading ? 'before' : 'after',
+    decimalCount,
+  );
   return { value, numberFormat, currencySymbol };
 }
 
@@ -60,7 +73,8 @@ function parseTypedNumber(text: string, locale: string): TypedNumber | undefined
     return { value: amount, numberFormat: `${createDecimalPattern(countDecimals(amount * 100))}%` };
   }
   if (amount !== undefined) return { value: amount };
-  const parsed = parseValue(text, { locale });
+  // numfmt reads "5 pm" but not "5pm".
+  const parsed = parseValue(text.replace(/(\d)([ap]m)$/i, '$1 $2'), { locale });
   if (typeof parsed?.value !== 'number') return undefined;
   const numberFormat = parsed.formatId ? getFormatFromId(parsed.formatId, locale) : undefined;
   return { value: parsed.value, numberFormat };
@@ -112,10 +126,12 @@ function formatEditedNumber(
     return `${localizeNumber(roundToCellPrecision(value * 100))}%`;
   }
   if ((kind !== 'date' && kind !== 'time') || value < 0) return localizeNumber(value);
-  const timeFormat = Math.round(value * 86_400) % 60 === 0 ? 'h:mm' : 'h:mm:ss';
-  if (value < 1) return formatNumber(timeFormat, value, { locale });
+  const secondsFormat = Math.round(value * 86_400) % 60 === 0 ? '' : ':ss';
+  if (value < 1 || numberFormat?.includes('[h')) {
+    return formatNumber(DURATION_FORMAT + secondsFormat, value, { locale });
+  }
   const dateFormat = getShortDateFormat(locale).replace(/y+/, 'yyyy');
-  const format = Number.isInteger(value) ? dateFormat : `${dateFormat} ${timeFormat}`;
+  const format = Number.isInteger(value) ? dateFormat : `${dateFormat} h:mm${secondsFormat}`;
   return formatNumber(format, value, { locale });
 }
 
