@@ -7,22 +7,24 @@ import { fetchInvitations } from '../../services/members';
 import { useIsOnline } from '../sync';
 
 /**
- * The pending invitations of a thread whose only member is its owner; 0 for any other thread, and
- * until the server has answered. It is read again on each return to the screen, such as from Share.
+ * The number of pending invitations to a thread whose only member is its owner. It is null for any
+ * other thread, and until the server has answered, since the device does not store invitations.
  */
-export function useInvitationCount({ id, memberIds }: Thread): number {
+export function useInvitationCount({ id, memberIds, version }: Thread): number | null {
   const { firebase } = useDependencies();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const isUnshared = memberIds.length === 1;
-  const [count, setCount] = useState(0);
+  const isOnServer = version > 0;
+  const [count, setCount] = useState(isOnServer ? null : 0);
+  // A screen above this one, such as Share, can change the invitations.
+  if (!isFocused && isOnServer && count !== null) setCount(null);
 
   useEffect(() => {
-    if (!isUnshared || !isFocused || !isOnline) return;
+    if (!isUnshared || !isOnServer || !isFocused || !isOnline) return;
     const fetchCount = async (): Promise<number> => (await fetchInvitations(firebase, id)).length;
-    // The rules refuse the query until the server has the thread, which has no invitation then.
     fetchCount().then(setCount, () => undefined);
-  }, [firebase, id, isFocused, isOnline, isUnshared]);
+  }, [firebase, id, isFocused, isOnServer, isOnline, isUnshared]);
 
-  return isUnshared ? count : 0;
+  return isUnshared ? count : null;
 }

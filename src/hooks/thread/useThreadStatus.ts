@@ -1,40 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/common';
 import type { InboxItem } from '../../sync/types';
-import { getFirstName } from '../../domain/names';
-import { useInvitationCount } from '../members/useInvitationCount';
-import { useMembers } from '../sync';
+import { useSyncStatus } from '../sync';
+import { useThreadAudience } from './useThreadAudience';
 
-const MAX_LISTED_NAMES = 3;
-
-/** The line under a thread's title: its sync state and who it is shared with. */
-export function useThreadStatus({ thread, membership, pendingCount }: InboxItem): {
+interface ThreadStatus {
   text: string;
   icon?: IconName;
-} {
-  const { t } = useTranslation('thread');
-  const otherNames = useMembers(thread.id)
-    .filter((member) => member.userId !== membership.userId)
-    .map((member) => getFirstName(member.displayName))
-    .filter(Boolean);
-  const invitationCount = useInvitationCount(thread);
-  const audience =
-    invitationCount > 0
-      ? t('status.invited', { count: invitationCount })
-      : t('status.members', { count: thread.memberIds.length });
+}
 
-  if (thread.type === 'chat') {
-    const canListNames =
-      otherNames.length > 0 &&
-      otherNames.length <= MAX_LISTED_NAMES &&
-      otherNames.length === thread.memberIds.length - 1;
-    return {
-      text: canListNames ? t('status.namesAndYou', { names: otherNames.join(', ') }) : audience,
-    };
+/** The line under a thread's title: its sync state and who it is shared with. */
+export function useThreadStatus(item: InboxItem): ThreadStatus {
+  const { t } = useTranslation(['thread', 'common']);
+  const audience = useThreadAudience(item);
+  const { isConnectionSlow, refusedEdits } = useSyncStatus();
+  const { thread, membership, pendingCount } = item;
+  const hasRefusedEdits = refusedEdits.some(({ threadId }) => threadId === thread.id);
+  const appendAudience = (state: string): string => [state, audience].filter(Boolean).join(' · ');
+
+  if (pendingCount > 0 && isConnectionSlow) {
+    return { icon: 'cloud-clock-outline', text: t('status.slow', { count: pendingCount }) };
   }
-  if (pendingCount > 0)
+  // Each message of a chat shows its own sync state.
+  if (thread.type === 'chat') return { text: audience ?? t('common:threadType.chat') };
+  if (pendingCount > 0) {
     return { icon: 'cloud-upload-outline', text: t('status.pending', { count: pendingCount }) };
-  if (membership.role === 'commenter')
-    return { icon: 'comment-outline', text: t('status.readOnly', { audience }) };
-  return { icon: 'cloud-check-outline', text: t('status.saved', { audience }) };
+  }
+  if (membership.role === 'commenter') {
+    return { icon: 'comment-outline', text: appendAudience(t('status.readOnly')) };
+  }
+  if (hasRefusedEdits) return { text: audience ?? t(`common:threadType.${thread.type}`) };
+  return { icon: 'cloud-check-outline', text: appendAudience(t('status.saved')) };
 }

@@ -1,11 +1,14 @@
 export default {
   status: {
-    saved: 'Saved · {{audience}}',
-    readOnly: 'Can comment · {{audience}}',
+    saved: 'Saved',
+    readOnly: 'Can comment',
+    slow: 'Slow connection · {{count}} pending',
     pending_one: '{{count}} change pending',
     pending_other: '{{count}} changes pending',
-    members_one: 'Only you',
-    members_other: '{{count}} members',
+  },
+  audience: {
+    onlyYou: 'Only you',
+    members: '{{count}} members',
     invited: '{{count}} invited',
     namesAndYou: '{{names}} and you',
   },

@@ -23,6 +23,8 @@ interface ThreadLayoutProps extends ThreadHeaderOptions {
   background?: 'background' | 'surface';
   /** Shows the last message in a bar under the content, unless the chat is a column. */
   isChatPreviewVisible?: boolean;
+  /** Replaces the default loading state. */
+  skeleton?: ReactNode;
   /** Rendered once the thread's content has loaded. */
   children: ReactNode;
 }
@@ -46,6 +48,7 @@ function OpenThreadLayout({
   item,
   background,
   isChatPreviewVisible = false,
+  skeleton = <Skeleton variant={background === 'surface' ? 'text' : 'rows'} />,
   children,
   ...headerOptions
 }: ThreadLayoutProps & { item: InboxItem }): ReactElement {
@@ -76,9 +79,7 @@ function OpenThreadLayout({
           <ThreadBanners item={item} />
           <View style={styles.content}>
             {loadState === 'ready' && children}
-            {loadState === 'loading' && (
-              <Skeleton variant={background === 'surface' ? 'text' : 'rows'} />
-            )}
+            {loadState === 'loading' && skeleton}
             {loadState === 'unavailable' && <ThreadOfflineState />}
           </View>
           {hasSideChat && !isChatDocked && (
