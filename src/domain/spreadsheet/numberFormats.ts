@@ -12,7 +12,7 @@ export const NUMBER_FORMAT_KINDS = [
   'time',
   'text',
 ] as const;
-type NumberFormatKind = (typeof NUMBER_FORMAT_KINDS)[number];
+export type NumberFormatKind = (typeof NUMBER_FORMAT_KINDS)[number];
 
 type NumberFormat = CellFormat['numberFormat'];
 

@@ -1,7 +1,6 @@
 import type { CellFields, CellFormat } from '../../fields';
 import { findLengthProblem, type EditPlan } from '../editing/cellEdits';
 import { formatEditedText, parseTypedInput } from '../editing/typedInput';
-import { addMinorUnits, createNumberFormat, getNumberFormatKind } from '../numberFormats';
 import type { GridPosition } from '../range';
 import { isFormula } from '../rawInput';
 import {
@@ -13,7 +12,8 @@ import {
 import { toA1Formula, toStoredFormula } from '../storedFormula';
 import type { WorkbookModel } from '../workbookModel';
 import { createEditedText, getTextBeforeCaret, type EditedText } from './editedText';
-import { completeFormula, listHighlights } from './formulaSyntax';
+import { inferNumberFormat } from './formatInference';
+import { completeFormula } from './formulaSyntax';
 import type { Selection } from './selection';
 
 /** One cell being typed. Nothing is written until it is committed. */
@@ -40,11 +40,6 @@ export type EditorContext = {
   model: WorkbookModel;
   getContentVersion(cellId: string): number;
 };
-
-const DATE_FORMULA_PATTERN = /^=(?:TODAY|NOW|DATE|EDATE|EOMONTH|WORKDAY)\([^()]*\)(?:[+-]\d+)?$/;
-/** Formulas whose result has the unit of their operands. */
-const UNIT_FORMULA_PATTERN =
-  /^=(?:(?:SUM|AVERAGE|MIN|MAX|MEDIAN|ROUND|ABS)\(|[^A-Z(]|\(|[A-Z]+\$?\d)/;
 
 export function getCellText(model: WorkbookModel, sheetId: string, position: GridPosition): string {
   const { numberFormat } = model.getContent(sheetId, position).format;
@@ -98,25 +93,6 @@ export function rebaseSession(
   const caretIndex = Math.min(rebaseText(getTextBeforeCaret(session.edited)).length, text.length);
   const edited = createEditedText(text, caretIndex);
   return { ...rebased, edited, isCaretControlled: true, pickedSelection: null };
-}
-
-/** A date for date functions, and the currency of the operands for sums and arithmetic. */
-function inferNumberFormat(formula: string, sheetId: string, model: WorkbookModel): string | null {
-  if (DATE_FORMULA_PATTERN.test(formula)) return createNumberFormat('date', model.locale, '');
-  const layout = model.getLayout();
-  if (!UNIT_FORMULA_PATTERN.test(formula) || !layout.getSheet(sheetId)) return null;
-  const [dividend = ''] = formula.split('/');
-  const listCurrencyFormats = (text: string): string[] =>
-    listHighlights(text, sheetId, layout).flatMap(({ sheetId: id, range }) => {
-      const position = { rowIndex: range.top, columnIndex: range.left };
-      const { numberFormat } = model.getContent(id, position).format;
-      return numberFormat && getNumberFormatKind(numberFormat) === 'currency' ? [numberFormat] : [];
-    });
-  const currencyFormats = listCurrencyFormats(formula);
-  // An amount divided by an amount is a ratio.
-  const isRatio = currencyFormats.length > listCurrencyFormats(dividend).length;
-  const [currencyFormat] = currencyFormats;
-  return currencyFormat && !isRatio ? addMinorUnits(currencyFormat) : null;
 }
 
 export function planCommit(session: EditSession, model: WorkbookModel): EditPlan {

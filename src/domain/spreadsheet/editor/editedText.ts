@@ -74,7 +74,7 @@ export function getNamePrefix(edited: EditedText): string {
   return /[=(,+\-*/^&<> ]([A-Za-z][\w.]*)$/.exec(prefix)?.[1] ?? '';
 }
 
-/** Completes the name at the caret. Text that is not a formula becomes the first argument. */
+/** Completes the name at the caret. Outside a formula, a typed number becomes the first argument. */
 export function insertFunction(edited: EditedText, { name, parameters }: FunctionInfo): EditedText {
   const call = parameters.length === 0 ? `${name}()` : `${name}(`;
   if (!edited.text.startsWith('=')) {
