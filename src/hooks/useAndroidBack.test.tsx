@@ -1,28 +1,35 @@
 import { act } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
-import { renderScreen } from '../../tests/support';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { pressButtonAsync, renderScreen } from '../../tests/support';
+import { mockBackButton } from '../../tests/support/androidBack';
+import { Button } from '../components/common';
 import { useAndroidBack } from './useAndroidBack';
 
-function BackListener({ onBack }: { onBack: () => void }) {
+function Panel({ onBack }: { onBack: () => void }) {
   useAndroidBack(onBack);
   return null;
 }
 
-async function renderBackListener() {
-  const handlers = new Set<(event: never) => unknown>();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_name, handler) => {
-    handlers.add(handler);
-    return { remove: () => handlers.delete(handler) };
-  });
+function PanelScreen({ onBack }: { onBack: () => void }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return isOpen ? (
+    <Panel onBack={onBack} />
+  ) : (
+    <Button label="Open" onPress={() => setIsOpen(true)} />
+  );
+}
+
+async function openPanel() {
+  const pressBack = mockBackButton();
   const onBack = jest.fn();
-  const { navigation } = await renderScreen(<BackListener onBack={onBack} />, null);
-  const pressBack = () =>
-    act(async () => [...handlers].forEach((handler) => handler(undefined as never)));
+  const { navigation } = await renderScreen(<PanelScreen onBack={onBack} />, null);
+  await pressButtonAsync('Open');
   return { onBack, navigation, pressBack };
 }
 
 it('calls onBack on Android only', async () => {
-  const { onBack, pressBack } = await renderBackListener();
+  const { onBack, pressBack } = await openPanel();
 
   await pressBack();
 
@@ -30,10 +37,11 @@ it('calls onBack on Android only', async () => {
 });
 
 it('leaves the button to a screen that covers the caller', async () => {
-  const { onBack, navigation, pressBack } = await renderBackListener();
+  const { onBack, navigation, pressBack } = await openPanel();
   await act(async () => navigation.navigate('Trash'));
 
   await pressBack();
 
   expect(onBack).not.toHaveBeenCalled();
+  expect(navigation.getCurrentRoute()?.name).toBe('ScreenUnderTest');
 });
