@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
 import {
   ALEX,
   createSyncFixture,
@@ -7,6 +8,7 @@ import {
   renderScreen,
   type TestDevice,
 } from '../../tests/support';
+import { mockBackButton } from '../../tests/support/androidBack';
 import { InboxProvider } from '../context/InboxContext';
 import { InboxScreen } from './InboxScreen';
 
@@ -104,31 +106,86 @@ describe('InboxScreen', () => {
 
     expect(within(getRow('Weekend shop')).getByText('Pending')).toBeOnTheScreen();
   });
+});
 
-  it('says that a search is incomplete before the Inbox has loaded', async () => {
+describe('search', () => {
+  const getSearchField = () => screen.getByLabelText('Search everything');
+  const enterQuery = (query: string) =>
+    act(async () => fireEvent.changeText(getSearchField(), query));
+
+  /** Opens the Inbox offline after a restart, with one task list that is not in memory. */
+  async function openInboxOffline() {
+    const fixture = createSyncFixture();
+    const threadId = await fixture.createThread('tasklist', {
+      operations: [{ type: 'saveTask', id: 'task1', fields: { text: 'Crème fraîche', order: 1 } }],
+    });
+    const device = await fixture.restartDevice(await fixture.startDevice(), { isConnected: false });
+    const readThread = jest.spyOn(device.client, 'readThread');
+    return { threadId, readThread, ...(await renderInbox(device)) };
+  }
+
+  it('says that it is incomplete before the Inbox has loaded', async () => {
     await renderInbox(await createSyncFixture().startDevice(ALEX, { isConnected: false }));
 
-    await act(async () => fireEvent.changeText(screen.getByLabelText('Search everything'), 'milk'));
+    await enterQuery('milk');
 
     expect(await screen.findByText(/Matches appear as it arrives/)).toBeOnTheScreen();
   });
 
-  it('searches offline after a restart and opens the thread at the match', async () => {
-    const fixture = createSyncFixture();
-    const threadId = await fixture.createThread('tasklist', {
-      operations: [
-        { type: 'saveTask', id: 'task1', fields: { text: 'Buy crème fraîche', order: 1 } },
-      ],
-    });
-    const device = await fixture.restartDevice(await fixture.startDevice(), { isConnected: false });
-    const { navigation } = await renderInbox(device);
+  it('opens the thread at the match', async () => {
+    const { threadId, navigation } = await openInboxOffline();
+    await enterQuery('CREME');
 
-    fireEvent.changeText(screen.getByLabelText('Search everything'), 'CREME');
-    fireEvent.press(await screen.findByText('Buy crème fraîche'));
+    fireEvent.press(await screen.findByText('Crème fraîche'));
 
     expect(navigation.getCurrentRoute()?.params).toEqual({
       threadId,
       target: { collection: 'tasks', id: 'task1' },
     });
   });
+
+  it('offers a retry after a failure', async () => {
+    const { readThread } = await openInboxOffline();
+    readThread.mockRejectedValueOnce(new Error('readThread failed'));
+    await enterQuery('creme');
+    await screen.findByText('Couldn’t search this device');
+
+    await pressButtonAsync('Try again');
+
+    expect(await screen.findByText('Crème fraîche')).toBeOnTheScreen();
+  });
+
+  it('reads no thread again for a later search', async () => {
+    const { readThread } = await openInboxOffline();
+    await enterQuery('creme');
+    await enterQuery('');
+
+    await enterQuery('fraiche');
+
+    await screen.findByText('Crème fraîche');
+    expect(readThread).toHaveBeenCalledTimes(1);
+  });
+
+  it('releases its index in the background', async () => {
+    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    const { readThread } = await openInboxOffline();
+    await enterQuery('creme');
+
+    act(() => addListener.mock.calls.forEach(([, listener]) => listener('background')));
+    await enterQuery('fraiche');
+
+    expect(readThread).toHaveBeenCalledTimes(2);
+  });
+
+  if (Platform.OS === 'android') {
+    it('is cleared by the back button', async () => {
+      const pressBack = mockBackButton();
+      await openInboxOffline();
+      await enterQuery('creme');
+
+      await pressBack();
+
+      expect(getSearchField()).toHaveDisplayValue('');
+    });
+  }
 });

@@ -1,13 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { getLocales } from 'expo-localization';
-import { useEffect, useMemo, useState } from 'react';
-import { useSession } from '../../context/SessionContext';
-import { registerLocale } from '../../domain/spreadsheet/numberFormats';
-import { createSearchIndex } from '../../services/search/searchIndex';
+import { useEffect, useState } from 'react';
 import { searchThreads, type SearchResult } from '../../services/search/searchThreads';
 import type { InboxItem } from '../../sync/types';
+import { useSearchIndex } from './useSearchIndex';
 
-export interface SearchState {
+interface SearchState {
   /** The results of an earlier query stay until the new ones arrive. */
   results: SearchResult[];
   /** The query that `results` belong to. */
@@ -15,30 +12,28 @@ export interface SearchState {
   status: 'searching' | 'done' | 'failed';
 }
 
+export interface Search extends SearchState {
+  retrySearch: () => void;
+}
+
 const IDLE_STATE: SearchState = { results: [], resultQuery: '', status: 'done' };
 
-/**
- * Searches `items`. The threads are read from the moment that the search field has focus, while the
- * user is still typing, and stay in memory until the field is both empty and blurred.
- */
+/** Searches `items`. Indexing starts when the search field gets focus, before the user has typed. */
 export function useSearch(
   query: string,
   items: readonly InboxItem[],
   isFieldFocused: boolean,
-): SearchState {
-  const { syncClient } = useSession();
+): Search {
+  const index = useSearchIndex();
   const isScreenFocused = useIsFocused();
   const isActive = isFieldFocused || query !== '';
-  const index = useMemo(
-    () => (isActive ? createSearchIndex(syncClient, registerLocale(getLocales()[0])) : null),
-    [isActive, syncClient],
-  );
+  const [retryCount, setRetryCount] = useState(0);
   const [state, setState] = useState(IDLE_STATE);
   if (query === '' && state.resultQuery !== '') setState(IDLE_STATE);
 
   useEffect(() => {
     // Behind an opened result, each edit would read its thread again.
-    if (!index || !isScreenFocused) return;
+    if (!isActive || !isScreenFocused) return;
     const controller = new AbortController();
     const { signal } = controller;
 
@@ -59,7 +54,13 @@ export function useSearch(
       () => publishResults([], 'failed'),
     );
     return () => controller.abort();
-  }, [query, items, index, isScreenFocused]);
+  }, [query, items, index, isActive, isScreenFocused, retryCount]);
 
-  return state.resultQuery === query ? state : { ...state, status: 'searching' };
+  function retrySearch(): void {
+    setState(IDLE_STATE);
+    setRetryCount((count) => count + 1);
+  }
+
+  const status = state.resultQuery === query ? state.status : 'searching';
+  return { ...state, status, retrySearch };
 }

@@ -61,6 +61,6 @@ export default {
     showMore: 'Show {{count}} more',
     truncated: 'Add a word to narrow down the other matches.',
     failed: 'Couldn’t search this device',
-    failedHint: 'Clear the search and try again.',
+    failedHint: 'Some of its content couldn’t be read.',
   },
 } as const;

@@ -7,22 +7,22 @@ import { InboxList } from '../../components/inbox/InboxList';
 import { SearchResultCard } from '../../components/inbox/SearchResultCard';
 import { useInboxCriteria } from '../../context/InboxContext';
 import { createExcerpt } from '../../domain/text';
-import type { SearchState } from '../../hooks/inbox/useSearch';
+import type { Search } from '../../hooks/inbox/useSearch';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { OpenThread } from '../../hooks/useOpenThread';
 import type { SearchResult } from '../../services/search/searchThreads';
 
 interface SearchResultsProps {
-  search: SearchState;
+  search: Search;
   /** True while the content of some searched thread has not been fetched. */
   isIncomplete: boolean;
   onOpen: OpenThread;
 }
 
 export function SearchResults({ search, isIncomplete, onOpen }: SearchResultsProps): ReactElement {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'common']);
   const { query, filter, setQuery, setFilter } = useInboxCriteria();
-  const { results, resultQuery, status } = search;
+  const { results, resultQuery, status, retrySearch } = search;
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   useAndroidBack(() => setQuery(''));
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resultQuery]);
@@ -48,6 +48,7 @@ export function SearchResults({ search, isIncomplete, onOpen }: SearchResultsPro
         tone="error"
         title={t('search.failed')}
         message={t('search.failedHint')}
+        action={{ label: t('common:retry'), onPress: retrySearch }}
       />
     );
   }

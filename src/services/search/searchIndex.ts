@@ -9,8 +9,9 @@ interface IndexedEntry extends SearchEntry {
 
 /** The normalized text of the threads in the local store, read on demand and kept in memory. */
 export interface SearchIndex {
-  /** Reads each item once. The sync client replaces an item when its thread changes. */
+  /** Reads an item once, unless that fails. The sync client replaces it when its thread changes. */
   loadEntries(item: InboxItem): Promise<IndexedEntry[]>;
+  clear(): void;
 }
 
 /** `locale` formats the numbers and dates in cells. */
@@ -18,7 +19,7 @@ export function createSearchIndex(
   syncClient: Pick<SyncClient, 'readThread'>,
   locale: string,
 ): SearchIndex {
-  const entriesByItem = new WeakMap<InboxItem, Promise<IndexedEntry[]>>();
+  let entriesByItem = new WeakMap<InboxItem, Promise<IndexedEntry[]>>();
 
   async function indexThread(threadId: string): Promise<IndexedEntry[]> {
     const sections = await syncClient.readThread(threadId, (view) =>
@@ -37,9 +38,15 @@ export function createSearchIndex(
 
   return {
     loadEntries(item) {
-      const entries = entriesByItem.get(item) ?? indexThread(item.thread.id);
+      const cachedEntries = entriesByItem.get(item);
+      if (cachedEntries) return cachedEntries;
+      const entries = indexThread(item.thread.id);
       entriesByItem.set(item, entries);
+      entries.catch(() => entriesByItem.delete(item));
       return entries;
+    },
+    clear() {
+      entriesByItem = new WeakMap();
     },
   };
 }
