@@ -7,16 +7,6 @@ import type { WorkbookModel } from './workbookModel';
 
 export const MAXIMUM_MATCH_COUNT = 1_000;
 
-type RangeSummary = {
-  sum: number;
-  /** How many cells hold a number. */
-  numberCount: number;
-  /** How many cells hold any value. */
-  valueCount: number;
-  /** The format of the first number. */
-  numberFormat: string | null;
-};
-
 export function* calculateInSlices(
   model: WorkbookModel,
   sheetId: string,
@@ -27,7 +17,7 @@ export function* calculateInSlices(
 }
 
 /** Calls `visitCell` for the calculated cells of `range`, row by row, until it returns false. */
-function* scanRange(
+export function* scanRange(
   model: WorkbookModel,
   sheetId: string,
   range: GridRange,
@@ -47,26 +37,6 @@ function* scanRange(
     if (!positions.every((position) => visitCell({ ...position, sheetId }))) return;
     yield;
   }
-}
-
-export function* summarizeRange(
-  model: WorkbookModel,
-  sheetId: string,
-  range: GridRange,
-): SlicedTask<RangeSummary> {
-  const summary: RangeSummary = { sum: 0, numberCount: 0, valueCount: 0, numberFormat: null };
-  yield* scanRange(model, sheetId, range, (position) => {
-    const value = model.getValue(sheetId, position);
-    summary.valueCount += 1;
-    if (typeof value !== 'number') return true;
-    if (summary.numberCount === 0) {
-      summary.numberFormat = model.getContent(sheetId, position).format.numberFormat ?? null;
-    }
-    summary.numberCount += 1;
-    summary.sum += value;
-    return true;
-  });
-  return summary;
 }
 
 /** The cells whose shown text or input contains `query`, ignoring case and accents. */

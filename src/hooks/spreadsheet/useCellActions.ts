@@ -7,13 +7,13 @@ import { createRange, getCellIdAt, type WorkbookModel } from '../../domain/sprea
 import { getTargetSheet } from '../../domain/spreadsheet/editing/cellEdits';
 import { planFill } from '../../domain/spreadsheet/editing/copying';
 import {
-  createSumFormula,
   getDataRange,
   planClear,
   planColumnFit,
   planDecimalChange,
   planFormat,
   planSelectionSort,
+  proposeSum,
   type SelectionTarget,
 } from '../../domain/spreadsheet/editing/selectionEdits';
 import {
@@ -105,6 +105,12 @@ export function useCellActions(options: CellActionOptions): CellActions {
     });
   }
 
+  function startSum(target: SelectionTarget): void {
+    const { position, formula } = proposeSum(target);
+    editor.dispatch({ type: 'select', selection: selectCell(position) });
+    screenActions.startFormula(formula);
+  }
+
   function saveSheet({ sheetId }: SelectionTarget, fields: Partial<SheetFields>): void {
     applyPlan({ operations: [{ type: 'saveSheet', id: sheetId, fields }] });
   }
@@ -118,7 +124,7 @@ export function useCellActions(options: CellActionOptions): CellActions {
     find: screenActions.openFind,
     comment: (target) =>
       screenActions.openComments(getCellIdAt(getTargetSheet(target), target.selection.anchor)),
-    sum: (target) => screenActions.startFormula(createSumFormula(target)),
+    sum: startSum,
     fillDown: (target) => applyPlan(planFill(target, getDataRange(target), 'down')),
     fillRight: (target) => applyPlan(planFill(target, getDataRange(target), 'right')),
     sortAscending: (target) => applyPlan(planSelectionSort(target, 'ascending')),

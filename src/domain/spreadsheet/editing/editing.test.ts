@@ -4,13 +4,13 @@ import {
   parseRange,
   SHEET_ID,
 } from '../../../../tests/support/workbook';
-import { selectCell } from '../editor/selection';
+import { selectRange } from '../editor/selection';
 import { listPositions } from '../range';
 import { planCellEdits, type EditPlan } from './cellEdits';
 import { formatClipboardText, parseClipboardText, planTextPaste } from './clipboardText';
 import { getPasteRange, planBlockPaste, planFill, readBlock } from './copying';
 import { planMove } from './moving';
-import { createSumFormula, planFormat, planSelectionSort } from './selectionEdits';
+import { planFormat, planSelectionSort, proposeSum } from './selectionEdits';
 import { planLineDeletion, planLineInsertion } from './structure';
 import { createUndoStep, listUndoOperations } from './undo';
 
@@ -29,7 +29,7 @@ function readInputs({ model }: TestWorkbook, range: string) {
 }
 
 function selectInWorkbook({ target }: TestWorkbook, label: string) {
-  return { ...target, selection: selectCell(parsePosition(label)) };
+  return { ...target, selection: selectRange(parseRange(label)) };
 }
 
 function addComment(workbook: TestWorkbook, label: string) {
@@ -214,9 +214,16 @@ describe('actions on the selection', () => {
     expect(workbook.getCell('B50').format.italic).toBe(true);
   });
 
-  it('sums the numbers above the active cell', () => {
+  it.each([
+    ['C5', '=SUM(C2:C4)', 'C5'],
+    ['B2:B4', '=SUM(B2:B4)', 'B5'],
+    ['B2:C2', '=SUM(B2:C2)', 'D2'],
+  ])('sums with %s selected as %s in %s', (selectedLabel, formula, label) => {
     const workbook = createTestWorkbook(BUDGET.slice(0, -1));
-    expect(createSumFormula(selectInWorkbook(workbook, 'C5'))).toBe('=SUM(C2:C4)');
+    expect(proposeSum(selectInWorkbook(workbook, selectedLabel))).toEqual({
+      formula,
+      position: parsePosition(label),
+    });
   });
 });
 

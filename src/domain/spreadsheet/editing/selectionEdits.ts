@@ -1,9 +1,10 @@
 import type { CellFormat } from '../../fields';
-import { getSelectedRange, type Selection } from '../editor/selection';
+import { findNeighbor, getSelectedRange, type Selection } from '../editor/selection';
 import { growSize } from '../gridGeometry';
 import { changeDecimalCount } from '../numberFormats';
 import {
   clipRange,
+  countCells,
   formatRangeLabel,
   listIndexes,
   type GridPosition,
@@ -103,7 +104,7 @@ export function planColumnFit(target: SelectionTarget): EditPlan {
 }
 
 /** A SUM of the numbers directly above the active cell, or else directly to its left. */
-export function createSumFormula({ model, sheetId, selection }: SelectionTarget): string {
+function createAdjacentSum({ model, sheetId, selection }: SelectionTarget): string {
   const { rowIndex, columnIndex } = selection.anchor;
   const isNumber = (position: GridPosition): boolean =>
     typeof model.getValue(sheetId, position) === 'number';
@@ -117,4 +118,18 @@ export function createSumFormula({ model, sheetId, selection }: SelectionTarget)
       ? { top, left: columnIndex, bottom: rowIndex - 1, right: columnIndex }
       : { top: rowIndex, left, bottom: rowIndex, right: columnIndex - 1 };
   return `=SUM(${formatRangeLabel(range)})`;
+}
+
+/** The total of one cell's neighbours goes in that cell, and that of a range goes after the range. */
+export function proposeSum(target: SelectionTarget): { position: GridPosition; formula: string } {
+  const range = getDataRange(target);
+  if (countCells(range) <= 1) {
+    return { position: target.selection.anchor, formula: createAdjacentSum(target) };
+  }
+  const lastCell = { rowIndex: range.bottom, columnIndex: range.right };
+  const direction = range.top === range.bottom ? 'right' : 'down';
+  return {
+    position: findNeighbor(getTargetSheet(target), lastCell, direction),
+    formula: `=SUM(${formatRangeLabel(range)})`,
+  };
 }
