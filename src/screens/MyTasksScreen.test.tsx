@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { ALEX, createSyncFixture, MAYA, pressButton, renderScreen } from '../../tests/support';
+import { restartWithoutContent } from '../../tests/support/restartWithoutContent';
 import { createTaskOperations, getCheckbox } from '../../tests/support/tasks';
 import { toCalendarDate } from '../domain/tasks/dueDates';
 import { createSaveTask } from '../domain/tasks/taskEdits';
@@ -80,4 +81,14 @@ it('does not claim to be empty before the lists are on the device', async () => 
 
   expect(await screen.findByText('Your tasks aren’t on this device yet')).toBeOnTheScreen();
   expect(screen.queryByText('Nothing to do')).toBeNull();
+});
+
+it('needs a connection for a list whose content is not on the device', async () => {
+  const fixture = createSyncFixture();
+  await fixture.createThread('tasklist');
+  const device = await restartWithoutContent(fixture, await fixture.startDevice());
+
+  await renderScreen(<MyTasksScreen />, device);
+
+  expect(await screen.findByText('Your tasks aren’t on this device yet')).toBeOnTheScreen();
 });

@@ -7,8 +7,9 @@ import { useInbox } from '../sync';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 
 interface AssignedTasks {
+  /** True while the lists are being read from the local store. */
   isLoading: boolean;
-  /** Some list is not on this device, and the server cannot be reached. */
+  /** True while some list has not been fetched to this device. */
   isIncomplete: boolean;
   tasks: readonly Task[];
 }
@@ -25,18 +26,30 @@ function observeAssignedTasks(
   const views = threadIds.map((threadId) => syncClient.getThreadView(threadId));
   const isAssigned = (task: Task): boolean =>
     isLive(task) && !task.done && task.assigneeId === syncClient.userId;
+  let isLoading = true;
+  let isSubscribed = true;
 
   function notifyListener(): void {
     listener({
-      isLoading: views.some((view) => view.getLoadState() === 'loading'),
-      isIncomplete: views.some((view) => view.getLoadState() === 'unavailable'),
+      isLoading,
+      isIncomplete: views.some((view) => view.getLoadState() !== 'ready'),
       tasks: views.flatMap((view) => view.listEntities('tasks').filter(isAssigned)),
     });
   }
 
   const subscriptions = views.map((view) => view.subscribe(notifyListener));
   notifyListener();
-  return () => [...subscriptions, ...releases].forEach((dispose) => dispose());
+  // A view's load state is "loading" both during the read and for a list that was never fetched.
+  void Promise.all(threadIds.map((threadId) => syncClient.readThread(threadId, () => null))).then(
+    () => {
+      isLoading = false;
+      if (isSubscribed) notifyListener();
+    },
+  );
+  return () => {
+    isSubscribed = false;
+    for (const dispose of [...subscriptions, ...releases]) dispose();
+  };
 }
 
 /** The user's open tasks in every list, from the local store. */

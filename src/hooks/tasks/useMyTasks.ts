@@ -70,7 +70,7 @@ export function useMyTasks(): MyTasks {
 
   return {
     isComplete,
-    isLoading: isLoading || (!isLoaded && isOnline),
+    isLoading: isLoading || (!isComplete && isOnline),
     items,
     summary: getSummary(),
     finishTask,

@@ -10,6 +10,7 @@ import {
   TOM,
   type TestDevice,
 } from '../../../tests/support';
+import { restartWithoutContent } from '../../../tests/support/restartWithoutContent';
 import type { AddMemberResponse, Invitation } from '../../domain/api';
 import type { RootScreenProps } from '../../navigation/routes';
 import * as members from '../../services/members';
@@ -197,12 +198,9 @@ describe('Share', () => {
   it('says that the members need a connection when they are not on the device', async () => {
     const fixture = createSyncFixture();
     const threadId = await fixture.createThread('document');
-    const device = await fixture.startDevice();
-    await device.client.stop();
-    const keys = await device.storage.getAllKeys();
-    await device.storage.multiRemove(keys.filter((key) => /:(thread\.|cursors)/.test(key)));
+    const device = await restartWithoutContent(fixture, await fixture.startDevice());
 
-    await renderMembers(threadId, await fixture.restartDevice(device, { isConnected: false }));
+    await renderMembers(threadId, device);
 
     expect(await screen.findByText(/^The members appear/)).toBeOnTheScreen();
   });
