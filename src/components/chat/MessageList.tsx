@@ -16,7 +16,7 @@ import type { OlderEntitiesState } from '../../hooks/useOlderEntities';
 import { useTargetHighlight } from '../../hooks/useTargetHighlight';
 import { defineStyles, shadows, spacing, useStyles } from '../../styles/theme';
 import { Badge, IconButton } from '../common';
-import { HistoryStatus } from './HistoryStatus';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
 import type { MessageContext } from './MessageBody';
 import { MessageItem } from './MessageItem';
 
@@ -95,7 +95,7 @@ export function MessageList({
         renderItem={renderRow}
         initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        ListHeaderComponent={<HistoryStatus state={olderState} onRetry={onLoadOlder} />}
+        ListHeaderComponent={<OlderMessagesStatus state={olderState} onRetry={onLoadOlder} />}
         contentContainerStyle={styles.content}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

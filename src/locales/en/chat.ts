@@ -19,7 +19,7 @@ export default {
   linkFailed: 'This link can’t be opened.',
   jumpToLatest: 'Jump to latest',
   loadingOlder: 'Loading older messages',
-  olderFailed: 'Older messages need a connection. Try again',
+  olderFailed: 'Couldn’t load older messages',
   empty: {
     title: 'No messages yet',
     message: 'Say hello, or type @ to get someone’s attention.',

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { ALEX, MAYA, pressButton } from '../../../tests/support';
@@ -73,6 +73,23 @@ describe('reading', () => {
     expect(screen.getAllByTestId('message').length).toBeLessThan(40);
 
     scrollTo(0);
+
+    await waitFor(() =>
+      expect(device.client.getThreadView(chat.threadId).listEntities('messages')).toHaveLength(520),
+    );
+  });
+
+  it('loads older messages that failed when the connection returns', async () => {
+    const chat = await createChat();
+    await chat.sendAs(ALEX, ...createTexts(520));
+    const { device } = await chat.open();
+    await screen.findByText('Note 519');
+    act(() => device.client.setConnected(false));
+    jest.spyOn(device.client, 'loadOlder').mockRejectedValueOnce(new Error('The request was lost'));
+    scrollTo(0);
+    await screen.findByText(/^Couldn’t load older messages/);
+
+    act(() => device.client.setConnected(true));
 
     await waitFor(() =>
       expect(device.client.getThreadView(chat.threadId).listEntities('messages')).toHaveLength(520),
