@@ -1,5 +1,6 @@
 import type { CellValue } from '../../formula';
 import type { CellFormat } from '../fields';
+import { getOrCreate } from '../maps';
 import { getByteCount } from '../text';
 
 // A payload is two lines of JSON, a header and a body, so that the header can be read alone.
@@ -9,6 +10,8 @@ import { getByteCount } from '../text';
 const TARGET_BYTE_COUNT = 200_000;
 /** The body's row index, column index, brackets and separators, for one cell or one segment. */
 const OVERHEAD_BYTE_COUNT = 8;
+/** A typical number with its overhead. The longest is twice this, which a chunk has room for. */
+const NUMBER_BYTE_COUNT = 16;
 
 export type ImportedCell = {
   /** Raw input with stored formulas. A number is kept as a number, which decodes faster. */
@@ -39,6 +42,8 @@ type ChunkBody = { formats: CellFormat[]; segments: RowSegment[] };
 
 type ChunkBuilder = {
   formatIndexes: Map<string, number>;
+  /** Importers share format objects, so most cells need no serialized key. */
+  formatIndexesByObject: Map<CellFormat, number>;
   segments: RowSegment[];
   byteCount: number;
 };
@@ -50,7 +55,12 @@ function createSegment(rowIndex: number, firstColumnIndex: number): RowSegment {
 }
 
 function createBuilder(): ChunkBuilder {
-  return { formatIndexes: new Map([['{}', 0]]), segments: [], byteCount: 0 };
+  return {
+    formatIndexes: new Map([['{}', 0]]),
+    formatIndexesByObject: new Map(),
+    segments: [],
+    byteCount: 0,
+  };
 }
 
 function measureJson(value: unknown): number {
@@ -67,6 +77,10 @@ function registerFormat(builder: ChunkBuilder, format: CellFormat): number {
   return builder.formatIndexes.size - 1;
 }
 
+function getFormatIndex(builder: ChunkBuilder, format: CellFormat): number {
+  return getOrCreate(builder.formatIndexesByObject, format, () => registerFormat(builder, format));
+}
+
 function appendCell(
   builder: ChunkBuilder,
   rowIndex: number,
@@ -80,11 +94,12 @@ function appendCell(
     builder.byteCount += SEGMENT_BYTE_COUNT;
   }
   const offset = columnIndex - segment.firstColumnIndex;
-  builder.byteCount += (offset - segment.inputs.length) * OVERHEAD_BYTE_COUNT + measureJson(raw);
+  const rawByteCount = typeof raw === 'number' ? NUMBER_BYTE_COUNT : measureJson(raw);
+  builder.byteCount += (offset - segment.inputs.length) * OVERHEAD_BYTE_COUNT + rawByteCount;
   while (segment.inputs.length < offset) segment.inputs.push('');
   segment.inputs.push(raw);
 
-  const formatIndex = format ? registerFormat(builder, format) : 0;
+  const formatIndex = format ? getFormatIndex(builder, format) : 0;
   if (formatIndex > 0) {
     while (segment.formatIndexes.length < offset) segment.formatIndexes.push(0);
     segment.formatIndexes.push(formatIndex);

@@ -1,12 +1,10 @@
-import type { CellValue } from '../../formula';
+import type { CellInput, CellValue } from '../../formula';
 
 // Raw input is the locale-independent text of a cell: a decimal number, TRUE or FALSE, an error
 // code, a formula after "=", or text. Text that would read as one of the others starts with "'".
 
 const NUMBER_PATTERN = /^-?(?:0|[1-9]\d*)(?:\.\d+)?(?:e[+-]\d+)?$/;
 const ERROR_PATTERN = /^#(?:NULL!|DIV\/0!|VALUE!|REF!|NAME\?|NUM!|N\/A|SPILL!|CALC!|ERROR!|CIRC)$/;
-
-export type CellInput = string | number | boolean | null;
 
 export function isFormula(raw: string): boolean {
   return raw.length > 1 && raw.startsWith('=');

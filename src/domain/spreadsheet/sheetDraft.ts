@@ -1,4 +1,4 @@
-import type { CellValue } from '../../formula';
+import type { CellInput, CellValue } from '../../formula';
 import { createMetadata, createSheet, type WriteContext } from '../createEntities';
 import type { Comment, EntityRecord, Sheet } from '../entities';
 import type { CellFormat } from '../fields';
@@ -8,7 +8,7 @@ import { getInitialOrder } from '../order';
 import { formatColumnLabel } from '../sheetAxis';
 import { encodeChunks, type ImportedCell } from './cellChunk';
 import type { GridPosition } from './range';
-import { isFormula, serializeInput, type CellInput } from './rawInput';
+import { isFormula, serializeInput } from './rawInput';
 import {
   createWorkbookLayout,
   getCellIdAt,
@@ -61,10 +61,12 @@ function toImportedCell(
   layout: WorkbookLayout,
 ): ImportedCell | undefined {
   if (cell === undefined || cell === null) return undefined;
-  const { input, ...details } = typeof cell === 'object' ? cell : { input: cell };
-  if (typeof input === 'number') return { raw: input, ...details };
-  const raw = serializeInput(input);
-  return { raw: isFormula(raw) ? toStoredFormula(raw, sheet, layout) : raw, ...details };
+  const draft: CellDraft = typeof cell === 'object' ? cell : { input: cell };
+  const { input, format, note, importedValue } = draft;
+  if (typeof input === 'number') return { raw: input, format, note, importedValue };
+  const text = serializeInput(input);
+  const raw = isFormula(text) ? toStoredFormula(text, sheet, layout) : text;
+  return { raw, format, note, importedValue };
 }
 
 function createChunkRecords(
