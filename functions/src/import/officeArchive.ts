@@ -1,7 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 
+import { inflateRawSync } from 'node:zlib';
 import { zipSync } from 'fflate';
-import { fromBufferPromise } from 'yauzl';
+import { type Entry, fromBufferPromise, type ZipFile } from 'yauzl';
 
 import { IMPORT_LIMITS } from '../../../src/domain/import/limits';
 import { assertWithinLimit, ImportRefusal, runParser } from './refusal';
@@ -12,6 +13,7 @@ export type OfficeParts = Map<string, Buffer>;
 export type ArchiveLimits = { xmlByteCount: number; elementCount: number };
 
 const MAXIMUM_ENTRY_COUNT = 20_000;
+const STORED_METHOD = 0;
 const XML_PART_PATH = /\.(?:xml|rels)$/i;
 /** Office uses a compound file for its pre-2007 formats and for files with a password. */
 const COMPOUND_FILE_SIGNATURE = Buffer.from('d0cf11e0a1b11ae1', 'hex');
@@ -37,8 +39,14 @@ function measureElements(xml: Buffer): number {
   return elementCount;
 }
 
+/** Inflates in one call, which is faster than yauzl's stream. Throws past the declared size. */
+async function readEntry(zipFile: ZipFile, entry: Entry): Promise<Buffer> {
+  const data = await buffer(await zipFile.openReadStreamPromise(entry, { decodeFileData: false }));
+  if (entry.compressionMethod === STORED_METHOD) return data;
+  return inflateRawSync(data, { maxOutputLength: Math.max(1, entry.uncompressedSize) });
+}
+
 async function extractParts(archive: Buffer, limits: ArchiveLimits): Promise<OfficeParts> {
-  // yauzl fails as soon as an entry expands past its declared size.
   const zipFile = await fromBufferPromise(archive, { validateEntrySizes: true });
   if (zipFile.entryCount > MAXIMUM_ENTRY_COUNT) throw new ImportRefusal({ cause: 'tooComplex' });
 
@@ -49,7 +57,7 @@ async function extractParts(archive: Buffer, limits: ArchiveLimits): Promise<Off
     if (!XML_PART_PATH.test(entry.fileName)) continue;
     xmlByteCount += entry.uncompressedSize;
     assertWithinLimit('archiveTooLarge', xmlByteCount, limits.xmlByteCount);
-    parts.set(entry.fileName, await buffer(await zipFile.openReadStreamPromise(entry)));
+    parts.set(entry.fileName, await readEntry(zipFile, entry));
   }
   return parts;
 }

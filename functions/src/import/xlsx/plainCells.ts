@@ -9,8 +9,8 @@ import { parseCellLabel, parseColumnLetters } from './sheetXml';
 /** As Excel, Google Sheets and LibreOffice write it. The parser reads any other form. */
 const PLAIN_CELL =
   /<c r="([A-Z]{1,3})([1-9]\d{0,6})"(?: s="(\d{1,6})")?(?: t="([ns])")?><v>(-?\d{1,20}(?:\.\d{1,30})?)<\/v><\/c>/g;
-const HYPERLINK_LABEL = /<(?:\w{1,9}:)?hyperlink\s[^<>]{0,500}?\bref=["'](\w{2,10})/g;
-const ARRAY_FORMULA = /\st=["']array["']/;
+const HYPERLINK_LABEL = /hyperlink\s[^<>]{0,500}?\bref=["'](\w{2,10})/g;
+const ARRAY_FORMULA = /t=["']array["']/;
 
 export type PositionedCell = GridPosition & Cell;
 
