@@ -36,7 +36,7 @@ export function DeleteDataScreen(): ReactElement {
     <Screen header={<Header title={t('deleteData.title')} subtitle={user.email} />}>
       {!isOnline && <OfflineBanner message={t('common:needsConnection')} />}
       <ScreenScrollView>
-        <View style={styles.warning}>
+        <Card style={styles.warning}>
           <IconTile icon="alert-outline" tone="error" />
           <View style={styles.warningText}>
             <Text role="heading" variant="title">
@@ -46,7 +46,7 @@ export function DeleteDataScreen(): ReactElement {
               {t('deleteData.message')}
             </Text>
           </View>
-        </View>
+        </Card>
         <RowGroup label={t('deleteData.effectsLabel')}>
           {EFFECTS.map(({ id, icon }) => (
             <Row
@@ -87,7 +87,7 @@ export function DeleteDataScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  warning: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
+  warning: { flexDirection: 'row', gap: spacing.md },
   warningText: { flex: 1, gap: 2 },
   hint: { paddingTop: spacing.md },
   confirmation: { gap: spacing.md, marginTop: spacing.gutter },

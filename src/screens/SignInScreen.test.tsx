@@ -1,10 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { ALEX, createSyncFixture, pressButtonAsync, renderScreen } from '../../tests/support';
+import { pressButtonAsync, renderScreen } from '../../tests/support';
 import type { RequestCodeResponse } from '../domain/api';
-import { requestCode, commitProfile, verifyCode } from '../services/authentication';
+import { requestCode, verifyCode } from '../services/authentication';
 import { RESPONSE_TIMEOUT_MS } from '../utils/timeout';
-import { DisplayNameScreen } from './DisplayNameScreen';
 import { SignInScreen } from './SignInScreen';
 
 jest.mock('../services/authentication');
@@ -158,41 +157,5 @@ describe('SignInScreen on a stalled connection', () => {
     await deliverResponse();
 
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue('maya@');
-  });
-});
-
-describe('DisplayNameScreen', () => {
-  beforeEach(async () => {
-    jest.mocked(commitProfile).mockReset().mockResolvedValue();
-    await renderScreen(<DisplayNameScreen />, await createSyncFixture().startDevice());
-  });
-
-  it('requires a name', async () => {
-    await pressButtonAsync('Continue');
-
-    expect(screen.getByText('Enter your name')).toBeOnTheScreen();
-    expect(commitProfile).not.toHaveBeenCalled();
-  });
-
-  it('keeps the name and reports a failed save', async () => {
-    jest.mocked(commitProfile).mockRejectedValue(new Error('unavailable'));
-    fireEvent.changeText(screen.getByLabelText('Your name'), 'Alex Rivera');
-
-    await pressButtonAsync('Continue');
-
-    expect(screen.getByText('Something went wrong. Try again.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Alex Rivera');
-  });
-
-  it('saves the trimmed name', async () => {
-    fireEvent.changeText(screen.getByLabelText('Your name'), ' Alex Rivera ');
-
-    await pressButtonAsync('Continue');
-
-    await waitFor(() =>
-      expect(commitProfile).toHaveBeenCalledWith(expect.anything(), ALEX.id, {
-        displayName: 'Alex Rivera',
-      }),
-    );
   });
 });

@@ -38,7 +38,7 @@ export function TrashScreen(): ReactElement {
     if (items.length === 0) {
       return (
         <EmptyState
-          icon="delete-empty-outline"
+          icon="trash-can-outline"
           title={t('trash.empty.title')}
           message={t('trash.empty.message', RETENTION)}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { User } from '../../domain/api';
-import { spacing } from '../../styles/theme';
+import { fontScaleLimits, spacing } from '../../styles/theme';
 import { Avatar, Card, Icon, Text } from '../common';
 
 export function ProfileCard({ user, onPress }: { user: User; onPress: () => void }): ReactElement {
@@ -18,7 +18,12 @@ export function ProfileCard({ user, onPress }: { user: User; onPress: () => void
         <Text variant="header" numberOfLines={2}>
           {user.displayName}
         </Text>
-        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+        <Text
+          variant="secondary"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={fontScaleLimits.chrome}
+        >
           {user.email}
         </Text>
       </View>

@@ -70,7 +70,7 @@ export function CodeStep({ form }: { form: SignInForm }): ReactElement {
             onPress={form.sendCode}
           />
         )}
-        <Button variant="text" label={t('code.changeEmail')} onPress={form.returnToEmail} />
+        <Button variant="text" label={t('changeEmail')} onPress={form.returnToEmail} />
       </View>
     </SignInLayout>
   );

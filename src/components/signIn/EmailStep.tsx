@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SignInForm } from '../../hooks/signIn/useSignIn';
-import { Button, Text, TextField } from '../common';
+import { Button, FieldError, Text, TextField } from '../common';
 import { SignInLayout } from './SignInLayout';
 
 export function EmailStep({ form }: { form: SignInForm }): ReactElement {
@@ -18,10 +18,11 @@ export function EmailStep({ form }: { form: SignInForm }): ReactElement {
         autoCorrect={false}
         enterKeyHint="send"
         value={form.email}
-        error={form.error}
+        error={form.isEmailInvalid ? form.error : null}
         onChangeText={form.changeEmail}
         onSubmitEditing={form.sendCode}
       />
+      {form.error && !form.isEmailInvalid && <FieldError message={form.error} />}
       <Button
         label={t('email.submit')}
         isLoading={form.activeRequest === 'send'}

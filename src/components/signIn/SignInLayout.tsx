@@ -6,6 +6,9 @@ import { fontScaleLimits, sizes, spacing } from '../../styles/theme';
 import { Screen, ScreenScrollView, Text } from '../common';
 import { AppMark } from '../common/AppMark';
 
+// Lets an address wrap before its "@", and not inside a word.
+const ZERO_WIDTH_SPACE = '\u200B';
+
 interface SignInLayoutProps {
   title: string;
   message: string;
@@ -15,7 +18,7 @@ interface SignInLayoutProps {
 }
 
 export function SignInLayout({ title, message, email, children }: SignInLayoutProps): ReactElement {
-  // The mark gives its space to the keyboard and to large text, so that the button stays visible.
+  // The mark is hidden with the keyboard or large text, so that the button stays visible.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isLargeText = useIsLargeText();
   return (
@@ -33,7 +36,7 @@ export function SignInLayout({ title, message, email, children }: SignInLayoutPr
             </Text>
             {email !== undefined && (
               <Text variant="rowTitle" isCentered maxFontSizeMultiplier={fontScaleLimits.chrome}>
-                {email}
+                {isLargeText ? email.replace('@', `${ZERO_WIDTH_SPACE}@`) : email}
               </Text>
             )}
           </View>

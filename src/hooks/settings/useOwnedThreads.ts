@@ -13,6 +13,8 @@ export interface OwnedThread {
   successorName?: string;
 }
 
+const isShared = (thread: Thread): boolean => thread.memberIds.length > 1;
+
 function readSuccessorName(syncClient: SyncClient, threadId: string): Promise<string | undefined> {
   return syncClient.readThread(
     threadId,
@@ -31,7 +33,7 @@ export function useOwnedThreads(): OwnedThread[] {
     // One at a time, since each read loads its whole thread into memory.
     async function readSuccessorNames(): Promise<void> {
       for (const { thread, membership } of items) {
-        if (membership.role !== 'owner' || thread.memberIds.length < 2) continue;
+        if (membership.role !== 'owner' || !isShared(thread)) continue;
         const name = await readSuccessorName(syncClient, thread.id);
         if (!isCurrent) return;
         setSuccessorNames((names) => ({ ...names, [thread.id]: name }));
@@ -46,18 +48,16 @@ export function useOwnedThreads(): OwnedThread[] {
   const threads = items
     .filter(({ membership }) => membership.role === 'owner')
     .map(({ thread }) => thread);
-  // What is lost for good comes first.
+  // The threads that will be deleted come first.
   return [
     ...threads
-      .filter((thread) => thread.memberIds.length < 2)
+      .filter((thread) => !isShared(thread))
       .map((thread): OwnedThread => ({ thread, outcome: 'deleted' })),
     ...trash.map((thread): OwnedThread => ({ thread, outcome: 'deletedFromTrash' })),
-    ...threads
-      .filter((thread) => thread.memberIds.length >= 2)
-      .map((thread): OwnedThread => ({
-        thread,
-        outcome: 'transferred',
-        successorName: successorNames[thread.id],
-      })),
+    ...threads.filter(isShared).map((thread): OwnedThread => ({
+      thread,
+      outcome: 'transferred',
+      successorName: successorNames[thread.id],
+    })),
   ];
 }

@@ -8,7 +8,8 @@ import { useOnlineAction } from '../useOnlineAction';
 
 interface DisplayNameForm {
   name: string;
-  error: string | null;
+  nameError: string | null;
+  saveError: string | null;
   isSaving: boolean;
   changeName: (name: string) => void;
   saveName: () => void;
@@ -30,10 +31,10 @@ export function useDisplayNameForm(): DisplayNameForm {
     void runAction(() => commitProfile(firebase, user.id, { displayName }));
   }
 
-  const isMissing = wasSubmitted && displayName === undefined;
   return {
     name,
-    error: isMissing ? t('name.required') : error,
+    nameError: wasSubmitted && displayName === undefined ? t('name.required') : null,
+    saveError: error,
     isSaving: isRunning,
     changeName,
     saveName,

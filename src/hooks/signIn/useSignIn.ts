@@ -22,6 +22,7 @@ export interface SignInForm {
   code: string;
   activeRequest: 'send' | 'verify' | null;
   error: string | null;
+  isEmailInvalid: boolean;
   isCodeRejected: boolean;
   remainingAttempts: number | null;
   isLocked: boolean;
@@ -155,6 +156,7 @@ export function useSignIn(): SignInForm {
     code,
     activeRequest,
     error: getError(),
+    isEmailInvalid: failure?.kind === 'invalidEmail',
     isCodeRejected: failure?.kind === 'incorrect' || failure?.kind === 'expired',
     remainingAttempts: failure?.kind === 'incorrect' ? failure.remainingAttempts : null,
     isLocked,

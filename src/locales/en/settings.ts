@@ -21,7 +21,7 @@ export default {
   appearance: { system: 'System', light: 'Light', dark: 'Dark' },
   profile: {
     title: 'Edit profile',
-    subtitle: 'Members see your name and photo',
+    subtitle: 'Visible to other members',
     name: 'Display name',
     nameRequired: 'Enter the name that others will see',
     email: 'Email address',
@@ -65,7 +65,7 @@ export default {
     offline: 'Offline. Restoring needs a connection.',
     empty: {
       title: 'Trash is empty',
-      message: 'Anything you delete stays here for {{days}} days, in case you change your mind.',
+      message: 'Threads you delete stay here for {{days}} days, in case you change your mind.',
     },
     unavailable: {
       title: 'Trash isn’t on this device yet',

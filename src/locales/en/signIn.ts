@@ -5,7 +5,7 @@ export default {
     label: 'Email address',
     placeholder: 'you@example.com',
     submit: 'Send code',
-    hint: 'We’ll email you a code. No password needed.',
+    hint: 'No password. We’ll email you a code.',
   },
   code: {
     title: 'Check your email',
@@ -18,8 +18,8 @@ export default {
     resend: 'Send a new code',
     resendCountdown: 'Send a new code in {{time}}',
     resent: 'We sent you a new code',
-    changeEmail: 'Use another email address',
   },
+  changeEmail: 'Use another email address',
   name: {
     title: 'What’s your name?',
     message: 'People you share with see it beside your edits and messages.',
