@@ -4,8 +4,7 @@ import type { BlockFields, CellFormat, SheetFields, TaskFields } from './fields'
 export const THREAD_TYPES = ['document', 'spreadsheet', 'tasklist', 'chat'] as const;
 export type ThreadType = (typeof THREAD_TYPES)[number];
 
-export const ROLES = ['owner', 'editor', 'commenter'] as const;
-export type Role = (typeof ROLES)[number];
+export type Role = 'owner' | 'editor' | 'commenter';
 
 /** Fields that the server sets on every entity. All times are epoch milliseconds. */
 export type EntityMetadata = {

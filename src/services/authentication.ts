@@ -4,7 +4,7 @@ import type { RequestCodeResponse, User, VerifyCodeResponse } from '../domain/ap
 import { commitWrites } from './commitWrites';
 import { callFunction, type Firebase } from './firebase';
 
-type ProfileFields = Partial<Pick<User, 'displayName' | 'avatarUrl' | 'notificationSettings'>>;
+type ProfileFields = Partial<Pick<User, 'displayName' | 'avatarUrl'>>;
 
 /** Rejects when the server cannot be reached. */
 export function requestCode(firebase: Firebase, email: string): Promise<RequestCodeResponse> {
@@ -20,7 +20,7 @@ export function verifyCode(
   return callFunction(firebase, 'verifyCode', { email, code });
 }
 
-/** The session's user changes only once the server has the fields. Rejects when it is unreachable. */
+/** The session's user changes only once the server has `fields`. Rejects if it is unreachable. */
 export function commitProfile(
   { firestore }: Firebase,
   userId: string,

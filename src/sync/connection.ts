@@ -7,7 +7,7 @@ const UNUSED_ID = 'none';
 
 export const SLOW_REQUEST_MS = 3_000;
 
-/** What the device knows about its link to the server. */
+/** The state of the device's connection to the server, derived from its requests. */
 export type Connection = {
   /** Whether requests may be attempted: the device has a network and the client is running. */
   isConnected(): boolean;

@@ -1,7 +1,7 @@
 import type { Runtime } from './ports';
 
 const FIRST_DELAY_MS = 500;
-const MAXIMUM_DELAY_MS = 15_000;
+const MAX_DELAY_MS = 15_000;
 
 export type RetryTimer = {
   /** Runs the callback after a delay that doubles with each call, with jitter. */
@@ -25,7 +25,7 @@ export function createRetryTimer(runtime: Runtime, callback: () => void): RetryT
         },
         delayMs / 2 + runtime.getRandomInteger(delayMs / 2),
       );
-      delayMs = Math.min(delayMs * 2, MAXIMUM_DELAY_MS);
+      delayMs = Math.min(delayMs * 2, MAX_DELAY_MS);
     },
     reset() {
       cancelTimer?.();

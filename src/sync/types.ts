@@ -136,7 +136,7 @@ export type SyncClient = {
   submit(threadId: string, operations: readonly Operation[]): SubmitResult;
   /** Read positions are throttled. Call this before the app is suspended. */
   sendReadPositions(): void;
-  /** Resolves once the thread has no pending operations; rejects if the device is offline. */
+  /** Resolves once the thread has no pending edits; rejects if the device is offline. */
   waitUntilSynced(threadId: string): Promise<void>;
   dismissRefusedEdits(ids: readonly string[]): void;
   /** Unsent text, such as a message being written. Kept across restarts; "" removes it. */

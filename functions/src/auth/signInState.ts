@@ -46,7 +46,7 @@ function getNextIssueTime(issueTimes: number[]): number {
   );
 }
 
-/** Replaces the current code. The failure count is kept, so a new code buys no more guesses. */
+/** Replaces the current code. The failure count is kept, so a new code allows no more guesses. */
 export function issueCode(
   state: SignInState,
   codeHash: string,

@@ -20,9 +20,9 @@ import type {
 
 // Small operations can rewrite large entities. In UTF-16 code units, this keeps a commit with its
 // change log entries under Firestore's 10 MiB.
-const COMMIT_LENGTH = 1_000_000;
-const REMEMBERED_BATCH_COUNT = 100;
-const REMEMBERED_OUTCOME_COUNT = 2 * LIMITS.batchOperationCount;
+const MAX_COMMIT_LENGTH = 1_000_000;
+const MAX_BATCH_ID_COUNT = 100;
+const MAX_OUTCOME_COUNT = 2 * LIMITS.batchOperationCount;
 
 type ValidOperation = { id: string; operation: Operation };
 
@@ -47,7 +47,7 @@ function applyNewOperations(
   let commitLength = 0;
 
   for (const { id, operation } of operations) {
-    if (commitLength > COMMIT_LENGTH) break;
+    if (commitLength > MAX_COMMIT_LENGTH) break;
     if (outcomes.some((outcome) => outcome.id === id)) continue;
     now += 1;
     const context = { ...scope, now, profile, threadType, getEntity: table.getEntity };
@@ -63,8 +63,8 @@ function applyNewOperations(
   for (const entity of log.entries) table.write({ collection: 'changeLog', entity });
   return {
     ...scope,
-    batchIds: [...(previous?.batchIds ?? []), batchId].slice(-REMEMBERED_BATCH_COUNT),
-    outcomes: outcomes.slice(-REMEMBERED_OUTCOME_COUNT),
+    batchIds: [...(previous?.batchIds ?? []), batchId].slice(-MAX_BATCH_ID_COUNT),
+    outcomes: outcomes.slice(-MAX_OUTCOME_COUNT),
     lastAppliedAt: now,
     openGroup: log.openGroup,
   };

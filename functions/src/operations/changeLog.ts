@@ -5,9 +5,9 @@ import { parseCellId } from '../../../src/domain/ids';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 // Enough to count a target once while someone keeps editing it.
-const REMEMBERED_TARGET_COUNT = 100;
+const MAX_TARGET_ID_COUNT = 100;
 // In UTF-16 code units; an entry stays under Firestore's 1 MiB for a document.
-const GROUP_LOST_LENGTH = 200_000;
+const MAX_GROUP_LOST_LENGTH = 200_000;
 
 /** Kinds whose entry keeps growing over consecutive batches. They carry no lost values. */
 const CONTINUING_KINDS: readonly ChangeKind[] = [
@@ -53,7 +53,7 @@ function addTarget(group: OpenGroup, targetId: string, at: number): OpenGroup {
     ...group,
     at,
     count: group.count + Number(isNewTarget),
-    targetIds: [...otherIds, targetId].slice(-REMEMBERED_TARGET_COUNT),
+    targetIds: [...otherIds, targetId].slice(-MAX_TARGET_ID_COUNT),
   };
 }
 
@@ -75,7 +75,7 @@ export function createChangeLogEntries(
     if (!group || now - group.at > GROUP_INTERVAL_MS) return undefined;
     const entry = entries.get(group.id);
     const lostLength = getLostLength(change) + (entry ? getLostLength(entry) : 0);
-    return lostLength <= GROUP_LOST_LENGTH ? group : undefined;
+    return lostLength <= MAX_GROUP_LOST_LENGTH ? group : undefined;
   }
 
   for (const { change, context } of changes) {

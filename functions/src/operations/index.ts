@@ -7,7 +7,7 @@ import {
 } from '../../../src/domain/operations/batch';
 import { readLiveUser, requireUserId } from '../common/caller';
 import { parseRequest } from '../common/defineFunction';
-import { sendPushNotifications } from '../push';
+import { sendPushNotifications } from '../push/sendPushNotifications';
 import { applyBatch } from './applyBatch';
 import { firestoreStore } from './firestoreStore';
 import { publishActivity } from './publishActivity';

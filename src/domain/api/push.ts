@@ -1,18 +1,13 @@
 import { z } from 'zod';
 
-export const notificationKindSchema = z.enum(['message', 'mention', 'assignment', 'comment']);
+const notificationKindSchema = z.enum(['message', 'mention', 'assignment', 'comment']);
 export type NotificationKind = z.infer<typeof notificationKindSchema>;
 
 /**
  * A document of `deviceTokens`, written by its owner. The document id is `token` (16 to 128
  * characters of `[A-Za-z0-9_-]`), so a token belongs to one account at a time.
  */
-export const deviceTokenSchema = z.object({
-  userId: z.string(),
-  platform: z.enum(['ios', 'android', 'web']),
-  token: z.string(),
-});
-export type DeviceToken = z.infer<typeof deviceTokenSchema>;
+export type DeviceToken = { userId: string; platform: 'ios' | 'android' | 'web'; token: string };
 
 /** A document of `pushNotifications`. The device composes the sentence in its own language. */
 export const pushNotificationSchema = z.object({

@@ -11,7 +11,7 @@ import type { RefusalReason } from './result';
 export const ACTIVITY_THROTTLE_MS = 5_000;
 
 // A device keeps a batch within the limit; this leaves room for the ids around its operations.
-const MAXIMUM_REQUEST_LENGTH = 2 * LIMITS.batchByteCount;
+const MAX_REQUEST_LENGTH = 2 * LIMITS.batchByteCount;
 
 /**
  * The request of `applyOperations`. Each operation is validated on its own, so that an invalid one
@@ -25,8 +25,8 @@ export const batchRequestSchema = z.strictObject({
     .array(z.strictObject({ id: idSchema, operation: z.unknown() }))
     .max(LIMITS.batchOperationCount)
     .refine(
-      (operations) => JSON.stringify(operations).length <= MAXIMUM_REQUEST_LENGTH,
-      `operations exceed ${MAXIMUM_REQUEST_LENGTH} characters`,
+      (operations) => JSON.stringify(operations).length <= MAX_REQUEST_LENGTH,
+      `operations exceed ${MAX_REQUEST_LENGTH} characters`,
     ),
 });
 export type BatchRequest = z.infer<typeof batchRequestSchema>;

@@ -10,7 +10,7 @@ function restartStreams(firestore: Firestore): void {
   void enableNetwork(firestore);
 }
 
-/** Tells the sync client about the network, and has it retry when the app returns to the front. */
+/** Reports the network state to `syncClient`, and again when the app enters the foreground. */
 export function watchConnection(
   { firebase: { firestore }, connectivity }: Dependencies,
   syncClient: SyncClient,

@@ -27,6 +27,7 @@ export function createNotificationOutbox(
   userId: string,
   sendChanges: (changes: NotificationChanges) => Promise<void>,
 ): NotificationOutbox {
+  // `eraseAccountStorage` keeps this key, by name, when the credentials are lost.
   const storageKey = `${getAccountKeyPrefix(userId)}notificationChanges`;
   const emitter = createEmitter();
   let unconfirmedChanges: NotificationChanges = {};

@@ -6,7 +6,7 @@ import { createExcerpt } from '../../domain/text';
 import type { ProjectedThreadView } from '../replica/threadView';
 import type { InboxItem, ThreadEvent, ThreadView } from '../types';
 
-const UNREAD_TIME_COUNT = 100;
+const MAX_UNREAD_TIME_COUNT = 100;
 const MESSAGE_EXCERPT_LENGTH = 140;
 
 /** What an Inbox row needs from a thread's content, so that the Inbox never loads content. */
@@ -100,7 +100,7 @@ export function createDigest(view: ProjectedThreadView, userId: string): Digest 
   const selectUnreadTimes = (times: number[], readAt: number = 0): number[] =>
     times
       .filter((time) => time > readAt && time >= (membership?.joinedAt ?? 0))
-      .slice(-UNREAD_TIME_COUNT);
+      .slice(-MAX_UNREAD_TIME_COUNT);
 
   const messages = view.listEntities('messages').filter(isLive);
   const entries = view.listEntities('changeLog').filter(isLive);

@@ -13,7 +13,7 @@ const REFETCH_DELAY_MS = ACTIVITY_THROTTLE_MS + 1_000;
 export type BackgroundFetcher = {
   /** Fetches whatever is out of date, unless a retry is already scheduled. */
   requestRound(): void;
-  /** Drops the backoff and starts a round if the device is connected. */
+  /** Resets the backoff and starts a round if the device is connected. */
   restart(): void;
 };
 

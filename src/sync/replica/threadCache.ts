@@ -11,7 +11,7 @@ import type { ReplicaStorage } from './replicaStorage';
 import { createThreadReplica, type ThreadReplica } from './threadReplica';
 import { createThreadView, type ProjectedThreadView } from './threadView';
 
-const IDLE_THREAD_COUNT = 4;
+const MAX_IDLE_THREAD_COUNT = 4;
 // Gathers a burst of edits into one update of the thread's Inbox row.
 const DIGEST_DELAY_MS = 100;
 
@@ -78,7 +78,7 @@ export function createThreadCache(options: CacheOptions): ThreadCache {
 
   function unloadIdleThreads(): void {
     const idleEntries = [...entries].filter(([, entry]) => entry.retainCount === 0);
-    for (const [threadId, entry] of idleEntries.slice(0, -IDLE_THREAD_COUNT)) {
+    for (const [threadId, entry] of idleEntries.slice(0, -MAX_IDLE_THREAD_COUNT)) {
       if (entry.cancelDigestTimer) entry.updateDigest();
       entries.delete(threadId);
     }

@@ -1,9 +1,9 @@
 import { getOrCreate } from '../../domain/maps';
 import type { AccountStorage } from './accountStorage';
 
-const SHARD_VALUE_COUNT = 100;
+const MAX_SHARD_VALUE_COUNT = 100;
 // In UTF-16 code units. At three bytes each, a shard stays under Android's 2 MB for a value.
-const SHARD_LENGTH = 128_000;
+const MAX_SHARD_LENGTH = 128_000;
 
 /** Stores many values in bounded shards, and rewrites only the shards that changed. */
 export type ShardedStore<Value> = {
@@ -49,7 +49,7 @@ export function createShardedStore<Value>(
     let length = 0;
     for (const [key, value] of [...(shards.get(shardIndex) ?? [])]) {
       const text = JSON.stringify(value);
-      if (length > 0 && length + text.length > SHARD_LENGTH) {
+      if (length > 0 && length + text.length > MAX_SHARD_LENGTH) {
         lastIndex += 1;
         index = lastIndex;
         length = 0;
@@ -76,7 +76,7 @@ export function createShardedStore<Value>(
     set(value) {
       const key = getKey(value);
       const isNew = !shardIndexByKey.has(key);
-      if (isNew && (shards.get(lastIndex)?.size ?? 0) >= SHARD_VALUE_COUNT) lastIndex += 1;
+      if (isNew && (shards.get(lastIndex)?.size ?? 0) >= MAX_SHARD_VALUE_COUNT) lastIndex += 1;
       const index = shardIndexByKey.get(key) ?? lastIndex;
       getOrCreate(shards, index, () => new Map()).set(key, value);
       shardIndexByKey.set(key, index);

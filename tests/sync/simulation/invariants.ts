@@ -6,7 +6,7 @@ import type { MemoryDatabase } from '../../support/memoryDatabase';
 import type { SimulatedDevice } from './simulatedDevice';
 import { findTokens, type TextLedger } from './textLedger';
 
-/** Another member's read position is not activity, so only their standing has to converge. */
+/** Another member's read position is not activity, so only `role` and `removedAt` must converge. */
 function indexById(entities: readonly Entity[], userId: string) {
   const getSharedState = (entity: Entity) =>
     'removedAt' in entity && entity.userId !== userId ? [entity.role, entity.removedAt] : entity;
@@ -52,7 +52,7 @@ export function assertNoTextLost(
 }
 
 /** Records the commits, to tell afterwards whether an edit took effect twice. */
-export function watchForRepeats(database: MemoryDatabase) {
+export function watchForDuplicateCommits(database: MemoryDatabase) {
   const lastTokenByEntity = new Map<string, string | undefined>();
   const appliedTokens = new Set<string>();
   const repeatedTokens: string[] = [];

@@ -4,7 +4,7 @@ import type { MemberProfile } from '../../../src/domain/createEntities';
 import { createMemoryDatabase } from '../../support/memoryDatabase';
 import { createMemoryMembers } from '../../support/memoryMembers';
 import { createRandomEdit } from './edits';
-import { assertConverged, assertNoTextLost, watchForRepeats } from './invariants';
+import { assertConverged, assertNoTextLost, watchForDuplicateCommits } from './invariants';
 import type { Schedule, Step } from './schedule';
 import { startSimulatedDevice, type SimulatedDevice } from './simulatedDevice';
 import { createTextLedger } from './textLedger';
@@ -24,7 +24,7 @@ const OWNER = createProfile('owner');
 const GUEST = createProfile('guest');
 
 /** The owner's two devices and a guest's one, sharing a document, a task list and a spreadsheet. */
-async function createWorld(seed: number) {
+async function createSimulation(seed: number) {
   const runtime = createVirtualRuntime(seed);
   const ledger = createTextLedger();
   const commitDelays: number[] = [];
@@ -54,10 +54,10 @@ async function createWorld(seed: number) {
   return { runtime, ledger, database, members, devices, commitDelays, sharedThreadIds };
 }
 
-type World = Awaited<ReturnType<typeof createWorld>>;
+type Simulation = Awaited<ReturnType<typeof createSimulation>>;
 
-async function editThread(world: World, device: SimulatedDevice, threadIndex: number) {
-  const { runtime, ledger, sharedThreadIds } = world;
+async function editThread(simulation: Simulation, device: SimulatedDevice, threadIndex: number) {
+  const { runtime, ledger, sharedThreadIds } = simulation;
   const { items } = device.getClient().inbox.getState();
   const newThreadId = items.find(({ thread }) => !sharedThreadIds.includes(thread.id))?.thread.id;
   const threadId = sharedThreadIds[threadIndex] ?? newThreadId ?? sharedThreadIds[0]!;
@@ -79,25 +79,25 @@ async function editThread(world: World, device: SimulatedDevice, threadIndex: nu
   if (status === 'queued') ledger.markExpendable(edit.replaced);
 }
 
-async function changeAccess(world: World, step: Extract<Step, { type: 'changeAccess' }>) {
-  const threadId = world.sharedThreadIds[step.threadIndex] ?? world.sharedThreadIds[0]!;
-  if (step.access === 'deleted') return world.members.deleteThread(threadId);
-  await world.members.restoreThread(threadId);
-  if (step.access === 'removed') return world.members.removeMember(threadId, GUEST.userId);
-  return world.members.addMember(threadId, GUEST, step.access);
+async function changeAccess(simulation: Simulation, step: Extract<Step, { type: 'changeAccess' }>) {
+  const threadId = simulation.sharedThreadIds[step.threadIndex] ?? simulation.sharedThreadIds[0]!;
+  if (step.access === 'deleted') return simulation.members.deleteThread(threadId);
+  await simulation.members.restoreThread(threadId);
+  if (step.access === 'removed') return simulation.members.removeMember(threadId, GUEST.userId);
+  return simulation.members.addMember(threadId, GUEST, step.access);
 }
 
-async function runStep(world: World, step: Step) {
-  if (step.type === 'wait') return world.runtime.advance(step.durationMs);
-  if (step.type === 'delayNextCommit') return void world.commitDelays.push(step.delayMs);
+async function runStep(simulation: Simulation, step: Step) {
+  if (step.type === 'wait') return simulation.runtime.advance(step.durationMs);
+  if (step.type === 'delayNextCommit') return void simulation.commitDelays.push(step.delayMs);
   // Not awaited: it queues behind a delayed commit, which needs the clock to advance.
-  if (step.type === 'changeAccess') return void changeAccess(world, step);
+  if (step.type === 'changeAccess') return void changeAccess(simulation, step);
 
-  const device = world.devices[step.deviceIndex]!;
+  const device = simulation.devices[step.deviceIndex]!;
   await device.restartIfCrashed();
   switch (step.type) {
     case 'edit':
-      return editThread(world, device, step.threadIndex);
+      return editThread(simulation, device, step.threadIndex);
     case 'createThread':
       return void device.getClient().createThread(step.threadType, 'New');
     case 'closeThreads':
@@ -120,7 +120,7 @@ async function runStep(world: World, step: Step) {
 }
 
 /** Ends every fault, and gives the devices time to sync with all threads closed. */
-async function runUntilIdle({ runtime, devices }: World) {
+async function runUntilIdle({ runtime, devices }: Simulation) {
   for (const device of devices) {
     Object.assign(device.link, { faultPercent: 0, isTokenExpired: false });
     device.setFreeSpace(Infinity);
@@ -137,21 +137,21 @@ async function runUntilIdle({ runtime, devices }: World) {
 
 /** Throws if the schedule breaks one of the sync path's guarantees. */
 export async function runSchedule({ seed, steps }: Schedule) {
-  const world = await createWorld(seed);
-  const assertNothingRepeated = watchForRepeats(world.database);
+  const simulation = await createSimulation(seed);
+  const assertNothingRepeated = watchForDuplicateCommits(simulation.database);
   for (const step of steps) {
-    await runStep(world, step);
-    await world.runtime.advance(0);
+    await runStep(simulation, step);
+    await simulation.runtime.advance(0);
   }
-  await runUntilIdle(world);
+  await runUntilIdle(simulation);
 
-  for (const device of world.devices) {
-    await assertConverged(device, world.database);
+  for (const device of simulation.devices) {
+    await assertConverged(device, simulation.database);
     // The same again from storage alone.
     device.setOffline(true);
     await device.restart();
-    await assertConverged(device, world.database);
+    await assertConverged(device, simulation.database);
   }
-  assertNoTextLost(world.devices, world.database, world.ledger);
-  assertNothingRepeated(world.devices);
+  assertNoTextLost(simulation.devices, simulation.database, simulation.ledger);
+  assertNothingRepeated(simulation.devices);
 }

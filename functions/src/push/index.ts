@@ -1,1 +1,0 @@
-export { sendPushNotifications } from './sendPushNotifications';
