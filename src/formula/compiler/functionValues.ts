@@ -6,7 +6,7 @@ import { ERRORS, ErrorValue } from '../values/errors';
 import { Lambda, LambdaVector } from '../values/lambda';
 import type { Value } from '../values/types';
 import type { Evaluator, Variables } from '../workbook/model';
-import { createCallEvaluator, matchParameters, recordFunctionUse } from './calls';
+import { createCallEvaluator, matchParameters, recordFunctionUse } from './callEvaluator';
 import type { CompileContext, Compiled } from './context';
 import { WORK_PER_CALL } from './eagerEvaluator';
 
