@@ -6,7 +6,7 @@ import { toBlockFields } from '../support/export/threadContent';
 
 let team: Awaited<ReturnType<typeof createTeam>>;
 
-beforeAll(async () => {
+beforeEach(async () => {
   team = await createTeam('document');
   await submitOperations(team.owner, team.threadId, [
     { type: 'saveBlock', id: 'kept', fields: toBlockFields({ text: 'Open the beta' }, 1) },

@@ -11,10 +11,10 @@ import { assertWithinLimit } from './refusal';
 
 export type BlockDraft = Pick<BlockFields, 'kind'> & Partial<Omit<BlockFields, 'order'>>;
 
-export type ThreadContent = { blocks: BlockDraft[]; sheets: SheetDraft[] };
+export type ContentDraft = { blocks: BlockDraft[]; sheets: SheetDraft[] };
 
 /** Without a `title`, the thread is named after the file. */
-export type ThreadDraft = ThreadContent & { title?: string };
+export type ThreadDraft = ContentDraft & { title?: string };
 
 /** The encoding of one file, and its totals across all its threads. */
 export type ConversionContext = {

@@ -16,11 +16,11 @@ import {
   type BlockDraft,
   type Converter,
   createConversionContext,
-  type ThreadContent,
+  type ContentDraft,
 } from './conversion';
 import { ImportRefusal } from './refusal';
 
-export type ConvertedThread = ImportedThread & ThreadContent;
+export type ConvertedThread = ImportedThread & ContentDraft;
 export type ConvertedFile = { threads: ConvertedThread[]; warnings: ImportWarning[] };
 
 // Loaded on first use, since every function's cold start loads this bundle.

@@ -2,7 +2,7 @@ import { IMPORT_LIMITS } from '../../../src/domain/import/limits';
 import { serializeRuns, type TextRun } from '../../../src/domain/inlineContent';
 import { LIMITS } from '../../../src/domain/limits';
 import type { SheetDraft } from '../../../src/domain/spreadsheet';
-import type { BlockDraft, ConversionContext, ThreadContent } from './conversion';
+import type { BlockDraft, ConversionContext, ContentDraft } from './conversion';
 import { assertWithinLimit } from './refusal';
 import { splitText } from './splitText';
 
@@ -12,7 +12,7 @@ const MAXIMUM_RUN_LENGTH = 8_000;
 export type BlockStyle = Omit<BlockDraft, 'content' | 'sheetId'>;
 
 export type DocumentBuilder = {
-  content: ThreadContent;
+  content: ContentDraft;
   /** Text past the size limit of a block continues in paragraphs. */
   addText(style: BlockStyle, runs: readonly TextRun[]): void;
   addSheet(sheet: SheetDraft): void;
@@ -40,7 +40,7 @@ function serializeWithinLimit(runs: readonly TextRun[]): string[] {
 }
 
 export function createDocumentBuilder(context: ConversionContext): DocumentBuilder {
-  const content: ThreadContent = { blocks: [], sheets: [] };
+  const content: ContentDraft = { blocks: [], sheets: [] };
 
   function addBlock(block: BlockDraft): void {
     content.blocks.push(block);

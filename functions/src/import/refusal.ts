@@ -16,7 +16,7 @@ export function assertWithinLimit(cause: LimitCause, value: number, limit: numbe
   if (value > limit) throw new ImportRefusal({ cause, limit });
 }
 
-/** Runs a third-party parser. Whatever it throws is its verdict on the file. */
+/** Runs a third-party parser. Any other error than an `ImportRefusal` means a corrupt file. */
 export async function runParser<Result>(parse: () => Promise<Result>): Promise<Result> {
   try {
     return await parse();

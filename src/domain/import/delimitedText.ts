@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-// In order of preference: a comma also occurs in numbers and names, so it loses a tie.
+// In order of preference: a comma also occurs in numbers and names, so it ranks low.
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_LENGTH = 200_000;
@@ -11,7 +11,7 @@ const DECIMAL_COMMA_NUMBER = /^-?[\d.]+,\d+ ?[€%]?$/;
 export type DelimitedText = {
   rows: string[][];
   delimiter: string;
-  /** The row with a quote that is never closed, and that therefore swallowed the rest. */
+  /** The row with a quote that is never closed, whose field contains the rest of the text. */
   unclosedQuoteRowIndex: number | null;
   /** True if text follows the last of `rows`. */
   isTruncated: boolean;

@@ -42,7 +42,7 @@ function getRowHeight(lineCount: number): number {
 function drawRowLines(flow: PageFlow, row: CellLayout[], startIndex: number, count: number): void {
   const { pdf } = flow;
   const height = getRowHeight(count);
-  const top = flow.claimHeight(height);
+  const top = flow.allocateHeight(height);
   let left = PAGE_MARGIN;
   for (const { cell, width, lines } of row) {
     pdf.lineWidth(BORDER_WIDTH).rect(left, top, width, height);

@@ -34,7 +34,7 @@ export function drawParagraph(flow: PageFlow, runs: TextRun[], options: Paragrap
   const leadingLineCount = Math.min(lines.length, MIN_LINES_BEFORE_PAGE_BREAK);
   flow.ensureHeight(leadingLineCount * style.lineHeight + followingHeight);
   lines.forEach((line, lineIndex) => {
-    const top = flow.claimHeight(style.lineHeight);
+    const top = flow.allocateHeight(style.lineHeight);
     if (lineIndex === 0) options.drawMarker?.(top);
     drawLine(flow.pdf, line, { left, top, width, alignment, style, color });
   });

@@ -10,8 +10,8 @@ export interface PageFlow {
   addSpace(height: number): void;
   /** Starts a new page unless `height` fits on this one. Returns whether it did. */
   ensureHeight(height: number): boolean;
-  /** Claims `height`, on a new page if needed, and returns its top. */
-  claimHeight(height: number): number;
+  /** Allocates `height`, on a new page if needed, and returns its top. */
+  allocateHeight(height: number): number;
 }
 
 export function createPageFlow(pdf: PDFKit.PDFDocument, pageSize: PageSize): PageFlow {
@@ -34,14 +34,14 @@ export function createPageFlow(pdf: PDFKit.PDFDocument, pageSize: PageSize): Pag
     return true;
   }
 
-  function claimHeight(height: number): number {
+  function allocateHeight(height: number): number {
     ensureHeight(height);
-    const claimedTop = top + pendingSpace;
-    top = claimedTop + height;
+    const allocatedTop = top + pendingSpace;
+    top = allocatedTop + height;
     pendingSpace = 0;
-    return claimedTop;
+    return allocatedTop;
   }
 
   const contentWidth = getContentWidth(pageSize);
-  return { pdf, contentWidth, getRemainingHeight, addSpace, ensureHeight, claimHeight };
+  return { pdf, contentWidth, getRemainingHeight, addSpace, ensureHeight, allocateHeight };
 }

@@ -1,7 +1,7 @@
 import type { Font, Glyph, GlyphRun } from 'fontkit';
 import { getOrCreate } from '../../../../src/domain/maps';
 
-// Inter's contextual alternates only nudge punctuation. Without them it has no ligatures, so in text
+// Inter's contextual alternates only shift punctuation. Without them it has no ligatures, so in text
 // without combining marks a glyph's advance depends only on the next character.
 export const SHAPING_FEATURES = { calt: false };
 

@@ -39,7 +39,7 @@ export function createCellConverter(
   // The imported cells of a chunk share their format objects.
   const stylesByFormat = new Map<CellFormat, Partial<Style>>();
 
-  function findStyle(format: CellFormat, isMultiline: boolean): Partial<Style> {
+  function getStyle(format: CellFormat, isMultiline: boolean): Partial<Style> {
     const key = JSON.stringify([format, isMultiline]);
     return getOrCreate(stylesByKey, key, () => toExcelStyle(format, isMultiline));
   }
@@ -77,8 +77,8 @@ export function createCellConverter(
   return (position) => {
     const { raw, format, note } = model.getContent(position.sheetId, position);
     const style = raw.includes('\n')
-      ? findStyle(format, true)
-      : getOrCreate(stylesByFormat, format, () => findStyle(format, false));
+      ? getStyle(format, true)
+      : getOrCreate(stylesByFormat, format, () => getStyle(format, false));
     return { value: convertValue(position), style, note };
   };
 }

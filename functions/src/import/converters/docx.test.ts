@@ -89,16 +89,19 @@ it('names an embedded sheet after the caption above its table', async () => {
   });
 });
 
-it('reports comments and a header with text, but not a bare page number', async () => {
+it('reports comments and a header with text', async () => {
   const body = '<w:p><w:r><w:t>A</w:t><w:commentReference w:id="0"/></w:r></w:p>';
   const withHeader = createDocx(body, { header1: createParagraph('Confidential') });
-  const withPageNumber = createDocx(createParagraph('A'), { footer1: createParagraph('1') });
 
   expect((await convertThread('a.docx', withHeader)).warnings).toEqual([
     'Left out: 1 comment',
     'Left out: Page headers and footers',
   ]);
-  expect((await convertThread('a.docx', withPageNumber)).warnings).toEqual([]);
+});
+
+it('does not report a footer with only a page number', async () => {
+  const docx = createDocx(createParagraph('A'), { footer1: createParagraph('1') });
+  expect((await convertThread('a.docx', docx)).warnings).toEqual([]);
 });
 
 describe('colour warnings', () => {

@@ -16,7 +16,7 @@ const REMOVAL_TAG = /^w:(?:del|moveFrom)$/;
  * or a text box, or joined to the next one by a tracked change.
  */
 export function checkParagraphCount(documentXml: string): void {
-  // Counting start tags is much faster than parsing, and clears nearly every document.
+  // Counting start tags is much faster than parsing, and suffices for nearly every document.
   if ((documentXml.match(PARAGRAPH_START_TAG)?.length ?? 0) <= LIMITS.blockCount) return;
 
   const openTags: string[] = [];

@@ -2,6 +2,8 @@ import type { Element } from 'domhandler';
 import { getElementsByTagName } from 'domutils';
 
 import { parseMarkup } from '../html/parseMarkup';
+import type { OfficeParts } from '../officeArchive';
+import { BODY_PATH } from './partPaths';
 
 // Word keeps the state of a checklist item as the bullet of its numbering level, which mammoth
 // does not report.
@@ -23,7 +25,7 @@ function listLevelBullets(definition: Element): [string | undefined, string | un
   ]);
 }
 
-export function readBullets(numberingXml: string): BulletLookup {
+function readBullets(numberingXml: string): BulletLookup {
   const numbering = parseMarkup(numberingXml, { xmlMode: true });
   const bulletsByDefinitionId = new Map(
     getElementsByTagName('w:abstractNum', numbering).map((definition) => [
@@ -40,8 +42,7 @@ export function readBullets(numberingXml: string): BulletLookup {
   return (id, level = '0') => bulletsById.get(id)?.get(level);
 }
 
-/** Copies each checkbox bullet to the start of its paragraph, and unlists those with no bullet. */
-export function inlineChecklistBullets(documentXml: string, getBullet: BulletLookup): string {
+function inlineBodyBullets(documentXml: string, getBullet: BulletLookup): string {
   return documentXml.replace(NUMBERING_PROPERTIES, (match, numbering: string, rest: string) => {
     const id = /<w:numId w:val="(\d+)"/.exec(numbering)?.[1];
     const level = /<w:ilvl w:val="(\d+)"/.exec(numbering)?.[1];
@@ -51,4 +52,15 @@ export function inlineChecklistBullets(documentXml: string, getBullet: BulletLoo
       ? `${match}<w:r><w:t>${bullet}</w:t></w:r>`
       : match;
   });
+}
+
+/** Copies each checkbox bullet to the start of its paragraph, and unlists those with no bullet. */
+export function inlineChecklistBullets(parts: OfficeParts): void {
+  const numberingXml = parts.get('word/numbering.xml')?.toString();
+  if (numberingXml === undefined) return;
+  const getBullet = readBullets(numberingXml);
+  for (const [path, part] of parts) {
+    if (!BODY_PATH.test(path)) continue;
+    parts.set(path, Buffer.from(inlineBodyBullets(part.toString(), getBullet)));
+  }
 }

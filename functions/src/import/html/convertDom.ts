@@ -2,7 +2,7 @@ import type { Document, Element } from 'domhandler';
 
 import { sheetNameSchema } from '../../../../src/domain/fields';
 import { createId } from '../../../../src/domain/ids';
-import type { ConversionContext, ThreadContent } from '../conversion';
+import type { ConversionContext, ContentDraft } from '../conversion';
 import { createDocumentBuilder } from '../documentBuilder';
 import { readBlocks } from './readBlocks';
 import { joinBlockTexts, readTable } from './readTable';
@@ -14,7 +14,7 @@ export function convertDom(
   document: Document,
   context: ConversionContext,
   { isWhitespaceSignificant = false } = {},
-): ThreadContent {
+): ContentDraft {
   const options = { resolveStyle: createStyleResolver(document), isWhitespaceSignificant, context };
   const builder = createDocumentBuilder(context);
 

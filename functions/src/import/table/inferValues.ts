@@ -11,7 +11,7 @@ const MAXIMUM_VALUE_LENGTH = 40;
 
 type Convention = DecimalSeparator | DateOrder;
 
-const RIVAL_CONVENTIONS: Record<Convention, Convention> = {
+const OPPOSITE_CONVENTIONS: Record<Convention, Convention> = {
   '.': ',',
   ',': '.',
   dayFirst: 'monthFirst',
@@ -84,7 +84,7 @@ function chooseReading(readings: Reading[], evidenceScopes: Evidence[]): Reading
   const evidence = evidenceScopes.find((scope) => readings.some((reading) => isIn(scope, reading)));
   return readings.find(
     ({ convention }) =>
-      convention && evidence?.has(convention) && !evidence.has(RIVAL_CONVENTIONS[convention]),
+      convention && evidence?.has(convention) && !evidence.has(OPPOSITE_CONVENTIONS[convention]),
   );
 }
 
@@ -113,9 +113,9 @@ export function inferValues(
     if (PLAIN_INTEGER.test(text)) return { input: Number(text) };
     const textCell = { input: `'${untrimmedText}` };
     const readings = listReadings(text);
-    const [reading, rivalReading] = readings;
-    if (rivalReading) undecidedCells.push({ cell: textCell, readings, columnIndex });
-    if (!reading || rivalReading) return textCell;
+    const [reading, alternativeReading] = readings;
+    if (alternativeReading) undecidedCells.push({ cell: textCell, readings, columnIndex });
+    if (!reading || alternativeReading) return textCell;
 
     if (reading.convention) {
       tableEvidence.add(reading.convention);

@@ -83,16 +83,16 @@ function resolveTableReference(
     containsFormula(table) &&
     location.rowIndex === table.range.bottom;
   const isRowAbsolute = !sections.includes('this row') && !isTotal;
-  const cornerPickers =
+  const boundSelectors =
     rowIndexes.length === 1 && columnIndexes.length === 1 ? [Math.min] : [Math.min, Math.max];
   return formatReference({
     sheet: table.sheet === location.sheetName ? null : table.sheet,
-    rows: cornerPickers.map((pick) => ({
-      id: getDefaultLineId('rows', pick(...rowIndexes)),
+    rows: boundSelectors.map((selectBound) => ({
+      id: getDefaultLineId('rows', selectBound(...rowIndexes)),
       isAbsolute: isRowAbsolute,
     })),
-    columns: cornerPickers.map((pick) => ({
-      id: getDefaultLineId('columns', pick(...columnIndexes)),
+    columns: boundSelectors.map((selectBound) => ({
+      id: getDefaultLineId('columns', selectBound(...columnIndexes)),
       isAbsolute: true,
     })),
   });
