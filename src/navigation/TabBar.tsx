@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, Icon, IconButton, Pressable, Text, type IconName } from '../components/common';
+import { useColumnCount } from '../hooks/useColumnCount';
 import { defineStyles, radii, shadows, useStyles } from '../styles/theme';
+import { describeUnreadCount } from '../utils/describeUnreadCount';
 import type { TabParamList } from './routes';
 
 export type TabName = keyof TabParamList;
@@ -27,8 +29,9 @@ interface TabBarProps {
 }
 
 export function TabBar({ selectedTab, badgeCount, onSelect, onNew }: TabBarProps): ReactElement {
-  const { t } = useTranslation(['inbox', 'common']);
+  const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);
+  const isInSidebar = useColumnCount() > 1;
   const { bottom, left, right } = useSafeAreaInsets();
 
   function renderTab(tab: TabName): ReactElement {
@@ -40,9 +43,9 @@ export function TabBar({ selectedTab, badgeCount, onSelect, onNew }: TabBarProps
         role="tab"
         aria-selected={isSelected}
         aria-label={t(`tabs.${tab}`)}
-        accessibilityValue={count > 0 ? { text: t('common:unreadCount', { count }) } : undefined}
+        accessibilityValue={describeUnreadCount(count)}
         onPress={() => onSelect(tab)}
-        style={styles.tab}
+        style={[styles.tab, isInSidebar && styles.sidebarTab]}
       >
         <Icon
           name={tabIcons[tab][isSelected ? 'selected' : 'unselected']}
@@ -103,8 +106,16 @@ const createStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.card,
     outlineOffset: -2,
   },
+  // The height of the composer beside it.
+  sidebarTab: { minHeight: 64 },
   label: { fontSize: 11 },
-  badge: { position: 'absolute', top: 2, left: '50%', marginLeft: 4 },
+  badge: {
+    position: 'absolute',
+    top: 2,
+    left: '50%',
+    marginLeft: 4,
+    boxShadow: `0 0 0 2px ${colors.surface}`,
+  },
   center: { flex: 1, alignItems: 'center' },
   newButton: {
     width: NEW_BUTTON_SIZE,

@@ -30,7 +30,9 @@ import { SearchResults } from './inbox/SearchResults';
 import { ThreadMenu } from './thread/ThreadMenu';
 import { UnsavedWorkBanners } from './thread/UnsavedWorkBanners';
 
-const SHORT_WINDOW_HEIGHT = 480;
+// Below these window heights the title is hidden: always, and during a search, for the keyboard.
+const LANDSCAPE_PHONE_HEIGHT = 480;
+const SMALL_PHONE_HEIGHT = 700;
 
 interface InboxScreenProps {
   /** The thread that is open beside the Inbox, on a wide screen. */
@@ -50,11 +52,14 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const search = useSearch(query, items, isSearchFocused);
   const now = useNow();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
   const isSidebar = useColumnCount() > 1;
+  const hasQuery = query.trim() !== '';
+  const isLandscapePhone = height < LANDSCAPE_PHONE_HEIGHT;
+  const isTitleHidden = isLandscapePhone || (hasQuery && !isSidebar && height < SMALL_PHONE_HEIGHT);
 
   function renderContent(): ReactElement {
-    if (query.trim() !== '') {
+    if (hasQuery) {
       const isIncomplete = !isLoaded || items.some(({ lastEvent }) => lastEvent === null);
       return <SearchResults search={search} isIncomplete={isIncomplete} onOpen={openItem} />;
     }
@@ -107,7 +112,7 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
           title={t('title')}
           subtitle={subtitle}
           actions={profileButton}
-          isTitleHidden={isShort}
+          isTitleHidden={isTitleHidden}
         >
           <SearchField
             placeholder={t('search.placeholder')}
@@ -116,7 +121,11 @@ export function InboxScreen({ selectedThreadId = null }: InboxScreenProps): Reac
             onFocus={() => setIsSearchFocused(true)}
             onBlur={() => setIsSearchFocused(false)}
           />
-          <TypeFilter value={filter} isWrapped={isSidebar && !isShort} onChange={setFilter} />
+          <TypeFilter
+            value={filter}
+            isWrapped={isSidebar && !isLandscapePhone}
+            onChange={setFilter}
+          />
         </TabHeader>
       }
     >

@@ -17,7 +17,8 @@ import { InvitationList } from '../components/members/InvitationList';
 import { hasPermission } from '../domain/permissions';
 import { useInvitations } from '../hooks/members/useInvitations';
 import { useMemberActions } from '../hooks/members/useMemberActions';
-import { useIsOnline, useLoadState, useMembers } from '../hooks/sync';
+import { useLoadState, useMembers } from '../hooks/sync';
+import { useIsOfflineSustained } from '../hooks/useIsOfflineSustained';
 import type { RootScreenProps } from '../navigation/routes';
 import { spacing } from '../styles/theme';
 import type { InboxItem } from '../sync/types';
@@ -39,7 +40,7 @@ function ThreadMembers({ item }: { item: InboxItem }): ReactElement {
   const { thread, membership } = item;
   const { t } = useTranslation('members');
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const isOffline = useIsOfflineSustained();
   const canManage = hasPermission(membership, 'manage');
   const members = useMembers(thread.id);
   const loadState = useLoadState(thread.id);
@@ -51,7 +52,7 @@ function ThreadMembers({ item }: { item: InboxItem }): ReactElement {
 
   return (
     <Screen header={<Header title={title} subtitle={thread.title} />}>
-      {!isOnline && <OfflineBanner message={t('offline')} />}
+      {isOffline && <OfflineBanner message={t('offline')} />}
       <ScreenScrollView contentStyle={!canManage && styles.listOnly}>
         {canManage && (
           <AddMemberForm
@@ -62,9 +63,14 @@ function ThreadMembers({ item }: { item: InboxItem }): ReactElement {
         )}
         {loadState === 'loading' && <Skeleton count={3} style={styles.skeleton} />}
         {loadState === 'unavailable' && (
-          <Text color="onSurfaceVariant" isCentered style={styles.unavailable}>
-            {t('unavailable')}
-          </Text>
+          <RowGroup label={t('members')} count={thread.memberIds.length}>
+            <Row
+              icon="cloud-off-outline"
+              tone="warning"
+              title={t('unavailable.title')}
+              subtitle={t('unavailable.message')}
+            />
+          </RowGroup>
         )}
         {loadState === 'ready' && (
           <MemberList
@@ -113,7 +119,6 @@ function ThreadMembers({ item }: { item: InboxItem }): ReactElement {
 const styles = StyleSheet.create({
   listOnly: { paddingTop: 0 },
   skeleton: { paddingHorizontal: 0, paddingBottom: 0 },
-  unavailable: { paddingVertical: spacing.xl },
   hint: { marginTop: spacing.sm },
   leave: { marginTop: 20 },
 });

@@ -105,7 +105,7 @@ export function NewChatScreen(): ReactElement {
           onAdd={selectPerson}
         />
       </ScreenScrollView>
-      <BottomBar style={centeredColumn}>
+      <BottomBar style={styles.footer}>
         {chat.error !== null && <FieldError message={chat.error} />}
         <Button
           label={t(isPartlyCreated ? 'common:retry' : 'newChat.create')}
@@ -130,4 +130,7 @@ export function NewChatScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: spacing.gutter } });
+const styles = StyleSheet.create({
+  form: { gap: spacing.gutter },
+  footer: { ...centeredColumn, paddingHorizontal: spacing.gutter },
+});

@@ -15,7 +15,8 @@ import {
   useStyles,
 } from '../../styles/theme';
 import { describeMember } from '../../utils/describeMember';
-import { Badge, Pressable, SheetHandle, Text, ThreadTypeTile } from '../common';
+import { describeUnreadCount } from '../../utils/describeUnreadCount';
+import { Badge, Pressable, SheetHandle, Subtitle, Text, ThreadTypeTile } from '../common';
 import { MemberAvatar } from '../members/MemberAvatar';
 
 const AVATAR_SIZE = 34;
@@ -52,9 +53,7 @@ export function ChatPreviewBar({
       <View collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <Pressable
           aria-label={t('openChat')}
-          accessibilityValue={
-            unreadCount > 0 ? { text: t('common:unreadCount', { count: unreadCount }) } : undefined
-          }
+          accessibilityValue={describeUnreadCount(unreadCount)}
           accessibilityHint={preview}
           onPress={onOpen}
           style={styles.button}
@@ -74,14 +73,7 @@ export function ChatPreviewBar({
               >
                 {t('title')}
               </Text>
-              <Text
-                variant="secondary"
-                color="onSurfaceVariant"
-                numberOfLines={1}
-                maxFontSizeMultiplier={fontScaleLimits.chrome}
-              >
-                {preview}
-              </Text>
+              <Subtitle>{preview}</Subtitle>
             </View>
             <Badge count={unreadCount} />
           </View>

@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useNow } from '../../hooks/useNow';
 import { defineStyles, spacing, useStyles } from '../../styles/theme';
 import { formatDay } from '../../utils/formatDate';
 import { Pill, Text } from '../common';
 
 export function DaySeparator({ time }: { time: number }): ReactElement {
   const styles = useStyles(createStyles);
-  return <Pill label={formatDay(time)} style={styles.day} />;
+  const now = useNow();
+  return <Pill label={formatDay(time, now)} style={styles.day} />;
 }
 
 export function UnreadDivider(): ReactElement {

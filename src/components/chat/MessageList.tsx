@@ -7,18 +7,17 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { MessageRow } from '../../domain/chat/messageRows';
 import { getDistanceFromEnd, useStayAtEnd } from '../../hooks/chat/useStayAtEnd';
 import type { OlderEntitiesState } from '../../hooks/useOlderEntities';
 import { useTargetHighlight } from '../../hooks/useTargetHighlight';
-import { defineStyles, shadows, spacing, useStyles } from '../../styles/theme';
-import { Badge, IconButton } from '../common';
-import { OlderMessagesStatus } from './OlderMessagesStatus';
+import { spacing } from '../../styles/theme';
+import { JumpToLatestButton } from './JumpToLatestButton';
 import type { MessageContext } from './MessageBody';
 import { MessageItem } from './MessageItem';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
 
 const ROWS_ABOVE_TARGET = 2;
 const JUMP_BUTTON_DISTANCE = 240;
@@ -54,8 +53,6 @@ export function MessageList({
   onLoadOlder,
   onLastVisibleChange,
 }: MessageListProps): ReactElement {
-  const { t } = useTranslation('chat');
-  const styles = useStyles(createStyles);
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const targetIndex = rows.findIndex((row) => row.message.id === targetMessageId);
@@ -106,37 +103,12 @@ export function MessageList({
         onScroll={reportPosition}
         onCommitLayoutEffect={reportPosition}
       />
-      {isFarFromEnd && (
-        <View testID="jump-to-latest" style={styles.jump}>
-          <Badge count={unreadCount} style={styles.jumpBadge} />
-          <IconButton
-            icon="chevron-down"
-            label={t('jumpToLatest')}
-            onPress={scrollToLatest}
-            style={styles.jumpButton}
-          />
-        </View>
-      )}
+      {isFarFromEnd && <JumpToLatestButton unreadCount={unreadCount} onPress={scrollToLatest} />}
     </View>
   );
 }
 
-const createStyles = defineStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingBottom: spacing.sm },
-  jump: {
-    position: 'absolute',
-    right: spacing.md,
-    bottom: spacing.md,
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  // The ring sets the badge off from the user's own bubbles, which have its colour.
-  jumpBadge: { boxShadow: `0 0 0 2px ${colors.surface}` },
-  jumpButton: {
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
-  },
-}));
+});

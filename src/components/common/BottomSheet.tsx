@@ -14,7 +14,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import {
   defineStyles,
-  fontScaleLimits,
   radii,
   spacing,
   TRANSITION_DURATION_MS,
@@ -23,6 +22,7 @@ import {
 import { CloseButton } from './CloseButton';
 import { Overlay } from './Overlay';
 import { SheetHandle } from './SheetHandle';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 100;
@@ -103,16 +103,7 @@ export function BottomSheet({
                 <Text role="heading" variant="title" numberOfLines={2}>
                   {title}
                 </Text>
-                {subtitle !== undefined && (
-                  <Text
-                    variant="secondary"
-                    color="onSurfaceVariant"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={fontScaleLimits.chrome}
-                  >
-                    {subtitle}
-                  </Text>
-                )}
+                {subtitle !== undefined && <Subtitle numberOfLines={2}>{subtitle}</Subtitle>}
               </View>
               {actions}
               <CloseButton label={t('close')} onPress={dismiss} />

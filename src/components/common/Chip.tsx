@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
-    paddingHorizontal: 13,
+    paddingHorizontal: spacing.md,
     paddingVertical: 7,
     borderRadius: radii.round,
   },

@@ -2,17 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  defineStyles,
-  fontScaleLimits,
-  radii,
-  sizes,
-  spacing,
-  useStyles,
-} from '../../styles/theme';
+import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 
 interface HeaderProps {
@@ -47,15 +41,9 @@ export function Header({
       {subtitle !== undefined && (
         <View style={styles.subtitleRow}>
           {subtitleIcon && <Icon isInline name={subtitleIcon} size={14} color="onSurfaceVariant" />}
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            numberOfLines={1}
-            maxFontSizeMultiplier={fontScaleLimits.chrome}
-            style={styles.subtitle}
-          >
+          <Subtitle variant="caption" style={styles.subtitle}>
             {subtitle}
-          </Text>
+          </Subtitle>
         </View>
       )}
     </>

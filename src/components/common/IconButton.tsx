@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, useAppTheme, type ColorName } from '../../styles/theme';
+import { describeUnreadCount } from '../../utils/describeUnreadCount';
 import { Badge } from './Badge';
 import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
@@ -31,15 +31,11 @@ export function IconButton({
   isDisabled,
   style,
 }: IconButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
     <Pressable
       aria-label={label}
-      // A button is one element to a screen reader, which skips the badge's own label.
-      accessibilityValue={
-        badgeCount > 0 ? { text: t('unreadCount', { count: badgeCount }) } : undefined
-      }
+      accessibilityValue={describeUnreadCount(badgeCount)}
       disabled={isDisabled}
       onPress={onPress}
       style={[

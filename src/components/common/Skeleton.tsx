@@ -14,8 +14,8 @@ const PULSE_DURATION_MS = 800;
 const LINE_WIDTHS = ['62%', '88%', '74%', '94%', '48%'] as const;
 
 interface SkeletonProps {
-  /** `rows` resembles a list of cards, and `text` a page of paragraphs. */
-  variant?: 'rows' | 'text';
+  /** `rows` resembles a list of cards, `text` a page of paragraphs and `messages` a chat. */
+  variant?: 'rows' | 'text' | 'messages';
   count?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -36,12 +36,20 @@ export function Skeleton({ variant = 'rows', count = 5, style }: SkeletonProps):
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.list, style, pulseStyle]}
+      style={[styles.list, variant === 'messages' && styles.messageList, style, pulseStyle]}
     >
       {Array.from({ length: count }, (_, index) => {
         const width = LINE_WIDTHS[index % LINE_WIDTHS.length];
-        if (variant === 'text')
+        if (variant === 'text') {
           return <View key={index} style={[styles.line, styles.textLine, { width }]} />;
+        }
+        if (variant === 'messages') {
+          return (
+            <View key={index} style={[styles.message, index % 3 === 2 && styles.ownMessage]}>
+              <View style={[styles.bubble, { width }]} />
+            </View>
+          );
+        }
         return (
           <Card key={index} style={styles.row}>
             <View style={styles.tile} />
@@ -68,5 +76,9 @@ const createStyles = defineStyles(({ colors }) => ({
   lines: { flex: 1, gap: 10 },
   line: { height: 11, borderRadius: radii.round, backgroundColor: colors.outlineVariant },
   titleLine: { width: '42%' },
+  messageList: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  message: { width: '70%' },
+  ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  bubble: { height: 39, borderRadius: radii.bubble, backgroundColor: colors.outlineVariant },
   textLine: { height: 14, marginVertical: spacing.xs },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { defineStyles, fontScaleLimits, spacing, useStyles } from '../../styles/theme';
+import { defineStyles, spacing, useStyles } from '../../styles/theme';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 
 interface TabHeaderProps {
@@ -29,16 +30,7 @@ export function TabHeader({
           <Text role="heading" variant="screenTitle" numberOfLines={1}>
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <Text
-              variant="secondary"
-              color="onSurfaceVariant"
-              numberOfLines={1}
-              maxFontSizeMultiplier={fontScaleLimits.chrome}
-            >
-              {subtitle}
-            </Text>
-          )}
+          {subtitle !== undefined && <Subtitle>{subtitle}</Subtitle>}
         </View>
         {actions}
       </View>

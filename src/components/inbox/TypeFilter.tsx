@@ -6,6 +6,8 @@ import { THREAD_TYPES } from '../../domain/entities';
 import { spacing } from '../../styles/theme';
 import { Chip } from '../common';
 
+// Small enough that the last chip shows at the edge of a 390-point screen.
+const CHIP_GAP = 6;
 const FILTERS: readonly InboxFilter[] = ['all', ...THREAD_TYPES];
 
 interface TypeFilterProps {
@@ -43,6 +45,11 @@ export function TypeFilter({ value, isWrapped, onChange }: TypeFilterProps): Rea
 const styles = StyleSheet.create({
   // The chips scroll to the screen's edges, and their touch targets overlap the header's padding.
   scroller: { marginHorizontal: -spacing.gutter, marginVertical: -spacing.xs },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  wrapped: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: CHIP_GAP,
+    marginVertical: -spacing.xs,
+  },
+  chips: { gap: CHIP_GAP, paddingHorizontal: spacing.gutter },
 });

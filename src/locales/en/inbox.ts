@@ -24,7 +24,7 @@ export default {
     chat: 'No group chats yet',
   },
   unavailable: {
-    title: 'Your Inbox isn’t on this device yet',
+    title: 'Your Inbox isn’t on this device\u00a0yet',
     message: 'It loads as soon as you’re back online. You can still start something new.',
   },
   noSelection: {

@@ -31,7 +31,10 @@ export default {
     chat: 'chat',
   },
   offline: 'Offline. Changing members needs a connection.',
-  unavailable: 'The members appear as soon as you’re back online.',
+  unavailable: {
+    title: 'Not on this device yet',
+    message: 'The members appear as soon as you’re back online.',
+  },
   onlyOwner: 'Only the owner can add people or change roles.',
   withdraw: 'Withdraw the invitation to {{email}}',
   remove: 'Remove from this {{threadNoun}}',

@@ -27,7 +27,7 @@ export function ChatPanel({ threadId, targetMessageId }: ChatPanelProps): ReactE
   const item = useThread(threadId);
   const loadState = useLoadState(threadId);
   if (loadState === 'unavailable') return <ThreadOfflineState />;
-  if (!item || loadState === 'loading') return <Skeleton variant="text" />;
+  if (!item || loadState === 'loading') return <Skeleton variant="messages" />;
   return <Conversation item={item} targetMessageId={targetMessageId} />;
 }
 

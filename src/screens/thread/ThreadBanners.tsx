@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, OfflineBanner } from '../../components/common';
+import { useLoadState } from '../../hooks/sync';
 import { useConflictNotice } from '../../hooks/thread/useConflictNotice';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useIsOfflineSustained } from '../../hooks/useIsOfflineSustained';
@@ -14,8 +15,9 @@ export function ThreadBanners({ item: { thread, membership } }: { item: InboxIte
   const isOffline = useIsOfflineSustained();
   const { hasConflict, dismissConflicts } = useConflictNotice(membership);
   const [acknowledgedRole, setAcknowledgedRole] = useState(membership.role);
-  // The Inbox has its own offline banner.
   const isInboxVisible = useColumnCount() > 1;
+  const isUnavailable = useLoadState(thread.id) === 'unavailable';
+  const isOfflineShownElsewhere = isInboxVisible || isUnavailable;
 
   function reviewConflicts(): void {
     dismissConflicts();
@@ -24,7 +26,7 @@ export function ThreadBanners({ item: { thread, membership } }: { item: InboxIte
 
   return (
     <>
-      {isOffline && !isInboxVisible && (
+      {isOffline && !isOfflineShownElsewhere && (
         <OfflineBanner message={thread.type === 'chat' ? t('banners.offlineChat') : undefined} />
       )}
       {hasConflict && (

@@ -11,8 +11,9 @@ import { ThreadActionDialog } from './ThreadActionDialog';
 import { getMembersLink, HISTORY_LINK } from './threadScreenLinks';
 import { ThreadMenu } from './ThreadMenu';
 
-// The menu repeats these buttons, so below these widths they give their space to the title.
-const MIN_WIDTHS = { share: 260, history: 360 } as const;
+// The menu repeats Share and History, so on a narrow screen they give their space to the title.
+const TWO_ACTIONS_MIN_WIDTH = 360;
+const ONE_ACTION_MIN_WIDTH = 260;
 
 type HeaderAction = 'share' | 'history' | 'chat' | ReactElement | false;
 
@@ -69,7 +70,8 @@ export function ThreadHeader({
         )
       );
     }
-    if (scaledWidth < MIN_WIDTHS[action]) return null;
+    const isSecondary = action === 'history' || actions.includes('chat');
+    if (scaledWidth < (isSecondary ? TWO_ACTIONS_MIN_WIDTH : ONE_ACTION_MIN_WIDTH)) return null;
     const { icon, name, route } = action === 'history' ? HISTORY_LINK : getMembersLink(item);
     return (
       <IconButton
