@@ -96,6 +96,11 @@ describe('keyboards', () => {
     expect(screen.getByText('ROUND takes no more values.')).toBeOnTheScreen();
   });
 
+  it('shows the signature of a function that was given too few values', async () => {
+    await openSheet({ A1: '=ROUND(1)' });
+    expect(screen.getByText(/Use ROUND\(number, digits\)/)).toBeOnTheScreen();
+  });
+
   it('extends the selection to the edge of the data and sums it', async () => {
     await openSheet({ A1: '1', A2: '2', A3: '6' });
     await pressButtons('Show keyboard', 'Move', 'Extend selection', 'Jump to the bottom edge');

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { EmptyState, IconButton } from '../components/common';
+import { GridSkeleton } from '../components/spreadsheet/grid/GridSkeleton';
 import type { HistoryDirection } from '../hooks/spreadsheet/useSheetOperations';
 import { useSpreadsheet } from '../hooks/spreadsheet/useSpreadsheet';
 import type { ThreadContentProps } from '../navigation/routes';
@@ -24,6 +26,7 @@ export function SpreadsheetScreen({
   embeddedSheetId,
 }: SpreadsheetScreenProps): ReactElement {
   const { t } = useTranslation('spreadsheet');
+  const navigation = useNavigation();
   const spreadsheet = useSpreadsheet(threadId, embeddedSheetId, target);
   const { canEdit, editor, operations, revertStep, runAction, setOverlay, tabs } = spreadsheet;
   const sheet = editor.state.layout.getSheet(embeddedSheetId ?? editor.state.sheetId);
@@ -56,8 +59,13 @@ export function SpreadsheetScreen({
     <ThreadLayout
       threadId={threadId}
       background="surface"
+      skeleton={<GridSkeleton />}
       title={isEmbedded ? sheet?.name : undefined}
-      actions={[...(canEdit ? historyButtons : []), isWide && !isEmbedded && 'share', 'chat']}
+      actions={[
+        ...(canEdit && sheet ? historyButtons : []),
+        isWide && !isEmbedded && 'share',
+        'chat',
+      ]}
       menuActions={
         sheet && [
           { icon: 'magnify', label: t('actions.find'), onPress: () => runAction('find') },
@@ -71,17 +79,22 @@ export function SpreadsheetScreen({
         ]
       }
     >
-      {sheet ? (
-        <WorkbookView spreadsheet={spreadsheet} />
-      ) : (
+      {sheet && <WorkbookView spreadsheet={spreadsheet} />}
+      {!sheet && isEmbedded && (
         <EmptyState
           icon="table-off"
-          title={t(isEmbedded ? 'empty.removedTitle' : 'empty.title')}
-          message={t(isEmbedded ? 'empty.removedMessage' : 'empty.message')}
+          title={t('empty.removedTitle')}
+          message={t('empty.removedMessage')}
+          action={{ label: t('empty.backToDocument'), onPress: () => navigation.goBack() }}
+        />
+      )}
+      {!sheet && !isEmbedded && (
+        <EmptyState
+          icon="table-off"
+          title={t('empty.title')}
+          message={t('empty.message')}
           action={
-            canEdit && !isEmbedded
-              ? { label: t('tabs.add'), icon: 'plus', onPress: tabs.addSheet }
-              : undefined
+            canEdit ? { label: t('tabs.add'), icon: 'plus', onPress: tabs.addSheet } : undefined
           }
         />
       )}

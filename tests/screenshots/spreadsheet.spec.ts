@@ -18,8 +18,10 @@ import {
   dragByTouch,
   expect,
   goOffline,
+  loadApp,
   longPress,
   shareThread,
+  stallRequests,
   submitOperations,
   TABLET,
   test,
@@ -206,4 +208,63 @@ test('spreadsheet that is offline', async ({ openApp }) => {
   await tapButtons(page, 'Show keyboard', '5', 'Enter');
   await waitForOfflineBanner(page);
   await captureScreen(page, 'spreadsheet-offline');
+});
+
+test('spreadsheet whose cells have not arrived', async ({ openApp }) => {
+  const { alex } = await createTripBudget();
+  const page = await openApp(null);
+  // The Inbox arrives, but the request that precedes a thread's fetch is not answered.
+  await stallRequests(page, /applyOperations/);
+  await loadApp(page, alex);
+  const row = page.getByRole('button', { name: /^Lisbon trip budget, / });
+  await row.waitFor();
+  await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
+
+  await row.tap();
+  await captureScreen(page, 'spreadsheet-loading');
+  await goOffline(page);
+  await page
+    .getByText(/on this device yet/)
+    .last()
+    .waitFor();
+  await captureScreen(page, 'spreadsheet-not-cached');
+});
+
+test('spreadsheet with long content, and one without sheets', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const names = ['Guest list and seating for the reception', 'Suppliers', 'Payments due', 'Gifts'];
+  const note = 'Ask about the vegetarian menu and a high chair before the end of May. '.repeat(6);
+  const threadId = await createThread(alex, 'spreadsheet', 'Wedding', [
+    ...names.map((name, order): Operation => ({
+      type: 'saveSheet',
+      id: `sheet${order}`,
+      fields: { name, order },
+    })),
+    {
+      type: 'saveCell',
+      id: 'sheet0-A1',
+      fields: { raw: 'The Rivera-Fitzgerald family from Porto', note },
+    },
+    { type: 'saveCell', id: 'sheet0-B1', fields: { raw: '4' } },
+  ]);
+  const page = await openApp(alex, { threadId });
+  await getCell(page, 'A1').waitFor();
+  await captureScreen(page, 'spreadsheet-long-content');
+  await longPress(getCell(page, 'A1'));
+  await captureScreen(page, 'spreadsheet-long-note');
+  await tapButtons(page, 'Close');
+
+  await page.getByRole('tab', { name: names[0] }).tap();
+  await tapButtons(page, 'Rename sheet');
+  await page.getByRole('textbox', { name: 'Sheet name' }).fill('Gifts');
+  await tapButtons(page, 'Save');
+  await captureScreen(page, 'spreadsheet-rename-error');
+
+  await submitOperations(
+    alex,
+    threadId,
+    names.map((_, order) => ({ type: 'deleteEntity', collection: 'sheets', id: `sheet${order}` })),
+  );
+  await page.getByText('No sheets here').waitFor();
+  await captureScreen(page, 'spreadsheet-no-sheets');
 });

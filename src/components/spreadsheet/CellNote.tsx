@@ -20,33 +20,33 @@ export function CellNote({ note, onChange }: CellNoteProps): ReactElement {
     <>
       {note !== '' && (
         <View style={styles.card}>
-          <View style={styles.content}>
-            <View style={styles.heading}>
-              <Icon isInline name="note-text-outline" size={15} color="document" />
-              <Text variant="sectionLabel" color="document">
-                {t('note.label')}
-              </Text>
-            </View>
-            <Text selectable>{note}</Text>
+          <View style={styles.heading}>
+            <Icon isInline name="note-text-outline" size={15} color="document" />
+            <Text variant="sectionLabel" color="document" style={styles.label}>
+              {t('note.label')}
+            </Text>
+            {onChange && (
+              <>
+                <IconButton
+                  icon="pencil-outline"
+                  iconSize={20}
+                  color="document"
+                  label={t('note.edit')}
+                  onPress={() => setIsEditing(true)}
+                />
+                <IconButton
+                  icon="trash-can-outline"
+                  iconSize={20}
+                  color="document"
+                  label={t('note.remove')}
+                  onPress={() => onChange('')}
+                />
+              </>
+            )}
           </View>
-          {onChange && (
-            <>
-              <IconButton
-                icon="pencil-outline"
-                iconSize={20}
-                color="document"
-                label={t('note.edit')}
-                onPress={() => setIsEditing(true)}
-              />
-              <IconButton
-                icon="trash-can-outline"
-                iconSize={20}
-                color="document"
-                label={t('note.remove')}
-                onPress={() => onChange('')}
-              />
-            </>
-          )}
+          <Text selectable style={styles.text}>
+            {note}
+          </Text>
         </View>
       )}
       {note === '' && onChange && (
@@ -81,11 +81,11 @@ export function CellNote({ note, onChange }: CellNoteProps): ReactElement {
 
 const createStyles = defineStyles(({ colors }) => ({
   card: {
-    flexDirection: 'row',
     borderRadius: radii.card,
     backgroundColor: colors.documentContainer,
   },
-  content: { flex: 1, gap: spacing.xs, padding: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  heading: { flexDirection: 'row', alignItems: 'center', minHeight: 36, paddingLeft: spacing.md },
+  label: { flex: 1, marginLeft: 6 },
+  text: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   input: { minHeight: 84, maxHeight: 140, textAlignVertical: 'top' },
 }));

@@ -81,7 +81,7 @@ export function FormatPanel({
         style={styles.scroller}
         contentContainerStyle={styles.content}
       >
-        <HorizontalScrollView contentContainerStyle={styles.chips}>
+        <HorizontalScrollView style={styles.scroller} contentContainerStyle={styles.chips}>
           {NUMBER_FORMAT_KINDS.flatMap((kind) => [
             <Chip
               key={kind}
@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
   // The padding is inside the scroll view, which would clip the touch targets that extend into it.
   scroller: { marginHorizontal: -spacing.sm },
   content: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.sm },
-  chips: { gap: KEY_GAP, paddingRight: spacing.sm },
+  chips: { gap: KEY_GAP, paddingHorizontal: spacing.sm },
   styleKeys: { height: 52, marginTop: -KEY_GAP },
 });

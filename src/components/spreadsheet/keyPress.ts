@@ -1,4 +1,9 @@
-import { Platform, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  type GestureResponderEvent,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+} from 'react-native';
 
 import type { KeyPress } from '../../domain/spreadsheet/editor/hardwareKeys';
 
@@ -22,4 +27,9 @@ export function createKeyProps(onKey: (press: KeyPress) => boolean): TextInputPr
       if (!isComposing && onKey(press)) event.preventDefault();
     },
   };
+}
+
+/** Only a browser's events carry modifier keys. */
+export function hasShiftKey({ nativeEvent }: GestureResponderEvent): boolean {
+  return 'shiftKey' in nativeEvent && nativeEvent.shiftKey === true;
 }

@@ -6,6 +6,8 @@ import { listIndexes, type GridPosition, type GridRange, type GridSize } from '.
 const OVERSCAN = { rowCount: 4, columnCount: 1 };
 /** Lines mount in groups, so that the grid renders once for several of them. */
 const GROUP_SIZE = { rowCount: 4, columnCount: 2 };
+/** A cell that is scrolled into view stays this far from the far edges, so that its handle shows. */
+const REVEAL_MARGIN = 10;
 const INITIAL_SIZE: GridSize = { rowCount: 100, columnCount: 26 };
 
 export type Point = { x: number; y: number };
@@ -138,6 +140,11 @@ export function getPaneRanges(
   };
 }
 
+/** On one axis. `start` and `end` are the offsets that put the cell at the near and the far edge. */
+function getRevealingOffset(offset: number, start: number, end: number): number {
+  return Math.min(start, offset < end ? end + REVEAL_MARGIN : offset);
+}
+
 /** The scroll offset nearest to `scroll` at which the cell at `position` is wholly visible. */
 export function getRevealingScroll(
   geometry: GridGeometry,
@@ -148,13 +155,15 @@ export function getRevealingScroll(
   const { rowIndex: top, columnIndex: left } = position;
   const cell = getRectangle(geometry, { top, left, bottom: top, right: left });
   const frozen = getFrozenExtent(geometry);
-  const x = Math.min(
+  const x = getRevealingOffset(
+    scroll.x,
     cell.left - frozen.width,
-    Math.max(scroll.x, cell.left + cell.width - viewport.width),
+    cell.left + cell.width - viewport.width,
   );
-  const y = Math.min(
+  const y = getRevealingOffset(
+    scroll.y,
     cell.top - frozen.height,
-    Math.max(scroll.y, cell.top + cell.height - viewport.height),
+    cell.top + cell.height - viewport.height,
   );
   return {
     x: left < geometry.frozenColumnCount ? scroll.x : x,

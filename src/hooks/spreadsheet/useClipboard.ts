@@ -53,7 +53,7 @@ function locateSource(copied: CopiedCells | null, model: WorkbookModel): SheetRa
   return start && end ? { sheetId: start.sheetId, range: createRange(start, end) } : null;
 }
 
-function normalizeText(text: string): string {
+function normalizeLineBreaks(text: string): string {
   return text.replace(/\r\n/g, '\n').trimEnd();
 }
 
@@ -106,7 +106,8 @@ export function useClipboard(
   }
 
   function paste(target: EditTarget, selection: GridRange, text: string | null): GridRange | null {
-    const isOwnCopy = copied && (!text || normalizeText(text) === normalizeText(copied.text));
+    const isOwnCopy =
+      copied && (!text || normalizeLineBreaks(text) === normalizeLineBreaks(copied.text));
     if (!isOwnCopy && !text) return null;
     const { plan, range } = isOwnCopy
       ? planCellPaste(target, selection, copied)

@@ -8,7 +8,8 @@ export default {
     title: 'No sheets here',
     message: 'Every sheet was deleted. An editor can add a new one.',
     removedTitle: 'This spreadsheet was removed',
-    removedMessage: 'Someone deleted it from the document. Go back to keep reading.',
+    removedMessage: 'Someone deleted it from the document.',
+    backToDocument: 'Back to the document',
   },
   grid: {
     rows: 'Row {{label}}',
@@ -220,7 +221,7 @@ export default {
     inherited: 'A cell that this formula uses has a formula that Sheaf can’t read.',
     syntax: 'Sheaf can’t read this formula. Look for a missing value, comma or bracket.',
     tooLong: 'A formula can have up to {{formulaLength, number}} characters.',
-    argumentCount: '{{name}} has too few or too many values between its brackets.',
+    argumentCount: 'Too few or too many values. Use {{name}}({{parameters}}).',
     unknownFunction: 'There’s no function called {{name}}. Check its spelling.',
     unknownName: 'Sheaf doesn’t know “{{name}}”. If it’s text, put it in double quotes.',
     unknownSheet: 'There’s no sheet called “{{name}}”.',

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 
-import { Icon, IconButton, Pill } from '../../components/common';
+import { Pill } from '../../components/common';
 import { FormulaInput, FormulaText } from '../../components/spreadsheet/FormulaInput';
 import { KeyCapture } from '../../components/spreadsheet/KeyCapture';
 import { createKeyProps } from '../../components/spreadsheet/keyPress';
@@ -11,10 +11,14 @@ import { getSheetOrThrow, getSheetSize } from '../../domain/spreadsheet';
 import type { ReferenceHighlight } from '../../domain/spreadsheet/editor/formulaSyntax';
 import type { KeyPress } from '../../domain/spreadsheet/editor/hardwareKeys';
 import { formatSelection } from '../../domain/spreadsheet/editor/selection';
-import { getKeyboardMode } from '../../hooks/spreadsheet/useInputPanel';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { defineStyles, radii, spacing, useStyles } from '../../styles/theme';
+import { FormulaBarButtons } from './FormulaBarButtons';
+
+/** Longer text needs several lines on a phone, so it also gets the width of the label and a button. */
+const LONG_TEXT_LENGTH = 40;
 
 type FormulaBarProps = {
   spreadsheet: Spreadsheet;
@@ -30,6 +34,7 @@ export function FormulaBar({ spreadsheet, text, highlights }: FormulaBarProps): 
   const label = formatSelection(selection, getSheetSize(getSheetOrThrow(layout, sheetId)));
   const isLargeText = useIsLargeText();
   const usesSystemKeyboard = input.panel === 'text';
+  const isExpanded = useColumnCount() === 1 && session !== null && text.length > LONG_TEXT_LENGTH;
   const isTyping = session !== null || usesSystemKeyboard;
 
   // In a browser every pressed button takes the focus, so it is handed back after each command.
@@ -70,9 +75,11 @@ export function FormulaBar({ spreadsheet, text, highlights }: FormulaBarProps): 
         }}
         onPaste={spreadsheet.pasteText}
       />
-      <View testID="selection-label" style={styles.label}>
-        <Pill label={label} tone="primary" />
-      </View>
+      {!isExpanded && (
+        <View testID="selection-label" style={styles.label}>
+          <Pill label={label} tone="primary" />
+        </View>
+      )}
       <View style={styles.field}>
         {canEdit || session ? (
           <FormulaInput
@@ -104,68 +111,7 @@ export function FormulaBar({ spreadsheet, text, highlights }: FormulaBarProps): 
           <FormulaText text={text} highlights={highlights} />
         )}
       </View>
-      <BarButtons spreadsheet={spreadsheet} text={text} />
-    </View>
-  );
-}
-
-function BarButtons({ spreadsheet, text }: Omit<FormulaBarProps, 'highlights'>): ReactElement {
-  const { t } = useTranslation('spreadsheet');
-  const styles = useStyles(createStyles);
-  const { editor, input, canEdit, runCommand, setOverlay } = spreadsheet;
-
-  if (editor.state.session) {
-    return (
-      <View style={styles.buttons}>
-        <IconButton
-          icon="close"
-          iconSize={20}
-          color="onSurfaceVariant"
-          label={t('bar.cancel')}
-          onPress={() => runCommand({ type: 'cancel' })}
-        />
-        <IconButton
-          icon="check"
-          variant="primary"
-          label={t('bar.commit')}
-          onPress={() => runCommand({ type: 'commit' })}
-        />
-      </View>
-    );
-  }
-  if (!canEdit) {
-    return (
-      <View accessible role="img" aria-label={t('bar.commentOnly')} style={styles.lock}>
-        <Icon name="lock-outline" size={20} color="onSurfaceVariant" />
-      </View>
-    );
-  }
-  if (input.panel === 'toolbar') {
-    return (
-      <IconButton
-        icon="keyboard-outline"
-        variant="primary"
-        label={t('bar.showKeyboard')}
-        style={styles.loneButton}
-        onPress={() => spreadsheet.showKeyboard(getKeyboardMode(text))}
-      />
-    );
-  }
-  return (
-    <View style={styles.buttons}>
-      <IconButton
-        icon="dots-horizontal"
-        color="onSurfaceVariant"
-        label={t('actions.more')}
-        onPress={() => setOverlay({ type: 'actions' })}
-      />
-      <IconButton
-        icon={input.isKeyboardOpen ? 'keyboard-close' : 'chevron-down'}
-        variant="filled"
-        iconSize={21}
-        label={t(input.isKeyboardOpen ? 'bar.hideKeyboard' : 'bar.hideFormat')}
-        onPress={() => input.showPanel('toolbar')}
-      />
+      <FormulaBarButtons spreadsheet={spreadsheet} text={text} isStacked={isExpanded} />
     </View>
   );
 }
@@ -176,12 +122,7 @@ const createStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.outlineVariant,
   },
   label: { minWidth: 34, maxWidth: '38%', alignItems: 'center', marginRight: spacing.sm },
   field: { flex: 1, borderRadius: radii.card, backgroundColor: colors.surfaceVariant },
-  buttons: { flexDirection: 'row' },
-  loneButton: { marginLeft: spacing.sm },
-  lock: { paddingLeft: spacing.md, paddingRight: spacing.xs },
 }));

@@ -1,35 +1,14 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormulaHint } from '../../components/spreadsheet/FormulaHint';
 import { RangeSummaryLine } from '../../components/spreadsheet/RangeSummaryLine';
 import { StatusLine } from '../../components/spreadsheet/StatusLine';
-import { LIMITS } from '../../domain/limits';
-import {
-  countCells,
-  createRange,
-  getSheetOrThrow,
-  getSheetSize,
-  isFormula,
-} from '../../domain/spreadsheet';
+import { countCells, getSheetOrThrow, getSheetSize } from '../../domain/spreadsheet';
 import { getSelectedRange } from '../../domain/spreadsheet/editor/selection';
-import { calculateInSlices } from '../../domain/spreadsheet/scanning';
-import { checkFormula, type FunctionInfo } from '../../formula';
-import { useSlicedTask } from '../../hooks/spreadsheet/useSlicedTask';
+import type { FunctionInfo } from '../../formula';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
-
-const ERROR_NAMES = {
-  '#CIRC': 'circular',
-  '#DIV/0!': 'divisionByZero',
-  '#NAME?': 'name',
-  '#REF!': 'reference',
-  '#VALUE!': 'value',
-  '#NUM!': 'number',
-  '#N/A': 'notAvailable',
-  '#SPILL!': 'spill',
-  '#CALC!': 'emptyResult',
-  '#NULL!': 'noIntersection',
-} as const;
+import { CellStatus } from './CellStatus';
 
 type SelectionStatusProps = {
   spreadsheet: Spreadsheet;
@@ -74,55 +53,4 @@ export function SelectionStatus({
   if (countCells(range) > 1)
     return <RangeSummaryLine workbook={workbook} sheetId={sheetId} {...range} />;
   return <CellStatus spreadsheet={spreadsheet} />;
-}
-
-function CellStatus({
-  spreadsheet: { workbook, editor },
-}: {
-  spreadsheet: Spreadsheet;
-}): ReactElement | null {
-  const { t } = useTranslation('spreadsheet');
-  const { layout, sheetId, selection } = editor.state;
-  const { anchor } = selection;
-  const isCalculated = useSlicedTask(
-    useCallback(
-      () => calculateInSlices(workbook.model, sheetId, createRange(anchor)),
-      [workbook, sheetId, anchor],
-    ),
-  );
-  if (!isCalculated) return null;
-  const { input, value, note } = workbook.model.getCell(sheetId, anchor);
-
-  function explainError(code: string): string {
-    const sheetNames = layout.sheets.map(({ name }) => name);
-    const problem = isFormula(input) ? checkFormula(input, sheetNames) : undefined;
-    if (problem)
-      return t(`errors.${problem.kind}`, {
-        ...LIMITS,
-        name: 'name' in problem ? problem.name : '',
-      });
-    return t(
-      `errors.${code in ERROR_NAMES ? ERROR_NAMES[code as keyof typeof ERROR_NAMES] : 'inherited'}`,
-    );
-  }
-
-  if (value !== null && typeof value === 'object') {
-    return (
-      <StatusLine icon="alert-circle-outline" tone="error">
-        {explainError(value.error)}
-      </StatusLine>
-    );
-  }
-  if (workbook.model.getContent(sheetId, anchor).importedValue !== undefined) {
-    return (
-      <StatusLine icon="information-outline" tone="warning">
-        {t('hints.importedValue')}
-      </StatusLine>
-    );
-  }
-  return note === '' ? null : (
-    <StatusLine icon="note-text-outline" tone="document">
-      {note}
-    </StatusLine>
-  );
 }

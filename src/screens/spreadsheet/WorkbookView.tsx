@@ -132,12 +132,12 @@ export function WorkbookView({ spreadsheet }: { spreadsheet: Spreadsheet }): Rea
 const createStyles = defineStyles(({ colors }) => ({
   fill: { flex: 1 },
   sheet: { flex: 1, minHeight: 112 },
-  controls: { flexShrink: 1 },
+  controls: { flexShrink: 1, borderTopWidth: 1, borderColor: colors.outlineVariant },
   sideBySide: { flexDirection: 'row' },
   sideControls: {
     width: '48%',
     justifyContent: 'flex-end',
+    borderTopWidth: 0,
     borderLeftWidth: 1,
-    borderLeftColor: colors.outlineVariant,
   },
 }));

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, Text, View, type GestureResponderEvent, type TextStyle } from 'react-native';
+import { Pressable, Text, View, type TextStyle } from 'react-native';
 
 import { formatCellLabel, type CellDisplay, type GridPosition } from '../../../domain/spreadsheet';
 import {
@@ -8,6 +8,7 @@ import {
   MAXIMUM_CELL_FONT_SCALE,
 } from '../../../domain/spreadsheet/valueFitting';
 import { i18n } from '../../../locales';
+import { hasShiftKey } from '../keyPress';
 import type { GridStyles } from './gridStyles';
 
 const LONG_PRESS_DELAY_MS = 400;
@@ -31,11 +32,6 @@ type GridCellProps = CellDisplay &
     handlers: CellHandlers;
     styles: GridStyles;
   };
-
-/** Only a browser's events carry modifier keys. */
-export function hasShiftKey({ nativeEvent }: GestureResponderEvent): boolean {
-  return 'shiftKey' in nativeEvent && nativeEvent.shiftKey === true;
-}
 
 function getFontStyle({ isBold, isItalic, styles }: GridCellProps): TextStyle | undefined {
   if (isItalic) return isBold ? styles.boldItalic : styles.italic;

@@ -6,7 +6,7 @@ import { listIndexes, type GridRange } from '../../../domain/spreadsheet';
 import { getSelectedRange } from '../../../domain/spreadsheet/editor/selection';
 import { getRectangle } from '../../../domain/spreadsheet/gridGeometry';
 import { i18n } from '../../../locales';
-import { hasShiftKey } from './GridCell';
+import { hasShiftKey } from '../keyPress';
 import type { GridScene } from './gridScene';
 import { COLUMN_HEADER_HEIGHT, ROW_HEADER_WIDTH, type GridStyles } from './gridStyles';
 

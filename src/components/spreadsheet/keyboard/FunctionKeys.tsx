@@ -7,7 +7,7 @@ import {
   sortFunctions,
 } from '../../../domain/spreadsheet/editor/functionSearch';
 import { FUNCTIONS, type FunctionCategory, type FunctionInfo } from '../../../formula';
-import { defineStyles, radii, useStyles } from '../../../styles/theme';
+import { defineStyles, radii, spacing, useStyles } from '../../../styles/theme';
 import { Chip } from '../../common';
 import { HorizontalScrollView } from '../HorizontalScrollView';
 import { FunctionList } from './FunctionList';
@@ -86,8 +86,8 @@ export function FunctionKeys({
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  chipScroller: { marginHorizontal: -8 },
-  chips: { gap: KEY_GAP, paddingHorizontal: 8 },
+  chipScroller: { marginHorizontal: -spacing.sm },
+  chips: { gap: KEY_GAP, paddingHorizontal: spacing.sm },
   list: {
     flex: 1,
     overflow: 'hidden',
