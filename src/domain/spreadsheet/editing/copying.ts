@@ -7,7 +7,7 @@ import {
   type GridRange,
   type GridSize,
 } from '../range';
-import { isFormula } from '../rawInput';
+import { isFormula, serializeLiteral } from '../rawInput';
 import { shiftFormula } from '../references';
 import {
   CLEARED_FORMAT,
@@ -22,9 +22,26 @@ type CopiedCell = { input: string; format: CellFormat };
 /** Cells in A1 terms, and the position that their relative references start from. */
 export type CopiedBlock = { origin: GridPosition; rows: CopiedCell[][] };
 
-export function readCell({ model, sheetId }: EditTarget, position: GridPosition): CopiedCell {
+function readCell({ model, sheetId }: EditTarget, position: GridPosition): CopiedCell {
   const format = { ...CLEARED_FORMAT, ...model.getContent(sheetId, position).format };
   return { input: model.getInput(sheetId, position), format };
+}
+
+/**
+ * A cell that is sorted or cut. The imported value of a formula that cannot be calculated belongs
+ * to its address, so such a cell moves as that value.
+ */
+export function readMovedCell(
+  target: EditTarget,
+  position: GridPosition,
+): CopiedCell & { note: string } {
+  const { importedValue, note } = target.model.getContent(target.sheetId, position);
+  const { input, format } = readCell(target, position);
+  return {
+    input: importedValue === undefined ? input : serializeLiteral(importedValue),
+    format,
+    note,
+  };
 }
 
 export function readBlock(target: EditTarget, range: GridRange): CopiedBlock {

@@ -179,6 +179,15 @@ describe('actions on the selection', () => {
     expect(readInputs(workbook, 'A1:B1')).toEqual(['Flights', '=Prices!A2*First!C1']);
   });
 
+  it('moves the imported value of a formula with its sorted row', () => {
+    const workbook = createTestWorkbook([
+      [2, { input: '=CUBEVALUE(A1)', importedValue: 20 }],
+      [1, { input: '=CUBEVALUE(A2)', importedValue: 10 }],
+    ]);
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A1'), 'ascending'));
+    expect(readInputs(workbook, 'A1:B2')).toEqual(['1', '10', '2', '20']);
+  });
+
   it('moves formulas, formats and notes with their sorted row', () => {
     const workbook = createTestWorkbook(BUDGET);
     workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A2'), 'ascending'));

@@ -25,7 +25,7 @@ import {
   type EditPlan,
 } from './cellEdits';
 import { planCommentMoves } from './commentMoves';
-import { readCell } from './copying';
+import { readMovedCell } from './copying';
 
 export type SheetRange = { sheetId: string; range: GridRange };
 
@@ -96,12 +96,12 @@ export function planMove(
   const move = { layout, source, destinationSheetId: destination.sheetId, rowOffset, columnOffset };
 
   const movedCells = listPositions(source.range).map((position): CellEdit => {
-    const { input, format } = readCell({ model, sheetId: source.sheetId }, position);
+    const { input, format, note } = readMovedCell({ model, sheetId: source.sheetId }, position);
     return {
       position: offsetPosition(position, move),
       input: retargetInput(input, source.sheetId, destination.sheetId, move),
       format,
-      note: model.getContent(source.sheetId, position).note,
+      note,
     };
   });
 

@@ -25,7 +25,7 @@ import {
   type EditTarget,
 } from './cellEdits';
 import { planCommentMoves } from './commentMoves';
-import { readCell } from './copying';
+import { readMovedCell } from './copying';
 
 export type SortDirection = 'ascending' | 'descending';
 
@@ -154,13 +154,9 @@ export function planSort(
 
   const cellPlan = planRangeEdit(target, range, (position) => {
     const rowIndex = sortedRows[position.rowIndex - range.top]?.rowIndex ?? position.rowIndex;
-    const source = { ...position, rowIndex };
-    const { input, format } = readCell(target, source);
-    return {
-      input: shiftSortedInput(target, input, position.rowIndex - rowIndex),
-      format,
-      note: model.getContent(sheetId, source).note,
-    };
+    if (rowIndex === position.rowIndex) return {};
+    const cell = readMovedCell(target, { ...position, rowIndex });
+    return { ...cell, input: shiftSortedInput(target, cell.input, position.rowIndex - rowIndex) };
   });
   const commentPlan = planCommentMoves(model, (position) => {
     if (position.sheetId !== sheetId || !containsPosition(range, position)) return null;
