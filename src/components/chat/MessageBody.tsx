@@ -2,7 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
+import { findLinks } from '../../domain/chat/textSegments';
 import { isLive, type Membership, type Message, type Thread } from '../../domain/entities';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/theme';
 import { extractThreadLinks } from '../../utils/extractThreadLinks';
 import { Pressable, Text } from '../common';
@@ -32,6 +34,8 @@ export function MessageBody({ message, context }: MessageBodyProps): ReactElemen
     () => extractThreadLinks(message.text, context.getKnownThread),
     [context.getKnownThread, message.text],
   );
+  const urls = useMemo(() => findLinks(remainingText).map(({ url }) => url), [remainingText]);
+  const openLink = useOpenLink();
   const isOwn = message.authorId === context.userId;
   const openMenu = (): void => context.onOpenMenu(message);
 
@@ -49,8 +53,14 @@ export function MessageBody({ message, context }: MessageBodyProps): ReactElemen
       {remainingText !== '' && (
         <Pressable
           role={undefined}
-          accessibilityActions={[{ name: 'longpress', label: t('messageOptions') }]}
-          onAccessibilityAction={openMenu}
+          // The bubble is one element to a screen reader, so each link is an action named by its URL.
+          accessibilityActions={[
+            { name: 'longpress', label: t('messageOptions') },
+            ...urls.map((url) => ({ name: url, label: t('openLink', { url }) })),
+          ]}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+            urls.includes(actionName) ? openLink(actionName) : openMenu()
+          }
           // A mouse and a keyboard have no long press.
           onPress={Platform.OS === 'web' ? openMenu : undefined}
           onLongPress={openMenu}

@@ -48,7 +48,7 @@ export function MessageMenu({
   const isOwn = message.authorId === user.id;
   return (
     <ActionSheet
-      title={t('placeholder')}
+      title={t('menuTitle')}
       subtitle={createExcerpt(message.text)}
       onClose={onClose}
       actions={[

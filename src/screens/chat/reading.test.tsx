@@ -121,6 +121,19 @@ describe('reading', () => {
     expect(openURL).toHaveBeenCalledWith('https://example.com/plan');
   });
 
+  it('opens a web link from a screen reader action', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const chat = await createChat();
+    await chat.sendAs(MAYA, 'See https://example.com/brief');
+    await chat.open();
+
+    fireEvent(await screen.findByText(/^See /), 'accessibilityAction', {
+      nativeEvent: { actionName: 'https://example.com/brief' },
+    });
+
+    expect(openURL).toHaveBeenCalledWith('https://example.com/brief');
+  });
+
   it('shows a link to a thread of the reader as a card that opens it', async () => {
     const chat = await createChat();
     const documentId = await chat.fixture.createThread('document', { title: 'Icon review' });
