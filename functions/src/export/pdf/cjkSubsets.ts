@@ -27,9 +27,9 @@ function readSubsets(fontId: string): Subset[] {
 
 const SUBSETS = FONT_IDS.flatMap(readSubsets);
 
-/** Returns the paths of the subsets that list `codePoint`, without decompressing any. */
+/** Returns the module paths of the subsets that list `codePoint`, without decompressing any. */
 export function listCjkFontPaths(codePoint: number): string[] {
   return SUBSETS.filter(({ codePointRanges }) =>
     codePointRanges.some(({ first, last }) => first <= codePoint && codePoint <= last),
-  ).map(({ modulePath }) => require.resolve(modulePath));
+  ).map(({ modulePath }) => modulePath);
 }

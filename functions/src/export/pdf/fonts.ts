@@ -15,23 +15,23 @@ const REGULAR_WEIGHT = 400;
 const EMOJI_PRESENTATION = /\p{Emoji_Presentation}|\ufe0f/u;
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 
-function resolveGoogleFont(packageName: string, family: string, style = '400Regular'): string {
-  return require.resolve(`@expo-google-fonts/${packageName}/${style}/${family}_${style}.ttf`);
+function getGoogleFontPath(packageName: string, family: string, style = '400Regular'): string {
+  return `@expo-google-fonts/${packageName}/${style}/${family}_${style}.ttf`;
 }
 
 export const TEXT_FONT_PATHS = {
-  regular: resolveGoogleFont('inter', 'Inter'),
-  bold: resolveGoogleFont('inter', 'Inter', '700Bold'),
-  italic: resolveGoogleFont('inter', 'Inter', '400Regular_Italic'),
-  boldItalic: resolveGoogleFont('inter', 'Inter', '700Bold_Italic'),
+  regular: getGoogleFontPath('inter', 'Inter'),
+  bold: getGoogleFontPath('inter', 'Inter', '700Bold'),
+  italic: getGoogleFontPath('inter', 'Inter', '400Regular_Italic'),
+  boldItalic: getGoogleFontPath('inter', 'Inter', '700Bold_Italic'),
 };
-const CODE_FONT_PATH = resolveGoogleFont('noto-sans-mono', 'NotoSansMono');
-const EMOJI_FONT_PATH = resolveGoogleFont('noto-emoji', 'NotoEmoji');
+const CODE_FONT_PATH = getGoogleFontPath('noto-sans-mono', 'NotoSansMono');
+const EMOJI_FONT_PATH = getGoogleFontPath('noto-emoji', 'NotoEmoji');
 const FALLBACK_FONT_PATHS = [
-  resolveGoogleFont('noto-sans-arabic', 'NotoSansArabic'),
-  resolveGoogleFont('noto-sans-hebrew', 'NotoSansHebrew'),
-  resolveGoogleFont('noto-sans-devanagari', 'NotoSansDevanagari'),
-  resolveGoogleFont('noto-sans-thai', 'NotoSansThai'),
+  getGoogleFontPath('noto-sans-arabic', 'NotoSansArabic'),
+  getGoogleFontPath('noto-sans-hebrew', 'NotoSansHebrew'),
+  getGoogleFontPath('noto-sans-devanagari', 'NotoSansDevanagari'),
+  getGoogleFontPath('noto-sans-thai', 'NotoSansThai'),
   CODE_FONT_PATH,
   EMOJI_FONT_PATH,
 ];
@@ -39,9 +39,13 @@ const FALLBACK_FONT_PATHS = [
 const typefacesByPath = new Map<string, Typeface>();
 const fallbacksByCharacter = new Map<string, Typeface | undefined>();
 
+export function openFont(modulePath: string): Font {
+  return createFont(readFileSync(require.resolve(modulePath))) as Font;
+}
+
 function loadTypeface(fontPath: string): Typeface {
   return getOrCreate(typefacesByPath, fontPath, () => {
-    const font = createFont(readFileSync(fontPath)) as Font;
+    const font = openFont(fontPath);
     if (Object.values(TEXT_FONT_PATHS).includes(fontPath)) {
       return { font: enablePairShaping(font), hasOwnStyles: true };
     }

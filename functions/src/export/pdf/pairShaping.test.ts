@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { create as createFont, type Font, type GlyphRun } from 'fontkit';
-import { TEXT_FONT_PATHS } from './fonts';
+import type { GlyphRun } from 'fontkit';
+import { openFont, TEXT_FONT_PATHS } from './fonts';
 import { enablePairShaping, SHAPING_FEATURES } from './pairShaping';
 
 const CHARACTERS = [...'AVTWYfijlrty147/.,->( éßłΑΤάТУдё“’—€\u0301\u00ad'];
@@ -15,7 +14,7 @@ function describeRun({ glyphs, positions, advanceWidth }: GlyphRun) {
 }
 
 it.each(Object.entries(TEXT_FONT_PATHS))('shapes %s text as fontkit does', (_style, fontPath) => {
-  const font = createFont(readFileSync(fontPath)) as Font;
+  const font = openFont(fontPath);
   const pairShapedFont = enablePairShaping(font);
 
   fc.assert(
