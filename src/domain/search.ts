@@ -1,5 +1,5 @@
 /** A part of a passage, highlighted when it matches a search term. */
-export interface TextSegment {
+export interface PassageSegment {
   text: string;
   isMatch: boolean;
 }
@@ -69,12 +69,12 @@ function findPassageStart(characters: readonly string[], firstMatchIndex: number
 }
 
 /** The part of `text` around its first match, on one line, split at the matches. */
-export function createPassage(text: string, terms: readonly string[]): TextSegment[] {
+export function createPassage(text: string, terms: readonly string[]): PassageSegment[] {
   const characters = [...text.replace(/\s+/g, ' ').trim()];
   const matchFlags = findMatchFlags(characters, terms);
   const startIndex = findPassageStart(characters, matchFlags.indexOf(true));
   const endIndex = startIndex + PASSAGE_LENGTH;
-  const segments: TextSegment[] = [];
+  const segments: PassageSegment[] = [];
 
   function appendText(addedText: string, isMatch: boolean): void {
     const lastSegment = segments.at(-1);

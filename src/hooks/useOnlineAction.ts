@@ -41,7 +41,8 @@ export function useOnlineAction(): OnlineAction {
 
     async function startAction(): Promise<void> {
       if (threadId !== undefined) await syncClient.waitUntilSynced(threadId);
-      if (controller.signal.aborted) throw new Error(`Cancelled while thread ${threadId} synced`);
+      if (controller.signal.aborted)
+        throw new Error(`The action was cancelled while waiting for threadId ${threadId}`);
       await action();
     }
 

@@ -9,7 +9,7 @@ function isAvailable(view: ThreadView, { collection, id }: ThreadTarget): boolea
   return view.getLoadState() === 'ready' && (!isComment || !!view.getEntity(collection, id));
 }
 
-/** Calls `showTarget` for what History, a search result or a notification names, once it is here. */
+/** Calls `showTarget` once `target`, from History, a search result or a notification, has loaded. */
 export function useTargetEffect(
   view: ThreadView,
   target: ThreadTarget | undefined,

@@ -88,7 +88,7 @@ describe('InboxScreen', () => {
 
     await pressButtonAsync('Chats');
 
-    expect(screen.getByText('Design team')).toBeOnTheScreen();
+    expect(await screen.findByText('Design team')).toBeOnTheScreen();
     expect(screen.queryByText('Groceries')).toBeNull();
   });
 
@@ -174,6 +174,7 @@ describe('search', () => {
     act(() => addListener.mock.calls.forEach(([, listener]) => listener('background')));
     await enterQuery('fraiche');
 
+    await screen.findByText('Crème fraîche');
     expect(readThread).toHaveBeenCalledTimes(2);
   });
 
@@ -185,6 +186,7 @@ describe('search', () => {
 
       await pressBack();
 
+      await screen.findByTestId('inbox-row');
       expect(getSearchField()).toHaveDisplayValue('');
     });
   }

@@ -19,7 +19,7 @@ export function NotificationHost({
   onOpen,
 }: NotificationHostProps): ReactElement | null {
   const openTarget = ({ threadId, target }: PushNotification): void => onOpen(threadId, target);
-  const { notification, dismiss } = useNotificationBanner(openThreadId, openTarget);
+  const { notification, dismissNotification } = useNotificationBanner(openThreadId, openTarget);
   usePushRegistration();
   useNotificationOutbox();
 
@@ -28,9 +28,9 @@ export function NotificationHost({
     <Portal>
       <NotificationBanner
         notification={notification}
-        onDismiss={dismiss}
+        onDismiss={dismissNotification}
         onPress={() => {
-          dismiss();
+          dismissNotification();
           openTarget(notification);
         }}
       />

@@ -8,7 +8,7 @@ interface RecoveryScreenProps {
   onRecover: () => void;
 }
 
-/** Replaces the whole app while it cannot run, and offers the way back. */
+/** Replaces the whole app while it cannot run, with a button that calls `onRecover`. */
 export function RecoveryScreen({ cause, onRecover }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
   return (

@@ -5,8 +5,8 @@ import { i18n } from '../locales';
 const DAYS_PER_WEEK = 7;
 
 function createFormatter(options: Intl.DateTimeFormatOptions): (time: number) => string {
-  // Constructing a formatter is slow on Hermes. One keeps the time zone that it was constructed in,
-  // so a device that travels while the app runs needs another.
+  // Constructing a formatter is slow on Hermes. It keeps the time zone that it was constructed in,
+  // so the cache is keyed by UTC offset.
   const formattersByOffset = new Map<number, Intl.DateTimeFormat>();
   return (time) =>
     getOrCreate(

@@ -12,13 +12,10 @@ import {
   shareThread,
   test,
 } from './support';
-
-function getRow(page: Page, title: string) {
-  return page.getByRole('button', { name: new RegExp(`^${title}, `) });
-}
+import { getInboxRow } from './support/inbox';
 
 async function chooseMenuAction(page: Page, title: string, action: string) {
-  await longPress(getRow(page, title));
+  await longPress(getInboxRow(page, title));
   await page.getByRole('dialog').getByRole('button', { name: action }).tap();
 }
 
@@ -36,17 +33,18 @@ test('the Inbox orders, counts and filters threads, and marks offline changes', 
   await test.step('a message moves its thread to the top, with a badge', async () => {
     await expect(rows).toHaveCount(2);
     await sendMessage(maya, chatId, 'New icons are ready');
-    await expect(getRow(page, 'Design team')).toHaveAccessibleName(
+    await expect(getInboxRow(page, 'Design team')).toHaveAccessibleName(
       /unread, Maya: New icons are ready/,
     );
-    const getTop = async (title: string) => (await getRow(page, title).boundingBox())?.y ?? NaN;
+    const getTop = async (title: string) =>
+      (await getInboxRow(page, title).boundingBox())?.y ?? NaN;
     await expect
       .poll(async () => (await getTop('Groceries')) - (await getTop('Design team')))
       .toBeGreaterThan(0);
   });
 
   await test.step('opening the thread clears the badge', async () => {
-    await getRow(page, 'Design team').tap();
+    await getInboxRow(page, 'Design team').tap();
     await expect(page.getByText('New icons are ready', { exact: true })).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).tap();
     await expect(page.getByText('All caught up')).toBeVisible();
@@ -62,9 +60,9 @@ test('the Inbox orders, counts and filters threads, and marks offline changes', 
     await chooseMenuAction(page, 'Groceries', 'Rename');
     await page.getByRole('textbox', { name: 'Title' }).fill('Weekend shop');
     await page.getByRole('button', { name: 'Save' }).tap();
-    await expect(getRow(page, 'Weekend shop')).toContainText('Pending');
+    await expect(getInboxRow(page, 'Weekend shop')).toContainText('Pending');
     await goOnline(page);
-    await expect(getRow(page, 'Weekend shop')).not.toContainText('Pending');
+    await expect(getInboxRow(page, 'Weekend shop')).not.toContainText('Pending');
   });
 });
 
@@ -115,7 +113,7 @@ test('the owner deletes a thread, undoes that, then leaves it to the first edito
   const dialog = page.getByRole('dialog');
 
   await test.step('deleting needs a connection', async () => {
-    await expect(getRow(page, 'Office move')).toContainText('Maya');
+    await expect(getInboxRow(page, 'Office move')).toContainText('Maya');
     await goOffline(page);
     await chooseMenuAction(page, 'Office move', 'Delete');
     await dialog.getByRole('button', { name: 'Delete' }).tap();
@@ -128,7 +126,7 @@ test('the owner deletes a thread, undoes that, then leaves it to the first edito
     await dialog.getByRole('button', { name: 'Delete' }).tap();
     await expect(page.getByText('Nothing yet')).toBeVisible();
     await page.getByRole('button', { name: 'Undo' }).tap();
-    await expect(getRow(page, 'Office move')).toBeVisible();
+    await expect(getInboxRow(page, 'Office move')).toBeVisible();
   });
 
   await test.step('leave', async () => {

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
 import { serializeRuns } from '../../src/domain/inlineContent';
 import type { Operation } from '../../src/domain/operations/operation';
+import { getInboxRow } from '../acceptance/support/inbox';
 import {
   captureScreen,
   createAccount,
@@ -16,9 +16,6 @@ import {
   test,
   waitForOfflineBanner,
 } from './support';
-
-const getRow = (page: Page, title: string) =>
-  page.getByRole('button', { name: new RegExp(`^${title}, `) });
 
 function createParagraph(text: string, order: number): Operation {
   return {
@@ -88,13 +85,13 @@ test('Inbox', async ({ openApp }) => {
   await captureScreen(page, 'inbox-search-empty');
   await tapButton(page, 'Clear');
 
-  await longPress(getRow(page, 'Spring launch plan'));
+  await longPress(getInboxRow(page, 'Spring launch plan'));
   await captureScreen(page, 'inbox-menu');
   await tapButton(page, 'Leave');
   await captureScreen(page, 'inbox-leave');
   await tapButton(page, 'Cancel');
 
-  await longPress(getRow(page, 'Design team'));
+  await longPress(getInboxRow(page, 'Design team'));
   await tapButton(page, 'Delete');
   await tapButton(page, 'Delete');
   await page.getByRole('button', { name: 'Undo' }).waitFor();
@@ -102,7 +99,7 @@ test('Inbox', async ({ openApp }) => {
   await captureScreen(page, 'inbox-deleted');
 
   await goOffline(page);
-  await longPress(getRow(page, 'Groceries'));
+  await longPress(getInboxRow(page, 'Groceries'));
   await tapButton(page, 'Rename');
   await page.getByRole('textbox', { name: 'Title' }).fill('Weekend groceries');
   await captureScreen(page, 'inbox-rename');
@@ -110,7 +107,7 @@ test('Inbox', async ({ openApp }) => {
   await waitForOfflineBanner(page);
   await captureScreen(page, 'inbox-offline');
 
-  await longPress(getRow(page, 'Weekend groceries'));
+  await longPress(getInboxRow(page, 'Weekend groceries'));
   await tapButton(page, 'Leave');
   await tapButton(page, 'Leave');
   await page.getByText('Needs a connection').waitFor();
@@ -123,11 +120,11 @@ test('tablet and desktop', async ({ openApp }) => {
   await page.getByText('You edited A2').waitFor();
   await captureScreen(page, 'tablet-inbox');
 
-  await getRow(page, 'Groceries').tap();
+  await getInboxRow(page, 'Groceries').tap();
   await page.getByText('Lemons').waitFor();
   await captureScreen(page, 'tablet-thread');
 
-  await getRow(page, 'Design team').tap();
+  await getInboxRow(page, 'Design team').tap();
   await page.getByTestId('message').waitFor();
   await captureScreen(page, 'tablet-chat');
 
@@ -135,12 +132,12 @@ test('tablet and desktop', async ({ openApp }) => {
   await page.getByText('Members · 2').waitFor();
   await captureScreen(page, 'tablet-members');
 
-  await getRow(page, 'Groceries').tap();
+  await getInboxRow(page, 'Groceries').tap();
   await page.setViewportSize({ width: 844, height: 390 });
   await captureScreen(page, 'phone-landscape');
 
   await page.setViewportSize(DESKTOP.viewport);
-  await getRow(page, 'Spring launch plan').tap();
+  await getInboxRow(page, 'Spring launch plan').tap();
   await page.frameLocator('iframe').getByText('The launch video').waitFor();
   await captureScreen(page, 'desktop-thread');
 

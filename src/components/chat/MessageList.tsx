@@ -10,7 +10,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import type { MessageRow } from '../../domain/chat/messageRows';
-import { getDistanceFromEnd, useStayAtEnd } from '../../hooks/chat/useStayAtEnd';
+import { getDistanceFromEnd, useAutoScrollToEnd } from '../../hooks/chat/useAutoScrollToEnd';
 import type { OlderEntitiesState } from '../../hooks/useOlderEntities';
 import { useTargetHighlight } from '../../hooks/useTargetHighlight';
 import { spacing } from '../../styles/theme';
@@ -62,7 +62,7 @@ export function MessageList({
       : Math.max(0, targetIndex - ROWS_ABOVE_TARGET),
   );
   const { highlightedId, onLoad } = useTargetHighlight(listRef, targetMessageId, targetIndex);
-  const stayAtEnd = useStayAtEnd(listRef);
+  const autoScroll = useAutoScrollToEnd(listRef);
 
   const scrollToLatest = useCallback(() => listRef.current?.scrollToEnd({ animated: true }), []);
   useImperativeHandle(ref, () => ({ scrollToLatest }), [scrollToLatest]);
@@ -83,7 +83,7 @@ export function MessageList({
   }
 
   return (
-    <View style={styles.container} onLayout={stayAtEnd.onLayout}>
+    <View style={styles.container} onLayout={autoScroll.onLayout}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -99,7 +99,7 @@ export function MessageList({
         onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
         onLoad={onLoad}
-        onContentSizeChange={stayAtEnd.onContentSizeChange}
+        onContentSizeChange={autoScroll.onContentSizeChange}
         onScroll={reportPosition}
         onCommitLayoutEffect={reportPosition}
       />

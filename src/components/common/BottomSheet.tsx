@@ -67,7 +67,7 @@ export function BottomSheet({
 
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
 
-  function dismiss(): void {
+  function dismissSheet(): void {
     offset.set(withTiming(windowHeight, TIMING, () => scheduleOnRN(onClose)));
   }
 
@@ -76,7 +76,7 @@ export function BottomSheet({
     .activeOffsetY(spacing.sm)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) dismiss();
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) dismissSheet();
       else offset.set(withTiming(0, TIMING));
     });
 
@@ -85,7 +85,7 @@ export function BottomSheet({
       label={title}
       alignment={isCentered ? 'center' : 'bottom'}
       progress={progress}
-      onDismiss={dismiss}
+      onDismiss={dismissSheet}
     >
       <Animated.View
         style={[
@@ -106,7 +106,7 @@ export function BottomSheet({
                 {subtitle !== undefined && <Subtitle numberOfLines={2}>{subtitle}</Subtitle>}
               </View>
               {actions}
-              <CloseButton label={t('close')} onPress={dismiss} />
+              <CloseButton label={t('close')} onPress={dismissSheet} />
             </View>
           </View>
         </GestureDetector>

@@ -46,14 +46,14 @@ export function Composer({
   const { length } = value.trim();
   const canSubmit = length > 0 && length <= lengthLimit;
 
-  function submit(): void {
+  function submitText(): void {
     if (canSubmit) onSubmit();
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     if (!isSubmitKey(event)) return;
     event.preventDefault();
-    submit();
+    submitText();
   }
 
   // A native multiline input grows by itself, but a browser's needs an explicit height.
@@ -72,7 +72,7 @@ export function Composer({
         <InputFrame
           aria-label={placeholder}
           submitBehavior={multiline ? 'newline' : 'submit'}
-          onSubmitEditing={multiline ? undefined : submit}
+          onSubmitEditing={multiline ? undefined : submitText}
           onKeyPress={handleKeyPress}
           hasError={length > lengthLimit}
           frameStyle={styles.frame}
@@ -85,7 +85,7 @@ export function Composer({
           icon={submitIcon}
           label={submitLabel}
           isDisabled={!canSubmit}
-          onPress={submit}
+          onPress={submitText}
         />
       </View>
     </BottomBar>

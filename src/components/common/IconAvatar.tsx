@@ -8,7 +8,7 @@ interface IconAvatarProps {
   size?: number;
 }
 
-/** Stands where an avatar would, when there is no person to show. */
+/** An avatar's placeholder, for a row without a person. */
 export function IconAvatar({ icon, size = sizes.avatar }: IconAvatarProps): ReactElement {
   const styles = useStyles(createStyles);
   return (

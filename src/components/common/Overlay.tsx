@@ -41,11 +41,11 @@ export function Overlay({
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const dismiss = useEffectEvent(onDismiss);
+  const dismissOverlay = useEffectEvent(onDismiss);
 
   // Runs before the portal mounts its children, so an input with autoFocus keeps the keyboard.
   useLayoutEffect(() => void KeyboardController.dismiss(), []);
-  useEffect(() => navigation?.addListener('blur', () => dismiss()), [navigation]);
+  useEffect(() => navigation?.addListener('blur', () => dismissOverlay()), [navigation]);
   useAndroidBack(onDismiss);
   useRegisterOverlay();
 

@@ -76,7 +76,7 @@ function PromptForm({
     onEdit(nextText);
   }
 
-  function submit(): void {
+  function submitText(): void {
     if (!canSubmit) return;
     const error = validate?.(trimmedText) ?? null;
     setValidationError(error);
@@ -96,10 +96,14 @@ function PromptForm({
         value={text}
         error={excessLength > 0 ? t('charactersOver', { count: excessLength }) : validationError}
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitText}
       />
       <DialogActions
-        confirmation={{ label: confirmLabel ?? t('save'), isDisabled: !canSubmit, onPress: submit }}
+        confirmation={{
+          label: confirmLabel ?? t('save'),
+          isDisabled: !canSubmit,
+          onPress: submitText,
+        }}
         onCancel={onClose}
       />
     </>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { InboxFilter } from '../../context/InboxContext';
 import type { ThreadType } from '../../domain/entities';
 import { EmptyState, threadTypeIcons } from '../common';
-import { ThreadTypeFan } from './ThreadTypeFan';
+import { ThreadTypeIllustration } from './ThreadTypeIllustration';
 
 interface InboxEmptyStateProps {
   filter: InboxFilter;
@@ -30,7 +30,7 @@ export function InboxEmptyState({
   }
   return (
     <EmptyState
-      illustration={<ThreadTypeFan />}
+      illustration={<ThreadTypeIllustration />}
       title={t('empty.all')}
       action={{ label: t('new.title'), onPress: onNew }}
       secondaryAction={{ label: t('new.import'), onPress: onImport }}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Membership } from '../../domain/entities';
 import { radii, sizes } from '../../styles/theme';
+import { getMemberLabel } from '../../utils/describeMember';
 import { Pill, Pressable } from '../common';
 import { MemberAvatar } from './MemberAvatar';
 import { PersonRow } from './PersonRow';
@@ -20,7 +21,7 @@ interface MemberRowProps {
 export function MemberRow({ member, isUser, isBusy, onManage }: MemberRowProps): ReactElement {
   const { t } = useTranslation(['members', 'common']);
   const role = t(`role.${member.role}`);
-  const name = member.displayName || member.email;
+  const name = getMemberLabel(member);
   return (
     <PersonRow
       avatar={<MemberAvatar member={member} />}

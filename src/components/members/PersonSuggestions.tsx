@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Person } from '../../domain/members/people';
+import { getPersonLabel } from '../../domain/names';
 import { spacing, useAppTheme } from '../../styles/theme';
 import { Avatar, IconAvatar, Pill, Pressable, RowGroup, Text } from '../common';
 import { PERSON_AVATAR_SIZE, PersonRow } from './PersonRow';
@@ -37,7 +38,7 @@ export function PersonSuggestions({
         return (
           <Pressable
             key={email}
-            aria-label={t('addPerson', { name: name || email })}
+            aria-label={t('addPerson', { name: getPersonLabel(person) })}
             onPress={() => onAdd(person)}
           >
             <PersonRow
@@ -48,7 +49,7 @@ export function PersonSuggestions({
                   <IconAvatar icon="email-outline" />
                 )
               }
-              title={name || email}
+              title={getPersonLabel(person)}
               subtitle={name ? email : t('newAddress')}
               status={
                 busyEmail === email ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Person } from '../../domain/members/people';
+import { getPersonLabel } from '../../domain/names';
 import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/theme';
 import { Avatar, Icon, Pressable, Text } from '../common';
 
@@ -16,22 +17,22 @@ export function SelectedPeople({ people, onRemove }: SelectedPeopleProps): React
   const styles = useStyles(createStyles);
   return (
     <View style={styles.list}>
-      {people.map(({ email, name, userId, avatarUrl }) => (
+      {people.map((person) => (
         <Pressable
-          key={email}
-          aria-label={t('newChat.removePerson', { name: name || email })}
-          onPress={() => onRemove(email)}
+          key={person.email}
+          aria-label={t('newChat.removePerson', { name: getPersonLabel(person) })}
+          onPress={() => onRemove(person.email)}
           style={styles.target}
         >
           <View style={styles.chip}>
             <Avatar
-              name={name || email}
-              colorKey={userId ?? email}
-              imageUrl={avatarUrl}
+              name={getPersonLabel(person)}
+              colorKey={person.userId ?? person.email}
+              imageUrl={person.avatarUrl}
               size={26}
             />
             <Text variant="secondary" weight="semibold" numberOfLines={1} style={styles.name}>
-              {name || email}
+              {getPersonLabel(person)}
             </Text>
             <Icon name="close" size={16} color="onSurfaceVariant" />
           </View>

@@ -8,7 +8,7 @@ import type { Tone } from '../../styles/theme';
 import { formatCalendarDate } from '../../utils/formatDate';
 import { Pill } from '../common';
 
-const TONES: Partial<Record<DueGroup, Tone>> = { overdue: 'error', today: 'warning' };
+const DUE_GROUP_TONES: Partial<Record<DueGroup, Tone>> = { overdue: 'error', today: 'warning' };
 
 export function DueDatePill({ dueDate }: { dueDate: string }): ReactElement {
   const { t } = useTranslation('tasks');
@@ -20,7 +20,7 @@ export function DueDatePill({ dueDate }: { dueDate: string }): ReactElement {
     <View aria-label={t(isOverdue ? 'overdue' : 'due', { date })} style={styles.frame}>
       <Pill
         label={date}
-        tone={TONES[group]}
+        tone={DUE_GROUP_TONES[group]}
         icon={isOverdue ? 'calendar-alert-outline' : 'calendar-blank-outline'}
       />
     </View>

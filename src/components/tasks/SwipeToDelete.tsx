@@ -8,7 +8,7 @@ import { Icon } from '../common';
 
 const DELETE_DISTANCE = 110;
 // A swipe to the right is left to the system's back gesture.
-const UNREACHABLE_OFFSET = 10_000;
+const DISABLED_SWIPE_OFFSET = 10_000;
 const FAST_SPRING = { mass: 1, stiffness: 900, damping: 60 };
 
 interface SwipeToDeleteProps {
@@ -33,7 +33,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
     <Swipeable
       ref={swipeableRef}
       rightThreshold={DELETE_DISTANCE}
-      dragOffsetFromLeftEdge={UNREACHABLE_OFFSET}
+      dragOffsetFromLeftEdge={DISABLED_SWIPE_OFFSET}
       animationOptions={FAST_SPRING}
       containerStyle={styles.container}
       onSwipeableWillOpen={() => playHaptic('impact')}

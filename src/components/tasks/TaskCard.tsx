@@ -7,7 +7,7 @@ import { Card, Pressable, Text } from '../common';
 import { DueDatePill } from './DueDatePill';
 import { TaskCheckbox } from './TaskCheckbox';
 
-// Keeps the checkbox in view. A card that opens its task leaves the rest of the text to that.
+// Keeps the checkbox in view. The task's sheet, which `onPress` opens, shows the full text.
 const MAX_LINE_COUNT = 6;
 
 interface TaskCardProps extends Pick<

@@ -23,7 +23,7 @@ export interface TaskRowContext {
   /** Includes former members. */
   members: readonly Membership[];
   canEdit: boolean;
-  actions: Pick<TaskActions, 'setTaskDone' | 'deleteTask' | 'stepTask'>;
+  actions: Pick<TaskActions, 'setTaskDone' | 'deleteTask' | 'moveOpenTask'>;
   onOpenTask: (taskId: string) => void;
 }
 
@@ -31,7 +31,7 @@ interface TaskRowProps {
   task: Task;
   context: TaskRowContext;
   dragHandlers: DragHandlers;
-  emphasis?: 'highlighted' | 'lifted';
+  emphasis?: 'highlighted' | 'dragged';
 }
 
 function CompletionLabel({ task, context }: Pick<TaskRowProps, 'task' | 'context'>): ReactElement {
@@ -81,7 +81,7 @@ export const TaskRow = memo(function TaskRow({
 
   function performAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     const move = TASK_MOVES.find((name) => name === actionName);
-    if (move) actions.stepTask(task.id, move);
+    if (move) actions.moveOpenTask(task.id, move);
     if (actionName === 'delete') actions.deleteTask(task.id);
   }
 
@@ -103,6 +103,6 @@ export const TaskRow = memo(function TaskRow({
 
 const createStyles = defineStyles(({ colors }) => ({
   highlighted: { borderColor: colors.commentMarker, backgroundColor: colors.highlight },
-  lifted: { borderColor: colors.primary, boxShadow: shadows.floating },
+  dragged: { borderColor: colors.primary, boxShadow: shadows.floating },
   lastElement: { marginRight: spacing.md },
 }));

@@ -64,7 +64,7 @@ export function TaskRows({
     targetTaskId,
     findIndex(targetTaskId),
   );
-  const { drag, liftedTop, dragHandlers } = useDragReorder({
+  const { drag, draggedTop, dragHandlers } = useDragReorder({
     listRef,
     items,
     movableCount: openCount,
@@ -78,10 +78,10 @@ export function TaskRows({
     [isDragging, items, openCount],
   );
   const anchorHandlers = useScrollAnchor(listRef, positionKeys);
-  const liftedItem = drag?.items[drag.fromIndex];
-  const liftedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: liftedTop.get() }] }));
+  const draggedItem = drag?.items[drag.fromIndex];
+  const draggedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: draggedTop.get() }] }));
 
-  const revealTask = useEffectEvent((taskId: string) => {
+  const scrollTaskIntoView = useEffectEvent((taskId: string) => {
     const index = findIndex(taskId);
     const visible = listRef.current?.computeVisibleIndices();
     if (!visible || (index > visible.startIndex && index < visible.endIndex)) return;
@@ -93,7 +93,7 @@ export function TaskRows({
     });
   });
   useEffect(() => {
-    if (addedTaskId !== undefined) revealTask(addedTaskId);
+    if (addedTaskId !== undefined) scrollTaskIntoView(addedTaskId);
   }, [addedTaskId]);
 
   const renderItem = useCallback(
@@ -138,14 +138,14 @@ export function TaskRows({
         onLoad={onLoad}
         {...anchorHandlers}
       />
-      {liftedItem && !('type' in liftedItem) && (
-        <Animated.View aria-hidden style={[styles.liftedLayer, liftedStyle]}>
+      {draggedItem && !('type' in draggedItem) && (
+        <Animated.View aria-hidden style={[styles.draggedLayer, draggedStyle]}>
           <TaskListCell>
             <TaskRow
-              task={liftedItem}
+              task={draggedItem}
               context={context}
               dragHandlers={dragHandlers}
-              emphasis="lifted"
+              emphasis="dragged"
             />
           </TaskListCell>
         </Animated.View>
@@ -157,5 +157,5 @@ export function TaskRows({
 const styles = StyleSheet.create({
   container: { flex: 1 },
   hidden: { opacity: 0 },
-  liftedLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  draggedLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });

@@ -25,10 +25,10 @@ export function useMessages({ threadId, userId, lastReadAt }: Membership): Messa
       .join(),
   );
   // The "New" divider marks what was unread on opening, and stays while that is being read.
-  const [opening] = useState(() => ({
-    lastReadAt,
+  const [unreadRange] = useState(() => ({
+    start: lastReadAt,
     // The device's clock can be behind the server's.
-    time: Math.max(Date.now(), messages.at(-1)?.sentAt ?? 0),
+    end: Math.max(Date.now(), messages.at(-1)?.sentAt ?? 0),
   }));
 
   const rows = useMemo(() => {
@@ -36,12 +36,12 @@ export function useMessages({ threadId, userId, lastReadAt }: Membership): Messa
       (message) =>
         message.authorId !== userId &&
         isLive(message) &&
-        message.sentAt > opening.lastReadAt &&
-        message.sentAt <= opening.time,
+        message.sentAt > unreadRange.start &&
+        message.sentAt <= unreadRange.end,
     );
     const pendingIds = new Set(pendingIdList.split(','));
     return createMessageRows(messages, { firstUnreadId: firstUnread?.id, hasOlder, pendingIds });
-  }, [hasOlder, messages, opening, pendingIdList, userId]);
+  }, [hasOlder, messages, unreadRange, pendingIdList, userId]);
 
   return { rows, olderState, loadOlder };
 }

@@ -6,6 +6,7 @@ import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { LIMITS } from '../../domain/limits';
 import type { Person } from '../../domain/members/people';
+import { getPersonLabel } from '../../domain/names';
 import { addMember } from '../../services/members';
 import { describeAddResult } from '../../utils/describeAddResult';
 import { useOnlineAction } from '../useOnlineAction';
@@ -72,7 +73,7 @@ export function useNewChat(): NewChat {
     }
     const [invitee] = invitees;
     if (invitee) {
-      const values = { count: invitees.length, name: invitee.name || invitee.email };
+      const values = { count: invitees.length, name: getPersonLabel(invitee) };
       showSnackbar({ message: t('newChat.invited', values) });
     }
     return null;

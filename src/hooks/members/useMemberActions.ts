@@ -8,6 +8,7 @@ import type { Membership } from '../../domain/entities';
 import type { Person } from '../../domain/members/people';
 import * as members from '../../services/members';
 import { describeAddResult } from '../../utils/describeAddResult';
+import { getMemberLabel } from '../../utils/describeMember';
 import { useOnlineAction } from '../useOnlineAction';
 
 export interface MemberActions {
@@ -36,7 +37,10 @@ export function useMemberActions(threadId: string): MemberActions {
   }
 
   /** Shows the message that `request` resolves with, or the one for its failure. */
-  async function reportRequest(email: string, request: () => Promise<string>): Promise<void> {
+  async function runRequestWithSnackbar(
+    email: string,
+    request: () => Promise<string>,
+  ): Promise<void> {
     const failure = await runRequest(email, async () => showSnackbar({ message: await request() }));
     if (failure !== null) showSnackbar({ message: failure });
   }
@@ -53,18 +57,18 @@ export function useMemberActions(threadId: string): MemberActions {
       });
       return failure ?? refusal;
     },
-    changeRole: ({ userId, email, displayName }, role) =>
-      reportRequest(email, async () => {
-        const { status } = await members.setMemberRole(firebase, threadId, userId, role);
-        return t(`result.${status === 'done' ? role : status}`, { name: displayName || email });
+    changeRole: (member, role) =>
+      runRequestWithSnackbar(member.email, async () => {
+        const { status } = await members.setMemberRole(firebase, threadId, member.userId, role);
+        return t(`result.${status === 'done' ? role : status}`, { name: getMemberLabel(member) });
       }),
-    removeMember: ({ userId, email, displayName }) =>
-      reportRequest(email, async () => {
-        await members.removeMember(firebase, threadId, userId);
-        return t('result.removed', { name: displayName || email });
+    removeMember: (member) =>
+      runRequestWithSnackbar(member.email, async () => {
+        await members.removeMember(firebase, threadId, member.userId);
+        return t('result.removed', { name: getMemberLabel(member) });
       }),
     withdrawInvitation: (email) =>
-      reportRequest(email, async () => {
+      runRequestWithSnackbar(email, async () => {
         await members.withdrawInvitation(firebase, threadId, email);
         return t('result.withdrawn');
       }),

@@ -30,7 +30,7 @@ export function usePersonSearch(excludedEmails: readonly string[]): PersonSearch
     setError(null);
   }
 
-  // A guess would not do, because adding someone shows them the whole thread.
+  // An ambiguous query selects nobody, because a new member can read the whole thread.
   function resolveQuery(): Person | null {
     const [person] = suggestions;
     if (person && suggestions.length === 1) return person;

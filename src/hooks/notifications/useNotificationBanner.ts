@@ -10,7 +10,7 @@ const BANNER_DURATION_MS = 6_000;
 export function useNotificationBanner(
   openThreadId: string | null,
   onOpen: (notification: PushNotification) => void,
-): { notification: PushNotification | null; dismiss: () => void } {
+): { notification: PushNotification | null; dismissNotification: () => void } {
   const { pushGateway } = useDependencies();
   const { user } = useSession();
   const [notification, setNotification] = useState<PushNotification | null>(null);
@@ -33,5 +33,5 @@ export function useNotificationBanner(
     return () => clearTimeout(timer);
   }, [notification]);
 
-  return { notification, dismiss: () => setNotification(null) };
+  return { notification, dismissNotification: () => setNotification(null) };
 }

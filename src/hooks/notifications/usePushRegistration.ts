@@ -15,23 +15,23 @@ export function usePushRegistration(): void {
 
   useEffect(() => {
     if (!hasSharedThread) return;
-    let isSettled = false;
+    let isFinished = false;
 
     async function registerDevice(): Promise<void> {
       const token = await pushGateway.register();
-      if (token === null || isSettled) return;
+      if (token === null || isFinished) return;
       await saveDeviceToken(firebase, storage, userId, token);
-      isSettled = true;
+      isFinished = true;
     }
 
     // A failure is retried in the foreground, as is a permission granted in the system settings.
     const attemptRegistration = (): void => void registerDevice().catch(() => undefined);
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active' && !isSettled) attemptRegistration();
+      if (state === 'active' && !isFinished) attemptRegistration();
     });
     attemptRegistration();
     return () => {
-      isSettled = true;
+      isFinished = true;
       subscription.remove();
     };
   }, [firebase, hasSharedThread, pushGateway, storage, userId]);

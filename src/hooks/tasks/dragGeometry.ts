@@ -7,13 +7,13 @@ type RowLayout = { y: number; height: number };
 
 /**
  * From -1 at the top of the viewport to 1 at its bottom, and 0 outside the edge zones. A row that
- * starts inside a zone scrolls the list only once `travel` is towards that edge.
+ * starts inside a zone scrolls the list only once `deltaY` is towards that edge.
  */
-export function getEdgeDepth(centerY: number, viewportHeight: number, travel: number): number {
+export function getEdgeDepth(centerY: number, viewportHeight: number, deltaY: number): number {
   const topDepth = (EDGE_SIZE - centerY) / EDGE_SIZE;
   const bottomDepth = (centerY - viewportHeight + EDGE_SIZE) / EDGE_SIZE;
-  if (topDepth > 0 && travel < 0) return -Math.min(1, topDepth);
-  if (bottomDepth > 0 && travel > 0) return Math.min(1, bottomDepth);
+  if (topDepth > 0 && deltaY < 0) return -Math.min(1, topDepth);
+  if (bottomDepth > 0 && deltaY > 0) return Math.min(1, bottomDepth);
   return 0;
 }
 

@@ -35,7 +35,7 @@ interface DragSession<Item> extends Drag<Item> {
   startPointerY: number;
   /** In viewport coordinates. */
   startTop: number;
-  travel: number;
+  deltaY: number;
   scrollOffset: number;
   timeAtEdgeMs: number;
 }
@@ -55,8 +55,8 @@ function scrollNearEdge<Item>(
   elapsedMs: number,
 ): void {
   const viewportHeight = list.getWindowSize().height;
-  const centerY = session.startTop + session.travel + session.height / 2;
-  const edgeDepth = getEdgeDepth(centerY, viewportHeight, session.travel);
+  const centerY = session.startTop + session.deltaY + session.height / 2;
+  const edgeDepth = getEdgeDepth(centerY, viewportHeight, session.deltaY);
   session.timeAtEdgeMs = edgeDepth === 0 ? 0 : session.timeAtEdgeMs + elapsedMs;
   const lastLayout = list.getLayout(session.movableCount - 1);
   if (edgeDepth === 0 || !lastLayout) return;
@@ -69,22 +69,22 @@ function scrollNearEdge<Item>(
 }
 
 function findDropIndex<Item>(list: FlashListRef<Item>, session: DragSession<Item>): number {
-  const { startTop, travel, height, scrollOffset, toIndex, movableCount } = session;
-  const contentY = startTop + travel + height / 2 + scrollOffset - list.getFirstItemOffset();
+  const { startTop, deltaY, height, scrollOffset, toIndex, movableCount } = session;
+  const contentY = startTop + deltaY + height / 2 + scrollOffset - list.getFirstItemOffset();
   return findRowIndex(contentY, toIndex, movableCount, list.getLayout);
 }
 
 /**
  * Drag to reorder for a FlashList. The list recycles the dragged row once it scrolls away, so the
- * drag's state lives here and the caller draws a copy of the row at `liftedTop`.
+ * drag's state lives here and the caller draws a copy of the row at `draggedTop`.
  */
 export function useDragReorder<Item>(options: DragReorderOptions<Item>): {
   drag: Drag<Item> | null;
-  liftedTop: SharedValue<number>;
+  draggedTop: SharedValue<number>;
   dragHandlers: DragHandlers;
 } {
   const [drag, setDrag] = useState<Drag<Item> | null>(null);
-  const liftedTop = useSharedValue(0);
+  const draggedTop = useSharedValue(0);
   const sessionRef = useRef<DragSession<Item> | null>(null);
   // The handlers keep their identity, or every row would render whenever `items` changes.
   const optionsRef = useRef(options);
@@ -109,11 +109,11 @@ export function useDragReorder<Item>(options: DragReorderOptions<Item>): {
           movableCount,
           startPointerY: pointerY,
           startTop,
-          travel: 0,
+          deltaY: 0,
           scrollOffset,
           timeAtEdgeMs: 0,
         };
-        liftedTop.set(startTop);
+        draggedTop.set(startTop);
         setDrag(newDrag);
         playHaptic('impact');
       },
@@ -122,9 +122,9 @@ export function useDragReorder<Item>(options: DragReorderOptions<Item>): {
         const session = sessionRef.current;
         const list = optionsRef.current.listRef.current;
         if (!session || !list) return;
-        session.travel = pointerY - session.startPointerY;
+        session.deltaY = pointerY - session.startPointerY;
         const maximumTop = list.getWindowSize().height - session.height;
-        liftedTop.set(Math.max(0, Math.min(maximumTop, session.startTop + session.travel)));
+        draggedTop.set(Math.max(0, Math.min(maximumTop, session.startTop + session.deltaY)));
       },
 
       endDrag(isCompleted) {
@@ -138,7 +138,7 @@ export function useDragReorder<Item>(options: DragReorderOptions<Item>): {
         if (item && target && item !== target) onMove(getKey(item), getKey(target));
       },
     }),
-    [liftedTop],
+    [draggedTop],
   );
 
   const advanceFrame = useEffectEvent((elapsedMs: number) => {
@@ -165,5 +165,5 @@ export function useDragReorder<Item>(options: DragReorderOptions<Item>): {
     return () => cancelAnimationFrame(frameId);
   }, [isDragging]);
 
-  return { drag, liftedTop, dragHandlers };
+  return { drag, draggedTop, dragHandlers };
 }

@@ -25,7 +25,7 @@ export interface TaskActions {
   setTaskDone(taskId: string, isDone: boolean): void;
   moveTask(taskId: string, targetId: string): void;
   /** Moves among the open tasks, and announces the new position to a screen reader. */
-  stepTask(taskId: string, move: TaskMove): void;
+  moveOpenTask(taskId: string, move: TaskMove): void;
   deleteTask(taskId: string): void;
   uncheckAll(): void;
   clearDone(): void;
@@ -83,7 +83,7 @@ export function useTaskActions(threadId: string): TaskActions {
         submit([createSaveTask(taskId, { done })]);
       },
       moveTask,
-      stepTask(taskId, move) {
+      moveOpenTask(taskId, move) {
         const openIds = listTasks().flatMap((task) => (task.done ? [] : [task.id]));
         const index = getMoveTargetIndex(move, openIds.indexOf(taskId), openIds.length);
         moveTask(taskId, openIds[index] ?? taskId);

@@ -4,7 +4,7 @@ import type { Task } from '../../domain/entities';
 import { sortLiveTasks } from '../../domain/tasks/taskEdits';
 import { useEntities } from '../sync';
 
-const HOLD_DURATION_MS = 700;
+const MOVE_TO_DONE_DELAY_MS = 700;
 
 export interface DoneSection {
   type: 'doneSection';
@@ -22,23 +22,23 @@ interface TaskSections {
   totalCount: number;
   toggleDoneSection: () => void;
   /** Keeps a task among the open ones briefly, so that rows don't move between quick checks. */
-  holdTask: (taskId: string) => void;
+  deferMoveToDone: (taskId: string) => void;
 }
 
 export function useTaskSections(threadId: string): TaskSections {
   const tasks = useEntities(threadId, 'tasks');
   const [isExpanded, setIsExpanded] = useState(true);
-  const [heldIds, setHeldIds] = useState<readonly string[]>([]);
+  const [deferredIds, setDeferredIds] = useState<readonly string[]>([]);
 
   useEffect(() => {
-    if (heldIds.length === 0) return;
-    const timer = setTimeout(() => setHeldIds([]), HOLD_DURATION_MS);
+    if (deferredIds.length === 0) return;
+    const timer = setTimeout(() => setDeferredIds([]), MOVE_TO_DONE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [heldIds]);
+  }, [deferredIds]);
 
   const sections = useMemo(() => {
     const liveTasks = sortLiveTasks(tasks);
-    const isInDoneSection = (task: Task): boolean => task.done && !heldIds.includes(task.id);
+    const isInDoneSection = (task: Task): boolean => task.done && !deferredIds.includes(task.id);
     const openTasks = liveTasks.filter((task) => !isInDoneSection(task));
     const doneTasks = liveTasks
       .filter(isInDoneSection)
@@ -51,11 +51,11 @@ export function useTaskSections(threadId: string): TaskSections {
       doneCount: liveTasks.filter((task) => task.done).length,
       totalCount: liveTasks.length,
     };
-  }, [heldIds, isExpanded, tasks]);
+  }, [deferredIds, isExpanded, tasks]);
 
   return {
     ...sections,
     toggleDoneSection: useCallback(() => setIsExpanded((current) => !current), []),
-    holdTask: useCallback((taskId) => setHeldIds((ids) => [...ids, taskId]), []),
+    deferMoveToDone: useCallback((taskId) => setDeferredIds((ids) => [...ids, taskId]), []),
   };
 }

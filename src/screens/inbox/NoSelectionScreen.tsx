@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../components/common';
-import { ThreadTypeFan } from '../../components/inbox/ThreadTypeFan';
+import { ThreadTypeIllustration } from '../../components/inbox/ThreadTypeIllustration';
 
 /** Fills the space beside the Inbox on a wide screen while no thread is open. */
 export function NoSelectionScreen(): ReactElement {
@@ -9,7 +9,7 @@ export function NoSelectionScreen(): ReactElement {
   return (
     <Screen>
       <EmptyState
-        illustration={<ThreadTypeFan />}
+        illustration={<ThreadTypeIllustration />}
         title={t('noSelection.title')}
         message={t('noSelection.message')}
       />

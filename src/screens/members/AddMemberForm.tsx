@@ -26,7 +26,7 @@ export function AddMemberForm({
   const search = usePersonSearch(excludedEmails);
   const { error, hasQuery } = search;
   const [role, setRole] = useState<GrantableRole>('editor');
-  const [hasStarted, setHasStarted] = useState(false);
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
 
   async function addPerson(person: Person): Promise<void> {
     if (actions.busyEmail !== null) return;
@@ -51,7 +51,7 @@ export function AddMemberForm({
           submitBehavior="submit"
           value={search.query}
           onChangeText={search.changeQuery}
-          onFocus={() => setHasStarted(true)}
+          onFocus={() => setHasBeenFocused(true)}
           onSubmitEditing={submitQuery}
         />
         {error !== null && <FieldError message={error} />}
@@ -71,7 +71,7 @@ export function AddMemberForm({
           })}
         </Text>
       </Card>
-      {(hasStarted || hasQuery) && (
+      {(hasBeenFocused || hasQuery) && (
         <PersonSuggestions
           people={search.suggestions}
           hasQuery={hasQuery && error === null}

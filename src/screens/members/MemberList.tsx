@@ -8,6 +8,7 @@ import { grantableRoleSchema } from '../../domain/api';
 import type { Membership, ThreadType } from '../../domain/entities';
 import { sortMembers } from '../../domain/members/people';
 import type { MemberActions } from '../../hooks/members/useMemberActions';
+import { getMemberLabel } from '../../utils/describeMember';
 
 const ROLE_ICONS = { editor: 'pencil-outline', commenter: 'comment-outline' } as const;
 
@@ -69,7 +70,7 @@ export function MemberList({
       </RowGroup>
       {menuMember && (
         <ActionSheet
-          title={menuMember.displayName || menuMember.email}
+          title={getMemberLabel(menuMember)}
           subtitle={menuMember.email}
           actions={listMenuActions(menuMember)}
           onClose={() => setMenuMember(null)}
@@ -78,9 +79,7 @@ export function MemberList({
       {memberToRemove && (
         <ConfirmDialog
           isDestructive
-          title={t('removeDialog.title', {
-            name: memberToRemove.displayName || memberToRemove.email,
-          })}
+          title={t('removeDialog.title', { name: getMemberLabel(memberToRemove) })}
           message={t('removeDialog.message')}
           confirmLabel={t('common:remove')}
           onConfirm={() => {

@@ -32,7 +32,7 @@ export function TaskList({ threadId, targetTaskId }: TaskListProps): ReactElemen
   const isUntitled = item?.thread.title === t('inbox:new.defaultTitle.tasklist');
   const members = useMemberProfiles(threadId);
   const actions = useTaskActions(threadId);
-  const { items, openCount, doneCount, totalCount, toggleDoneSection, holdTask } =
+  const { items, openCount, doneCount, totalCount, toggleDoneSection, deferMoveToDone } =
     useTaskSections(threadId);
   const [openTaskId, setOpenTaskId] = useState<string>();
   const [addedTaskId, setAddedTaskId] = useState<string>();
@@ -41,7 +41,7 @@ export function TaskList({ threadId, targetTaskId }: TaskListProps): ReactElemen
 
   const rowContext = useMemo<TaskRowContext>(() => {
     function setTaskDone(taskId: string, isDone: boolean): void {
-      if (isDone) holdTask(taskId);
+      if (isDone) deferMoveToDone(taskId);
       actions.setTaskDone(taskId, isDone);
     }
     return {
@@ -51,7 +51,7 @@ export function TaskList({ threadId, targetTaskId }: TaskListProps): ReactElemen
       actions: { ...actions, setTaskDone },
       onOpenTask: setOpenTaskId,
     };
-  }, [actions, canEdit, holdTask, members, userId]);
+  }, [actions, canEdit, deferMoveToDone, members, userId]);
   const doneHandlers = useMemo(
     () => ({
       onToggle: toggleDoneSection,

@@ -103,7 +103,7 @@ export function TaskSheet({ task, actions, onClose }: TaskSheetProps): ReactElem
                   variant="filled"
                   icon={MOVE_ICONS[move]}
                   label={t(move)}
-                  onPress={() => actions.stepTask(task.id, move)}
+                  onPress={() => actions.moveOpenTask(task.id, move)}
                 />
               ))}
             </View>

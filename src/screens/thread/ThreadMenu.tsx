@@ -22,7 +22,7 @@ interface ThreadMenuProps {
   onRemoved?: () => void;
 }
 
-type FollowUp = { threadId: string; action: ThreadAction | 'export' };
+type MenuDialog = { threadId: string; action: ThreadAction | 'export' };
 
 /** A thread's menu. It stays mounted while closed, since its dialogs outlive the menu itself. */
 export function ThreadMenu({
@@ -32,8 +32,8 @@ export function ThreadMenu({
   onClose,
   onRemoved,
 }: ThreadMenuProps): ReactElement {
-  const [followUp, setFollowUp] = useState<FollowUp | null>(null);
-  const closeFollowUp = (): void => setFollowUp(null);
+  const [dialog, setDialog] = useState<MenuDialog | null>(null);
+  const closeDialog = (): void => setDialog(null);
   return (
     <>
       {threadId !== null && (
@@ -41,18 +41,18 @@ export function ThreadMenu({
           threadId={threadId}
           extraActions={extraActions}
           isEmbedded={isEmbedded}
-          onSelect={(action) => setFollowUp({ threadId, action })}
+          onSelect={(action) => setDialog({ threadId, action })}
           onClose={onClose}
         />
       )}
-      {followUp?.action === 'export' && (
-        <ExportSheet threadId={followUp.threadId} onClose={closeFollowUp} />
+      {dialog?.action === 'export' && (
+        <ExportSheet threadId={dialog.threadId} onClose={closeDialog} />
       )}
-      {followUp && followUp.action !== 'export' && (
+      {dialog && dialog.action !== 'export' && (
         <ThreadActionDialog
-          threadId={followUp.threadId}
-          action={followUp.action}
-          onClose={closeFollowUp}
+          threadId={dialog.threadId}
+          action={dialog.action}
+          onClose={closeDialog}
           onRemoved={onRemoved}
         />
       )}
@@ -64,7 +64,7 @@ interface ThreadActionSheetProps {
   threadId: string;
   extraActions: readonly (SheetAction | false)[];
   isEmbedded: boolean;
-  onSelect: (action: FollowUp['action']) => void;
+  onSelect: (action: MenuDialog['action']) => void;
   onClose: () => void;
 }
 

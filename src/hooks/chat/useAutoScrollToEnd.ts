@@ -11,7 +11,7 @@ export function getDistanceFromEnd<Item>(list: FlashListRef<Item>, viewportHeigh
   return contentEnd - list.getAbsoluteLastScrollOffset() - viewportHeight;
 }
 
-interface StayAtEndHandlers {
+interface AutoScrollHandlers {
   /** For the view around the list. */
   onLayout: (event: LayoutChangeEvent) => void;
   /** For the list. */
@@ -22,9 +22,9 @@ interface StayAtEndHandlers {
  * Keeps a list at its end while the keyboard, a growing composer or a rotation takes space from it.
  * A list that is scrolled elsewhere does not move.
  */
-export function useStayAtEnd<Item>(
+export function useAutoScrollToEnd<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-): StayAtEndHandlers {
+): AutoScrollHandlers {
   const sizeRef = useRef({ width: 0, height: 0 });
   const hasNewWidthRef = useRef(false);
   const lastScrollTimeRef = useRef(0);

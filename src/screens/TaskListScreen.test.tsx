@@ -10,12 +10,12 @@ import {
   pressButton,
   pressButtonAsync,
   renderScreen,
-} from '../../../tests/support';
-import { createTaskOperations, getCheckbox, type TaskInput } from '../../../tests/support/tasks';
-import * as taskCardModule from '../../components/tasks/TaskCard';
-import { toCalendarDate } from '../../domain/tasks/dueDates';
-import { createSaveTask, sortLiveTasks } from '../../domain/tasks/taskEdits';
-import { TaskListScreen } from '../TaskListScreen';
+} from '../../tests/support';
+import { createTaskOperations, getCheckbox, type TaskInput } from '../../tests/support/tasks';
+import * as taskCardModule from '../components/tasks/TaskCard';
+import { toCalendarDate } from '../domain/tasks/dueDates';
+import { createSaveTask, sortLiveTasks } from '../domain/tasks/taskEdits';
+import { TaskListScreen } from './TaskListScreen';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -6,7 +6,7 @@ import { ThreadTypeTile } from '../common';
 const ROTATION_STEP_DEGREES = 7;
 
 /** The four thread types as a row of tilted tiles. */
-export function ThreadTypeFan(): ReactElement {
+export function ThreadTypeIllustration(): ReactElement {
   return (
     <View style={styles.row}>
       {THREAD_TYPES.map((type, index) => {
