@@ -1,5 +1,6 @@
 @import './view/fonts.css';
 @import './view/blocks.css';
+@import './view/groups.css';
 @import './view/embed.css';
 
 /* Every colour is a custom property that the host sets from the app's theme. */

@@ -38,7 +38,7 @@ function loadDocument({ blocks, settings }: LoadMessage): (message: HostMessage)
   const footer = createElement('footer');
   const scroller = createElement('main', {}, [titleField.element, element, footer]);
   const sheetPreviews = createSheetPreviews(postMessage);
-  const editor = createEditor({ element, blocks, sheetPreviews, settings });
+  const editor = createEditor({ element, scroller, blocks, sheetPreviews, settings });
   const applyPatch = connectBlockSync(editor, createBlockSync(blocks), (edit) =>
     postMessage({ type: 'edit', ...edit }),
   );

@@ -22,7 +22,11 @@ export function getPageWindow() {
 /** jsdom lays nothing out and loads no fonts. */
 function addMissingInterfaces(window: DOMWindow) {
   const { body } = new window.DOMParser().parseFromString('', 'text/html');
-  Object.assign(window, { TextEncoder, scrollBy: () => {} });
+  class IntersectionObserver {
+    observe() {}
+    unobserve() {}
+  }
+  Object.assign(window, { TextEncoder, IntersectionObserver, scrollBy: () => {} });
   Object.assign(window.document, { fonts: { load: async () => [] }, elementFromPoint: () => null });
   Object.assign(window.Range.prototype, {
     getClientRects: () => [],

@@ -1,6 +1,12 @@
 import { getSchema } from '@tiptap/core';
 import { history } from '@tiptap/pm/history';
-import { EditorState, TextSelection, type Command, type Transaction } from '@tiptap/pm/state';
+import {
+  AllSelection,
+  EditorState,
+  TextSelection,
+  type Command,
+  type Transaction,
+} from '@tiptap/pm/state';
 
 import {
   createDocumentNode,
@@ -13,6 +19,7 @@ import { createBlockSync } from '../../../src/editor/page/sync/blockSync';
 import { createLimitPlugin } from '../../../src/editor/page/sync/limitPlugin';
 import { createBlockGroupPlugin } from '../../../src/editor/page/view/blockGroupPlugin';
 import type { BlockEdit, BlockPatch, EditorBlock, LimitName } from '../../../src/editor/protocol';
+import { createEditorBlocks, type BlockDraft } from './blocks';
 
 const schema = getSchema(SCHEMA_EXTENSIONS);
 
@@ -60,6 +67,9 @@ export function createPageModel(blocks: EditorBlock[]) {
     }),
     runCommand: (command: Command) => command(state, dispatch),
     typeText: (text: string) => dispatch(state.tr.insertText(text)),
+    selectAll: () => dispatch(state.tr.setSelection(new AllSelection(state.doc))),
+    selectText: (from: number, to: number) =>
+      dispatch(state.tr.setSelection(TextSelection.create(state.doc, from, to))),
     setCaret(blockIndex: number, offset: number) {
       const position = state.doc.resolve(0).posAtIndex(blockIndex) + 1 + offset;
       dispatch(state.tr.setSelection(TextSelection.near(state.doc.resolve(position))));
@@ -74,4 +84,16 @@ export function createPageModel(blocks: EditorBlock[]) {
       applyReceivedBlocks(composingId);
     },
   };
+}
+
+export function openPage(...drafts: BlockDraft[]) {
+  return createPageModel(createEditorBlocks(drafts));
+}
+
+/** Loads the first block and receives the others in a patch, which groups a long document. */
+export function openLongPage(blockCount: number, draft: BlockDraft = 'Text') {
+  const blocks = createEditorBlocks(Array<BlockDraft>(blockCount).fill(draft));
+  const page = createPageModel(blocks.slice(0, 1));
+  page.receivePatch({ blocks: blocks.slice(1) });
+  return page;
 }

@@ -4,11 +4,12 @@ import type { EditorView } from '@tiptap/pm/view';
 
 import { createId } from '../../../domain/ids';
 import { isAllowedLink } from '../../../domain/inlineContent';
-import { LINK, linkAddresses } from '../model/link';
+import { linkAddresses } from '../model/link';
 import { SHEET_EMBED } from '../model/sheetEmbed';
 import { getFormat } from '../model/textBlock';
 import { setFormat } from './blockCommands';
 import { ClipboardSerializer } from './clipboardSerializer';
+import { setLink } from './markCommands';
 import { normalizePastedHtml } from './normalizePastedHtml';
 
 /** Links the addresses in `node`. A block also gets a new id and leaves its group. */
@@ -21,10 +22,9 @@ function preparePastedNode(node: Node): Node[] {
 /** Pasting an address over selected text links that text. */
 function pasteLink({ state, dispatch }: EditorView, event: ClipboardEvent): boolean {
   const href = event.clipboardData?.getData('text/plain').trim() ?? '';
-  const { from, to, empty, $from } = state.selection;
+  const { empty, $from } = state.selection;
   if (empty || !$from.parent.isTextblock || !isAllowedLink(href)) return false;
-  dispatch(state.tr.addMark(from, to, state.schema.mark(LINK, { href })));
-  return true;
+  return setLink(href)(state, dispatch);
 }
 
 /** ProseMirror keeps the format of the block at the caret; an empty paragraph takes the pasted one. */

@@ -3,25 +3,12 @@ import { closeHistory } from '@tiptap/pm/history';
 import { Selection, type Command } from '@tiptap/pm/state';
 
 import type { EditorCommand } from '../../protocol';
-import { LINK } from '../model/link';
 import { changeDepth, deleteBlock, insertSheet, toggleStyle } from './blockCommands';
-import { toggleTextMark } from './toggleTextMark';
+import { setLink, toggleTextMark } from './markCommands';
 
 /** Runs `command` as an undo step of its own. */
 export function dispatchCommand({ state, view }: Editor, command: Command): void {
   command(state, (transaction) => view.dispatch(closeHistory(transaction)));
-}
-
-function setLink(editor: Editor, href: string | null): void {
-  const chain = editor.chain().extendMarkRange(LINK);
-  if (href === null) {
-    chain.unsetMark(LINK).run();
-  } else if (editor.state.selection.empty && !editor.isActive(LINK)) {
-    const text = href.replace(/^mailto:/i, '');
-    chain.insertContent({ type: 'text', text, marks: [{ type: LINK, attrs: { href } }] }).run();
-  } else {
-    chain.setMark(LINK, { href }).run();
-  }
 }
 
 export function runCommand(editor: Editor, command: EditorCommand): void {
@@ -43,7 +30,7 @@ export function runCommand(editor: Editor, command: EditorCommand): void {
     case 'toggleStyle':
       return dispatchCommand(editor, toggleStyle(command.style));
     case 'setLink':
-      return setLink(editor, command.href);
+      return dispatchCommand(editor, setLink(command.href));
     case 'insertSheet':
       // Without the focus there is no caret to insert at.
       if (!editor.view.hasFocus())

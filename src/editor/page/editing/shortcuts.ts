@@ -13,7 +13,7 @@ import {
   toggleChecked,
   toggleStyle,
 } from './blockCommands';
-import { toggleTextMark } from './toggleTextMark';
+import { toggleTextMark } from './markCommands';
 
 function createStyleRule(
   find: RegExp,

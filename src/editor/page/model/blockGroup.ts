@@ -1,6 +1,7 @@
 import { Mark } from '@tiptap/core';
 
 export const BLOCK_GROUP = 'blockGroup';
+export const GROUP_BLOCK_COUNT = 32;
 
 /**
  * Wraps consecutive blocks in one element, whose layout and paint the browser skips while it is off

@@ -1,4 +1,4 @@
-import type { Mark, Node, Schema } from '@tiptap/pm/model';
+import type { Fragment, Mark, Node, Schema } from '@tiptap/pm/model';
 
 import type { BlockFields } from '../../../domain/fields';
 import { createId } from '../../../domain/ids';
@@ -68,8 +68,14 @@ function createRun(node: Node): TextRun {
   return run;
 }
 
-export function serializeContent(node: Node): string {
-  return serializeRuns(node.children.map(createRun));
+/** An edit reads a block's content for the size limit, as its new value, and later as its old one. */
+const serializedContents = new WeakMap<Fragment, string>();
+
+export function serializeContent({ content, children }: Node): string {
+  const serializedContent =
+    serializedContents.get(content) ?? serializeRuns(children.map(createRun));
+  serializedContents.set(content, serializedContent);
+  return serializedContent;
 }
 
 export function getNodeFields(node: Node): NodeFields {

@@ -111,7 +111,7 @@ export function createBlockSync(initialBlocks: readonly EditorBlock[]): BlockSyn
 
   function createTransaction(state: EditorState, composingId: string | null): Transaction | null {
     const changedNodes = new Map<string, Node>();
-    let hasDeletion = false;
+    let isOrderChanged = false;
     for (const [id, { block, sequence: patchSequence }] of receivedBlocks) {
       // The host read this block before the user's last edit of it, and will send it again.
       const isStale = patchSequence < (editSequences.get(id) ?? 0);
@@ -119,15 +119,16 @@ export function createBlockSync(initialBlocks: readonly EditorBlock[]): BlockSyn
       receivedBlocks.delete(id);
       if (isStale) continue;
       if (block) {
+        isOrderChanged ||= orders.get(id) !== block.order;
         trackBlock(block);
         changedNodes.set(id, createBlockNode(state.schema, block));
       } else if (orders.delete(id)) {
-        hasDeletion = true;
+        isOrderChanged = true;
       }
     }
-    if (changedNodes.size === 0 && !hasDeletion) return null;
-    const transaction = createRemoteTransaction(state, listSortedIds(), changedNodes);
-    return transaction.docChanged ? transaction : null;
+    if (changedNodes.size === 0 && !isOrderChanged) return null;
+    const blockIds = isOrderChanged ? listSortedIds() : state.doc.children.map(getBlockId);
+    return createRemoteTransaction(state, blockIds, changedNodes);
   }
 
   initialBlocks.forEach(trackBlock);

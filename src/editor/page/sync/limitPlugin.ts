@@ -1,5 +1,5 @@
-import type { Node } from '@tiptap/pm/model';
-import { Plugin } from '@tiptap/pm/state';
+import { isHistoryTransaction } from '@tiptap/pm/history';
+import { Plugin, type Transaction } from '@tiptap/pm/state';
 
 import { LIMITS } from '../../../domain/limits';
 import { getByteCount } from '../../../domain/text';
@@ -8,9 +8,12 @@ import { serializeContent } from '../model/blockNodes';
 import { findChangedBlocks } from '../model/changedBlocks';
 import { isRemoteTransaction } from './remoteTransaction';
 
-function findExceededLimit(oldDoc: Node, newDoc: Node): LimitName | null {
-  // Concurrent inserts can take a document past the limit, and it must stay editable then.
-  if (newDoc.childCount > Math.max(LIMITS.blockCount, oldDoc.childCount)) return 'blockCount';
+function findExceededLimit(transaction: Transaction): LimitName | null {
+  const { before: oldDoc, doc: newDoc } = transaction;
+  // Concurrent inserts can take a document past the limit. It must stay editable then, and undo
+  // must restore its deleted blocks.
+  const exceedsBlockCount = newDoc.childCount > Math.max(LIMITS.blockCount, oldDoc.childCount);
+  if (exceedsBlockCount && !isHistoryTransaction(transaction)) return 'blockCount';
   const { oldNodes, newNodes } = findChangedBlocks(oldDoc, newDoc);
   const oldContents = new Set(oldNodes.map((node) => node.content));
   const hasOversizedBlock = newNodes
@@ -22,9 +25,9 @@ function findExceededLimit(oldDoc: Node, newDoc: Node): LimitName | null {
 /** Refuses a whole edit that would exceed a limit, leaving the document as it was. */
 export function createLimitPlugin(onExceeded: (limit: LimitName) => void): Plugin {
   return new Plugin({
-    filterTransaction(transaction, state) {
+    filterTransaction(transaction) {
       if (!transaction.docChanged || isRemoteTransaction(transaction)) return true;
-      const limit = findExceededLimit(state.doc, transaction.doc);
+      const limit = findExceededLimit(transaction);
       if (limit) onExceeded(limit);
       return limit === null;
     },

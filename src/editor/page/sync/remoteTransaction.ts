@@ -1,8 +1,8 @@
-import type { Node } from '@tiptap/pm/model';
+import { Fragment, type Node } from '@tiptap/pm/model';
 import { TextSelection, type EditorState, type Transaction } from '@tiptap/pm/state';
 
-import { changeMarkup } from '../model/blockMarkupStep';
 import { createEmptyParagraph, findBlock, getBlockId } from '../model/blockNodes';
+import { replaceDocument, type ReplacedRange } from '../model/documentStep';
 
 const REMOTE_META = 'remote';
 
@@ -10,79 +10,79 @@ export function isRemoteTransaction(transaction: Transaction): boolean {
   return transaction.getMeta(REMOTE_META) === true;
 }
 
-/** Replaces only the text that differs, so the caret and the undo history map through it. */
-function updateText(transaction: Transaction, position: number, node: Node, newNode: Node): void {
+/** Only the text that differs, so that the caret and the undo history map through the rest. */
+function findReplacedText(position: number, node: Node, newNode: Node): ReplacedRange | null {
   const start = node.content.findDiffStart(newNode.content);
   const end = node.content.findDiffEnd(newNode.content);
-  if (start === null || end === null) return;
+  if (start === null || end === null) return null;
   // In repeated text the common prefix and suffix overlap.
   const overlap = Math.max(0, start - Math.min(end.a, end.b));
-  transaction.replaceWith(
-    position + 1 + start,
-    position + 1 + end.a + overlap,
-    newNode.content.cut(start, end.b + overlap),
-  );
+  return {
+    from: position + 1 + start,
+    oldSize: end.a + overlap - start,
+    newSize: end.b + overlap - start,
+  };
 }
 
-type Splice = { from: number; to: number; nodes: Node[] };
-
-/** The fewest splices that turn the blocks of `doc` into `blockIds`, moving only changed ones. */
-function planSplices(doc: Node, blockIds: string[], changedNodes: Map<string, Node>): Splice[] {
-  const splices: Splice[] = [];
+/** The nodes for `blockIds`, and the fewest ranges of `doc` that they replace. */
+function mergeBlocks(
+  doc: Node,
+  blockIds: readonly string[],
+  changedNodes: ReadonlyMap<string, Node>,
+): { nodes: Node[]; ranges: ReplacedRange[] } {
+  const nodes: Node[] = [];
+  const ranges: ReplacedRange[] = [];
   let nodeIndex = 0;
   let position = 0;
-  const getSplice = (): Splice => {
-    const lastSplice = splices.at(-1);
-    if (lastSplice?.to === position) return lastSplice;
-    splices.push({ from: position, to: position, nodes: [] });
-    return getSplice();
-  };
-  const consumeNode = (): void => {
-    position += doc.child(nodeIndex).nodeSize;
-    nodeIndex += 1;
-  };
-  const removeNode = (): void => {
-    const splice = getSplice();
-    consumeNode();
-    splice.to = position;
-  };
 
-  let unconsumedIds: Set<string> | undefined;
+  function extendRange(oldSize: number, newSize: number): void {
+    const lastRange = ranges.at(-1);
+    if (lastRange && lastRange.from + lastRange.oldSize === position) {
+      lastRange.oldSize += oldSize;
+      lastRange.newSize += newSize;
+    } else {
+      ranges.push({ from: position, oldSize, newSize });
+    }
+  }
+
+  function keepNode(node: Node, newNode: Node | undefined): void {
+    const updatedNode = newNode?.mark(node.marks);
+    const isChanged = updatedNode !== undefined && !updatedNode.eq(node);
+    const range = isChanged && findReplacedText(position, node, updatedNode);
+    if (range) ranges.push(range);
+    nodes.push(isChanged ? updatedNode : node);
+    position += node.nodeSize;
+    nodeIndex += 1;
+  }
+
+  function removeNode(): void {
+    const { nodeSize } = doc.child(nodeIndex);
+    extendRange(nodeSize, 0);
+    position += nodeSize;
+    nodeIndex += 1;
+  }
+
+  let uninsertedIds: Set<string> | undefined;
   for (const blockId of blockIds) {
     const newNode = changedNodes.get(blockId);
     for (;;) {
       const node = doc.maybeChild(nodeIndex);
       if (node && getBlockId(node) === blockId && node.type === (newNode ?? node).type) {
-        consumeNode();
+        keepNode(node, newNode);
         break;
       }
-      unconsumedIds ??= new Set(blockIds);
-      if (newNode && (!node || unconsumedIds.has(getBlockId(node)))) {
-        getSplice().nodes.push(newNode);
-        unconsumedIds.delete(blockId);
+      // A new or moved block goes before a node that stays, and after the ones that are removed.
+      if (newNode && (!node || (uninsertedIds ??= new Set(blockIds)).has(getBlockId(node)))) {
+        extendRange(0, newNode.nodeSize);
+        nodes.push(newNode);
+        uninsertedIds?.delete(blockId);
         break;
       }
       removeNode();
     }
   }
   while (nodeIndex < doc.childCount) removeNode();
-  return splices;
-}
-
-function updateBlocks(transaction: Transaction, changedNodes: Map<string, Node>): void {
-  const updates: { position: number; node: Node; newNode: Node }[] = [];
-  transaction.doc.forEach((node, position) => {
-    const newNode = changedNodes.get(getBlockId(node));
-    if (newNode) updates.push({ position, node, newNode });
-  });
-  const markupChanges = updates
-    .filter(({ node, newNode }) => !node.hasMarkup(newNode.type, newNode.attrs, node.marks))
-    .map(({ position, newNode }) => ({ position, attributes: newNode.attrs }));
-  changeMarkup(transaction, markupChanges);
-  // From the end, so that a change of length leaves the earlier positions valid.
-  for (const { position, node, newNode } of updates.reverse()) {
-    updateText(transaction, position, node, newNode);
-  }
+  return { nodes, ranges };
 }
 
 /** A moved block is deleted and inserted, which would leave the caret behind. */
@@ -97,23 +97,24 @@ function followMovedBlock({ selection: { $head } }: EditorState, transaction: Tr
 }
 
 /**
- * Makes the document consist of `blockIds`, outside the undo history. `changedNodes` must have
- * every block that is new, moved or edited.
+ * Makes the document consist of `blockIds`, outside the undo history, or returns null if it already
+ * does. `changedNodes` must have every block that is new, moved or edited.
  */
 export function createRemoteTransaction(
   state: EditorState,
-  blockIds: string[],
-  changedNodes: Map<string, Node>,
-): Transaction {
+  blockIds: readonly string[],
+  changedNodes: ReadonlyMap<string, Node>,
+): Transaction | null {
+  const { doc, schema, storedMarks } = state;
   const transaction = state.tr.setMeta(REMOTE_META, true).setMeta('addToHistory', false);
   if (blockIds.length === 0) {
-    return transaction.replaceWith(0, state.doc.content.size, createEmptyParagraph(state.schema));
+    return transaction.replaceWith(0, doc.content.size, createEmptyParagraph(schema));
   }
-  for (const { from, to, nodes } of planSplices(state.doc, blockIds, changedNodes).reverse()) {
-    transaction.replaceWith(from, to, nodes);
-  }
-  updateBlocks(transaction, changedNodes);
+  const { nodes, ranges } = mergeBlocks(doc, blockIds, changedNodes);
+  const newDoc = doc.copy(Fragment.fromArray(nodes));
+  if (newDoc.eq(doc)) return null;
+  replaceDocument(transaction, newDoc, ranges);
   followMovedBlock(state, transaction);
   // Every step clears the format that the user chose for the next character.
-  return transaction.setStoredMarks(state.storedMarks);
+  return transaction.setStoredMarks(storedMarks);
 }

@@ -1,19 +1,10 @@
 import { undo } from '@tiptap/pm/history';
-import { AllSelection } from '@tiptap/pm/state';
 
-import { createEditorBlocks, type BlockDraft } from '../../../../tests/support/editor/blocks';
-import { createPageModel, type PageModel } from '../../../../tests/support/editor/pageModel';
+import { createEditorBlocks } from '../../../../tests/support/editor/blocks';
+import { openLongPage, type PageModel } from '../../../../tests/support/editor/pageModel';
 import { splitBlock, toggleStyle } from '../editing/blockCommands';
-import { toggleTextMark } from '../editing/toggleTextMark';
+import { setLink, toggleTextMark } from '../editing/markCommands';
 import { listContinuations } from './listNumberPlugin';
-
-/** The page loads the first block and receives the others in a patch. */
-function openPage(blockCount: number, createDraft = (): BlockDraft => 'Text') {
-  const blocks = createEditorBlocks(Array.from({ length: blockCount }, createDraft));
-  const page = createPageModel(blocks.slice(0, 1));
-  page.receivePatch({ blocks: blocks.slice(1) });
-  return page;
-}
 
 function listGroupSizes(page: PageModel) {
   const sizesByKey = new Map<string, number>();
@@ -23,24 +14,20 @@ function listGroupSizes(page: PageModel) {
   return [...sizesByKey.values()];
 }
 
-function selectAll(page: PageModel) {
-  page.dispatch(page.getState().tr.setSelection(new AllSelection(page.getState().doc)));
-}
-
 describe('block groups', () => {
   it('leaves a short document ungrouped', () => {
-    expect(listGroupSizes(openPage(100))).toEqual([]);
+    expect(listGroupSizes(openLongPage(100))).toEqual([]);
   });
 
   it('groups the blocks of a long document without an edit', () => {
-    const page = openPage(161);
+    const page = openLongPage(161);
 
     expect(listGroupSizes(page)).toEqual([32, 32, 32, 32, 32]);
     expect(page.edits).toEqual([]);
   });
 
   it('keeps both halves of a split block in its group', () => {
-    const page = openPage(161);
+    const page = openLongPage(161);
     page.setCaret(40, 2);
     page.runCommand(splitBlock);
 
@@ -48,7 +35,7 @@ describe('block groups', () => {
   });
 
   it('does not split a group for the blocks that someone else inserts into it', () => {
-    const page = openPage(161);
+    const page = openLongPage(161);
     const blocks = createEditorBlocks(Array(40).fill('New')).map((block, index) => ({
       ...block,
       id: `new${index}`,
@@ -60,7 +47,7 @@ describe('block groups', () => {
   });
 
   it('continues the numbers of a list in each group', () => {
-    const page = openPage(161, () => ({ kind: 'list', ordered: true, text: 'Item' }));
+    const page = openLongPage(161, { kind: 'list', ordered: true, text: 'Item' });
     const continuations = listContinuations(page.getState().doc);
 
     expect(continuations.map(({ numbers }) => numbers)).toEqual([[1], [33], [65], [97], [129]]);
@@ -71,10 +58,11 @@ describe('formatting a whole document', () => {
   it.each([
     ['a block style', toggleStyle('checklist')],
     ['a text format', toggleTextMark('bold')],
+    ['a link', setLink('https://example.com')],
   ])('applies %s in one step, which undo reverts', (_, command) => {
-    const page = openPage(161);
+    const page = openLongPage(161);
     const blocksBefore = page.listBlocks();
-    selectAll(page);
+    page.selectAll();
     command(page.getState(), (transaction) => {
       expect(transaction.steps).toHaveLength(1);
       page.dispatch(transaction);

@@ -2,13 +2,12 @@ import type { Node } from '@tiptap/pm/model';
 import { Plugin, type EditorState, type Transaction } from '@tiptap/pm/state';
 
 import { createId } from '../../../domain/ids';
-import { BLOCK_GROUP } from '../model/blockGroup';
+import { BLOCK_GROUP, GROUP_BLOCK_COUNT } from '../model/blockGroup';
 import { changeMarkup, type MarkupChange } from '../model/blockMarkupStep';
 import { getBlockId } from '../model/blockNodes';
 import { findChangedBlocks } from '../model/changedBlocks';
 import { isRemoteTransaction } from '../sync/remoteTransaction';
 
-const GROUP_BLOCK_COUNT = 32;
 /** A shorter document is fast without groups. */
 const MINIMUM_GROUPED_BLOCK_COUNT = 150;
 

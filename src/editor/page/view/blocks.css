@@ -9,19 +9,6 @@ h3,
 }
 
 /*
- * A group that was never shown has an estimated height. Only with scroll anchoring does the text
- * stay still when the real height replaces it.
- */
-@supports (overflow-anchor: auto) {
-  .block-group {
-    content-visibility: auto;
-    contain-intrinsic-block-size: auto 100rem;
-    /* Checkboxes, comment markers and the highlight extend past their blocks. */
-    overflow-clip-margin: 44px;
-  }
-}
-
-/*
  * Any other block ends a numbered list; see createItemStyle. Counters add layout time, so only a
  * block that follows an item, or a widget such as the item's comment marker, resets them.
  */
