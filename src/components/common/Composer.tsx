@@ -21,7 +21,6 @@ interface ComposerProps extends TextInputProps {
   onSubmit: () => void;
   /** Shown above the input, for example suggestions. */
   accessory?: ReactNode;
-  leading?: ReactNode;
 }
 
 /** True for Enter on a browser's keyboard. Native key events carry no `shiftKey`. */
@@ -38,7 +37,6 @@ export function Composer({
   lengthLimit,
   onSubmit,
   accessory,
-  leading,
   ...inputProps
 }: ComposerProps): ReactElement {
   const { value, placeholder, multiline } = inputProps;
@@ -68,7 +66,6 @@ export function Composer({
       {accessory}
       <LengthStatus length={length} limit={lengthLimit} />
       <View style={styles.row}>
-        {leading}
         <InputFrame
           aria-label={placeholder}
           submitBehavior={multiline ? 'newline' : 'submit'}

@@ -13,8 +13,6 @@ export interface RowProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Replaces the icon tile, for example with an avatar. */
-  leading?: ReactNode;
   /** Replaces the chevron of a pressable row. `null` shows nothing. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -29,7 +27,6 @@ export function Row({
   subtitle,
   icon,
   tone,
-  leading,
   trailing,
   isDestructive,
   isDisabled,
@@ -40,7 +37,6 @@ export function Row({
     onPress !== undefined && trailing === undefined && !isDestructive && !isSelected;
   const content = (
     <>
-      {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : tone} size={ROW_TILE_SIZE} />}
       <View style={styles.text}>
         <Text weight="medium" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={3}>

@@ -3,7 +3,7 @@ import { LinkifyIt } from 'linkify-it';
 import { isAllowedLink } from '../inlineContent';
 import { findMentions, type NamedMember } from './mentions';
 
-export type TextSegment =
+type TextSegment =
   { type: 'text' | 'mention'; text: string } | { type: 'link'; text: string; url: string };
 
 type SegmentRange = { start: number; end: number; segment: TextSegment };
