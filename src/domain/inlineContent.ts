@@ -48,10 +48,12 @@ export function parseRuns(content: string): TextRun[] {
   return JSON.parse(content) as TextRun[];
 }
 
+export function joinRuns(runs: readonly TextRun[]): string {
+  return runs.map((run) => run.text).join('');
+}
+
 export function getPlainText(content: string): string {
-  return parseRuns(content)
-    .map((run) => run.text)
-    .join('');
+  return joinRuns(parseRuns(content));
 }
 
 function isValidContent(content: string): boolean {
