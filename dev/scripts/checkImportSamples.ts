@@ -4,6 +4,7 @@ import path from 'node:path';
 import { describeAddressBook, describeError, describeFile } from '../conversion/convertPath';
 import { assertAddressBook, assertFile } from '../conversion/sampleAssertions';
 import { expectationsSchema, type FileExpectation } from '../conversion/sampleExpectations';
+import { runScript } from '../stack/script';
 
 // Converts each file that DIRECTORY/expected.json lists, and compares the result with its entry.
 
@@ -12,8 +13,9 @@ async function checkSample(filePath: string, expected: FileExpectation): Promise
   else assertFile(await describeFile(filePath), expected);
 }
 
-async function main(directory: string | undefined): Promise<void> {
-  if (!directory) throw new Error('Usage: tsx dev/scripts/checkImportSamples.ts DIRECTORY');
+runScript(async () => {
+  const [directory] = process.argv.slice(2);
+  if (!directory) throw new Error('Usage: checkImportSamples.ts SAMPLE_DIRECTORY');
   const json = await readFile(path.join(directory, 'expected.json'), 'utf8');
   const samples = Object.entries(expectationsSchema.parse(JSON.parse(json)).files);
 
@@ -24,11 +26,7 @@ async function main(directory: string | undefined): Promise<void> {
       console.error(`${fileName}: ${describeError(error)}`);
     });
   }
-  console.log(`${samples.length - failureCount} of ${samples.length} import samples match.`);
-  if (failureCount > 0) process.exitCode = 1;
-}
-
-main(process.argv[2]).catch((error: unknown) => {
-  console.error(describeError(error));
-  process.exitCode = 1;
+  const summary = `${samples.length - failureCount} of ${samples.length} import samples match.`;
+  if (failureCount > 0) throw new Error(summary);
+  console.log(summary);
 });
