@@ -18,6 +18,12 @@ function createEvent(change: Change, details: Partial<ChangeEvent> = {}): Change
 it.each<[string, Change, Partial<ChangeEvent>?]>([
   ['Maya finished “Oat milk”', createChange('checked', 'tasks', 't', { excerpt: 'Oat milk' })],
   ['Maya checked “Pricing”', createChange('checked', 'blocks', 'b', { excerpt: 'Pricing' })],
+  [
+    'Maya edited “We open the beta on 3 March to the first 200…”',
+    createChange('edited', 'blocks', 'b', {
+      excerpt: 'We open the beta on 3 March to the first 200 teams.',
+    }),
+  ],
   ['You edited 4 cells', createChange('edited', 'cells', 'c'), { actorId: 'alex', count: 4 }],
   ['Maya commented on C4', createChange('commented', 'cellComments', 'c'), { cellLabel: 'C4' }],
   [

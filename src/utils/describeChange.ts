@@ -9,6 +9,7 @@ export type ChangeEvent = Extract<ThreadEvent, { type: 'change' }>;
 type ActionKey = keyof typeof historyStrings.action;
 
 const QUOTE_LENGTH = 48;
+const PARTIAL_LAST_WORD = /[,;:]? \S{0,20}…$/;
 
 const t = i18n.getFixedT(null, 'history');
 
@@ -31,6 +32,12 @@ function describeCells({ count, cellLabel, change }: ChangeEvent, sheetName?: st
   return sheetName ? t('target.inSheet', { target, sheet: sheetName }) : target;
 }
 
+/** A shortened `text` ends at a word boundary, unless that would drop more than a long word. */
+function shortenQuote(text: string): string {
+  const excerpt = createExcerpt(text, QUOTE_LENGTH);
+  return text.length > QUOTE_LENGTH ? excerpt.replace(PARTIAL_LAST_WORD, '…') : excerpt;
+}
+
 function describeTarget(event: ChangeEvent, sheetName?: string): string {
   const { kind, targetCollection, excerpt, lineIds } = event.change;
   const { count } = event;
@@ -43,7 +50,7 @@ function describeTarget(event: ChangeEvent, sheetName?: string): string {
     return t('target.inSheet', { target, sheet: excerpt });
   }
   if (count === 1 && excerpt !== '') {
-    return t('target.quoted', { excerpt: createExcerpt(excerpt, QUOTE_LENGTH) });
+    return t('target.quoted', { excerpt: shortenQuote(excerpt) });
   }
   if (targetCollection === 'tasks' || targetCollection === 'sheets') {
     return t(`target.${targetCollection}`, { count });
