@@ -22,6 +22,8 @@ import { MemberAvatar } from '../members/MemberAvatar';
 const AVATAR_SIZE = 34;
 
 interface ChatPreviewBarProps {
+  /** False while the thread's messages are not on the device. */
+  isLoaded: boolean;
   lastMessage: Message | undefined;
   author: Membership | undefined;
   isOwnMessage: boolean;
@@ -31,6 +33,7 @@ interface ChatPreviewBarProps {
 
 /** The collapsed chat sheet. A press or an upward fling opens it. */
 export function ChatPreviewBar({
+  isLoaded,
   lastMessage,
   author,
   isOwnMessage,
@@ -46,7 +49,7 @@ export function ChatPreviewBar({
         name: isOwnMessage ? t('common:you') : describeMember(author),
         text: createExcerpt(lastMessage.text),
       })
-    : t('previewEmpty');
+    : t(isLoaded ? 'previewEmpty' : 'previewNotLoaded');
 
   return (
     <GestureDetector gesture={flingGesture}>

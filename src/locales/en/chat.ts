@@ -2,6 +2,7 @@ export default {
   title: 'Chat',
   openChat: 'Open chat',
   previewEmpty: 'No messages yet. Say something.',
+  previewNotLoaded: 'Not loaded yet',
   previewMessage: '{{name}}: {{text}}',
   placeholder: 'Message',
   send: 'Send',

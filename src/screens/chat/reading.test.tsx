@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { ALEX, MAYA, pressButton } from '../../../tests/support';
+import { ALEX, MAYA, pressButton, renderScreen } from '../../../tests/support';
 import { createChat } from '../../../tests/support/chatScreen';
+import { restartWithoutContent } from '../../../tests/support/restartWithoutContent';
 import { ChatScreen } from '../ChatScreen';
 import { ThreadLayout } from '../thread/ThreadLayout';
 
@@ -169,6 +170,20 @@ describe('reading', () => {
 });
 
 describe('beside a document', () => {
+  it('does not claim to be empty before the thread is on the device', async () => {
+    const { fixture, threadId } = await createChat('document');
+    const device = await restartWithoutContent(fixture, await fixture.startDevice());
+
+    await renderScreen(
+      <ThreadLayout threadId={threadId} isChatPreviewVisible>
+        {null}
+      </ThreadLayout>,
+      device,
+    );
+
+    expect(await screen.findByText('Not loaded yet')).toBeOnTheScreen();
+  });
+
   it('previews the last message, and reads it only when the sheet opens', async () => {
     const chat = await createChat('document');
     await chat.sendAs(MAYA, 'Can we move the beta?');

@@ -6,7 +6,7 @@ import { ChatPreviewBar } from '../../components/chat/ChatPreviewBar';
 import { BottomSheet } from '../../components/common';
 import { isLive } from '../../domain/entities';
 import { useMemberProfiles } from '../../hooks/members/useMemberProfiles';
-import { useEntities, useThread } from '../../hooks/sync';
+import { useEntities, useLoadState, useThread } from '../../hooks/sync';
 import { ChatPanel } from './ChatPanel';
 
 interface ChatSheetProps {
@@ -24,10 +24,12 @@ function LastMessagePreview({
   onOpen,
 }: Pick<ChatSheetProps, 'threadId' | 'onOpen'>): ReactElement {
   const item = useThread(threadId);
+  const isLoaded = useLoadState(threadId) === 'ready';
   const members = useMemberProfiles(threadId);
   const lastMessage = useEntities(threadId, 'messages').filter(isLive).at(-1);
   return (
     <ChatPreviewBar
+      isLoaded={isLoaded}
       lastMessage={lastMessage}
       author={members.find((member) => member.userId === lastMessage?.authorId)}
       isOwnMessage={lastMessage?.authorId === item?.membership.userId}
