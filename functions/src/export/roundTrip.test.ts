@@ -102,7 +102,7 @@ describe('Excel', () => {
         id: 'budget',
         name: 'Trip budget',
         isFirstRowFrozen: true,
-        columnWidths: [160, 48],
+        columnWidths: [160, 70],
         rows: [
           [
             { input: 'Item', format: { bold: true, italic: true, alignment: 'center' } },

@@ -1,6 +1,6 @@
 import createBidi from 'bidi-js';
 import { LineBreaker } from 'linebreak';
-import type { TextRun } from '../../../../src/domain/inlineContent';
+import { joinRuns, type TextRun } from '../../../../src/domain/inlineContent';
 import { hasRightToLeftScript, isRightToLeftParagraph } from '../print/direction';
 import { getPrimaryTypeface, selectTypeface, type Typeface } from './fonts';
 
@@ -79,7 +79,7 @@ function splitFragments(text: string, run: TextRun, levels: Uint8Array): Fragmen
 
 /** Splits a paragraph at its line break opportunities, in logical order. */
 export function splitWords(runs: readonly TextRun[]): Word[] {
-  const text = runs.map((run) => run.text).join('');
+  const text = joinRuns(runs);
   const levels = getEmbeddingLevels(text, isRightToLeftParagraph(runs));
   let offset = 0;
   let runIndex = 0;

@@ -1,3 +1,4 @@
+import { joinRuns } from '../../../../src/domain/inlineContent';
 import type { ThreadContent } from '../threadContent';
 import { listDocumentBlocks } from './listDocumentBlocks';
 import { listTaskBlocks } from './listTaskBlocks';
@@ -5,7 +6,7 @@ import { getContentWidth, getPageSize } from './pageStyle';
 import type { PrintBlock, PrintDocument } from './printDocument';
 
 function isHeadingWithText(block: PrintBlock | undefined, text: string): boolean {
-  return block?.kind === 'heading' && block.runs.map((run) => run.text).join('') === text;
+  return block?.kind === 'heading' && joinRuns(block.runs) === text;
 }
 
 /** The title comes first, as on the screen, unless the first heading repeats it. */

@@ -1,4 +1,4 @@
-import type { TextRun } from '../../../../src/domain/inlineContent';
+import { joinRuns, type TextRun } from '../../../../src/domain/inlineContent';
 
 const RIGHT_TO_LEFT_SCRIPT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
@@ -8,6 +8,5 @@ export function hasRightToLeftScript(text: string): boolean {
 
 /** A paragraph takes the direction of its first letter, as with `dir="auto"` in HTML. */
 export function isRightToLeftParagraph(runs: readonly TextRun[]): boolean {
-  const text = runs.map((run) => run.text).join('');
-  return hasRightToLeftScript(/\p{L}/u.exec(text)?.[0] ?? '');
+  return hasRightToLeftScript(/\p{L}/u.exec(joinRuns(runs))?.[0] ?? '');
 }

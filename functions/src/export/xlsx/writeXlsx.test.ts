@@ -67,6 +67,15 @@ it('renames a sheet that Excel would refuse, in formulas too', async () => {
   expect(sheets[1]?.cells?.A1).toMatchObject({ f: "'2027 28'!A1+1", v: 6 });
 });
 
+it('widens a column whose date Excel would show as ####', async () => {
+  const date = { input: 46_588, format: { numberFormat: 'yyyy-mm-dd' } };
+  const sheet = { id: 'one', name: 'One', rows: [[date]], columnWidths: [60] };
+  const bytes = await writeXlsx(createThreadContent('spreadsheet', { sheets: [sheet] }));
+
+  const { sheets } = await convertBinary(bytes, 'export.xlsx', { resolveMdw: () => 1 });
+  expect(sheets[0]?.columns?.[0]?.size).toBeGreaterThanOrEqual('2027-07-20'.length);
+});
+
 it('joins a cell’s note and comments, also on an empty row', async () => {
   const workbook = await exportSheets({
     id: 'one',

@@ -3,18 +3,16 @@ import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
 import {
   createWorkbookModel,
-  DEFAULT_COLUMN_WIDTH,
-  getColumnWidth,
   type GridSize,
   listIndexes,
   type SheetLayout,
   type SheetPosition,
   type WorkbookModel,
 } from '../../../../src/domain/spreadsheet';
-import { POINTS_PER_DIGIT } from '../../common/excel';
 import type { ThreadContent } from '../threadContent';
 import { toXmlText } from '../xmlText';
 import { type CellComment, listCellComments } from './cellComments';
+import { DEFAULT_EXCEL_WIDTH, listColumnWidths } from './columnWidths';
 import { createCellConverter, type ExcelCell } from './createCellConverter';
 import { toExcelText } from './excelValues';
 import { toExcelSheetNames } from './sheetNames';
@@ -26,7 +24,7 @@ function getWorksheetOptions({ entity }: SheetLayout): Partial<ExcelJS.AddWorksh
   const xSplit = Number(entity.isFirstColumnFrozen);
   const ySplit = Number(entity.isFirstRowFrozen);
   return {
-    properties: { defaultColWidth: DEFAULT_COLUMN_WIDTH / POINTS_PER_DIGIT },
+    properties: { defaultColWidth: DEFAULT_EXCEL_WIDTH },
     views: xSplit + ySplit > 0 ? [{ state: 'frozen', xSplit, ySplit }] : [],
   };
 }
@@ -69,9 +67,6 @@ function writeRows(
 ): void {
   const commentTexts = groupTexts(comments);
   const columnIndexes = listIndexes(0, size.columnCount - 1);
-  worksheet.columns = columnIndexes.map((columnIndex) => ({
-    width: getColumnWidth(sheet, columnIndex) / POINTS_PER_DIGIT,
-  }));
 
   for (const rowIndex of listIndexes(0, size.rowCount - 1)) {
     const row = worksheet.getRow(rowIndex + 1);
@@ -119,6 +114,7 @@ export async function writeXlsx(content: ThreadContent): Promise<Buffer> {
     );
     const comments = allComments.filter((comment) => comment.sheetId === sheet.id);
     const size = getExportedSize(model, sheet.id, comments);
+    worksheet.columns = listColumnWidths(model, sheet, size).map((width) => ({ width }));
     writeRows(worksheet, sheet, size, comments, convertCell);
   }
   // Excel refuses a workbook without a sheet, which concurrent deletes can leave.

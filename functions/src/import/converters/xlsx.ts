@@ -1,11 +1,10 @@
-import { POINTS_PER_DIGIT } from '../../common/excel';
 import type { Converter } from '../conversion';
 import { packOfficeParts, readOfficeParts } from '../officeArchive';
 import { ImportRefusal, runParser } from '../refusal';
 import { convertStyles } from '../xlsx/cellFormats';
 import { checkSheetSizes } from '../xlsx/checkSheetSizes';
 import { createCellConverter } from '../xlsx/convertCell';
-import { convertSheet } from '../xlsx/convertSheet';
+import { convertSheet, WIDTH_UNITS_PER_DIGIT } from '../xlsx/convertSheet';
 import { listSheetCells } from '../xlsx/plainCells';
 import { reportLayout } from '../xlsx/reportLayout';
 import { reportOmissions } from '../xlsx/reportOmissions';
@@ -18,7 +17,7 @@ const PARSER_OPTIONS = {
   cellFormulas: true,
   // Skipping compares every cell with every merge.
   skipMerged: false,
-  resolveMdw: () => POINTS_PER_DIGIT,
+  resolveMdw: () => WIDTH_UNITS_PER_DIGIT,
 };
 
 export const convertXlsx: Converter = async (bytes, context) => {

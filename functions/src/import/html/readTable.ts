@@ -1,7 +1,7 @@
 import { type Element, isTag } from 'domhandler';
 
 import type { CellFormat } from '../../../../src/domain/fields';
-import type { TextRun } from '../../../../src/domain/inlineContent';
+import { joinRuns } from '../../../../src/domain/inlineContent';
 import { LIMITS } from '../../../../src/domain/limits';
 import type { CellDraft } from '../../../../src/domain/spreadsheet';
 import { convertTextTable, type TextTable } from '../table/textTable';
@@ -17,7 +17,6 @@ function readTextBlocks(nodes: Element['children'], options: ReaderOptions): Tex
 }
 
 export function joinBlockTexts(blocks: readonly TextBlock[]): string {
-  const joinRuns = (runs: TextRun[]): string => runs.map(({ text }) => text).join('');
   return blocks.map(({ runs }) => joinRuns(trimRuns(runs))).join('\n');
 }
 

@@ -1,12 +1,11 @@
 import { LIMITS } from '../../../../src/domain/limits';
 import { type CellDraft, DEFAULT_COLUMN_WIDTH } from '../../../../src/domain/spreadsheet';
+import { estimateCellWidth } from '../../../../src/domain/spreadsheet/valueFitting';
 import type { ConversionContext } from '../conversion';
 import { assertWithinLimit } from '../refusal';
 import { inferValues } from './inferValues';
 import type { DecimalSeparator } from './numberText';
 
-const CHARACTER_WIDTH = 8;
-const CELL_PADDING = 20;
 /** Leaves part of the next column in view on a phone. */
 const MAXIMUM_FITTED_WIDTH = 240;
 
@@ -19,12 +18,14 @@ function dropTrailing<Item>(items: readonly Item[], isEmpty: (item: Item) => boo
 /** A row with a single cell is a title or a footnote, and does not widen the first column. */
 function fitColumnWidths(textRows: readonly string[][]): number[] {
   const hasSeveralColumns = textRows.some((row) => row.length > 1);
-  const lengths: number[] = [];
+  const longestTexts: string[] = [];
   for (const row of textRows.filter(({ length }) => length > 1 || !hasSeveralColumns)) {
-    row.forEach((text, index) => (lengths[index] = Math.max(lengths[index] ?? 0, text.length)));
+    row.forEach((text, index) => {
+      if (text.length >= (longestTexts[index]?.length ?? 0)) longestTexts[index] = text;
+    });
   }
-  return lengths.map((length) => {
-    const width = length * CHARACTER_WIDTH + CELL_PADDING;
+  return longestTexts.map((text) => {
+    const width = Math.ceil(estimateCellWidth(text));
     return Math.min(MAXIMUM_FITTED_WIDTH, Math.max(DEFAULT_COLUMN_WIDTH, width));
   });
 }

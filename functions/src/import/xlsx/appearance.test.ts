@@ -1,4 +1,5 @@
 import { CELL_COLORS } from '../../../../src/domain/fields';
+import { estimateCellWidth } from '../../../../src/domain/spreadsheet/valueFitting';
 import { convertSheetDrafts, writeWorkbook } from '../../../../tests/support/import/workbooks';
 import { CELL_FILL_COLORS, CELL_TEXT_COLORS } from '../../export/colors';
 
@@ -33,15 +34,15 @@ it.each(CELL_COLORS)('maps the exported text and fill of %s back to that colour'
   });
 });
 
-it('keeps column widths and frozen panes', async () => {
-  const bytes = await writeWorkbook((sheet) => {
-    sheet.getColumn(2).width = 20;
-    sheet.views = [{ state: 'frozen', ySplit: 1 }];
-  });
+it('makes a column fit as many digits as it does in Excel', async () => {
+  // Excel stores this width for a column of ten digits.
+  const bytes = await writeWorkbook((sheet) => (sheet.getColumn(2).width = 10.7109375));
+  const [draft] = await convertSheetDrafts(bytes);
+  expect(draft?.columnWidths?.[1]).toBe(Math.round(estimateCellWidth('1234567890')));
+});
 
-  expect((await convertSheetDrafts(bytes))[0]).toMatchObject({
-    columnWidths: { 1: 140 },
-    isFirstRowFrozen: true,
-    isFirstColumnFrozen: false,
-  });
+it('keeps frozen panes', async () => {
+  const bytes = await writeWorkbook((sheet) => (sheet.views = [{ state: 'frozen', ySplit: 1 }]));
+  const [draft] = await convertSheetDrafts(bytes);
+  expect(draft).toMatchObject({ isFirstRowFrozen: true, isFirstColumnFrozen: false });
 });

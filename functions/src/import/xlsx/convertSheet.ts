@@ -4,6 +4,7 @@ import { createId } from '../../../../src/domain/ids';
 import { LIMITS } from '../../../../src/domain/limits';
 import type { CellDraft, CommentDraft, SheetDraft } from '../../../../src/domain/spreadsheet';
 import { createExcerpt } from '../../../../src/domain/text';
+import { toGridWidth } from '../../common/excel';
 import type { ConversionContext } from '../conversion';
 import { splitText } from '../splitText';
 import { assertInsideSheet } from './checkSheetSizes';
@@ -11,6 +12,8 @@ import type { CellConverter } from './convertCell';
 import type { PositionedCell } from './plainCells';
 import { parseCellLabel } from './sheetXml';
 
+/** The parser rounds a column width to whole units, and Excel to this fraction of a digit. */
+export const WIDTH_UNITS_PER_DIGIT = 256;
 const MINIMUM_COLUMN_WIDTH = 24;
 const MAXIMUM_COLUMN_WIDTH = 1000;
 
@@ -55,7 +58,8 @@ function convertColumnWidths({ columns = [] }: Worksheet): number[] {
   const widths: number[] = [];
   for (const { start, end, size } of columns) {
     if (!size) continue;
-    const clampedWidth = Math.min(Math.max(size, MINIMUM_COLUMN_WIDTH), MAXIMUM_COLUMN_WIDTH);
+    const width = toGridWidth(size / WIDTH_UNITS_PER_DIGIT);
+    const clampedWidth = Math.min(Math.max(width, MINIMUM_COLUMN_WIDTH), MAXIMUM_COLUMN_WIDTH);
     for (
       let index = Math.max(0, start - 1);
       index < Math.min(end, LIMITS.columnCount);
