@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Contact } from '../../domain/api';
-import { getContactLabel } from '../../domain/contacts/contact';
+import { getPersonLabel } from '../../domain/names';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { defineStyles, radii, spacing, useStyles } from '../../styles/theme';
 import { Avatar, Pressable, Text } from '../common';
@@ -24,7 +24,7 @@ export const ContactRow = memo(function ContactRow({
 }: ContactRowProps): ReactElement {
   const styles = useStyles(createStyles);
   const nameLineCount = useIsLargeText() && contact.name !== '' ? 2 : 1;
-  const label = getContactLabel(contact);
+  const label = getPersonLabel(contact);
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
       {!isFirst && <View style={styles.divider} />}

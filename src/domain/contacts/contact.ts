@@ -17,7 +17,3 @@ export function createContact(
 ): Contact {
   return { id: `${ownerId}_${encodeURIComponent(email)}`, ownerId, name, email, source };
 }
-
-export function getContactLabel({ name, email }: ContactFields): string {
-  return name || email;
-}

@@ -1,4 +1,5 @@
-import { createContact, getContactLabel } from './contact';
+import { getPersonLabel } from '../names';
+import { createContact } from './contact';
 import { listContactRows, searchContacts, sortContacts } from './contactList';
 
 const CONTACTS = [
@@ -12,10 +13,10 @@ it('groups by initial without regard to case and accents, with other names last'
   const rows = listContactRows(sortContacts(CONTACTS));
 
   expect(
-    rows.map((row) => (row.type === 'section' ? row.title : getContactLabel(row.contact))),
+    rows.map((row) => (row.type === 'section' ? row.title : getPersonLabel(row.contact))),
   ).toEqual(['B', 'billing@example.com', 'E', 'Émile Roux', 'eva Lind', '#', '王芳']);
 });
 
 it.each(['emile', 'ROUX ém', 'studio'])('finds a contact by "%s"', (query) => {
-  expect(searchContacts(CONTACTS, query).map(getContactLabel)).toEqual(['Émile Roux']);
+  expect(searchContacts(CONTACTS, query).map(getPersonLabel)).toEqual(['Émile Roux']);
 });

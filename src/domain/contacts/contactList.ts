@@ -1,6 +1,6 @@
 import type { Contact } from '../api';
 import { matchesTerms, normalizeText, parseTerms } from '../search';
-import { getContactLabel } from './contact';
+import { getPersonLabel } from '../names';
 
 const OTHER_SECTION = '#';
 
@@ -20,7 +20,7 @@ const keysByContact = new WeakMap<Contact, ContactKeys>();
 function getKeys(contact: Contact): ContactKeys {
   let keys = keysByContact.get(contact);
   if (!keys) {
-    const searchText = normalizeText(`${getContactLabel(contact)} ${contact.email}`);
+    const searchText = normalizeText(`${getPersonLabel(contact)} ${contact.email}`);
     const initial = searchText.charAt(0).toUpperCase();
     const isCasedLetter = initial !== initial.toLowerCase();
     keys = {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import type { Contact } from '../../domain/api';
-import { getContactLabel } from '../../domain/contacts/contact';
+import { getPersonLabel } from '../../domain/names';
 import { deleteContact, saveContact } from '../../services/contacts/contactWrites';
 import { useOnlineAction } from '../useOnlineAction';
 
@@ -22,7 +22,7 @@ export function useContactDeletion(): (contact: Contact) => Promise<void> {
     const failure = await runAction(async () => {
       await deleteContact(firebase, contact.id);
       showSnackbar({
-        message: t('deleted', { name: getContactLabel(contact) }),
+        message: t('deleted', { name: getPersonLabel(contact) }),
         onUndo: () => restoreContact(contact),
       });
     });

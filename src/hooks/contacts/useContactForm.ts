@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import { type Contact, MAX_CONTACT_NAME_LENGTH } from '../../domain/api';
-import { contactFieldsSchema, createContact, getContactLabel } from '../../domain/contacts/contact';
+import { contactFieldsSchema, createContact } from '../../domain/contacts/contact';
+import { getPersonLabel } from '../../domain/names';
 import type { ContactFields } from '../../domain/contacts/planContactImport';
 import { saveContact } from '../../services/contacts/contactWrites';
 import { useOnlineAction } from '../useOnlineAction';
@@ -52,7 +53,7 @@ export function useContactForm(
     const duplicate = contacts.find(
       ({ id, email }) => email === validFields.email && id !== contact?.id,
     );
-    if (duplicate) return setEmailError(t('form.duplicate', { name: getContactLabel(duplicate) }));
+    if (duplicate) return setEmailError(t('form.duplicate', { name: getPersonLabel(duplicate) }));
 
     const savedContact = createContact(user.id, validFields, contact?.source ?? 'manual');
     await runAction(async () => {

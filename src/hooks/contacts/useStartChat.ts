@@ -3,7 +3,7 @@ import { useDependencies } from '../../context/DependenciesContext';
 import { useSession } from '../../context/SessionContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import type { Contact } from '../../domain/api';
-import { getContactLabel } from '../../domain/contacts/contact';
+import { getPersonLabel } from '../../domain/names';
 import { LIMITS } from '../../domain/limits';
 import { isActiveMember } from '../../domain/permissions';
 import { createExcerpt } from '../../domain/text';
@@ -51,7 +51,7 @@ export function useStartChat(): (contact: Contact) => Promise<void> {
   const { runAction } = useOnlineAction();
 
   async function addContact(threadId: string, contact: Contact): Promise<void> {
-    const name = getContactLabel(contact);
+    const name = getPersonLabel(contact);
     const response = await syncClient
       .waitUntilSynced(threadId)
       .then(() => addMember(firebase, threadId, contact.email, 'editor'))
@@ -64,7 +64,7 @@ export function useStartChat(): (contact: Contact) => Promise<void> {
   async function openOrCreateChat(contact: Contact): Promise<void> {
     const invitedId = await findInvitedChat(firebase, syncClient, contact.email);
     if (invitedId) return openThread(invitedId);
-    const title = t('chat.title', { name: getContactLabel(contact), userName: user.displayName });
+    const title = t('chat.title', { name: getPersonLabel(contact), userName: user.displayName });
     const threadId = syncClient.createThread('chat', createExcerpt(title, LIMITS.titleLength));
     openThread(threadId);
     // It reports its own result, and an invitation can outlast the action's timeout.

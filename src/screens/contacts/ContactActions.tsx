@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/common';
 import { useSession } from '../../context/SessionContext';
 import type { Contact } from '../../domain/api';
-import { getContactLabel } from '../../domain/contacts/contact';
+import { getPersonLabel } from '../../domain/names';
 import { useContactDeletion } from '../../hooks/contacts/useContactDeletion';
 import { useStartChat } from '../../hooks/contacts/useStartChat';
 import { useCopyText } from '../../hooks/useCopyText';
@@ -31,7 +31,7 @@ export function ContactActions({ contact, onEdit, onClose }: ContactActionsProps
 
   return (
     <ActionSheet
-      title={getContactLabel(contact)}
+      title={getPersonLabel(contact)}
       subtitle={contact.name ? contact.email : undefined}
       onClose={onClose}
       actions={[
