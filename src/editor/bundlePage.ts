@@ -9,7 +9,9 @@ async function bundleFile(filePath: string): Promise<string> {
     bundle: true,
     minify: true,
     write: false,
-    format: 'iife',
+    // prosemirror-model reads a stack trace as it loads, for which V8 parses every enclosing function
+    // again. An IIFE around the bundle would be one.
+    format: 'esm',
     target: ['safari16.4', 'chrome100'],
     loader: { '.woff2': 'dataurl' },
     legalComments: 'eof',
@@ -45,6 +47,6 @@ export async function bundlePage(
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>${style}</style>
 </head>
-<body><script>${script}</script></body>
+<body><script type="module">${script}</script></body>
 </html>`;
 }

@@ -82,7 +82,7 @@ it('loads a long document as its first screen, then patches with the rest', asyn
   expect(editor.page.listBlocks()).toEqual(editor.listStoredBlocks());
 });
 
-it('hands typing to the queue within 300 ms', async () => {
+it('submits typing within 300 ms', async () => {
   const { editor } = await setUpDocument();
   jest.useFakeTimers();
   editor.page.typeText('A');

@@ -14,7 +14,7 @@ const LOAD_PATCH_BLOCK_COUNT = 512;
 export type EditorSession = {
   receiveEdit(edit: BlockEdit): void;
   receiveTitle(title: string): void;
-  /** Hands the collected edits to the queue at once. */
+  /** Submits the collected edits at once. */
   flush(): void;
   /** Flushes, and stops sending changes to the page. */
   close(): void;

@@ -108,7 +108,9 @@ test('check 7: an offline edit is pending, then appears on another device', asyn
   });
 });
 
-test('a long document stays steady while someone else edits it', async ({ openApp }) => {
+test('a long document keeps its scroll position and caret while someone else edits it', async ({
+  openApp,
+}) => {
   const drafts = Array.from({ length: 295 }, (_, index) => `Paragraph ${index} end`);
   const { alex, maya, threadId } = await createSharedDocument([
     ...drafts,
@@ -133,7 +135,7 @@ test('a long document stays steady while someone else edits it', async ({ openAp
     expect(edits).toEqual([]);
   });
 
-  await test.step('edits above leave the scroll position and the caret alone', async () => {
+  await test.step('edits above move neither the visible text nor the caret', async () => {
     await setCaretAfter(page, 'Paragraph 3 end');
     const visibleBlock = editor.getByText('Paragraph 60 end');
     await visibleBlock.scrollIntoViewIfNeeded();

@@ -76,7 +76,7 @@ export function createEditor(options: EditorOptions): Editor {
       scrollThreshold: CARET_MARGIN,
     },
   });
-  // Tiptap draws its `content` option twice: before and after it adds the plugins.
+  // Tiptap renders its `content` option twice: before and after it adds the plugins.
   const doc = createDocumentNode(editor.schema, blocks);
   editor.view.updateState(EditorState.create({ doc, plugins: editor.state.plugins }));
   return editor;

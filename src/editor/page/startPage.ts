@@ -17,7 +17,7 @@ import { createTitleField } from './view/titleField';
 
 type LoadMessage = Extract<HostMessage, { type: 'load' }>;
 
-/** Tells the host about the focus, and about the selection whenever the toolbar would change. */
+/** Reports the focus to the host, and the selection whenever the toolbar would change. */
 function reportSelection(editor: Editor): void {
   let reportedJson = '';
   function postSelection(): void {

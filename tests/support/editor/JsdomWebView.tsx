@@ -19,6 +19,13 @@ export function getPageWindow() {
   return currentWindow;
 }
 
+/** jsdom runs no module scripts, and needs no styles. */
+function adaptHtml(html: string) {
+  return html
+    .replace(/<style>.*?<\/style>/s, '')
+    .replace('<script type="module">', '<script>"use strict";');
+}
+
 /** jsdom lays nothing out and loads no fonts. */
 function addMissingInterfaces(window: DOMWindow) {
   const { body } = new window.DOMParser().parseFromString('', 'text/html');
@@ -53,7 +60,7 @@ export function JsdomWebView({ ref, source, onMessage, ...webViewProps }: JsdomW
   useEffect(() => {
     const postMessage = (data: string) =>
       setTimeout(() => windowRef.current && handleMessage(data));
-    const { window } = new JSDOM(source.html.replace(/<style>.*?<\/style>/s, ''), {
+    const { window } = new JSDOM(adaptHtml(source.html), {
       runScripts: 'dangerously',
       pretendToBeVisual: true,
       beforeParse(newWindow) {

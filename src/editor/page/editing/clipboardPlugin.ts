@@ -40,7 +40,7 @@ function pasteIntoEmptyParagraph({ state, dispatch }: EditorView, slice: Slice):
   return true;
 }
 
-/** `hasSheet` tells this document's spreadsheets from those copied out of another one. */
+/** `hasSheet` distinguishes this document's spreadsheets from those copied out of another one. */
 export function createClipboardPlugin(
   schema: Schema,
   hasSheet: (sheetId: string) => boolean,

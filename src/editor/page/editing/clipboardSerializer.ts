@@ -1,15 +1,13 @@
 import { DOMSerializer, type Fragment, type Node, type Schema } from '@tiptap/pm/model';
 
-import { BLOCK_GROUP } from '../model/blockGroup';
 import { LINK } from '../model/link';
 import { getFormat, isListItem } from '../model/textBlock';
 
 /** Writes standard HTML for other apps: nested lists, and links with an href. */
 export class ClipboardSerializer extends DOMSerializer {
   constructor(schema: Schema) {
-    const { [BLOCK_GROUP]: _, ...textMarks } = DOMSerializer.marksFromSchema(schema);
     super(DOMSerializer.nodesFromSchema(schema), {
-      ...textMarks,
+      ...DOMSerializer.marksFromSchema(schema),
       [LINK]: (mark) => ['a', { href: mark.attrs.href }, 0],
     });
   }

@@ -83,15 +83,15 @@ function flattenTables(body: HTMLElement): void {
   }
 }
 
-function isGap(node: Node | null): boolean {
+function isBlankNode(node: Node | null): boolean {
   return node?.nodeName === 'BR' || (node?.nodeName === '#text' && !node.textContent?.trim());
 }
 
 /** A line break or a space between two blocks, as Google Docs writes, would become a paragraph. */
-function removeGapsBetweenBlocks(body: HTMLElement): void {
+function removeBlankNodesBetweenBlocks(body: HTMLElement): void {
   for (const block of body.querySelectorAll(`${BLOCK_SELECTOR}, ${LIST_SELECTOR}`)) {
     for (const side of ['previousSibling', 'nextSibling'] as const) {
-      while (isGap(block[side])) block[side]?.remove();
+      while (isBlankNode(block[side])) block[side]?.remove();
     }
   }
   body.querySelector('br.Apple-interchange-newline')?.remove();
@@ -103,6 +103,6 @@ export function normalizePastedHtml(html: string): string {
   convertWordLists(body);
   flattenLists(body);
   flattenTables(body);
-  removeGapsBetweenBlocks(body);
+  removeBlankNodesBetweenBlocks(body);
   return body.innerHTML;
 }

@@ -24,15 +24,15 @@ function assignIds(oldDoc: Node, state: EditorState): Transaction | null {
   const replacedIds = new Set(oldNodes.map(getBlockId));
   const ownerIndexes = findIdOwners(newNodes);
   let existingIds: Set<string> | undefined;
-  // Undo can bring back a block that a collaborator's edit has already restored.
-  const isTaken = (id: string): boolean =>
+  // Undo can insert a block that a collaborator's edit has already restored.
+  const isIdInUse = (id: string): boolean =>
     !replacedIds.has(id) && (existingIds ??= new Set(oldDoc.children.map(getBlockId))).has(id);
 
   const changes: MarkupChange[] = [];
   let nodePosition = position;
   newNodes.forEach((node, index) => {
     const id = getBlockId(node);
-    if (!id || ownerIndexes.get(id) !== index || isTaken(id)) {
+    if (!id || ownerIndexes.get(id) !== index || isIdInUse(id)) {
       changes.push({ position: nodePosition, attributes: { id: createId() } });
     }
     nodePosition += node.nodeSize;

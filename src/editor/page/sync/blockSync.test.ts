@@ -148,7 +148,7 @@ describe('remote edits', () => {
     expect(page.listTexts()).toEqual(['AOne']);
   });
 
-  it('holds back only the block that is being composed, until composition ends', () => {
+  it('defers only the block that is being composed, until composition ends', () => {
     const page = openPage('One', 'Two');
     const blocks = [createRemoteBlock('b0', 1024, 'Uno'), createRemoteBlock('b1', 2048, 'Dos')];
     page.receivePatch({ blocks }, 'b0');
@@ -158,7 +158,7 @@ describe('remote edits', () => {
     expect(page.listTexts()).toEqual(['Uno', 'Dos']);
   });
 
-  it('bases an edit on the version that was shown, not on one that was held back', () => {
+  it('bases an edit on the version that was shown, not on one that was deferred', () => {
     const page = openPage('One');
     page.receivePatch({ blocks: [createRemoteBlock('b0', 1024, 'Uno')] }, 'b0');
     page.typeText('A');

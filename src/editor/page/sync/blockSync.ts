@@ -25,7 +25,7 @@ type ReceivedBlock = { block: EditorBlock | null; sequence: number };
 export function createBlockSync(initialBlocks: readonly EditorBlock[]): BlockSync {
   /** Of every stored block that the document shows. */
   const orders = new Map<string, number>();
-  /** Of the text that the user saw. Deleted blocks stay, since undo can bring them back. */
+  /** Of the text that the user saw. Deleted blocks stay, since undo can restore them. */
   const contentVersions = new Map<string, number>();
   const editSequences = new Map<string, number>();
   const receivedBlocks = new Map<string, ReceivedBlock>();
@@ -103,7 +103,7 @@ export function createBlockSync(initialBlocks: readonly EditorBlock[]): BlockSyn
       receivedBlocks.set(id, { block: null, sequence: patch.sequence });
   }
 
-  function isShown({ doc, schema }: EditorState, block: EditorBlock | null): boolean {
+  function isBlockCurrent({ doc, schema }: EditorState, block: EditorBlock | null): boolean {
     if (!block || orders.get(block.id) !== block.order) return false;
     const node = findBlock(doc, block.id)?.node;
     return node?.eq(createBlockNode(schema, block).mark(node.marks)) ?? false;
@@ -115,7 +115,7 @@ export function createBlockSync(initialBlocks: readonly EditorBlock[]): BlockSyn
     for (const [id, { block, sequence: patchSequence }] of receivedBlocks) {
       // The host read this block before the user's last edit of it, and will send it again.
       const isStale = patchSequence < (editSequences.get(id) ?? 0);
-      if (!isStale && id === composingId && !isShown(state, block)) continue;
+      if (!isStale && id === composingId && !isBlockCurrent(state, block)) continue;
       receivedBlocks.delete(id);
       if (isStale) continue;
       if (block) {

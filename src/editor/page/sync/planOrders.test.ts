@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { sortByOrder } from '../../../domain/order';
 import { planOrders } from './planOrders';
 
-it('leaves the orders of existing blocks alone when there is room', () => {
+it('keeps the orders of existing blocks when their gap is large enough', () => {
   const orders = new Map([
     ['a', 1024],
     ['c', 2048],

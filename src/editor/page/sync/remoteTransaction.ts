@@ -6,8 +6,10 @@ import { replaceDocument, type ReplacedRange } from '../model/documentStep';
 
 const REMOTE_META = 'remote';
 
+/** Also true of a transaction that a plugin appends to a remote one. */
 export function isRemoteTransaction(transaction: Transaction): boolean {
-  return transaction.getMeta(REMOTE_META) === true;
+  const rootTransaction: Transaction = transaction.getMeta('appendedTransaction') ?? transaction;
+  return rootTransaction.getMeta(REMOTE_META) === true;
 }
 
 /** Only the text that differs, so that the caret and the undo history map through the rest. */

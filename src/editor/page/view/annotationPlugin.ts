@@ -52,7 +52,7 @@ function createDecorations(
   return DecorationSet.create(doc, decorations);
 }
 
-/** Draws the comment markers and the highlight of a revealed block. */
+/** Renders the comment markers and the highlight of a revealed block. */
 export function createAnnotationPlugin(onMarkerPress: MarkerHandler): Plugin {
   return new Plugin<PluginState>({
     key: pluginKey,

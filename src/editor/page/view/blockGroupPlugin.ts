@@ -35,7 +35,7 @@ function listUngroupedInsertions(oldDoc: Node, newDoc: Node): Insertion[] {
 function planGroups(doc: Node, { index, positions }: Insertion, isRemote: boolean): MarkupChange[] {
   const previousGroup = doc.maybeChild(index - 1)?.marks[0];
   const nextGroup = doc.maybeChild(index + positions.length)?.marks[0];
-  // Splitting a group draws its second half again, which would end a composition there.
+  // Splitting a group renders its second half again, which would end a composition there.
   const mustJoin = isRemote && previousGroup && nextGroup?.eq(previousGroup);
   const isLong =
     positions.length >= GROUP_BLOCK_COUNT && doc.childCount >= MINIMUM_GROUPED_BLOCK_COUNT;

@@ -1,4 +1,7 @@
-/* The Inter subsets that the page embeds. Other scripts use the system's fonts. */
+/*
+ * The Inter subsets that the page embeds. Other scripts use the system's fonts. Only Latin has the
+ * space, since the browser decodes every subset whose range has a character of the text.
+ */
 @font-face {
   font-family: Inter;
   font-style: normal;

@@ -29,7 +29,7 @@ function createCell(cell: PreviewCell): HTMLElement {
 function createTable({ rows, columnWidths }: EmbedPreview): HTMLElement {
   const totalWidth = columnWidths.reduce((sum, width) => sum + width, 0);
   const columnElements = columnWidths.map((width) =>
-    createElement('col', { style: `width: ${(100 * width) / totalWidth}%` }, []),
+    createElement('col', { style: `width: ${(100 * width) / totalWidth}%` }),
   );
   const rowElements = rows.map((cells) => createElement('tr', {}, cells.map(createCell)));
   return createElement('table', {}, [
@@ -67,7 +67,7 @@ function renderPreview(
   ];
 }
 
-/** Draws the embedded spreadsheets from the values that the host calculates. */
+/** Renders the embedded spreadsheets from the values that the host calculates. */
 export function createSheetPreviews(postMessage: (message: PageMessage) => void): SheetPreviews {
   let previewsById = new Map<string, EmbedPreview>();
   const renderers = new Set<() => void>();
