@@ -38,7 +38,7 @@ export function DocumentScreen({ threadId, target }: ThreadContentProps): ReactE
     <ThreadLayout
       threadId={threadId}
       background="surface"
-      // The toolbar takes the place of the chat's bar.
+      // The toolbar replaces the chat's bar.
       actions={
         isPhone && focusedField
           ? [doneButton]

@@ -97,6 +97,26 @@ it('lets a commenter copy lost text but not restore it', async () => {
   expect(screen.queryByText('Restore')).toBeNull();
 });
 
+it('shows the text of a deleted block once', async () => {
+  await openHistory('document', listBlockOperations(['Old idea']), [
+    { type: 'deleteEntity', collection: 'blocks', id: 'b0', baseVersion: 1 },
+  ]);
+
+  expect(screen.getByText('Maya deleted a paragraph')).toBeOnTheScreen();
+  expect(screen.getByText('Old idea')).toBeOnTheScreen();
+});
+
+it('lists the sheets that were added to a spreadsheet, but not its first one', async () => {
+  await openHistory(
+    'spreadsheet',
+    [SHEET],
+    [{ type: 'saveSheet', id: 't', fields: { name: 'Income', order: 2 } }],
+  );
+
+  expect(screen.getByText('Maya added “Income”')).toBeOnTheScreen();
+  expect(screen.queryByText('You added “Costs”')).toBeNull();
+});
+
 it('restores a deleted embed', async () => {
   const { view } = await openHistory(
     'document',

@@ -15,7 +15,7 @@ import { ThreadGuard } from './thread/ThreadGuard';
 import { ThreadOfflineState } from './thread/ThreadUnavailable';
 
 // New entries arrive at the top, and a reader who is there should see them.
-const KEEP_POSITION = { autoscrollToTopThreshold: spacing.lg };
+const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.lg };
 
 export function HistoryScreen({ route }: Pick<RootScreenProps<'History'>, 'route'>): ReactElement {
   const { t } = useTranslation('history');
@@ -55,7 +55,7 @@ function HistoryList({ threadId }: { threadId: string }): ReactElement {
       data={history.rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      maintainVisibleContentPosition={KEEP_POSITION}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={loadOlder}
       renderItem={({ item: row }) => (
         <View style={styles.column}>

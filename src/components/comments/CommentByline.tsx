@@ -50,5 +50,5 @@ export function CommentByline({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  text: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -38,8 +38,8 @@ export function CommentItem({
           />
         )}
         <IconButton
-          icon={comment.resolved ? 'restore' : 'check-circle-outline'}
-          color={comment.resolved ? 'onSurfaceVariant' : 'primary'}
+          icon={comment.resolved ? 'restore' : 'check'}
+          color="onSurfaceVariant"
           label={t(comment.resolved ? 'reopen' : 'resolve')}
           onPress={() => onResolvedChange(!comment.resolved)}
           style={styles.lastButton}

@@ -14,19 +14,20 @@ export function DiscussionScrollView({
   children,
 }: DiscussionScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const shownCount = useRef(0);
-  const height = useRef(0);
+  const previousCountRef = useRef(0);
+  const previousHeightRef = useRef(0);
 
   function handleContentSizeChange(): void {
-    if (commentCount > shownCount.current) {
-      scrollViewRef.current?.scrollToEnd({ animated: shownCount.current > 0 });
+    if (commentCount > previousCountRef.current) {
+      scrollViewRef.current?.scrollToEnd({ animated: previousCountRef.current > 0 });
     }
-    shownCount.current = commentCount;
+    previousCountRef.current = commentCount;
   }
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height < height.current) scrollViewRef.current?.scrollToEnd({ animated: false });
-    height.current = layout.height;
+    if (layout.height < previousHeightRef.current)
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    previousHeightRef.current = layout.height;
   }
 
   return (

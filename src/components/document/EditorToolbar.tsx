@@ -71,7 +71,14 @@ export function EditorToolbar({
     );
   }
 
+  // These change rows, so that both rows have 7 buttons on a narrow screen and otherwise 8.
   const italicButton = renderMarkButton('italic', 'format-italic');
+  const indentButtons = (
+    <>
+      {renderCommandButton('outdent', 'format-indent-decrease', selection.canOutdent)}
+      {renderCommandButton('indent', 'format-indent-increase', selection.canIndent)}
+    </>
+  );
 
   return (
     <View role="toolbar" aria-label={t('label')}>
@@ -87,8 +94,7 @@ export function EditorToolbar({
                   onChange={(style) => onCommand({ name: 'toggleStyle', style })}
                 />
               </View>
-              {renderCommandButton('outdent', 'format-indent-decrease', selection.canOutdent)}
-              {renderCommandButton('indent', 'format-indent-increase', selection.canIndent)}
+              {isNarrow && indentButtons}
             </View>
             <View style={styles.row}>
               {isNarrow && italicButton}
@@ -102,6 +108,7 @@ export function EditorToolbar({
                 onPress={onLink}
               />
               {renderStyleButton('numberedList', 'format-list-numbered')}
+              {!isNarrow && indentButtons}
               {renderCommandButton('redo', 'redo', selection.canRedo)}
             </View>
             <Divider />

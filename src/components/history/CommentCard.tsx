@@ -9,7 +9,8 @@ import { Card, Pill } from '../common';
 import { QuotedText } from '../document/QuotedText';
 
 // Estimates in points. A shortened pill would lose the cell's address, so it moves to its own line.
-const BYLINE_WIDTH = 250;
+const FIXED_WIDTH = 120;
+const BYLINE_TEXT_WIDTH = 130;
 const PILL_CHARACTER_WIDTH = 7;
 
 interface CommentCardProps {
@@ -26,7 +27,8 @@ export function CommentCard({ location, onPress, ...bylineProps }: CommentCardPr
   const { width, fontScale } = useWindowDimensions();
   const pill = location.type === 'cell' && <Pill tone="primary" label={location.text} />;
   const isPillInByline =
-    (BYLINE_WIDTH + location.text.length * PILL_CHARACTER_WIDTH) * fontScale <= width;
+    FIXED_WIDTH + (BYLINE_TEXT_WIDTH + location.text.length * PILL_CHARACTER_WIDTH) * fontScale <=
+    width;
   return (
     <Card onPress={onPress} style={styles.card}>
       <CommentByline {...bylineProps}>{isPillInByline && pill}</CommentByline>

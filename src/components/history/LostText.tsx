@@ -63,6 +63,7 @@ const createStyles = defineStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: 10,
   },
 }));

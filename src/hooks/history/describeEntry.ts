@@ -39,7 +39,9 @@ export function getEntryKey({ targetCollection, targetId }: ChangeLogEntry): Ent
 
 /** Names the text that a comment is on, and reads a change to an embed as one to its sheet. */
 function resolveTarget(view: ThreadView, entry: ChangeLogEntry): ChangeLogEntry {
-  const { targetCollection, targetId, count } = entry;
+  const { kind, targetCollection, targetId, count, lostValues } = entry;
+  // The deleted text is shown under the sentence.
+  if (kind === 'deleted' && lostValues.length > 0) return { ...entry, excerpt: '' };
   if (targetCollection === 'blockComments') {
     const blockId = view.getEntity(targetCollection, targetId)?.targetId ?? '';
     return { ...entry, excerpt: getBlockExcerpt(view, blockId) };

@@ -61,8 +61,19 @@ function mergeBulkEntries(entries: readonly ChangeLogEntry[]): ChangeLogEntry[] 
   return [...mergedEntries];
 }
 
+/** Omits the addition of a spreadsheet's first sheet, which is a part of its creation. */
+function listUserEntries(view: ThreadView): ChangeLogEntry[] {
+  const entries = view.listEntities('changeLog').filter(isLive);
+  const isSpreadsheet = view.getEntity('threads', view.threadId)?.type === 'spreadsheet';
+  if (!isSpreadsheet || !entries.some(({ kind }) => kind === 'threadCreated')) return entries;
+  const firstSheetEntry = entries.find(
+    ({ kind, targetCollection }) => kind === 'added' && targetCollection === 'sheets',
+  );
+  return entries.filter((entry) => entry !== firstSheetEntry);
+}
+
 function listChangeRows(view: ThreadView): HistoryRow[] {
-  const entries = mergeBulkEntries(view.listEntities('changeLog').filter(isLive)).reverse();
+  const entries = mergeBulkEntries(listUserEntries(view)).reverse();
   const days = entries.map((entry) => startOfDay(entry.at).getTime());
   return entries.flatMap((entry, index): HistoryRow[] => {
     const isFirst = days[index] !== days[index - 1];

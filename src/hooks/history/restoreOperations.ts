@@ -49,33 +49,25 @@ function listLineRestores(
   return lineIds.length > 0 ? [{ type: 'restoreLines', id: sheetId, axis, lineIds }] : [];
 }
 
-/** Brings back the sheet, rows and columns that the entry's cells are in. */
+/** Restores the sheet, rows and columns that the entry's cells are in. */
 function listAddressRestores(
   view: ThreadView,
   { targetId, lostValues }: ChangeLogEntry,
 ): Operation[] {
   const { sheetId } = parseCellId(targetId);
   const addresses = lostValues.map((lostValue) => parseCellId(lostValue.targetId));
+  const rowIds = addresses.map(({ rowId }) => rowId);
+  const columnIds = addresses.map(({ columnId }) => columnId);
   return [
     ...listEntityRestores(view, 'sheets', sheetId),
-    ...listLineRestores(
-      view,
-      sheetId,
-      'rows',
-      addresses.map(({ rowId }) => rowId),
-    ),
-    ...listLineRestores(
-      view,
-      sheetId,
-      'columns',
-      addresses.map(({ columnId }) => columnId),
-    ),
+    ...listLineRestores(view, sheetId, 'rows', rowIds),
+    ...listLineRestores(view, sheetId, 'columns', columnIds),
   ];
 }
 
 function listValueRestores(view: ThreadView, entry: ChangeLogEntry): Operation[] {
   const field = getTextField(entry);
-  // A deleted block or task that is back may have been edited since.
+  // A deleted block or task that is already restored may have been edited since.
   const isDeletion = entry.kind === 'deleted' && entry.targetCollection !== 'cells';
   return entry.lostValues
     .filter(({ targetId, value }) => {
@@ -85,7 +77,7 @@ function listValueRestores(view: ThreadView, entry: ChangeLogEntry): Operation[]
     .map((lostValue) => createSaveOperation(field, lostValue));
 }
 
-/** The operations that bring back what `entry` removed; empty when nothing is missing any more. */
+/** The operations that restore what `entry` removed; empty when nothing is missing any more. */
 export function listRestoreOperations(view: ThreadView, entry: ChangeLogEntry): Operation[] {
   const { kind, targetCollection, targetId, lineIds, lostValues } = entry;
   if (kind === 'rowsDeleted') return listLineRestores(view, targetId, 'rows', lineIds);
@@ -103,7 +95,7 @@ export function listRestoreOperations(view: ThreadView, entry: ChangeLogEntry): 
   return valueRestores;
 }
 
-/** The operations that put back the text which restoring `entry` is about to replace. */
+/** The operations that save again the text which restoring `entry` is about to replace. */
 export function listUndoOperations(view: ThreadView, entry: ChangeLogEntry): Operation[] {
   const field = getTextField(entry);
   return entry.lostValues.flatMap(({ targetId }) => {

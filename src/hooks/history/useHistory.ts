@@ -36,8 +36,8 @@ export function useHistory(threadId: string): History {
     [sheets],
   );
   // A row can depend on an entity of any collection.
-  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => view.subscribe(renderAgain), [view]);
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => view.subscribe(forceRender), [view]);
 
   function openTarget(target: EntityKey): void {
     const sheetId = item?.thread.type === 'document' ? findSheetId(view, target) : undefined;
