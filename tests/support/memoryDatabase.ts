@@ -54,6 +54,7 @@ export function createMemoryDatabase(runtime: Runtime, beforeCommit = async () =
         const result = await task({
           read: async (keys) => ({
             profile: profiles.get(userId)!,
+            threadType: getEntity('threads', threadId, threadId)?.type,
             idempotency: idempotencyRecords.get(scopeKey),
             records: keys.flatMap((key) => getTable(key.collection, threadId).get(key.id) ?? []),
           }),
