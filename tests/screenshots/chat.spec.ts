@@ -1,4 +1,5 @@
 import { seedSampleData } from '../../dev/seed';
+import { WINDOW_SIZE } from '../../src/sync/replica/cursor';
 import { createMessageOperations, createTexts } from '../acceptance/support/lists';
 import { countUserDocuments } from '../acceptance/support/pushes';
 import {
@@ -11,6 +12,7 @@ import {
   longPress,
   sendMessage,
   shareThread,
+  stallRequests,
   submitOperations,
   tapButton,
   test,
@@ -99,4 +101,30 @@ test('many unread messages, and a message opened from search', async ({ openApp 
   await page.getByRole('button', { name: /Stop 33/ }).tap();
   await expect(list.getByText('Stop 33')).toBeInViewport();
   await captureScreen(page, 'chat-target');
+});
+
+test('a long message, and older messages that do not load', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const texts = [
+    ...createTexts('Stop', WINDOW_SIZE + 20),
+    'We leave at eight, so pack tonight. '.repeat(20),
+  ];
+  const threadId = await createThread(alex, 'chat', 'Road trip');
+  await submitOperations(alex, threadId, createMessageOperations(texts));
+  const page = await openApp(alex, { threadId });
+  const list = page.getByTestId('message-list');
+  await list.getByText('We leave at eight').waitFor();
+  await captureScreen(page, 'chat-long');
+
+  await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
+  await expect(async () => {
+    await list.evaluate((element) => (element.scrollTop = 0));
+    await expect(list.getByLabel('Loading older messages')).toBeInViewport({ timeout: 1_000 });
+  }).toPass();
+  await captureScreen(page, 'chat-older-loading');
+
+  await goOffline(page);
+  await expect(list.getByText('Couldn’t load older messages')).toBeInViewport();
+  await waitForOfflineBanner(page);
+  await captureScreen(page, 'chat-older-failed');
 });

@@ -6,8 +6,10 @@ import {
   createUniqueEmail,
   goOffline,
   shareThread,
+  stallRequests,
   tapButton,
   test,
+  waitForOfflineBanner,
 } from './support';
 
 test('Share, Members and New group chat', async ({ openApp }) => {
@@ -21,7 +23,11 @@ test('Share, Members and New group chat', async ({ openApp }) => {
   await page.getByText('Invited · 1').waitFor();
   await captureScreen(page, 'share');
 
-  await page.getByRole('textbox', { name: 'Name or email' }).fill('to');
+  const searchField = page.getByRole('textbox', { name: 'Name or email' });
+  await searchField.fill('Zed');
+  await captureScreen(page, 'share-no-matches');
+
+  await searchField.fill('to');
   await page.getByRole('button', { name: 'Add Tom Okafor' }).waitFor();
   await captureScreen(page, 'share-search');
   await page.getByRole('button', { name: /^Change role of Maya/ }).tap();
@@ -33,6 +39,8 @@ test('Share, Members and New group chat', async ({ openApp }) => {
     .getByRole('dialog')
     .getByRole('button', { name: /^Group chat/ })
     .tap();
+  await tapButton(page, 'Create chat');
+  await captureScreen(page, 'new-chat-error');
   await page.getByRole('textbox', { name: 'Name' }).fill('Book club');
   await page.getByRole('button', { name: 'Add Maya Chen' }).tap();
   await captureScreen(page, 'new-chat');
@@ -58,6 +66,7 @@ test('Share and New group chat with long names, offline', async ({ openApp }) =>
   const searchField = page.getByRole('textbox', { name: 'Name or email' });
   await searchField.fill('sam@example.com');
   await searchField.press('Enter');
+  await waitForOfflineBanner(page);
   await captureScreen(page, 'share-offline');
 
   await page.getByRole('button', { name: /^Change role/ }).tap();
@@ -69,4 +78,16 @@ test('Share and New group chat with long names, offline', async ({ openApp }) =>
   await page.getByRole('button', { name: /^Add Maria/ }).tap();
   await tapButton(page, 'Create chat');
   await captureScreen(page, 'new-chat-offline');
+});
+
+test('a new group chat whose members could not be added', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Alex Rivera'), { path: '/new-chat' });
+  await stallRequests(page, /addMember/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Book club');
+  await page.getByRole('textbox', { name: 'Members' }).fill('sam@example.com');
+
+  await tapButton(page, 'Create chat');
+
+  await page.getByText('some people couldn’t be added').waitFor();
+  await captureScreen(page, 'new-chat-incomplete');
 });

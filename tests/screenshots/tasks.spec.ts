@@ -74,6 +74,9 @@ test('long tasks', async ({ openApp }) => {
   });
   await page.getByRole('textbox', { name: 'Add a task' }).fill('Far too long. '.repeat(40));
   await captureScreen(page, 'tasks-long');
+
+  await page.getByRole('button', { name: /^Call the landlord/ }).tap();
+  await captureScreen(page, 'task-sheet-long');
 });
 
 test('task list on a desktop, reordered with a mouse', async ({ openApp }) => {

@@ -1,3 +1,5 @@
+import { createSaveTask } from '../../src/domain/tasks/taskEdits';
+import { getInboxRow } from '../acceptance/support/inbox';
 import { createTaskOperations } from '../acceptance/support/lists';
 import {
   captureScreen,
@@ -8,6 +10,7 @@ import {
   loadApp,
   shareThread,
   stallRequests,
+  submitOperations,
   tapButton,
   test,
   waitForOfflineBanner,
@@ -16,10 +19,14 @@ import {
 async function createSharedList() {
   const alex = await createAccount('Alex Rivera');
   const maya = await createAccount('Maya Chen');
-  const tasks = createTaskOperations(['Oat milk', 'Coffee beans', 'Lemons']);
+  const taskId = 'task1';
+  const tasks = [
+    createSaveTask(taskId, { text: 'Oat milk', order: -1 }),
+    ...createTaskOperations(['Coffee beans', 'Lemons']),
+  ];
   const threadId = await createThread(maya, 'tasklist', 'Groceries', tasks);
   await shareThread(maya, threadId, alex);
-  return { alex, maya, threadId };
+  return { alex, maya, threadId, taskId };
 }
 
 test('a change of role, refused edits and a removal', async ({ openApp }) => {
@@ -47,15 +54,37 @@ test('a change of role, refused edits and a removal', async ({ openApp }) => {
   await captureScreen(page, 'thread-removed');
 });
 
+test('a slow connection, then a conflict', async ({ openApp }) => {
+  const { alex, maya, threadId, taskId } = await createSharedList();
+  const page = await openApp(alex, { threadId });
+  await tapButton(page, 'Oat milk');
+  await page.getByRole('textbox', { name: 'Task text' }).fill('Soy milk');
+  await stallRequests(page, /applyOperations/);
+  await tapButton(page, 'Close');
+  await page.getByText('Slow connection').waitFor();
+  await captureScreen(page, 'thread-slow');
+
+  await submitOperations(maya, threadId, [createSaveTask(taskId, { text: 'Almond milk' })]);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await page.getByText('Changed by someone else').waitFor();
+  await captureScreen(page, 'thread-conflict');
+});
+
 test('a thread whose content has not arrived', async ({ openApp }) => {
   const { alex } = await createSharedList();
+  await createThread(alex, 'chat', 'Family');
   const page = await openApp(null);
   // The Inbox arrives, but no request of the sync client that precedes a fetch is answered.
   await stallRequests(page, /applyOperations/);
   await loadApp(page, alex);
-  const row = page.getByRole('button', { name: /^Groceries, / });
+  const row = getInboxRow(page, 'Groceries');
   await row.waitFor();
   await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
+
+  await getInboxRow(page, 'Family').tap();
+  await captureScreen(page, 'chat-loading');
+  await tapButton(page, 'Back');
 
   await row.tap();
   await captureScreen(page, 'thread-loading');
@@ -64,6 +93,7 @@ test('a thread whose content has not arrived', async ({ openApp }) => {
 
   await goOffline(page);
   await page.getByText('The members appear').waitFor();
+  await waitForOfflineBanner(page);
   await captureScreen(page, 'members-not-cached');
   await tapButton(page, 'Back');
   await captureScreen(page, 'thread-not-cached');
