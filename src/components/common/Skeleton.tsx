@@ -11,6 +11,7 @@ import { defineStyles, radii, sizes, spacing, useStyles } from '../../styles/the
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 800;
+const COMPOSER_CLEARANCE = 80;
 const LINE_WIDTHS = ['62%', '88%', '74%', '94%', '48%'] as const;
 
 interface SkeletonProps {
@@ -76,7 +77,12 @@ const createStyles = defineStyles(({ colors }) => ({
   lines: { flex: 1, gap: 10 },
   line: { height: 11, borderRadius: radii.round, backgroundColor: colors.outlineVariant },
   titleLine: { width: '42%' },
-  messageList: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  messageList: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    paddingBottom: COMPOSER_CLEARANCE,
+  },
   message: { width: '70%' },
   ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   bubble: { height: 39, borderRadius: radii.bubble, backgroundColor: colors.outlineVariant },

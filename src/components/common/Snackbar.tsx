@@ -12,12 +12,11 @@ import {
   useStyles,
 } from '../../styles/theme';
 import { Pressable } from './Pressable';
+import { useClearanceStore } from './snackbarClearance';
 import { Text } from './Text';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
-// Clears the tab bar with its raised button, and a composer.
-const BOTTOM_CLEARANCE = 84;
 
 export interface SnackbarContent {
   message: string;
@@ -35,6 +34,7 @@ export function Snackbar({ content, onDismiss }: SnackbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const { clearance } = useClearanceStore();
   const action = content.onUndo ? { label: t('undo'), onPress: content.onUndo } : content.action;
   const durationMs = action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
 
@@ -47,7 +47,7 @@ export function Snackbar({ content, onDismiss }: SnackbarProps): ReactElement {
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.layer, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+      style={[styles.layer, { bottom: insets.bottom + clearance }]}
     >
       <View role="status" style={styles.snackbar}>
         <Text

@@ -35,6 +35,7 @@ export { SectionLabel } from './SectionLabel';
 export { SegmentedControl } from './SegmentedControl';
 export { SheetHandle } from './SheetHandle';
 export { Skeleton } from './Skeleton';
+export { useSnackbarClearance } from './snackbarClearance';
 export { Subtitle } from './Subtitle';
 export { TabHeader } from './TabHeader';
 export { Text } from './Text';
