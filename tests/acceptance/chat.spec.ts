@@ -6,6 +6,7 @@ import {
   createUniqueEmail,
   expect,
   listMails,
+  PHONE,
   sendMessage,
   shareThread,
   submitOperations,
@@ -103,6 +104,34 @@ test('the chat does not move while someone reads older messages', async ({ openA
 
     await jumpButton.tap();
     await expect(getMessage('Are you there?')).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('a rotation keeps the position in a long chat', async ({ openApp }) => {
+  const alex = await createAccount('Alex Rivera');
+  const texts = [...createTexts('Note', 300), 'A long message. '.repeat(30), 'Goodbye'];
+  const threadId = await createThread(alex, 'chat', 'Long chat');
+  await submitOperations(alex, threadId, createMessageOperations(texts));
+  const page = await openApp(alex, { threadId });
+  const list = page.getByTestId('message-list');
+  const getMessage = (text: string) => list.getByText(text, { exact: true });
+
+  async function expectInViewportAfterRotations(text: string) {
+    for (const viewport of [{ width: 667, height: 375 }, PHONE.viewport]) {
+      await expect(getMessage(text)).toBeInViewport();
+      await page.setViewportSize(viewport);
+      // The list measures its rows again over several frames.
+      await page.waitForTimeout(500);
+    }
+    await expect(getMessage(text)).toBeInViewport();
+  }
+
+  await test.step('at the end', () => expectInViewportAfterRotations('Goodbye'));
+
+  await test.step('at an older message', async () => {
+    await list.evaluate((element) => element.scrollBy(0, -1_200));
+    await getMessage('Note 270').evaluate((element) => element.scrollIntoView({ block: 'start' }));
+    await expectInViewportAfterRotations('Note 271');
   });
 });
 

@@ -7,10 +7,14 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { MessageRow } from '../../domain/chat/messageRows';
-import { getDistanceFromEnd, useAutoScrollToEnd } from '../../hooks/chat/useAutoScrollToEnd';
+import {
+  END_TOLERANCE,
+  getDistanceFromEnd,
+  useAutoScrollToEnd,
+} from '../../hooks/chat/useAutoScrollToEnd';
 import type { OlderEntitiesState } from '../../hooks/useOlderEntities';
 import { useTargetHighlight } from '../../hooks/useTargetHighlight';
 import { spacing } from '../../styles/theme';
@@ -56,13 +60,18 @@ export function MessageList({
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const targetIndex = rows.findIndex((row) => row.message.id === targetMessageId);
-  const [initialIndex] = useState(() =>
+  // Both indexes are -1 for the end of the list.
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(() =>
     targetIndex === -1
       ? rows.findIndex((row) => row.isFirstUnread)
       : Math.max(0, targetIndex - ROWS_ABOVE_TARGET),
   );
+  // FlashList loses its position when its width changes, so a rotation mounts it again.
+  const { width } = useWindowDimensions();
+  const [mount, setMount] = useState({ width, initialIndex: firstVisibleIndex });
+  if (mount.width !== width) setMount({ width, initialIndex: firstVisibleIndex });
   const { highlightedId, onLoad } = useTargetHighlight(listRef, targetMessageId, targetIndex);
-  const autoScroll = useAutoScrollToEnd(listRef);
+  const handleLayout = useAutoScrollToEnd(listRef);
 
   const scrollToLatest = useCallback(() => listRef.current?.scrollToEnd({ animated: true }), []);
   useImperativeHandle(ref, () => ({ scrollToLatest }), [scrollToLatest]);
@@ -77,20 +86,24 @@ export function MessageList({
   function reportPosition(): void {
     const list = listRef.current;
     if (!list) return;
-    setIsFarFromEnd(getDistanceFromEnd(list, list.getWindowSize().height) > JUMP_BUTTON_DISTANCE);
-    const lastVisibleRow = rows[list.computeVisibleIndices().endIndex];
+    const distanceFromEnd = getDistanceFromEnd(list, list.getWindowSize().height);
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    setIsFarFromEnd(distanceFromEnd > JUMP_BUTTON_DISTANCE);
+    setFirstVisibleIndex(distanceFromEnd > END_TOLERANCE ? startIndex : -1);
+    const lastVisibleRow = rows[endIndex];
     if (lastVisibleRow) onLastVisibleChange(lastVisibleRow.message.id);
   }
 
   return (
-    <View style={styles.container} onLayout={autoScroll.onLayout}>
+    <View style={styles.container} onLayout={handleLayout}>
       <FlashList
+        key={mount.width}
         ref={listRef}
         testID="message-list"
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
-        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
+        initialScrollIndex={mount.initialIndex === -1 ? undefined : mount.initialIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={<OlderMessagesStatus state={olderState} onRetry={onLoadOlder} />}
         contentContainerStyle={styles.content}
@@ -99,7 +112,6 @@ export function MessageList({
         onStartReached={onLoadOlder}
         onStartReachedThreshold={1}
         onLoad={onLoad}
-        onContentSizeChange={autoScroll.onContentSizeChange}
         onScroll={reportPosition}
         onCommitLayoutEffect={reportPosition}
       />
