@@ -10,6 +10,12 @@ const IMMEDIATE_TYPES: readonly Operation['type'][] = [
   'addComment',
 ];
 
+/** Others expect these at once in their Inbox or in My tasks, so they bypass the throttle. */
+function isImmediate(operation: Operation): boolean {
+  if (operation.type === 'saveTask') return operation.fields.assigneeId !== undefined;
+  return IMMEDIATE_TYPES.includes(operation.type);
+}
+
 /**
  * Tells the other devices to fetch the thread. It runs after the commit and after each replay, so
  * the transaction never contends for the thread's document.
@@ -19,13 +25,12 @@ export async function publishActivity(
   threadId: string,
   operations: AppliedBatch['operations'],
 ): Promise<void> {
-  const types = operations.map(({ operation }) => operation.type);
-  if (types.every((type) => type === 'saveMembership')) return;
+  if (operations.every(({ operation }) => operation.type === 'saveMembership')) return;
   const updatedAt = await store.readThreadUpdatedAt(threadId);
   if (updatedAt === null) return;
-  const isImmediate = types.some((type) => IMMEDIATE_TYPES.includes(type));
+  const hasImmediateOperation = operations.some(({ operation }) => isImmediate(operation));
   const now = store.getTime();
-  if (isImmediate || now - updatedAt >= ACTIVITY_THROTTLE_MS) {
+  if (hasImmediateOperation || now - updatedAt >= ACTIVITY_THROTTLE_MS) {
     await store.recordActivity(threadId, now);
   }
 }

@@ -7,7 +7,7 @@ import { getByteCount } from '../text';
 import type { Operation } from './operation';
 import type { RefusalReason } from './result';
 
-/** Edits refresh a thread's `updatedAt` at most this often; messages and comments always do. */
+/** Edits advance a thread's `updatedAt` at most this often. `publishActivity` has the exceptions. */
 export const ACTIVITY_THROTTLE_MS = 5_000;
 
 // A device keeps a batch within the limit; this leaves room for the ids around its operations.
