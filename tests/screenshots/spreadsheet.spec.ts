@@ -210,6 +210,17 @@ test('spreadsheet that is offline', async ({ openApp }) => {
   await captureScreen(page, 'spreadsheet-offline');
 });
 
+test('spreadsheet that refuses a formula', async ({ openApp }) => {
+  const { alex, threadId } = await createTripBudget();
+  const page = await openApp(alex, { threadId });
+  await tapButtons(page, 'Show keyboard');
+  await selectKeyboard(page, '123');
+  await getFormulaBar(page).fill(`=${'1+'.repeat(4_000)}1`);
+  await tapButtons(page, 'Confirm');
+  await page.getByText('A formula can have up to').waitFor();
+  await captureScreen(page, 'spreadsheet-refused');
+});
+
 test('spreadsheet whose cells have not arrived', async ({ openApp }) => {
   const { alex } = await createTripBudget();
   const page = await openApp(null);

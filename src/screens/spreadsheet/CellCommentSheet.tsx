@@ -6,7 +6,7 @@ import { createExcerpt } from '../../domain/text';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
 import { CommentSheet } from '../thread/CommentSheet';
 
-const TITLE_VALUE_LENGTH = 32;
+const TITLE_VALUE_LENGTH = 22;
 
 type CellCommentSheetProps = { spreadsheet: Spreadsheet; cellId: string; onClose(): void };
 

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSnackbarClearance } from '../../components/common';
 import { CellToolbar } from '../../components/spreadsheet/CellToolbar';
 import { createGridMarks } from '../../components/spreadsheet/grid/gridMarks';
 import { SheetGrid } from '../../components/spreadsheet/grid/SheetGrid';
@@ -17,7 +18,7 @@ import { useRecentFunctions } from '../../hooks/spreadsheet/useRecentFunctions';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
 import { useStableCallback } from '../../hooks/spreadsheet/useStableCallback';
 import { useColumnCount } from '../../hooks/useColumnCount';
-import { defineStyles, useAppTheme, useStyles } from '../../styles/theme';
+import { defineStyles, spacing, useAppTheme, useStyles } from '../../styles/theme';
 import { FindBar } from './FindBar';
 import { FormulaBar } from './FormulaBar';
 import { InputPanelView } from './InputPanelView';
@@ -45,6 +46,10 @@ export function WorkbookView({ spreadsheet }: { spreadsheet: Spreadsheet }): Rea
   const hasPanel = canEdit && input.panel !== 'toolbar';
   const isPanelBeside =
     useWindowDimensions().height < MINIMUM_STACKED_HEIGHT && hasPanel && input.panel !== 'text';
+
+  // A snackbar must not cover the keys or the formula bar.
+  const [controlsHeight, setControlsHeight] = useState(0);
+  useSnackbarClearance(isPanelBeside ? 0 : controlsHeight - insets.bottom + spacing.sm);
 
   // An empty sheet has nothing to read, so a phone opens it ready for typing.
   const isPhone = useColumnCount() === 1;
@@ -101,6 +106,7 @@ export function WorkbookView({ spreadsheet }: { spreadsheet: Spreadsheet }): Rea
         <SelectionStatus spreadsheet={spreadsheet} onFunctionSelect={insertFunction} />
       </View>
       <View
+        onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
         style={[
           styles.controls,
           isPanelBeside && styles.sideControls,
