@@ -52,11 +52,17 @@ async function selectAllFromMenu(page: Page) {
   await waitForFrames(page);
 }
 
+async function tapMargin(page: Page, blockText: string) {
+  const box = await page.getByText(blockText, { exact: true }).boundingBox();
+  await page.touchscreen.tap(2, (box?.y ?? NaN) + 10);
+  await waitForFrames(page);
+}
+
 function readCaretBlock(page: Page) {
   return page.evaluate(() => document.getSelection()?.focusNode?.textContent);
 }
 
-function countBlocksWithLayout(page: Page) {
+function countDisplayedBlocks(page: Page) {
   return page
     .locator('p')
     .evaluateAll((blocks) => blocks.filter((block) => block.checkVisibility()).length);
@@ -110,7 +116,20 @@ test('an arrow key reaches the last block after a format of everything is undone
 test('selecting everything leaves the distant blocks without layout', async ({ page }) => {
   await selectAllFromMenu(page);
 
-  expect(await countBlocksWithLayout(page)).toBeLessThan(BLOCK_COUNT / 3);
+  expect(await countDisplayedBlocks(page)).toBeLessThan(BLOCK_COUNT / 3);
+});
+
+test('a tap on the margin moves the caret to the block beside it', async ({ page }) => {
+  await tapMargin(page, 'Block 3');
+
+  expect(await readCaretBlock(page)).toBe('Block 3');
+});
+
+test('a tap on the margin that leaves the caret where it is hides no block', async ({ page }) => {
+  await selectBlocks(page, 3, 3);
+  await tapMargin(page, 'Block 3');
+
+  expect(await countDisplayedBlocks(page)).toBe(BLOCK_COUNT);
 });
 
 test('a long selection shows the blocks that are scrolled to', async ({ page }) => {

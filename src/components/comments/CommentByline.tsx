@@ -31,6 +31,7 @@ export function CommentByline({
   const author = members.find((member) => member.userId === comment.authorId);
   const details = [isPending ? t('pending') : formatActivityTime(comment.createdAt)];
   if (comment.editedAt !== null) details.push(t('edited'));
+  if (comment.resolved) details.push(t('resolved'));
   return (
     <View style={styles.row}>
       <MemberAvatar member={author} size={BYLINE_AVATAR_SIZE} />

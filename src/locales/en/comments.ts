@@ -11,6 +11,7 @@ export default {
   menuTitle: 'Your comment',
   editing: 'Editing comment',
   edited: 'edited',
+  resolved: 'resolved',
   pending: 'Waiting to send',
   deleteTitle: 'Delete this comment?',
   deleteMessage: 'It will be deleted for everyone. This can’t be undone.',

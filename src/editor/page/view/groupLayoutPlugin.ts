@@ -1,6 +1,6 @@
 import type { Mark } from '@tiptap/pm/model';
 import { Plugin, PluginKey, type EditorState } from '@tiptap/pm/state';
-import type { EditorView, MarkView } from '@tiptap/pm/view';
+import type { EditorProps, EditorView, MarkView } from '@tiptap/pm/view';
 
 import { BLOCK_GROUP, GROUP_BLOCK_COUNT } from '../model/blockGroup';
 import { createElement } from './elements';
@@ -12,8 +12,18 @@ const VIEWPORT_MARGIN = '150%';
 const pluginKey = new PluginKey<boolean>('groupLayout');
 
 /** The system's Select All lays out the selection before the editor learns of it. */
-function prepareSelectAll(view: EditorView, { target }: Event): void {
-  if (target === view.dom) view.dispatch(view.state.tr.setMeta(pluginKey, true));
+function createSelectAllHandlers(): EditorProps['handleDOMEvents'] {
+  // A tap on the margin also starts a selection on the editor's element, in its mousedown's task.
+  let isMouseDownTask = false;
+  return {
+    mousedown() {
+      isMouseDownTask = true;
+      setTimeout(() => (isMouseDownTask = false));
+    },
+    selectstart({ dom, state, dispatch }, { target }) {
+      if (target === dom && !isMouseDownTask) dispatch(state.tr.setMeta(pluginKey, true));
+    },
+  };
 }
 
 /** The indexes of the blocks at the ends of the selection, and of a pending Select All. */
@@ -80,7 +90,7 @@ export function createGroupLayoutPlugin(scroller: HTMLElement): Plugin<boolean> 
     props: {
       markViews: { [BLOCK_GROUP]: createGroupView },
       attributes: getSelectionClass,
-      handleDOMEvents: { selectstart: prepareSelectAll },
+      handleDOMEvents: createSelectAllHandlers(),
     },
     view: () => ({ update: markGroupsNearSelection }),
   });
