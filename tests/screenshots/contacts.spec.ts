@@ -1,5 +1,14 @@
 import { chooseFile } from '../acceptance/support/files';
-import { captureScreen, createAccount, DESKTOP, expect, goOffline, TABLET, test } from './support';
+import {
+  captureScreen,
+  createAccount,
+  DESKTOP,
+  expect,
+  goOffline,
+  goOnline,
+  TABLET,
+  test,
+} from './support';
 
 const ADDRESS_BOOK = `Name,E-mail Address
 Amara Nwosu,amara@northwind.example
@@ -77,11 +86,6 @@ test('contacts', async ({ openApp }) => {
   await captureScreen(page, 'contacts-form');
   await getButton('Cancel').tap();
 
-  await getButton(/^Anders/).tap();
-  await getButton('Delete').tap();
-  await expect(page.getByText('Deleted Anders Lund')).toBeVisible();
-  await captureScreen(page, 'contacts-deleted');
-
   await page.getByRole('textbox', { name: 'Search contacts' }).fill('Zoe');
   await expect(page.getByText('No one matches')).toBeVisible();
   await captureScreen(page, 'contacts-no-matches');
@@ -101,4 +105,11 @@ test('contacts', async ({ openApp }) => {
   await getButton('Back').tap();
   await page.getByRole('textbox', { name: 'Search contacts' }).fill('Zoe');
   await captureScreen(page, 'contacts-offline-no-matches');
+
+  await goOnline(page);
+  await page.getByRole('textbox', { name: 'Search contacts' }).clear();
+  await getButton(/^Anders/).tap();
+  await getButton('Delete').tap();
+  await expect(page.getByText('Deleted Anders Lund')).toBeVisible();
+  await captureScreen(page, 'contacts-deleted');
 });

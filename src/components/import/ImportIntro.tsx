@@ -46,6 +46,7 @@ export function ImportIntro({ onPickFile }: ImportIntroProps): ReactElement {
               tone={tone}
               title={t(`source.${name}.title`)}
               subtitle={t(`source.${name}.hint`)}
+              trailing={null}
               onPress={onPickFile}
             />
           ))}
