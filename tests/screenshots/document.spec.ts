@@ -3,6 +3,7 @@ import type { Operation } from '../../src/domain/operations/operation';
 import {
   createSharedDocument,
   getEditor,
+  getEditorFrame,
   pasteClipboardData,
   setCaretAfter,
   tapToolbar,
@@ -18,6 +19,7 @@ import {
   sendMessage,
   submitOperations,
   TABLET,
+  tapButton,
   test,
   waitForOfflineBanner,
 } from './support';
@@ -122,12 +124,20 @@ test('document, comments and History', async ({ openApp }) => {
   await captureScreen(page, 'document-formats');
   await tapToolbar(page, 'Link');
   await captureScreen(page, 'document-link');
+  await page.getByRole('textbox', { name: 'Web or email address' }).fill('two words');
+  await tapButton(page, 'Save');
+  await page.getByText('Enter a web address or an email address.').waitFor();
+  await captureScreen(page, 'document-link-error');
+  await page.getByRole('textbox', { name: 'Web or email address' }).clear();
   await page.getByRole('button', { name: 'Cancel' }).tap();
 
   await page.getByRole('button', { name: 'Review' }).tap();
   await expect(page.getByText('Maya replaced your edit')).toBeVisible();
   await captureScreen(page, 'history');
   await page.getByRole('button', { name: 'Back' }).tap();
+  await getEditorFrame(page)
+    .getByRole('main')
+    .evaluate((main) => main.scrollTo(0, 0));
   await captureScreen(page, 'document');
 
   await editor.getByRole('button', { name: '1 comment' }).tap();
@@ -164,6 +174,55 @@ test('empty document', async ({ openApp }) => {
   });
   await expect(getEditor(page)).toBeVisible();
   await captureScreen(page, 'document-empty');
+
+  await getEditor(page).tap();
+  await tapToolbar(page, 'Insert spreadsheet');
+  await getEditor(page).getByText('Tap to add data').waitFor();
+  await captureScreen(page, 'document-empty-embed');
+});
+
+test('empty document, for a commenter', async ({ openApp }) => {
+  const { alex, maya, threadId } = await createSharedDocument([]);
+  await alex.call('setMemberRole', { threadId, userId: maya.userId, role: 'commenter' });
+  const page = await openApp(maya, { threadId });
+  await expect(getEditor(page)).toBeVisible();
+  await captureScreen(page, 'document-empty-commenter');
+});
+
+test('the actions on a link and on a comment', async ({ openApp }) => {
+  const link = serializeRuns([
+    { text: 'Status page', href: 'https://example.com/status' },
+    { text: ' is live' },
+  ]);
+  const comment = {
+    collection: 'blockComments',
+    targetId: 'b0',
+    mentionIds: [] as string[],
+  } as const;
+  const { alex, threadId } = await createSharedDocument(
+    ['Agree on pricing', { content: link }],
+    [
+      { ...comment, type: 'addComment', id: 'c0', body: 'Who signs this off?' },
+      { ...comment, type: 'addComment', id: 'c1', body: 'I have two options ready.' },
+      { type: 'resolveComment', collection: 'blockComments', id: 'c0', resolved: true },
+    ],
+  );
+  const page = await openApp(alex, { threadId });
+
+  await setCaretAfter(page, 'Status page');
+  await getEditor(page).getByRole('link').tap();
+  await tapToolbar(page, 'More formats');
+  await expect(page.getByRole('switch', { name: 'Link' })).toBeChecked();
+  await tapToolbar(page, 'Link');
+  await captureScreen(page, 'document-link-menu');
+  await tapButton(page, 'Close');
+
+  await getEditor(page).getByRole('button', { name: '1 comment' }).tap();
+  await page.getByText('Show resolved · 1').tap();
+  await captureScreen(page, 'document-resolved-comments');
+  await tapButton(page, 'Comment options');
+  await tapButton(page, 'Edit');
+  await captureScreen(page, 'document-comment-editing');
 });
 
 test('document that is offline, with a long discussion', async ({ openApp }) => {

@@ -12,6 +12,7 @@ import {
   stallRequests,
   submitOperations,
   TABLET,
+  tapButton,
   test,
 } from './support';
 
@@ -59,14 +60,33 @@ test('History that is long, and offline', async ({ openApp }) => {
   await captureScreen(page, 'history-long');
 
   await goOffline(page);
+  const notice = page.getByText('Older changes need a connection.');
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 50_000);
-    await expect(page.getByText('Older changes need a connection.')).toBeInViewport({
+    await expect(notice).toBeInViewport({
       timeout: 500,
     });
   }).toPass();
+  // Each variant changes the list's height, which would scroll the notice out of view.
+  await page.evaluate(() =>
+    setInterval(() => [...document.querySelectorAll('[role=alert]')].at(-1)?.scrollIntoView(), 50),
+  );
   await captureScreen(page, 'history-offline');
+});
+
+test('History of a document that has not synced yet', async ({ openApp }) => {
+  const page = await openApp(await createAccount('Alex Rivera'));
+  await page.getByText(/^Nothing yet/).waitFor();
+  await goOffline(page);
+  await tapButton(page, 'New');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Document/ })
+    .tap();
+  await tapButtons(page, 'Done', 'History');
+  await page.getByText('No history yet').waitFor();
+  await captureScreen(page, 'history-empty');
 });
 
 test('a document and its History that are not on the device', async ({ openApp }) => {
@@ -90,4 +110,6 @@ test('a document and its History that are not on the device', async ({ openApp }
     .last()
     .waitFor();
   await captureScreen(page, 'history-not-cached');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'document-not-cached');
 });
