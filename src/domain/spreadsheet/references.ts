@@ -12,7 +12,10 @@ export const LAST_LINE_INDEX: Record<AxisName, number> = { rows: 1_048_575, colu
 export type LineReference = { id: string; isAbsolute: boolean };
 
 export type Reference = {
-  /** A name in A1 notation, and an id in a stored formula. null for the formula's own sheet. */
+  /**
+   * A name in A1 notation, and an id in a stored formula. A span of sheets has two, joined by ":".
+   * null for the formula's own sheet.
+   */
   sheet: string | null;
   /** One entry for a cell, two for a range, and none for whole columns. */
   rows: LineReference[];
@@ -25,7 +28,9 @@ type ReferenceMatch = { reference: Reference; start: number; end: number };
 const NAME_CHARACTER = '[\\w.\\u00A1-\\uFFFF]';
 const COLUMN = '\\$?(?:[A-Za-z]{1,3}|~[a-z]{8})';
 const ROW = '\\$?[1-9]\\d{0,11}';
-const SHEET = `'(?:[^']|'')+'|${NAME_CHARACTER}+`;
+// In A1:Rates!B2, the colon is the range operator.
+const SPAN_START = `(?!${COLUMN}${ROW}:)${NAME_CHARACTER}+:`;
+const SHEET = `'(?:[^']|'')+'|(?:${SPAN_START})?${NAME_CHARACTER}+`;
 const AREA = `${COLUMN}${ROW}(?::${COLUMN}${ROW})?|${COLUMN}:${COLUMN}|${ROW}:${ROW}`;
 const STRING = '"(?:[^"]|"")*"?';
 // Strings and names match too, so that nothing inside them is taken for a reference.
@@ -33,6 +38,9 @@ const TOKEN_PATTERN = new RegExp(
   `${STRING}|(?:(${SHEET})!)?(${AREA})(?!${NAME_CHARACTER}|[(!])|${NAME_CHARACTER}+`,
   'g',
 );
+/** An identifier that does not read as a cell in A1 or R1C1 notation. */
+const PLAIN_NAME = '(?!(?:[a-z]{1,3}\\d+|[rc])\\b)[a-z_]\\w*';
+const PLAIN_SHEET_PATTERN = new RegExp(`^${PLAIN_NAME}(?::${PLAIN_NAME})?$`, 'i');
 const LINE_PATTERN = /\$?(?:~?[A-Za-z]+|\d+)/g;
 
 function parseReference(sheet: string | undefined, area: string): Reference {
@@ -50,7 +58,7 @@ function parseReference(sheet: string | undefined, area: string): Reference {
 
 export function formatSheetPrefix(sheet: string | null): string {
   if (sheet === null) return '';
-  const needsQuotes = !/^[A-Za-z_]\w*$/.test(sheet) || /^[A-Za-z]{1,3}\d+$|^[RC]$/i.test(sheet);
+  const needsQuotes = !PLAIN_SHEET_PATTERN.test(sheet);
   return needsQuotes ? `'${sheet.replace(/'/g, "''")}'!` : `${sheet}!`;
 }
 

@@ -156,3 +156,10 @@ export function hasSameStructure(left: WorkbookLayout, right: WorkbookLayout): b
     })
   );
 }
+
+/** The sheet that a reference names, or both ends of a span such as Jan:Dec. Empty if unknown. */
+export function findReferencedSheets(layout: WorkbookLayout, name: string): SheetLayout[] {
+  const endNames = layout.findSheetByName(name) ? [name] : name.split(':');
+  const sheets = endNames.flatMap((endName) => layout.findSheetByName(endName) ?? []);
+  return sheets.length === endNames.length ? sheets : [];
+}

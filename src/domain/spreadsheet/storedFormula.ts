@@ -1,8 +1,14 @@
 import { getDefaultLineId, type AxisName } from '../sheetAxis';
 import { getLineIndex, LAST_LINE_INDEX, replaceReferences, type LineReference } from './references';
-import type { AxisLayout, SheetLayout, WorkbookLayout } from './sheetLayout';
+import {
+  findReferencedSheets,
+  type AxisLayout,
+  type SheetLayout,
+  type WorkbookLayout,
+} from './sheetLayout';
 
 // A stored formula is A1 notation with ids in place of row numbers, column letters and sheet names.
+// A reference to a span of sheets has the line ids of the span's last sheet.
 
 function hasIdenticalForms(formula: string, sheet: SheetLayout): boolean {
   return sheet.rows.isDefault && sheet.columns.isDefault && !/[!~]|\d{12}/.test(formula);
@@ -24,10 +30,11 @@ export function toStoredFormula(
 ): string {
   if (hasIdenticalForms(formula, sheet)) return formula;
   return replaceReferences(formula, (reference) => {
-    const target = reference.sheet === null ? sheet : layout.findSheetByName(reference.sheet);
+    const ends = reference.sheet === null ? [sheet] : findReferencedSheets(layout, reference.sheet);
+    const target = ends.at(-1);
     if (!target) return reference;
     return {
-      sheet: reference.sheet === null ? null : target.id,
+      sheet: reference.sheet === null ? null : ends.map(({ id }) => id).join(':'),
       rows: toStoredLines('rows', target.rows, reference.rows),
       columns: toStoredLines('columns', target.columns, reference.columns),
     };
@@ -64,11 +71,15 @@ function toA1Lines(
 export function toA1Formula(formula: string, sheet: SheetLayout, layout: WorkbookLayout): string {
   if (hasIdenticalForms(formula, sheet)) return formula;
   return replaceReferences(formula, (reference) => {
-    if (reference.sheet !== null && layout.isSheetDeleted(reference.sheet)) return null;
-    const target = reference.sheet === null ? sheet : layout.getSheet(reference.sheet);
+    const endIds = reference.sheet?.split(':') ?? [];
+    if (endIds.some((id) => layout.isSheetDeleted(id))) return null;
+    const lastId = endIds.at(-1);
+    const target = lastId === undefined ? sheet : layout.getSheet(lastId);
     if (!target) return reference;
+    // Before format version 3, the first end of a span was stored as its name.
+    const name = endIds.map((id) => layout.getSheet(id)?.name ?? id).join(':');
     const rows = toA1Lines('rows', target.rows, reference.rows);
     const columns = toA1Lines('columns', target.columns, reference.columns);
-    return rows && columns && { sheet: reference.sheet && target.name, rows, columns };
+    return rows && columns && { sheet: reference.sheet && name, rows, columns };
   });
 }

@@ -5,6 +5,7 @@ import {
   formatRangeLabel,
   createRange,
   isFormula,
+  findReferencedSheets,
   replaceReferences,
   type SheetPosition,
   type WorkbookModel,
@@ -47,7 +48,9 @@ export function createCellConverter(
   function renameSheets(formula: string): string {
     return replaceReferences(formula, (reference) => {
       if (reference.sheet === null) return reference;
-      const sheet = excelNamesBySheetId.get(layout.findSheetByName(reference.sheet)?.id ?? '');
+      const sheet = findReferencedSheets(layout, reference.sheet)
+        .map(({ id }) => excelNamesBySheetId.get(id))
+        .join(':');
       return sheet ? { ...reference, sheet } : null;
     });
   }

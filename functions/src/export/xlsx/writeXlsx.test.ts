@@ -67,6 +67,16 @@ it('renames a sheet that Excel would refuse, in formulas too', async () => {
   expect(sheets[1]?.cells?.A1).toMatchObject({ f: "'2027 28'!A1+1", v: 6 });
 });
 
+it('keeps a reference to a span of sheets', async () => {
+  const { sheets } = await exportSheets(
+    { id: 'one', name: '2027/28', rows: [[5]] },
+    { id: 'two', name: '2028/29', rows: [[2]] },
+    { id: 'three', name: 'Total', rows: [["=SUM('2027/28:2028/29'!A1)"]] },
+  );
+
+  expect(sheets[2]?.cells?.A1).toMatchObject({ f: "SUM('2027 28:2028 29'!A1)", v: 7 });
+});
+
 it('widens a column whose date Excel would show as ####', async () => {
   const date = { input: 46_588, format: { numberFormat: 'yyyy-mm-dd' } };
   const sheet = { id: 'one', name: 'One', rows: [[date]], columnWidths: [60] };
