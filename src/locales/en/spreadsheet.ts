@@ -236,6 +236,8 @@ export default {
       'This sheet is full. It can have {{rowCount, number}} rows and {{columnCount}} columns.',
     formulaTooLong: 'A formula can have up to {{formulaLength, number}} characters.',
     textTooLong: 'A cell can hold up to {{cellTextLength, number}} characters.',
+    noteTooLong:
+      'Sheaf can’t calculate a formula here, and it’s too long to keep as a note. Replace it with its value first.',
     emptyClipboard: 'Nothing to paste. Copy some cells first.',
     superseded: 'Cells that someone changed since then were left as they are.',
     refused: 'That change couldn’t be saved.',

@@ -10,7 +10,8 @@ import type { WorkbookModel } from '../workbookModel';
 /** The most cells that one action changes, since each becomes an operation in the queue. */
 export const MAXIMUM_EDITED_CELL_COUNT = 20_000;
 
-type EditProblem = 'tooManyCells' | 'outsideSheet' | 'formulaTooLong' | 'textTooLong' | 'sheetFull';
+type EditProblem =
+  'tooManyCells' | 'outsideSheet' | 'formulaTooLong' | 'textTooLong' | 'noteTooLong' | 'sheetFull';
 
 /** All operations of one action, or the reason why none may be applied. */
 export type EditPlan = { operations: Operation[] } | { problem: EditProblem };
@@ -80,6 +81,8 @@ export function planCellEdits(target: EditTarget, edits: readonly CellEdit[]): E
     }
     const changedFormat = pickChangedFormat(content.format, format);
     if (Object.keys(changedFormat).length > 0) fields.format = changedFormat;
+    if (note !== undefined && note.length > LIMITS.cellNoteLength)
+      return { problem: 'noteTooLong' };
     if (note !== undefined && note !== content.note) fields.note = note;
     if (Object.keys(fields).length > 0) {
       operations.push({ type: 'saveCell', id: getCellIdAt(sheet, position), fields });

@@ -29,7 +29,7 @@ function readCell({ model, sheetId }: EditTarget, position: GridPosition): Copie
 
 /**
  * A cell that is sorted or cut. The imported value of a formula that cannot be calculated belongs
- * to its address, so such a cell moves as that value.
+ * to its address, so such a cell moves as that value, with the formula added to its note.
  */
 export function readMovedCell(
   target: EditTarget,
@@ -37,11 +37,8 @@ export function readMovedCell(
 ): CopiedCell & { note: string } {
   const { importedValue, note } = target.model.getContent(target.sheetId, position);
   const { input, format } = readCell(target, position);
-  return {
-    input: importedValue === undefined ? input : serializeLiteral(importedValue),
-    format,
-    note,
-  };
+  if (importedValue === undefined) return { input, format, note };
+  return { input: serializeLiteral(importedValue), format, note: `${note}\n${input}`.trim() };
 }
 
 export function readBlock(target: EditTarget, range: GridRange): CopiedBlock {

@@ -188,6 +188,24 @@ describe('actions on the selection', () => {
     expect(readInputs(workbook, 'A1:B2')).toEqual(['1', '10', '2', '20']);
   });
 
+  it('keeps a sorted formula that cannot be calculated in the note of its value', () => {
+    const workbook = createTestWorkbook([
+      [2, { input: '=CUBEVALUE(A1)', importedValue: 20, note: 'Sales' }],
+      [1, 10],
+    ]);
+    workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A1'), 'ascending'));
+    expect(workbook.getCell('B2').note).toBe('Sales\n=CUBEVALUE(A1)');
+  });
+
+  it('refuses to sort such a formula when it does not fit in a note', () => {
+    const workbook = createTestWorkbook([
+      [2, { input: `=CUBEVALUE("${'x'.repeat(500)}")`, importedValue: 20 }],
+      [1, 10],
+    ]);
+    const plan = planSelectionSort(selectInWorkbook(workbook, 'A1'), 'ascending');
+    expect(plan).toEqual({ problem: 'noteTooLong' });
+  });
+
   it('moves formulas, formats and notes with their sorted row', () => {
     const workbook = createTestWorkbook(BUDGET);
     workbook.applyPlan(planSelectionSort(selectInWorkbook(workbook, 'A2'), 'ascending'));
