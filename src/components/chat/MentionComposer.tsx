@@ -68,7 +68,6 @@ export function MentionComposer({
   return (
     <Composer
       ref={inputRef}
-      multiline
       value={value}
       placeholder={placeholder}
       lengthLimit={maximumLength}

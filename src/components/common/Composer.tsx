@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { sizes, spacing } from '../../styles/theme';
 import { BottomBar } from './BottomBar';
 import type { IconName } from './Icon';
@@ -7,6 +7,7 @@ import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
 import { LengthStatus } from './LengthStatus';
 import type { TextInputProps } from './TextInput';
+import { useAutoGrow } from './useAutoGrow';
 
 const MAX_INPUT_HEIGHT = 132;
 
@@ -30,7 +31,7 @@ function isSubmitKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
   return nativeEvent.key === 'Enter' && isUnshifted && !isComposing;
 }
 
-/** A bottom bar with an input and a submit button. With `multiline`, the input grows. */
+/** A bottom bar with a multiline input that grows, and a submit button. */
 export function Composer({
   submitLabel,
   submitIcon = 'arrow-up',
@@ -39,8 +40,8 @@ export function Composer({
   accessory,
   ...inputProps
 }: ComposerProps): ReactElement {
-  const { value, placeholder, multiline } = inputProps;
-  const [contentHeight, setContentHeight] = useState<number>();
+  const { value, placeholder } = inputProps;
+  const autoGrowProps = useAutoGrow(value, styles.input);
   const { length } = value.trim();
   const canSubmit = length > 0 && length <= lengthLimit;
 
@@ -54,13 +55,6 @@ export function Composer({
     submitText();
   }
 
-  // A native multiline input grows by itself, but a browser's needs an explicit height.
-  const browserSizing: TextInputProps = {
-    numberOfLines: 1,
-    onContentSizeChange: (event) => setContentHeight(event.nativeEvent.contentSize.height),
-    style: [styles.input, value !== '' && { height: contentHeight }],
-  };
-
   return (
     <BottomBar>
       {accessory}
@@ -68,13 +62,11 @@ export function Composer({
       <View style={styles.row}>
         <InputFrame
           aria-label={placeholder}
-          submitBehavior={multiline ? 'newline' : 'submit'}
-          onSubmitEditing={multiline ? undefined : submitText}
+          submitBehavior="newline"
           onKeyPress={handleKeyPress}
           hasError={length > lengthLimit}
           frameStyle={styles.frame}
-          style={styles.input}
-          {...(multiline && Platform.OS === 'web' ? browserSizing : {})}
+          {...autoGrowProps}
           {...inputProps}
         />
         <IconButton

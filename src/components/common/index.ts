@@ -42,3 +42,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { TextInput, type TextInputProps } from './TextInput';
 export { ThreadTypeTile, threadTypeIcons } from './ThreadTypeTile';
+export { useAutoGrow } from './useAutoGrow';

@@ -33,9 +33,7 @@ export function TaskComposer({ threadId, onAdd }: TaskComposerProps): ReactEleme
   }
 
   return (
-    // A single-line input would drop the line breaks of pasted text.
     <Composer
-      multiline
       submitBehavior="submit"
       returnKeyType="next"
       value={text}

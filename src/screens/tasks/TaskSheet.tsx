@@ -8,6 +8,7 @@ import {
   InputFrame,
   LengthStatus,
   SectionLabel,
+  useAutoGrow,
   type IconName,
 } from '../../components/common';
 import { AssigneeField } from '../../components/tasks/AssigneeField';
@@ -37,11 +38,12 @@ interface TaskSheetProps {
 function TaskTextField({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
   const { text, setText, saveText } = useTaskText(task);
+  const autoGrowProps = useAutoGrow(text, styles.input);
   const { length } = text.trim();
   return (
     <View style={styles.textField}>
       <InputFrame
-        multiline
+        {...autoGrowProps}
         aria-label={t('sheet.text')}
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
@@ -49,7 +51,6 @@ function TaskTextField({ task }: { task: Task }): ReactElement {
         hasError={length > LIMITS.taskLength}
         onChangeText={setText}
         onBlur={saveText}
-        style={styles.input}
       />
       <LengthStatus length={length} limit={LIMITS.taskLength} />
     </View>
