@@ -61,7 +61,7 @@ test('a slow connection, then a conflict', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Task text' }).fill('Soy milk');
   await stallRequests(page, /applyOperations/);
   await tapButton(page, 'Close');
-  await page.getByText('Slow connection').waitFor();
+  await page.getByText('edits are safe').waitFor();
   await captureScreen(page, 'thread-slow');
 
   await submitOperations(maya, threadId, [createSaveTask(taskId, { text: 'Almond milk' })]);

@@ -13,13 +13,13 @@ interface ThreadStatus {
 export function useThreadStatus(item: InboxItem): ThreadStatus {
   const { t } = useTranslation(['thread', 'common']);
   const audience = useThreadAudience(item);
-  const { isConnectionSlow, refusedEdits } = useSyncStatus();
+  const { isConnectionSlow, isStorageFull, refusedEdits } = useSyncStatus();
   const { thread, membership, pendingCount } = item;
   const hasRefusedEdits = refusedEdits.some(({ threadId }) => threadId === thread.id);
   const appendAudience = (state: string): string => [state, audience].filter(Boolean).join(' · ');
 
-  if (pendingCount > 0 && isConnectionSlow) {
-    return { icon: 'cloud-clock-outline', text: t('status.slow', { count: pendingCount }) };
+  if (pendingCount > 0 && isConnectionSlow && !isStorageFull) {
+    return { icon: 'cloud-clock-outline', text: t('status.slow') };
   }
   // Each message of a chat shows its own sync state.
   if (thread.type === 'chat') return { text: audience ?? t('common:threadType.chat') };

@@ -2,7 +2,7 @@ export default {
   status: {
     saved: 'Saved',
     readOnly: 'Can comment',
-    slow: 'Slow connection · {{count}} pending',
+    slow: 'Slow · edits are safe',
     pending_one: '{{count}} change pending',
     pending_other: '{{count}} changes pending',
   },

@@ -33,7 +33,7 @@ describe('the sync state', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(SLOW_REQUEST_MS));
 
-    expect(screen.getByText('Slow connection · 1 pending')).toBeOnTheScreen();
+    expect(screen.getByText('Slow · edits are safe')).toBeOnTheScreen();
   });
 
   it('does not say "Saved" above a refused edit', async () => {
