@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { seedSampleData } from '../../dev/seed';
 import { WINDOW_SIZE } from '../../src/sync/replica/cursor';
 import { createMessageOperations, createTexts } from '../acceptance/support/lists';
@@ -116,15 +117,18 @@ test('a long message, and older messages that do not load', async ({ openApp }) 
   await list.getByText('We leave at eight').waitFor();
   await captureScreen(page, 'chat-long');
 
+  const scrollToTop = (status: Locator) =>
+    expect(async () => {
+      await list.evaluate((element) => (element.scrollTop = 0));
+      await expect(status).toBeInViewport({ timeout: 1_000 });
+    }).toPass({ timeout: 20_000 });
+
   await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
-  await expect(async () => {
-    await list.evaluate((element) => (element.scrollTop = 0));
-    await expect(list.getByLabel('Loading older messages')).toBeInViewport({ timeout: 1_000 });
-  }).toPass();
-  await captureScreen(page, 'chat-older-loading');
+  const spinner = list.getByLabel('Loading older messages');
+  await captureScreen(page, 'chat-older-loading', () => scrollToTop(spinner));
 
   await goOffline(page);
-  await expect(list.getByText('Couldn’t load older messages')).toBeInViewport();
   await waitForOfflineBanner(page);
-  await captureScreen(page, 'chat-older-failed');
+  const error = list.getByText('Couldn’t load older messages');
+  await captureScreen(page, 'chat-older-failed', () => scrollToTop(error));
 });

@@ -56,8 +56,13 @@ async function applyVariant(page: Page, variant: Omit<Variant, 'name'>) {
 /**
  * Saves the current state of `page` as screenshots/<name>.<variant>.png, in light and dark. A phone
  * is also captured 320 points wide and with large system text. The page is left as it was.
+ * `prepareVariant` runs before each capture, for a state that a change of size does not keep.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  prepareVariant?: () => Promise<void>,
+) {
   const viewport = page.viewportSize() ?? PHONE.viewport;
   const isPhone = viewport.width === PHONE.viewport.width;
   const variants = isPhone ? PHONE_VARIANTS : listColorVariants(viewport);
@@ -66,6 +71,7 @@ export async function captureScreen(page: Page, name: string) {
     await applyVariant(page, variant);
     // Transitions that JavaScript drives give no signal when they end.
     await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await prepareVariant?.();
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`) });
   }
   await applyVariant(page, { viewport, colorScheme: 'light', fontScale: 1 });
