@@ -65,9 +65,11 @@ function mergeBulkEntries(entries: readonly ChangeLogEntry[]): ChangeLogEntry[] 
 function listUserEntries(view: ThreadView): ChangeLogEntry[] {
   const entries = view.listEntities('changeLog').filter(isLive);
   const isSpreadsheet = view.getEntity('threads', view.threadId)?.type === 'spreadsheet';
-  if (!isSpreadsheet || !entries.some(({ kind }) => kind === 'threadCreated')) return entries;
+  const creation = entries.find(({ kind }) => kind === 'threadCreated');
+  if (!isSpreadsheet || !creation) return entries;
   const firstSheetEntry = entries.find(
-    ({ kind, targetCollection }) => kind === 'added' && targetCollection === 'sheets',
+    ({ kind, targetCollection, actorId }) =>
+      kind === 'added' && targetCollection === 'sheets' && actorId === creation.actorId,
   );
   return entries.filter((entry) => entry !== firstSheetEntry);
 }
