@@ -6,8 +6,6 @@ import type { SearchIndex } from './searchIndex';
 import { startTimeSlice } from './timeSlice';
 
 export const MAX_MATCHES_PER_THREAD = 20;
-// The storage reads of the next threads overlap the indexing of the current one.
-const PREFETCH_THREAD_COUNT = 4;
 
 export interface SearchResult {
   thread: Thread;
@@ -40,20 +38,12 @@ export async function searchThreads(
   const isMatch = (normalizedText: string): boolean =>
     terms.length > 0 && matchesTerms(normalizedText, terms);
   const titleMatches = new Set(items.filter(({ thread }) => isMatch(normalizeText(thread.title))));
-  const orderedItems = [...new Set([...titleMatches, ...items])];
   const results: SearchResult[] = [];
   let reportedCount = 0;
   const slice = startTimeSlice();
 
-  for (const [itemIndex, item] of orderedItems.entries()) {
-    const entriesPromise = index.loadEntries(item);
-    for (const nextItem of orderedItems.slice(
-      itemIndex + 1,
-      itemIndex + 1 + PREFETCH_THREAD_COUNT,
-    )) {
-      void index.loadEntries(nextItem);
-    }
-    const entries = await entriesPromise;
+  for (const item of new Set([...titleMatches, ...items])) {
+    const entries = await index.loadEntries(item);
     if (signal.aborted) break;
     const matches = entries.filter((entry) => isMatch(entry.normalizedText));
     const isTitleMatch = titleMatches.has(item);
