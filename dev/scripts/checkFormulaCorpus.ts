@@ -4,7 +4,7 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../stack/paths';
 import { runScript } from '../stack/script';
 
-const MINIMUM_SCORES = { passPercent: 98, meanFunctionPassPercent: 97, functionCount: 460 };
+const MIN_SCORES = { passPercent: 98, meanFunctionPassPercent: 97, functionCount: 460 };
 
 // Runs the score.mjs of the directory given as the argument, and checks the engine's targets.
 runScript(async () => {
@@ -18,7 +18,7 @@ runScript(async () => {
   console.log(summary);
 
   const scores = JSON.parse(summary) as Record<string, unknown>;
-  for (const [name, minimum] of Object.entries(MINIMUM_SCORES)) {
+  for (const [name, minimum] of Object.entries(MIN_SCORES)) {
     if (!(Number(scores[name]) >= minimum)) {
       throw new Error(`${name} is ${scores[name]}, below the minimum of ${minimum}.`);
     }

@@ -2,8 +2,8 @@ export type Ordered = { id: string; order: number };
 
 const ORDER_STEP = 1024;
 // Far above the spacing of doubles at any order that a thread reaches.
-const MINIMUM_GAP = 1e-6;
-const MINIMUM_RESPACED_GAP = 1;
+const MIN_GAP = 1e-6;
+const MIN_RESPACED_GAP = 1;
 
 /** By `order`, with ties broken by id, so that every device sorts alike. */
 export function compareByOrder(left: Ordered, right: Ordered): number {
@@ -54,7 +54,7 @@ export function planInsertion(
       sortedItems[end]?.order,
       end - start + count,
     );
-    if (gap < (radius === 0 ? MINIMUM_GAP : MINIMUM_RESPACED_GAP)) continue;
+    if (gap < (radius === 0 ? MIN_GAP : MIN_RESPACED_GAP)) continue;
 
     const insertedOrders = orders.splice(index - start, count);
     const respacedItems = sortedItems

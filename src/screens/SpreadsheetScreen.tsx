@@ -12,7 +12,7 @@ import { WorkbookView } from './spreadsheet/WorkbookView';
 import { ThreadLayout } from './thread/ThreadLayout';
 
 /** Below this width, Redo is only in the menu. */
-const REDO_BUTTON_MINIMUM_WIDTH = 380;
+const REDO_BUTTON_MIN_WIDTH = 380;
 const WIDE_HEADER_WIDTH = 600;
 
 type SpreadsheetScreenProps = ThreadContentProps & {
@@ -53,7 +53,7 @@ export function SpreadsheetScreen({
   // On a phone, Redo appears when needed, on the side where it does not move Undo from the finger.
   const historyButtons = isWide
     ? [undoButton, redoButton]
-    : [canRedo && width >= REDO_BUTTON_MINIMUM_WIDTH && redoButton, undoButton];
+    : [canRedo && width >= REDO_BUTTON_MIN_WIDTH && redoButton, undoButton];
 
   return (
     <ThreadLayout

@@ -1,4 +1,4 @@
-import { getContrast, MINIMUM_CONTRAST } from '../../tests/support/contrast';
+import { getContrast, MIN_CONTRAST } from '../../tests/support/contrast';
 import { getCellPalette } from './cellColors';
 import { darkColors, lightColors } from './colors';
 
@@ -11,7 +11,7 @@ it.each([
   const fills = [colors.surface, ...palette.map(({ fill }) => fill)];
   const illegiblePairs = texts.flatMap((text) =>
     fills
-      .filter((fill) => getContrast(text, fill) < MINIMUM_CONTRAST)
+      .filter((fill) => getContrast(text, fill) < MIN_CONTRAST)
       .map((fill) => `${text} on ${fill}`),
   );
   expect(illegiblePairs).toEqual([]);

@@ -1,4 +1,4 @@
-import { getContrast, MINIMUM_CONTRAST } from '../../tests/support/contrast';
+import { getContrast, MIN_CONTRAST } from '../../tests/support/contrast';
 import { avatarColors, darkColors, lightColors, tones, type ColorName } from './colors';
 
 const textColors: ColorName[] = ['onSurface', 'onSurfaceVariant', 'primary', 'error', 'warning'];
@@ -22,7 +22,7 @@ describe.each([
 ])('%s colours', (_name, colors) => {
   it('give all text a contrast of 4.5:1', () => {
     const failingPairs = colorPairs.filter(
-      ([text, background]) => getContrast(colors[text], colors[background]) < MINIMUM_CONTRAST,
+      ([text, background]) => getContrast(colors[text], colors[background]) < MIN_CONTRAST,
     );
 
     expect(failingPairs).toEqual([]);
@@ -30,7 +30,7 @@ describe.each([
 
   it('give initials a contrast of 4.5:1 on every avatar colour', () => {
     const failingColors = avatarColors.filter(
-      (color) => getContrast(colors.onAvatar, color) < MINIMUM_CONTRAST,
+      (color) => getContrast(colors.onAvatar, color) < MIN_CONTRAST,
     );
 
     expect(failingColors).toEqual([]);

@@ -1,5 +1,5 @@
 /** The WCAG AA minimum for text. */
-export const MINIMUM_CONTRAST = 4.5;
+export const MIN_CONTRAST = 4.5;
 
 function getLuminance(hexColor: string) {
   const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((offset) => {

@@ -1,8 +1,8 @@
 // Editors write black, grey and near-black on ordinary text, and white behind it.
 
 /** Chroma is the difference between the largest and the smallest RGB channel, from 0 to 255. */
-const MINIMUM_TEXT_CHROMA = 64;
-const MINIMUM_HIGHLIGHT_CHROMA = 18;
+const MIN_TEXT_CHROMA = 64;
+const MIN_HIGHLIGHT_CHROMA = 18;
 
 const HEX_COLOR = /^#?([\da-f]{2})([\da-f]{2})([\da-f]{2})$/;
 const SHORT_HEX_COLOR = /^#([\da-f])([\da-f])([\da-f])$/;
@@ -27,10 +27,10 @@ function hasChroma(value: string, minimumChroma: number): boolean {
 
 /** `color` is a CSS colour, or Word's RRGGBB. */
 export function isDistinctTextColor(color: string): boolean {
-  return hasChroma(color, MINIMUM_TEXT_CHROMA);
+  return hasChroma(color, MIN_TEXT_CHROMA);
 }
 
 /** `color` is a CSS colour, or Word's RRGGBB. */
 export function isDistinctHighlight(color: string): boolean {
-  return hasChroma(color, MINIMUM_HIGHLIGHT_CHROMA);
+  return hasChroma(color, MIN_HIGHLIGHT_CHROMA);
 }

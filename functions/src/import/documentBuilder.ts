@@ -7,7 +7,7 @@ import { assertWithinLimit } from './refusal';
 import { splitText } from './splitText';
 
 /** JSON takes at most six bytes a character, so a run this long fits a block with its link. */
-const MAXIMUM_RUN_LENGTH = 8_000;
+const MAX_RUN_LENGTH = 8_000;
 
 export type BlockStyle = Omit<BlockDraft, 'content' | 'sheetId'>;
 
@@ -25,7 +25,7 @@ function serializeWithinLimit(runs: readonly TextRun[]): string[] {
   const groups: TextRun[][] = [];
   let groupByteCount = Infinity;
   for (const run of runs) {
-    for (const text of splitText(run.text, MAXIMUM_RUN_LENGTH)) {
+    for (const text of splitText(run.text, MAX_RUN_LENGTH)) {
       const part = { ...run, text };
       const byteCount = Buffer.byteLength(serializeRuns([part]));
       if (groupByteCount + byteCount > LIMITS.blockByteCount) {

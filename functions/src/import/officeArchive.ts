@@ -12,7 +12,7 @@ export type OfficeParts = Map<string, Buffer>;
 
 export type ArchiveLimits = { xmlByteCount: number; elementCount: number };
 
-const MAXIMUM_ENTRY_COUNT = 20_000;
+const MAX_ENTRY_COUNT = 20_000;
 const STORED_METHOD = 0;
 const XML_PART_PATH = /\.(?:xml|rels)$/i;
 /** Office uses a compound file for its pre-2007 formats and for files with a password. */
@@ -48,7 +48,7 @@ async function readEntry(zipFile: ZipFile, entry: Entry): Promise<Buffer> {
 
 async function extractParts(archive: Buffer, limits: ArchiveLimits): Promise<OfficeParts> {
   const zipFile = await fromBufferPromise(archive, { validateEntrySizes: true });
-  if (zipFile.entryCount > MAXIMUM_ENTRY_COUNT) throw new ImportRefusal({ cause: 'tooComplex' });
+  if (zipFile.entryCount > MAX_ENTRY_COUNT) throw new ImportRefusal({ cause: 'tooComplex' });
 
   const parts: OfficeParts = new Map();
   let xmlByteCount = 0;

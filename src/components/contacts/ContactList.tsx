@@ -9,7 +9,7 @@ import { ContactRow } from './ContactRow';
 import { SECTION_INDEX_WIDTH, SectionIndex } from './SectionIndex';
 
 /** About four screens. */
-const MINIMUM_INDEXED_ROW_COUNT = 50;
+const MIN_INDEXED_ROW_COUNT = 50;
 
 interface ContactListProps {
   rows: readonly ContactListRow[];
@@ -23,7 +23,7 @@ export function ContactList({ rows, header, onSelect }: ContactListProps): React
     () => rows.flatMap((row) => (row.type === 'section' ? row.title : [])),
     [rows],
   );
-  const hasIndex = rows.length >= MINIMUM_INDEXED_ROW_COUNT && titles.length > 1;
+  const hasIndex = rows.length >= MIN_INDEXED_ROW_COUNT && titles.length > 1;
   const columnStyle = [styles.column, hasIndex && styles.indexedColumn];
 
   function scrollToSection(title: string): void {

@@ -12,7 +12,7 @@ import { ToolbarButton } from './ToolbarButton';
 const TEXT_STYLES = ['paragraph', 'heading1', 'heading2', 'heading3'] as const;
 const BAR_PADDING = 6;
 const FULL_ROW_WIDTH = 8 * sizes.touchTarget + 2 * BAR_PADDING;
-const MAXIMUM_WIDTH = 480;
+const MAX_WIDTH = 480;
 
 interface EditorToolbarProps {
   selection: SelectionState;
@@ -137,7 +137,7 @@ export function EditorToolbar({
 const styles = StyleSheet.create({
   bar: {
     width: '100%',
-    maxWidth: MAXIMUM_WIDTH,
+    maxWidth: MAX_WIDTH,
     alignSelf: 'center',
     gap: spacing.xs,
     paddingHorizontal: BAR_PADDING,

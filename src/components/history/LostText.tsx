@@ -8,7 +8,7 @@ import { Pressable, Text } from '../common';
 const COLLAPSED_LENGTH = 240;
 const COLLAPSED_LINE_COUNT = 5;
 // Copy and Restore use the whole text, which can be a whole document.
-const MAXIMUM_LENGTH = 5_000;
+const MAX_LENGTH = 5_000;
 
 interface LostTextProps {
   /** "" for a deleted spreadsheet, row or column, which can only be restored. */
@@ -41,7 +41,7 @@ export function LostText({ text, onCopy, onRestore }: LostTextProps): ReactEleme
           numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
           style={styles.text}
         >
-          {text.length > MAXIMUM_LENGTH ? `${text.slice(0, MAXIMUM_LENGTH)}…` : text}
+          {text.length > MAX_LENGTH ? `${text.slice(0, MAX_LENGTH)}…` : text}
         </Text>
       )}
       <View style={styles.actions}>

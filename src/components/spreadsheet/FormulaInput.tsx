@@ -8,7 +8,7 @@ import { Text, TextInput, type TextInputProps } from '../common';
 
 const LINE_HEIGHT = 22;
 const VERTICAL_PADDING = 11;
-const MAXIMUM_HEIGHT = 3 * LINE_HEIGHT + 2 * VERTICAL_PADDING;
+const MAX_HEIGHT = 3 * LINE_HEIGHT + 2 * VERTICAL_PADDING;
 
 type FormulaTextProps = { text: string; highlights: readonly ReferenceHighlight[] };
 
@@ -87,7 +87,7 @@ export function FormulaInput({
 }
 
 const styles = StyleSheet.create({
-  scroller: { maxHeight: MAXIMUM_HEIGHT },
+  scroller: { maxHeight: MAX_HEIGHT },
   text: {
     minHeight: LINE_HEIGHT + 2 * VERTICAL_PADDING,
     paddingHorizontal: 12,

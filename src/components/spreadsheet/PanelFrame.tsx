@@ -8,7 +8,7 @@ const HEIGHT = 258;
 /** Four rows of 44-point keys under the mode switch. */
 const COMPACT_HEIGHT = 235;
 const COMPACT_WINDOW_HEIGHT = 700;
-const MAXIMUM_WIDTH = 600;
+const MAX_WIDTH = 600;
 
 type PanelFrameProps = {
   /** False while the system keyboard takes the place of the keys. */
@@ -33,7 +33,7 @@ const createStyles = defineStyles(({ colors }) => ({
   content: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: MAXIMUM_WIDTH,
+    maxWidth: MAX_WIDTH,
     paddingHorizontal: spacing.sm,
     paddingTop: 7,
     paddingBottom: 5,

@@ -7,7 +7,7 @@ import {
 
 const HEADER_SEARCH_ROW_COUNT = 20;
 /** A wider row has more than a name and an address. */
-const MAXIMUM_UNLABELED_COLUMN_COUNT = 3;
+const MAX_UNLABELED_COLUMN_COUNT = 3;
 
 // Matched against a header in lower case, without spaces, digits and punctuation. Outlook
 // translates its headers, so those of the main European languages are listed too.
@@ -79,7 +79,7 @@ function parseUnlabeledRows(rows: readonly string[][]): AddressBookEntry[] | Con
   const emailIndex = findEmailColumn(rows);
   const columns = { ...findColumns(firstRow), email: [emailIndex] };
   const hasNameColumn = columns.fullName.length + columns.givenName.length > 0;
-  if (!hasNameColumn && firstRow.length <= MAXIMUM_UNLABELED_COLUMN_COUNT) {
+  if (!hasNameColumn && firstRow.length <= MAX_UNLABELED_COLUMN_COUNT) {
     // The columns of a name precede the address, unless the address is the first column.
     columns.givenName = emailIndex === 0 ? [1] : [0, 1].slice(0, emailIndex);
   }

@@ -27,7 +27,7 @@ export const DURATION_FORMAT = '[h]:mm';
 export const CURRENCY_SYMBOL = '[$£¥\\u20A0-\\u20BF]';
 const CURRENCY_FORMAT_PATTERN = new RegExp(`${CURRENCY_SYMBOL}|"[A-Za-z.\\u00C0-\\u017F]{2,4}"`);
 
-const MAXIMUM_DECIMAL_COUNT = 10;
+const MAX_DECIMAL_COUNT = 10;
 /** The significant digits of a number without a format. */
 const GENERAL_DIGIT_COUNT = 10;
 /** Currencies without a minor unit: the yen, the won and the dong. */
@@ -135,7 +135,7 @@ export function changeDecimalCount(
   const currentCount = format
     ? countFormatDecimals(format)
     : countDecimals(Number(value.toPrecision(GENERAL_DIGIT_COUNT)));
-  const pattern = createDecimalPattern(Math.min(currentCount + change, MAXIMUM_DECIMAL_COUNT));
+  const pattern = createDecimalPattern(Math.min(currentCount + change, MAX_DECIMAL_COUNT));
   return (format ?? '0').replace(DECIMALS_PATTERN, (text, digit?: string) =>
     digit ? pattern : text,
   );

@@ -5,7 +5,7 @@ import { getSheetOrThrow, getSheetSize } from './sheetLayout';
 import { CALCULATION_SLICE_MS, type SlicedTask } from './timeSlicing';
 import type { WorkbookModel } from './workbookModel';
 
-export const MAXIMUM_MATCH_COUNT = 1_000;
+export const MAX_MATCH_COUNT = 1_000;
 
 export function* calculateInSlices(
   model: WorkbookModel,
@@ -49,7 +49,7 @@ export function* findCells(
   const matches: SheetPosition[] = [];
   for (const sheetId of normalizedQuery === '' ? [] : sheetIds) {
     yield* scanRange(model, sheetId, WHOLE_SHEET, (position) => {
-      if (matches.length >= MAXIMUM_MATCH_COUNT) return false;
+      if (matches.length >= MAX_MATCH_COUNT) return false;
       const { numberFormat } = model.getContent(sheetId, position).format;
       const text = formatValue(model.getValue(sheetId, position), numberFormat, model.locale);
       const searchedText = `${text}\n${model.getInput(sheetId, position)}`;

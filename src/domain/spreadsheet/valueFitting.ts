@@ -10,14 +10,14 @@ const SEPARATOR_PATTERN = /[.,:\s]/g;
 export const CELL_FONT_SIZE = 14;
 export const CELL_PADDING = 8;
 /** The most that the system's text size enlarges cells. `.embed` in the editor page has it too. */
-export const MAXIMUM_CELL_FONT_SCALE = 1.5;
-const MINIMUM_CELL_FONT_SIZE = 11;
+export const MAX_CELL_FONT_SCALE = 1.5;
+const MIN_CELL_FONT_SIZE = 11;
 
 /** These match `.embed` in the editor page's stylesheet. */
 const PREVIEW_FONT_SIZE = 13;
 const PREVIEW_CELL_PADDING = 17;
-const MINIMUM_PREVIEW_COLUMN_WIDTH = 64;
-const MAXIMUM_PREVIEW_TEXT_LENGTH = 10;
+const MIN_PREVIEW_COLUMN_WIDTH = 64;
+const MAX_PREVIEW_TEXT_LENGTH = 10;
 
 function estimateWidthInEm(text: string): number {
   const separatorCount = text.match(SEPARATOR_PATTERN)?.length ?? 0;
@@ -32,14 +32,14 @@ export function estimateCellWidth(text: string): number {
 /** The largest legible font size at which the value `text` fits in `availableWidth` points. */
 export function getValueFontSize(text: string, availableWidth: number): number {
   const fittingSize = Math.floor(availableWidth / estimateWidthInEm(text));
-  return Math.max(MINIMUM_CELL_FONT_SIZE, Math.min(fittingSize, CELL_FONT_SIZE));
+  return Math.max(MIN_CELL_FONT_SIZE, Math.min(fittingSize, CELL_FONT_SIZE));
 }
 
 type PreviewedCell = Pick<CellDisplay, 'kind' | 'text'>;
 
 function estimatePreviewCellWidth(cell: PreviewedCell | undefined): number {
   if (!cell) return 0;
-  const text = cell.kind === 'text' ? cell.text.slice(0, MAXIMUM_PREVIEW_TEXT_LENGTH) : cell.text;
+  const text = cell.kind === 'text' ? cell.text.slice(0, MAX_PREVIEW_TEXT_LENGTH) : cell.text;
   return estimateWidthInEm(text) * PREVIEW_FONT_SIZE + PREVIEW_CELL_PADDING;
 }
 
@@ -52,7 +52,7 @@ export function fitPreviewColumns(
   let totalWidth = 0;
   for (const columnIndex of rows[0]?.keys() ?? []) {
     const cellWidths = rows.map((cells) => estimatePreviewCellWidth(cells[columnIndex]));
-    const width = Math.max(MINIMUM_PREVIEW_COLUMN_WIDTH, ...cellWidths);
+    const width = Math.max(MIN_PREVIEW_COLUMN_WIDTH, ...cellWidths);
     totalWidth += width;
     if (columnIndex > 0 && totalWidth > availableWidth) break;
     widths.push(width);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { CellDisplay } from '../../domain/spreadsheet';
-import { fitPreviewColumns, MAXIMUM_CELL_FONT_SCALE } from '../../domain/spreadsheet/valueFitting';
+import { fitPreviewColumns, MAX_CELL_FONT_SCALE } from '../../domain/spreadsheet/valueFitting';
 import type { EmbedPreview, PreviewCell } from '../../editor/protocol';
 import { getCellPalette } from '../../styles/cellColors';
 import { sizes, useAppTheme, type AppTheme } from '../../styles/theme';
@@ -28,7 +28,7 @@ export function useEmbedPreviews(
 ): EmbedPreview[] {
   const { t } = useTranslation('document');
   const theme = useAppTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAXIMUM_CELL_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CELL_FONT_SCALE);
   const previewWidth = Math.min(pageWidth, sizes.contentWidth) - PREVIEW_INSET;
   return Object.entries(useSheetPreviews(threadId)).map(([sheetId, preview]) => {
     const { name, rows, hiddenRowCount } = preview;

@@ -12,7 +12,7 @@ import {
 } from '../../domain/spreadsheet';
 import {
   getTargetSheet,
-  MAXIMUM_EDITED_CELL_COUNT,
+  MAX_EDITED_CELL_COUNT,
   type EditPlan,
   type EditTarget,
 } from '../../domain/spreadsheet/editing/cellEdits';
@@ -90,8 +90,7 @@ export function useClipboard(
   const copied = useCopiedCells((state) => state.copied);
 
   function copy(target: EditTarget, range: GridRange, isCut: boolean): boolean {
-    if (countCells(range) > MAXIMUM_EDITED_CELL_COUNT)
-      return applyPlan({ problem: 'tooManyCells' });
+    if (countCells(range) > MAX_EDITED_CELL_COUNT) return applyPlan({ problem: 'tooManyCells' });
     const sheet = getTargetSheet(target);
     const text = formatClipboardText(target, range);
     const block = readBlock(target, range);

@@ -23,12 +23,12 @@ import {
   type GridGeometry,
   type Point,
 } from '../../domain/spreadsheet/gridGeometry';
-import { MAXIMUM_CELL_FONT_SCALE } from '../../domain/spreadsheet/valueFitting';
+import { MAX_CELL_FONT_SCALE } from '../../domain/spreadsheet/valueFitting';
 import { useStableCallback } from './useStableCallback';
 
 const ROW_HEIGHT = 44;
 /** A wider first column is not frozen, since it would leave no room to scroll. */
-const MAXIMUM_FROZEN_FRACTION = 0.6;
+const MAX_FROZEN_FRACTION = 0.6;
 
 export type ColumnResize = { columnIndex: number; width: number };
 
@@ -64,7 +64,7 @@ export function useGridViewport({
   const horizontalScrollRef = useAnimatedRef<Animated.ScrollView>();
   const scroll = useRef<Point>({ x: 0, y: 0 });
   const [origin, setOrigin] = useState(FIRST_CELL);
-  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAXIMUM_CELL_FONT_SCALE);
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_CELL_FONT_SCALE);
   const rowHeight = Math.round(ROW_HEIGHT * scale);
 
   const allColumnOffsets = useMemo(
@@ -86,7 +86,7 @@ export function useGridViewport({
     },
     getSheetSize(sheet),
   );
-  const canFreezeColumn = (allColumnOffsets[1] ?? 0) < extent.width * MAXIMUM_FROZEN_FRACTION;
+  const canFreezeColumn = (allColumnOffsets[1] ?? 0) < extent.width * MAX_FROZEN_FRACTION;
   const frozenColumnCount = Number(sheet.entity.isFirstColumnFrozen && canFreezeColumn);
   const frozenRowCount = Number(sheet.entity.isFirstRowFrozen);
   const geometry = useMemo(

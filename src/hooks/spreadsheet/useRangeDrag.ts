@@ -9,7 +9,7 @@ import { useStableCallback } from './useStableCallback';
 
 /** Within this distance of the viewport's edge, a held finger keeps extending the range. */
 const EDGE_MARGIN = 14;
-const MINIMUM_PUSH_DISTANCE = 4;
+const MIN_PUSH_DISTANCE = 4;
 const EDGE_INTERVAL_MS = 140;
 
 type DragStart = {
@@ -41,7 +41,7 @@ type ActiveDrag = Required<Omit<DragStart, 'point'>> & {
 
 /** A drag along the edge, as from a handle that sits there, does not scroll toward it. */
 function isPushingEdge(start: number, translation: number, length: number): boolean {
-  return start + translation > length - EDGE_MARGIN && translation > MINIMUM_PUSH_DISTANCE;
+  return start + translation > length - EDGE_MARGIN && translation > MIN_PUSH_DISTANCE;
 }
 
 /** Selects a range as a finger moves. The grid scrolls because it reveals the moving corner. */

@@ -5,10 +5,7 @@ import { useSnackbar } from '../../context/SnackbarContext';
 import { LIMITS } from '../../domain/limits';
 import type { Operation } from '../../domain/operations/operation';
 import type { WorkbookModel } from '../../domain/spreadsheet';
-import {
-  MAXIMUM_EDITED_CELL_COUNT,
-  type EditPlan,
-} from '../../domain/spreadsheet/editing/cellEdits';
+import { MAX_EDITED_CELL_COUNT, type EditPlan } from '../../domain/spreadsheet/editing/cellEdits';
 import {
   createUndoStep,
   listUndoOperations,
@@ -18,8 +15,8 @@ import { playHaptic } from '../../utils/haptics';
 import { useSubmit } from '../sync';
 import { useStableCallback } from './useStableCallback';
 
-const MAXIMUM_STEP_COUNT = 100;
-const PROBLEM_VALUES = { ...LIMITS, cellCount: MAXIMUM_EDITED_CELL_COUNT };
+const MAX_STEP_COUNT = 100;
+const PROBLEM_VALUES = { ...LIMITS, cellCount: MAX_EDITED_CELL_COUNT };
 
 export type HistoryDirection = 'undo' | 'redo';
 
@@ -58,8 +55,7 @@ export function useSheetOperations(threadId: string, model: WorkbookModel): Shee
     }
     if (plan.operations.length === 0) return true;
     const step = submitStep(plan.operations);
-    if (step)
-      setSteps(({ undo }) => ({ undo: [...undo, step].slice(-MAXIMUM_STEP_COUNT), redo: [] }));
+    if (step) setSteps(({ undo }) => ({ undo: [...undo, step].slice(-MAX_STEP_COUNT), redo: [] }));
     return step !== null;
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, InputFrame, Text } from '../../components/common';
-import { MAXIMUM_MATCH_COUNT } from '../../domain/spreadsheet/scanning';
+import { MAX_MATCH_COUNT } from '../../domain/spreadsheet/scanning';
 import { useFind } from '../../hooks/spreadsheet/useFind';
 import type { Spreadsheet } from '../../hooks/spreadsheet/useSpreadsheet';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -25,7 +25,7 @@ export function FindBar({ spreadsheet }: { spreadsheet: Spreadsheet }): ReactEle
     if (matchCount === null) return t('find.searching');
     if (matchCount === 0) return t('find.noMatches');
     const values = { index: matchIndex + 1, total: matchCount };
-    return t(matchCount < MAXIMUM_MATCH_COUNT ? 'find.position' : 'find.positionOfMany', values);
+    return t(matchCount < MAX_MATCH_COUNT ? 'find.position' : 'find.positionOfMany', values);
   }
 
   const matchStatus = query !== '' && (

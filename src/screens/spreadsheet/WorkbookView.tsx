@@ -26,7 +26,7 @@ import { SelectionStatus } from './SelectionStatus';
 import { SpreadsheetOverlays } from './SpreadsheetOverlays';
 
 /** In a lower window, such as a phone on its side, the keys go beside the grid. */
-const MINIMUM_STACKED_HEIGHT = 480;
+const MIN_STACKED_HEIGHT = 480;
 
 /** The grid with its formula bar, keyboards and tabs. The active sheet must exist. */
 export function WorkbookView({ spreadsheet }: { spreadsheet: Spreadsheet }): ReactElement {
@@ -45,7 +45,7 @@ export function WorkbookView({ spreadsheet }: { spreadsheet: Spreadsheet }): Rea
   const marks = createGridMarks(editor.state, highlights, spreadsheet.clipboard.markedRange, theme);
   const hasPanel = canEdit && input.panel !== 'toolbar';
   const isPanelBeside =
-    useWindowDimensions().height < MINIMUM_STACKED_HEIGHT && hasPanel && input.panel !== 'text';
+    useWindowDimensions().height < MIN_STACKED_HEIGHT && hasPanel && input.panel !== 'text';
 
   // A snackbar must not cover the keys or the formula bar.
   const [controlsHeight, setControlsHeight] = useState(0);

@@ -5,8 +5,8 @@ import type { Style } from './styles';
 
 export type InlineFormats = Omit<TextRun, 'text'>;
 
-const MAXIMUM_LINK_LENGTH = 8_000;
-const MINIMUM_BOLD_WEIGHT = 600;
+const MAX_LINK_LENGTH = 8_000;
+const MIN_BOLD_WEIGHT = 600;
 
 const FORMAT_TAGS = {
   bold: ['b', 'strong', 'th'],
@@ -37,7 +37,7 @@ export function getInlineFormats(
   const fontStyle = style.get('font-style');
   const decoration = style.get('text-decoration-line') ?? style.get('text-decoration') ?? '';
   const isBold = weight
-    ? weight.startsWith('bold') || parseInt(weight, 10) >= MINIMUM_BOLD_WEIGHT
+    ? weight.startsWith('bold') || parseInt(weight, 10) >= MIN_BOLD_WEIGHT
     : hasFormat('bold');
   return {
     bold: isBold || undefined,
@@ -54,7 +54,7 @@ export function resolveLink(href: string): string | null {
   const url = URL.canParse(href) ? new URL(href) : null;
   const isRedirect = url?.hostname === 'www.google.com' && url.pathname === '/url';
   const target = ((isRedirect && url.searchParams.get('q')) || href).trim().replace(/ /g, '%20');
-  const isUsable = isAllowedLink(target) && JSON.stringify(target).length <= MAXIMUM_LINK_LENGTH;
+  const isUsable = isAllowedLink(target) && JSON.stringify(target).length <= MAX_LINK_LENGTH;
   return isUsable ? target : null;
 }
 

@@ -4,7 +4,7 @@ import { Parser, type ParserOptions } from 'htmlparser2';
 import { IMPORT_LIMITS } from '../../../../src/domain/import/limits';
 import { assertWithinLimit } from '../refusal';
 
-const MAXIMUM_ELEMENT_COUNT = 2_000_000;
+const MAX_ELEMENT_COUNT = 2_000_000;
 
 /** Refuses while parsing: the parser's time is quadratic in the depth, and readers recurse. */
 class BoundedDomHandler extends DomHandler {
@@ -12,7 +12,7 @@ class BoundedDomHandler extends DomHandler {
 
   override onopentag(name: string, attributes: Record<string, string>): void {
     this.elementCount += 1;
-    assertWithinLimit('tooManyElements', this.elementCount, MAXIMUM_ELEMENT_COUNT);
+    assertWithinLimit('tooManyElements', this.elementCount, MAX_ELEMENT_COUNT);
     assertWithinLimit('nestingTooDeep', this.tagStack.length, IMPORT_LIMITS.nestingDepth);
     super.onopentag(name, attributes);
   }

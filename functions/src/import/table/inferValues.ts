@@ -7,7 +7,7 @@ const PLAIN_INTEGER = /^(?:0|-?[1-9]\d{0,10})$/;
 /** Three decimals could be a group of thousands. The general format displays up to 11 characters. */
 const PLAIN_DECIMAL = /^(?!-0\.0*$)-?(?:0|[1-9]\d{0,5})\.(?:\d\d?|\d{4})$/;
 const IP_ADDRESS = /^\d{1,3}(?:\.\d{3}){3}$/;
-const MAXIMUM_VALUE_LENGTH = 40;
+const MAX_VALUE_LENGTH = 40;
 
 type Convention = DecimalSeparator | DateOrder;
 
@@ -103,7 +103,7 @@ export function inferValues(
 
   function listReadings(text: string): Reading[] {
     if (PLAIN_DECIMAL.test(text)) return [readPlainDecimal(text)];
-    if (text.length > MAXIMUM_VALUE_LENGTH || !/\d/.test(text)) return [];
+    if (text.length > MAX_VALUE_LENGTH || !/\d/.test(text)) return [];
     return getOrCreate(readingsByText, text, () => parseReadings(text));
   }
 

@@ -4,7 +4,7 @@ export type DecimalSeparator = '.' | ',';
 export type FormattedValue = { value: number; numberFormat: string };
 
 /** Doubles hold 15 digits exactly; more digits are an identifier. */
-const MAXIMUM_DIGIT_COUNT = 15;
+const MAX_DIGIT_COUNT = 15;
 /** Makes a format code display German separators (1.234,50) in every locale. */
 const DECIMAL_COMMA_LOCALE = '[$-407]';
 
@@ -70,7 +70,7 @@ export function parseNumberText(
   const hasUnpairedParenthesis = prefix.includes('(') !== suffix.includes(')');
   // Accounting programs write 15.25- for a negative amount, and people write 5- for a range.
   const isOpenRange = suffix.startsWith('-') && fraction === '';
-  if (integerDigits.length > MAXIMUM_DIGIT_COUNT) return null;
+  if (integerDigits.length > MAX_DIGIT_COUNT) return null;
   if (isTelephoneNumber || isProductCode || isOpenRange || hasUnpairedParenthesis) return null;
 
   const power = Number(exponent.slice(1)) - (suffix.includes('%') ? 2 : 0);

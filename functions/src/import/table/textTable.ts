@@ -7,7 +7,7 @@ import { inferValues } from './inferValues';
 import type { DecimalSeparator } from './numberText';
 
 /** Leaves part of the next column in view on a phone. */
-const MAXIMUM_FITTED_WIDTH = 240;
+const MAX_FITTED_WIDTH = 240;
 
 export type TextTable = { rows: (CellDraft | undefined)[][]; columnWidths: number[] };
 
@@ -26,7 +26,7 @@ function fitColumnWidths(textRows: readonly string[][]): number[] {
   }
   return longestTexts.map((text) => {
     const width = Math.ceil(estimateCellWidth(text));
-    return Math.min(MAXIMUM_FITTED_WIDTH, Math.max(DEFAULT_COLUMN_WIDTH, width));
+    return Math.min(MAX_FITTED_WIDTH, Math.max(DEFAULT_COLUMN_WIDTH, width));
   });
 }
 

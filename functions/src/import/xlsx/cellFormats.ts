@@ -13,7 +13,7 @@ const HUE_RANGES: readonly [CellColor, number][] = [
   ['blue', 245],
   ['purple', 330],
 ];
-const MINIMUM_CHROMA = 18;
+const MIN_CHROMA = 18;
 const WHITE_THRESHOLD = 250;
 const BLACK_THRESHOLD = 72;
 
@@ -26,7 +26,7 @@ function getHue(red: number, green: number, blue: number): number {
 function findNearestColor(red: number, green: number, blue: number): CellColor | undefined {
   const [darkest, brightest] = [Math.min(red, green, blue), Math.max(red, green, blue)];
   if (darkest >= WHITE_THRESHOLD || brightest <= BLACK_THRESHOLD) return undefined;
-  if (brightest - darkest < MINIMUM_CHROMA) return 'gray';
+  if (brightest - darkest < MIN_CHROMA) return 'gray';
   const hue = getHue(red, green, blue);
   return HUE_RANGES.find(([, endHue]) => hue < endHue)?.[0] ?? 'red';
 }

@@ -14,8 +14,8 @@ import { parseCellLabel } from './sheetXml';
 
 /** The parser rounds a column width to whole units, and Excel to this fraction of a digit. */
 export const WIDTH_UNITS_PER_DIGIT = 256;
-const MINIMUM_COLUMN_WIDTH = 24;
-const MAXIMUM_COLUMN_WIDTH = 1000;
+const MIN_COLUMN_WIDTH = 24;
+const MAX_COLUMN_WIDTH = 1000;
 
 function convertRows(
   sheet: Worksheet,
@@ -59,7 +59,7 @@ function convertColumnWidths({ columns = [] }: Worksheet): number[] {
   for (const { start, end, size } of columns) {
     if (!size) continue;
     const width = toGridWidth(size / WIDTH_UNITS_PER_DIGIT);
-    const clampedWidth = Math.min(Math.max(width, MINIMUM_COLUMN_WIDTH), MAXIMUM_COLUMN_WIDTH);
+    const clampedWidth = Math.min(Math.max(width, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH);
     for (
       let index = Math.max(0, start - 1);
       index < Math.min(end, LIMITS.columnCount);

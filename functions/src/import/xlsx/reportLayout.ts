@@ -10,7 +10,7 @@ const COLUMN_TAG = /<(?:\w{1,9}:)?col\s[^<>]*/g;
 const FONT_PART_PATH = /^xl\/(?:styles|sharedStrings)\.xml$/i;
 const STRIKE_TAG = /<(?:\w{1,9}:)?strike(?:\s*\/| val="(?:1|true)")/;
 /** In points: twice Excel's default. Editors also mark the default and padded rows as custom. */
-const MINIMUM_TALL_ROW_HEIGHT = 30;
+const MIN_TALL_ROW_HEIGHT = 30;
 
 function isEnabled(attributes: Attributes, name: string): boolean {
   return attributes.get(name) === '1' || attributes.get(name) === 'true';
@@ -20,7 +20,7 @@ function reportRows(sheetXml: string, context: ConversionContext): void {
   for (const rowXml of sheetXml.split(ROW_START).slice(1)) {
     if (rowXml.search(FILLED_CELL) === -1) continue;
     const row = parseAttributes(rowXml.slice(0, rowXml.indexOf('>')));
-    const isTall = Number(row.get('ht')) >= MINIMUM_TALL_ROW_HEIGHT;
+    const isTall = Number(row.get('ht')) >= MIN_TALL_ROW_HEIGHT;
     if (isEnabled(row, 'hidden')) context.addWarning('hiddenRows');
     else if (isTall && isEnabled(row, 'customHeight')) context.addWarning('rowHeights');
   }

@@ -5,7 +5,7 @@ import { formatCellLabel, type CellDisplay, type GridPosition } from '../../../d
 import {
   CELL_PADDING,
   getValueFontSize,
-  MAXIMUM_CELL_FONT_SCALE,
+  MAX_CELL_FONT_SCALE,
 } from '../../../domain/spreadsheet/valueFitting';
 import { i18n } from '../../../locales';
 import { hasShiftKey } from '../keyPress';
@@ -13,7 +13,7 @@ import type { GridStyles } from './gridStyles';
 
 const LONG_PRESS_DELAY_MS = 400;
 /** More than the widest cell shows. Laying out the rest of a long text would only cost time. */
-const MAXIMUM_DRAWN_LENGTH = 200;
+const MAX_DRAWN_LENGTH = 200;
 /** The padding on one side, the margin that text keeps on the other, and the border. */
 const TEXT_INSET = CELL_PADDING + 3;
 
@@ -62,7 +62,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactEleme
   } = props;
   const position = { rowIndex, columnIndex };
   const label = formatCellLabel(position);
-  const text = kind === 'calculating' ? '…' : props.text.slice(0, MAXIMUM_DRAWN_LENGTH);
+  const text = kind === 'calculating' ? '…' : props.text.slice(0, MAX_DRAWN_LENGTH);
   return (
     <Pressable
       role="button"
@@ -78,7 +78,7 @@ export const GridCell = memo(function GridCell(props: GridCellProps): ReactEleme
       {text !== '' && (
         <Text
           numberOfLines={1}
-          maxFontSizeMultiplier={MAXIMUM_CELL_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
           style={[
             styles.text,
             styles[props.alignment],

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import type { Rectangle } from '../../../domain/spreadsheet/gridGeometry';
-import { MAXIMUM_CELL_FONT_SCALE } from '../../../domain/spreadsheet/valueFitting';
+import { MAX_CELL_FONT_SCALE } from '../../../domain/spreadsheet/valueFitting';
 import type { RangeOutline } from './gridScene';
 import type { GridStyles } from './gridStyles';
 
@@ -24,7 +24,7 @@ export function RangeOutlineView({ outline, frame, styles }: RangeOutlineViewPro
           <Text
             numberOfLines={1}
             ellipsizeMode="head"
-            maxFontSizeMultiplier={MAXIMUM_CELL_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
             style={styles.text}
           >
             {draftText}

@@ -8,7 +8,7 @@ import { toStoredFormula } from '../storedFormula';
 import type { WorkbookModel } from '../workbookModel';
 
 /** The most cells that one action changes, since each becomes an operation in the queue. */
-export const MAXIMUM_EDITED_CELL_COUNT = 20_000;
+export const MAX_EDITED_CELL_COUNT = 20_000;
 
 type EditProblem =
   'tooManyCells' | 'outsideSheet' | 'formulaTooLong' | 'textTooLong' | 'noteTooLong' | 'sheetFull';
@@ -97,7 +97,7 @@ export function planRangeEdit(
   range: GridRange,
   editCell: (position: GridPosition) => Omit<CellEdit, 'position'>,
 ): EditPlan {
-  if (countCells(range) > MAXIMUM_EDITED_CELL_COUNT) return { problem: 'tooManyCells' };
+  if (countCells(range) > MAX_EDITED_CELL_COUNT) return { problem: 'tooManyCells' };
   const edits = listPositions(range).map((position) => ({ ...editCell(position), position }));
   return planCellEdits(target, edits);
 }

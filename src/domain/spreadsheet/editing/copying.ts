@@ -11,7 +11,7 @@ import { isFormula, serializeLiteral } from '../rawInput';
 import { shiftFormula } from '../references';
 import {
   CLEARED_FORMAT,
-  MAXIMUM_EDITED_CELL_COUNT,
+  MAX_EDITED_CELL_COUNT,
   planRangeEdit,
   type EditPlan,
   type EditTarget,
@@ -89,7 +89,7 @@ export function planFill(
   range: GridRange,
   direction: 'down' | 'right',
 ): EditPlan {
-  if (countCells(range) > MAXIMUM_EDITED_CELL_COUNT) return { problem: 'tooManyCells' };
+  if (countCells(range) > MAX_EDITED_CELL_COUNT) return { problem: 'tooManyCells' };
   const [start, end] =
     direction === 'down' ? (['top', 'bottom'] as const) : (['left', 'right'] as const);
   const sourceIndex = range[start] === range[end] ? range[start] - 1 : range[start];

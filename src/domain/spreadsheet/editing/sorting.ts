@@ -19,7 +19,7 @@ import type { CalculatedCell } from '../workbookModel';
 import {
   combinePlans,
   getTargetSheet,
-  MAXIMUM_EDITED_CELL_COUNT,
+  MAX_EDITED_CELL_COUNT,
   planRangeEdit,
   type EditPlan,
   type EditTarget,
@@ -143,7 +143,7 @@ export function planSort(
   columnIndex: number,
   direction: SortDirection,
 ): EditPlan {
-  if (countCells(range) > MAXIMUM_EDITED_CELL_COUNT) return { problem: 'tooManyCells' };
+  if (countCells(range) > MAX_EDITED_CELL_COUNT) return { problem: 'tooManyCells' };
   const { model, sheetId } = target;
   const compareValues = createComparator(direction, model.locale);
   const sortedRows = listIndexes(range.top, range.bottom)

@@ -5,16 +5,11 @@ import { planInsertion } from '../../order';
 import { createLineId, type AxisName } from '../../sheetAxis';
 import { listIndexes, type GridSize } from '../range';
 import type { WorkbookLayout } from '../sheetLayout';
-import {
-  getTargetSheet,
-  MAXIMUM_EDITED_CELL_COUNT,
-  type EditPlan,
-  type EditTarget,
-} from './cellEdits';
+import { getTargetSheet, MAX_EDITED_CELL_COUNT, type EditPlan, type EditTarget } from './cellEdits';
 import { listTotalExtensions } from './totalExtension';
 
-const MINIMUM_COLUMN_WIDTH = 44;
-const MAXIMUM_COLUMN_WIDTH = 480;
+const MIN_COLUMN_WIDTH = 44;
+const MAX_COLUMN_WIDTH = 480;
 
 /** Inclusive indexes of rows or columns. */
 export type LineSpan = { axis: AxisName; first: number; last: number };
@@ -60,7 +55,7 @@ export function planLineInsertion(
   const insertion: Operation = { type: 'insertLines', id: sheetId, axis, lineIds, beforeId };
   const formats = axis === 'rows' ? listInheritedFormats(target, index, lineIds) : [];
   const totals = listTotalExtensions(target, { axis, index, lineIds });
-  return { operations: [insertion, ...totals, ...formats.slice(0, MAXIMUM_EDITED_CELL_COUNT)] };
+  return { operations: [insertion, ...totals, ...formats.slice(0, MAX_EDITED_CELL_COUNT)] };
 }
 
 export function listLineIds(target: EditTarget, { axis, first, last }: LineSpan): string[] {
@@ -73,7 +68,7 @@ export function planLineDeletion(target: EditTarget, span: LineSpan): EditPlan {
 }
 
 export function clampColumnWidth(width: number): number {
-  return Math.round(Math.min(Math.max(width, MINIMUM_COLUMN_WIDTH), MAXIMUM_COLUMN_WIDTH));
+  return Math.round(Math.min(Math.max(width, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH));
 }
 
 export function planColumnResize(target: EditTarget, columnIndex: number, width: number): EditPlan {

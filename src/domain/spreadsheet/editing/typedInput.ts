@@ -20,7 +20,7 @@ const CURRENCY_SYMBOL_PATTERN = new RegExp(CURRENCY_SYMBOL);
 /** Codes with leading zeros, phone numbers, digits past a double's precision and spans like 1-2. */
 const IDENTIFIER_PATTERN = /^(?:0\d+|\+\d{7,}|-?\d{16,}|\d+-\d+)$/;
 /** No number or date is longer, so longer text skips the parsers. */
-const MAXIMUM_VALUE_LENGTH = 64;
+const MAX_VALUE_LENGTH = 64;
 
 type TypedNumber = { value: number; numberFormat?: string; currencySymbol?: string };
 
@@ -62,7 +62,7 @@ function parseCurrency(text: string, locale: string): TypedNumber | undefined {
 }
 
 function parseTypedNumber(text: string, locale: string): TypedNumber | undefined {
-  if (text.length > MAXIMUM_VALUE_LENGTH || !/\d/.test(text)) return undefined;
+  if (text.length > MAX_VALUE_LENGTH || !/\d/.test(text)) return undefined;
   if (IDENTIFIER_PATTERN.test(text)) return undefined;
   if (/^-?\d+$/.test(text)) return { value: Number(text) };
   const currency = parseCurrency(text, locale);

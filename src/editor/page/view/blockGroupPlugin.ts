@@ -9,7 +9,7 @@ import { findChangedBlocks } from '../model/changedBlocks';
 import { isRemoteTransaction } from '../sync/remoteTransaction';
 
 /** A shorter document is fast without groups. */
-const MINIMUM_GROUPED_BLOCK_COUNT = 150;
+const MIN_GROUPED_BLOCK_COUNT = 150;
 
 /** Consecutive new blocks: the index of the first, and the position of each. */
 type Insertion = { index: number; positions: number[] };
@@ -37,8 +37,7 @@ function planGroups(doc: Node, { index, positions }: Insertion, isRemote: boolea
   const nextGroup = doc.maybeChild(index + positions.length)?.marks[0];
   // Splitting a group renders its second half again, which would end a composition there.
   const mustJoin = isRemote && previousGroup && nextGroup?.eq(previousGroup);
-  const isLong =
-    positions.length >= GROUP_BLOCK_COUNT && doc.childCount >= MINIMUM_GROUPED_BLOCK_COUNT;
+  const isLong = positions.length >= GROUP_BLOCK_COUNT && doc.childCount >= MIN_GROUPED_BLOCK_COUNT;
   let group = previousGroup ?? nextGroup;
   return positions.flatMap((position, offset) => {
     if (isLong && !mustJoin && offset % GROUP_BLOCK_COUNT === 0) {
