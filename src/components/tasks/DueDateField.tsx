@@ -3,11 +3,12 @@ import { getCalendars, Weekday } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
 
 import { toCalendarDate } from '../../domain/tasks/dueDates';
 import { useNow } from '../../hooks/useNow';
-import { spacing } from '../../styles/theme';
+import { spacing, useAppTheme } from '../../styles/theme';
 import { formatCalendarDate } from '../../utils/formatDate';
 import { Chip } from '../common';
 
@@ -24,6 +25,12 @@ export function DueDateField({ value, onChange }: DueDateFieldProps): ReactEleme
   const { t } = useTranslation(['tasks', 'common']);
   const now = useNow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const theme = useAppTheme();
+  // The picker draws the month in `onSurfaceVariant` at an opacity of 0.7, below a contrast of 4.5.
+  const pickerTheme = {
+    ...theme,
+    colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },
+  };
   const presets = [
     { label: t('sheet.noDate'), dueDate: null },
     { label: t('common:time.today'), dueDate: toCalendarDate(now) },
@@ -49,21 +56,23 @@ export function DueDateField({ value, onChange }: DueDateFieldProps): ReactEleme
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={PICKER_LOCALE}
-          startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
-          presentationStyle="pageSheet"
-          label={t('sheet.dueDate')}
-          saveLabel={t('common:save')}
-          date={value === null ? undefined : parseISO(value)}
-          onDismiss={() => setIsPickerOpen(false)}
-          onConfirm={({ date }) => {
-            setIsPickerOpen(false);
-            if (date) onChange(toCalendarDate(date));
-          }}
-        />
+        <ThemeProvider theme={pickerTheme}>
+          <DatePickerModal
+            visible
+            mode="single"
+            locale={PICKER_LOCALE}
+            startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
+            presentationStyle="pageSheet"
+            label={t('sheet.dueDate')}
+            saveLabel={t('common:save')}
+            date={value === null ? undefined : parseISO(value)}
+            onDismiss={() => setIsPickerOpen(false)}
+            onConfirm={({ date }) => {
+              setIsPickerOpen(false);
+              if (date) onChange(toCalendarDate(date));
+            }}
+          />
+        </ThemeProvider>
       )}
     </View>
   );
