@@ -39,6 +39,15 @@ test('export sheet', async ({ openApp }) => {
   await expect(page.getByText(/^Downloaded/)).toBeVisible();
   await captureScreen(page, 'export-ready');
 
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new DOMException('The storage is full.', 'QuotaExceededError');
+    };
+  });
+  await page.getByRole('button', { name: 'Download again' }).tap();
+  await expect(page.getByText(/hand the file over/)).toBeVisible();
+  await captureScreen(page, 'export-not-delivered');
+
   await page.getByRole('button', { name: 'Done' }).tap();
   await runThreadAction('Spring launch plan', 'Export');
   await page.route(EXPORT_URL, (refusedRoute) =>

@@ -56,6 +56,7 @@ function ExportSteps({ thread, onClose }: { thread: Thread; onClose: () => void 
 
   if (state.step === 'ready') {
     const { format, file, hasDeliveryFailed } = state;
+    const size = formatFileSize(file.bytes.length);
     return (
       <>
         {hasDeliveryFailed && (
@@ -64,8 +65,8 @@ function ExportSteps({ thread, onClose }: { thread: Thread; onClose: () => void 
         <FormatCard
           format={format}
           title={file.name}
-          subtitle={t(`ready.${deliveryMethod}`, { size: formatFileSize(file.bytes.length) })}
-          trailing={<Icon name="check-circle" size={24} color="primary" />}
+          subtitle={hasDeliveryFailed ? size : t(`ready.${deliveryMethod}`, { size })}
+          trailing={!hasDeliveryFailed && <Icon name="check-circle" size={24} color="primary" />}
         />
         <View style={styles.actions}>
           <Button
