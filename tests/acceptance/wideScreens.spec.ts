@@ -8,6 +8,7 @@ import {
   TABLET,
   test,
 } from './support';
+import { getInboxRow } from './support/inbox';
 
 test('a tablet shows the Inbox beside the thread, and resizing keeps the thread and its draft', async ({
   openApp,
@@ -19,7 +20,7 @@ test('a tablet shows the Inbox beside the thread, and resizing keeps the thread 
   const taskField = page.getByRole('textbox', { name: 'Add a task' });
   const chatColumn = page.getByRole('complementary', { name: 'Chat' });
 
-  await page.getByRole('button', { name: /^Groceries, / }).tap();
+  await getInboxRow(page, 'Groceries').tap();
   await taskField.fill('Oat mi');
   await expect(inboxHeading).toBeVisible();
   await expect(chatColumn).toBeHidden();
@@ -56,7 +57,7 @@ test('the desktop client has links, history, keyboard input and one active tab',
   });
 
   await test.step('a right click opens a menu that takes the focus and closes on Escape', async () => {
-    await page.getByRole('button', { name: /^Groceries, / }).click({ button: 'right' });
+    await getInboxRow(page, 'Groceries').click({ button: 'right' });
     await page.keyboard.press('Tab');
     await expect(page.getByRole('dialog').getByRole('button', { name: 'Close' })).toBeFocused();
     await page.keyboard.press('Escape');
@@ -64,7 +65,7 @@ test('the desktop client has links, history, keyboard input and one active tab',
   });
 
   await test.step('the back button returns to the previous thread', async () => {
-    await page.getByRole('button', { name: /^Design team, / }).click();
+    await getInboxRow(page, 'Design team').click();
     await expect(page).toHaveURL(getThreadPath(chatId));
     await page.goBack();
     await expect(page).toHaveURL(getThreadPath(listId));

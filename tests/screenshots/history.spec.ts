@@ -7,9 +7,8 @@ import {
   createAccount,
   expect,
   goOffline,
-  loadApp,
+  loadAppWithoutContent,
   shareThread,
-  stallRequests,
   submitOperations,
   TABLET,
   tapButton,
@@ -92,12 +91,7 @@ test('History of a document that has not synced yet', async ({ openApp }) => {
 test('a document and its History that are not on the device', async ({ openApp }) => {
   const { alex } = await createSharedDocument(['One']);
   const page = await openApp(null);
-  // The Inbox arrives, but the request that precedes a thread's fetch is not answered.
-  await stallRequests(page, /applyOperations/);
-  await loadApp(page, alex);
-  const row = page.getByRole('button', { name: /^Spring launch plan, / });
-  await row.waitFor();
-  await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
+  const row = await loadAppWithoutContent(page, alex, 'Spring launch plan');
 
   await row.tap();
   await captureScreen(page, 'document-loading');

@@ -18,10 +18,9 @@ import {
   dragByTouch,
   expect,
   goOffline,
-  loadApp,
+  loadAppWithoutContent,
   longPress,
   shareThread,
-  stallRequests,
   submitOperations,
   TABLET,
   test,
@@ -224,12 +223,7 @@ test('spreadsheet that refuses a formula', async ({ openApp }) => {
 test('spreadsheet whose cells have not arrived', async ({ openApp }) => {
   const { alex } = await createTripBudget();
   const page = await openApp(null);
-  // The Inbox arrives, but the request that precedes a thread's fetch is not answered.
-  await stallRequests(page, /applyOperations/);
-  await loadApp(page, alex);
-  const row = page.getByRole('button', { name: /^Lisbon trip budget, / });
-  await row.waitFor();
-  await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
+  const row = await loadAppWithoutContent(page, alex, 'Lisbon trip budget');
 
   await row.tap();
   await captureScreen(page, 'spreadsheet-loading');

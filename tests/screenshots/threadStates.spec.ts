@@ -7,7 +7,7 @@ import {
   createThread,
   goOffline,
   goOnline,
-  loadApp,
+  loadAppWithoutContent,
   shareThread,
   stallRequests,
   submitOperations,
@@ -75,12 +75,7 @@ test('a thread whose content has not arrived', async ({ openApp }) => {
   const { alex } = await createSharedList();
   await createThread(alex, 'chat', 'Family');
   const page = await openApp(null);
-  // The Inbox arrives, but no request of the sync client that precedes a fetch is answered.
-  await stallRequests(page, /applyOperations/);
-  await loadApp(page, alex);
-  const row = getInboxRow(page, 'Groceries');
-  await row.waitFor();
-  await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
+  const row = await loadAppWithoutContent(page, alex, 'Groceries');
 
   await getInboxRow(page, 'Family').tap();
   await captureScreen(page, 'chat-loading');

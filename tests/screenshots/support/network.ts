@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import type { Account } from '../../../dev/client';
+import { loadApp } from '../../acceptance/support';
+import { getInboxRow } from '../../acceptance/support/inbox';
 
 /** Leaves each request that `url` and `body` match unanswered, as a stalled connection does. */
 export async function stallRequests(page: Page, url: RegExp, body = /(?:)/) {
@@ -7,6 +10,17 @@ export async function stallRequests(page: Page, url: RegExp, body = /(?:)/) {
   await page.route(url, async (route) => {
     if (!body.test(route.request().postData() ?? '')) await route.continue();
   });
+}
+
+/** Signs in so that the Inbox arrives but no thread's content does. Returns the row of `title`. */
+export async function loadAppWithoutContent(page: Page, account: Account, title: string) {
+  // A request to this function precedes every background fetch.
+  await stallRequests(page, /applyOperations/);
+  await loadApp(page, account);
+  const row = getInboxRow(page, title);
+  await row.waitFor();
+  await stallRequests(page, /\/Listen\/channel/, /structuredQuery/);
+  return row;
 }
 
 /** The banner appears only after the app has been offline for a moment. */
